@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import { guideSchema } from './guide';
+import { LANGUAGES, languageOf } from './languages';
+import { LEVELS } from './levels';
+
+export const LIMITS = {
+  /** Characters in an idea or a question. */
+  userText: 500,
+  /** Characters in anything that the coach says. */
+  coachText: 800,
+  audioBytes: 6_000_000,
+  audioSeconds: 29,
+  imageBytes: 6_000_000,
+  imagePixels: 25_000_000,
+  /** The long edge, in pixels, of a photo as the app sends it. */
+  photoEdge: 1024,
+  chatTurns: 6,
+  requestMs: 20_000,
+} as const;
+
+export const VOICE_RATE = { min: 0.5, max: 1.5 } as const;
+
+const level = z.enum(LEVELS);
+const language = z.string().transform(languageOf).pipe(z.enum(LANGUAGES));
+const userText = z.string().trim().min(1).max(LIMITS.userText);
+const coachText = z.string().trim().min(1).max(LIMITS.coachText);
+const imageBase64 = z
+  .string()
+  .min(1)
+  .max((LIMITS.imageBytes * 4) / 3);
+
+export const guideRequest = z
+  .object({
+    prompt: userText.optional(),
+    imageBase64: imageBase64.optional(),
+    level,
+    language,
+    attempt: z.int().min(0).max(10_000).default(0),
+  })
+  .refine(
+    body => (body.prompt === undefined) !== (body.imageBase64 === undefined),
+    'Send either prompt or imageBase64',
+  );
+export const guideReply = guideSchema.extend({ note: coachText.optional() });
+
+export const transcribeQuery = z.object({ language });
+export const transcribeReply = z.object({ text: z.string() });
+
+export const coachRequest = z.object({
+  sessionId: z.string().min(1).max(100),
+  text: userText,
+  level,
+  language,
+  guide: guideSchema.optional(),
+  step: z.int().min(0).optional(),
+  turns: z
+    .array(z.object({ role: z.enum(['user', 'coach']), text: coachText }))
+    .max(LIMITS.chatTurns)
+    .default([]),
+});
+export const coachReply = z.object({
+  reply: coachText,
+  action: z.enum(['next', 'back', 'repeat']).optional(),
+});
+
+export const speakRequest = z.object({
+  text: coachText,
+  language,
+  rate: z.number().min(VOICE_RATE.min).max(VOICE_RATE.max),
+});
+
+export const reviewRequest = z.object({
+  imageBase64,
+  level: level.default('kid'),
+  language: language.default('en'),
+  guide: guideSchema.optional(),
+});
+export const reviewReply = z.object({ feedback: coachText, scanBase64: z.base64().optional() });
+
+export const FAILURE_STATUS = {
+  malformed: 400,
+  not_found: 404,
+  too_large: 413,
+  unknown_idea: 422,
+  unsafe: 422,
+  no_subject: 422,
+  too_many_requests: 429,
+  internal: 500,
+  invalid_model_output: 502,
+  not_ready: 503,
+  busy: 503,
+} as const;
+export type FailureCode = keyof typeof FAILURE_STATUS;
+
+export const failureReply = z.object({
+  error: z.string(),
+  /** Fit to show and to speak, in the request's language. */
+  message: coachText,
+  /** Ideas that the sketchbook can draw, each fit to send back as a prompt. */
+  suggestions: z.array(userText).optional(),
+});
+
+export type GuideRequest = z.infer<typeof guideRequest>;
+export type GuideReply = z.infer<typeof guideReply>;
+export type CoachRequest = z.infer<typeof coachRequest>;
+export type CoachReply = z.infer<typeof coachReply>;
+export type SpeakRequest = z.infer<typeof speakRequest>;
+export type ReviewRequest = z.infer<typeof reviewRequest>;
+export type ReviewReply = z.infer<typeof reviewReply>;
+export type FailureReply = z.infer<typeof failureReply>;

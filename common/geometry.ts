@@ -1,0 +1,43 @@
+export type Point = { x: number; y: number };
+export type Size = { width: number; height: number };
+export type Box = Point & Size;
+
+// The functions marked 'worklet' also run on the phone's UI thread.
+
+export function clamp(value: number, low: number, high: number) {
+  'worklet';
+  return Math.min(high, Math.max(low, value));
+}
+
+export function distance(a: Point, b: Point) {
+  'worklet';
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+}
+
+/** The point that lies `share` of the way from `a` to `b`. */
+export function between(a: Point, b: Point, share: number): Point {
+  'worklet';
+  return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
+}
+
+export function lengthOf(line: readonly Point[]) {
+  let length = 0;
+  for (let i = 1; i < line.length; i++) length += distance(line[i - 1], line[i]);
+  return length;
+}
+
+export function boundsOf(points: readonly Point[]): Box {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export const centreOf = (box: Box): Point => ({
+  x: box.x + box.width / 2,
+  y: box.y + box.height / 2,
+});

@@ -1,0 +1,71 @@
+import { boundsOf, centreOf, lengthOf, type Box, type Point } from '../../../common/geometry';
+import { inflate, type Form } from './inflate';
+import { densify, regionInside, runsWithin, type Region } from './regions';
+import type { Shape } from './sketch';
+
+const SAMPLE_GAP = 5;
+const SHORTEST_HATCH = 14;
+/** Where to look for a shape in front that throws its shadow here. */
+const TOWARDS_LIGHT = { x: -16, y: -26 };
+
+/** A layer covers whatever is at least as dark as `fromTone`. `bend` curves it round the form. */
+type Layer = { step: string; degrees: number; gap: number; bend: number; fromTone: number };
+
+const FORM_LAYERS: Layer[] = [
+  { step: 'shade', degrees: -28, gap: 13, bend: 0.3, fromTone: 0.72 },
+  { step: 'deepenShade', degrees: 38, gap: 12, bend: 0.25, fromTone: 1.08 },
+];
+const CAST_LAYERS: Layer[] = [{ step: 'castShadow', degrees: 0, gap: 8, bend: 0, fromTone: 0 }];
+
+const plane = (tone: number): Form => ({ heightAt: () => 0, toneAt: () => tone });
+
+function formOf({ shade, points }: Shape): Form {
+  if (shade === 'round') return inflate(points);
+  return plane(shade === 'dark' ? 2 : 0.8);
+}
+
+/**
+ * The hatching of one shape, layer by layer. `toneAt` replaces the modelled light with tones
+ * from elsewhere, such as a photo's own shadows.
+ */
+export function hatchingOf(shape: Shape, isCovered: Region, toneAt?: Form['toneAt']) {
+  if (!shape.shade) return [];
+  const form = formOf(shape);
+  const isInside = regionInside(shape.points);
+  const litToneAt = (point: Point) =>
+    form.toneAt(point) +
+    (isCovered({ x: point.x + TOWARDS_LIGHT.x, y: point.y + TOWARDS_LIGHT.y }) &&
+    isCovered({ x: point.x + TOWARDS_LIGHT.x * 4, y: point.y + TOWARDS_LIGHT.y * 4 })
+      ? 0.55
+      : 0);
+
+  return (shape.shade === 'cast' ? CAST_LAYERS : FORM_LAYERS).map(layer => {
+    const isShaded: Region = point =>
+      isInside(point) && !isCovered(point) && (toneAt ?? litToneAt)(point) >= layer.fromTone;
+    const lines = contoursOver(boundsOf(shape.points), form, layer)
+      .flatMap(contour => runsWithin(contour, isShaded))
+      .filter(line => lengthOf(line) >= SHORTEST_HATCH);
+    return { step: layer.step, lines };
+  });
+}
+
+/** Parallel lines, each pushed sideways by the form's height, as slices through it would be. */
+function contoursOver(box: Box, form: Form, { degrees, gap, bend }: Layer): Point[][] {
+  const centre = centreOf(box);
+  const reach = Math.hypot(box.width, box.height) / 2;
+  const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+  const at = (along: number, across: number): Point => ({
+    x: centre.x + along * cos - across * sin,
+    y: centre.y + along * sin + across * cos,
+  });
+
+  const contours: Point[][] = [];
+  for (let across = -reach; across <= reach; across += gap) {
+    const contour: Point[] = [];
+    for (let along = -reach; along <= reach; along += SAMPLE_GAP * 2) {
+      contour.push(at(along, across + bend * form.heightAt(at(along, across))));
+    }
+    contours.push(densify(contour, SAMPLE_GAP));
+  }
+  return contours;
+}

@@ -1,0 +1,34 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import type { Level } from '../../../common/levels';
+import { readSketch } from '../drawing/readSketch';
+
+const TODDLER_SUFFIX = '.toddler';
+
+/** The sketches in one folder of `server/sketchbook`. Each is read when first opened. */
+export function shelf(folder: string) {
+  const root = join(import.meta.dirname, '../../sketchbook', folder);
+  const files = readdirSync(root, { recursive: true, encoding: 'utf8' }).sort();
+  const paths = new Map(
+    files.filter(file => file.endsWith('.svg')).map(file => [basename(file, '.svg'), file]),
+  );
+  const opened = new Map<string, ReturnType<typeof readSketch>>();
+
+  function pathOf(name: string) {
+    const path = paths.get(name);
+    if (!path) throw new Error(`The sketchbook has no ${folder}/${name}.svg`);
+    return path;
+  }
+
+  return {
+    ids: [...paths.keys()].filter(name => !name.endsWith(TODDLER_SUFFIX)),
+    groupOf: (id: string) => dirname(pathOf(id)),
+    open(id: string, level: Level) {
+      const hasSimpler = level === 'toddler' && paths.has(id + TODDLER_SUFFIX);
+      const path = pathOf(hasSimpler ? id + TODDLER_SUFFIX : id);
+      const sketch = opened.get(path) ?? readSketch(readFileSync(join(root, path), 'utf8'));
+      opened.set(path, sketch);
+      return sketch;
+    },
+  };
+}
