@@ -1,0 +1,38 @@
+// Written by `npm run lessons`. Metro bundles only the files that a `require` names in full.
+export const guideFiles: Record<string, () => unknown> = {
+  'rain.json': () => require('./rain.json'),
+  'balloon.json': () => require('./balloon.json'),
+  'cookie.json': () => require('./cookie.json'),
+  'sun.json': () => require('./sun.json'),
+  'face.json': () => require('./face.json'),
+  'caterpillar.json': () => require('./caterpillar.json'),
+  'rainbow.json': () => require('./rainbow.json'),
+  'snowman.json': () => require('./snowman.json'),
+  'fish.json': () => require('./fish.json'),
+  'ladybird.json': () => require('./ladybird.json'),
+  'iceCream.json': () => require('./iceCream.json'),
+  'owl.json': () => require('./owl.json'),
+  'rocket.json': () => require('./rocket.json'),
+  'puppy.json': () => require('./puppy.json'),
+  'dinosaur.json': () => require('./dinosaur.json'),
+  'castle.json': () => require('./castle.json'),
+};
+
+export const thumbnailFiles: Record<string, number> = {
+  'rain.png': require('./rain.png'),
+  'balloon.png': require('./balloon.png'),
+  'cookie.png': require('./cookie.png'),
+  'sun.png': require('./sun.png'),
+  'face.png': require('./face.png'),
+  'caterpillar.png': require('./caterpillar.png'),
+  'rainbow.png': require('./rainbow.png'),
+  'snowman.png': require('./snowman.png'),
+  'fish.png': require('./fish.png'),
+  'ladybird.png': require('./ladybird.png'),
+  'iceCream.png': require('./iceCream.png'),
+  'owl.png': require('./owl.png'),
+  'rocket.png': require('./rocket.png'),
+  'puppy.png': require('./puppy.png'),
+  'dinosaur.png': require('./dinosaur.png'),
+  'castle.png': require('./castle.png'),
+};

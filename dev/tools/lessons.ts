@@ -1,0 +1,42 @@
+// npm run lessons                                    writes assets/lessons
+// npm run lessons -- sheet out.png [ids or levels]   finished pictures side by side
+// npm run lessons -- steps out.png [ids or levels]   a strip of steps for each
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import * as z from 'zod';
+import { BUNDLE_FOLDER, textFilesOf, thumbnailFileOf, thumbnailOf } from './lessons/bundle';
+import { guideOf, lessonsInOrder, pictureOf } from './lessons/compile';
+import { inRowsOf, tilesOfSteps, writeContactSheet } from './sketchbook/contactSheet';
+
+const SHEET_PIXELS = 2000;
+
+const [command = 'bundle', file, ...wanted] = process.argv.slice(2);
+const lessons = lessonsInOrder();
+const shown = lessons.filter(
+  ({ id, level }) => wanted.length === 0 || wanted.includes(id) || wanted.includes(level),
+);
+
+async function bundle() {
+  const files = new Map<string, string | Buffer>(Object.entries(textFilesOf(lessons)));
+  for (const lesson of lessons) files.set(thumbnailFileOf(lesson), await thumbnailOf(lesson));
+
+  await mkdir(BUNDLE_FOLDER, { recursive: true });
+  for (const [name, content] of files) await writeFile(join(BUNDLE_FOLDER, name), content);
+  for (const name of await readdir(BUNDLE_FOLDER)) {
+    if (!files.has(name)) await rm(join(BUNDLE_FOLDER, name));
+  }
+}
+
+function sheet() {
+  const tiles = shown.map(lesson => ({ strokes: pictureOf(lesson), caption: lesson.id }));
+  const rows = inRowsOf(Math.ceil(Math.sqrt(tiles.length * 2)), tiles);
+  return writeContactSheet(file, rows, SHEET_PIXELS);
+}
+
+function steps() {
+  const rows = shown.map(lesson => tilesOfSteps(guideOf(lesson, 'en').steps));
+  return writeContactSheet(file, rows, SHEET_PIXELS);
+}
+
+await { bundle, sheet, steps }[z.enum(['bundle', 'sheet', 'steps']).parse(command)]();
+[z.enum(['bundle', 'sheet', 'steps']).parse(command)]();

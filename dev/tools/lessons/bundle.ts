@@ -1,0 +1,71 @@
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { CANVAS } from '../../../common/guide';
+import type { Language } from '../../../common/languages';
+import { guideOf, lessonLanguages, pictureOf, textOf, type Lesson } from './compile';
+
+export const BUNDLE_FOLDER = join(import.meta.dirname, '../../../assets/lessons');
+
+const THUMBNAIL_PIXELS = 384;
+const THUMBNAIL_INK = '#222';
+/** Outlines of their true width would look frail on a small card. */
+const THUMBNAIL_BOLDNESS = 1.35;
+
+export const guideFileOf = ({ id }: Lesson) => `${id}.json`;
+export const thumbnailFileOf = ({ id }: Lesson) => `${id}.png`;
+
+/** Every file of the bundle but the thumbnails, by name. */
+export const textFilesOf = (lessons: Lesson[]): Record<string, string> => ({
+  ...Object.fromEntries(lessons.map(lesson => [guideFileOf(lesson), guideJsonOf(lesson)])),
+  'catalogue.json': `${JSON.stringify(lessons.map(catalogueEntryOf), null, 2)}\n`,
+  'files.ts': [
+    '// Written by `npm run lessons`. Metro bundles only the files that a `require` names in full.',
+    'export const guideFiles: Record<string, () => unknown> = {',
+    ...lessons.map(guideFileOf).map(file => `  '${file}': () => require('./${file}'),`),
+    '};',
+    '',
+    'export const thumbnailFiles: Record<string, number> = {',
+    ...lessons.map(thumbnailFileOf).map(file => `  '${file}': require('./${file}'),`),
+    '};',
+    '',
+  ].join('\n'),
+});
+
+const inEachLanguage = (textIn: (language: Language) => string) =>
+  Object.fromEntries(lessonLanguages.map(language => [language, textIn(language)]));
+
+function guideJsonOf(lesson: Lesson) {
+  const guides = Object.fromEntries(
+    lessonLanguages.map(language => [language, guideOf(lesson, language)]),
+  );
+  const steps = guides.en.steps.map(({ newStrokeFrom }, index) => ({
+    newStrokeFrom,
+    instruction: inEachLanguage(language => guides[language].steps[index].instruction),
+  }));
+  return `${JSON.stringify({ strokes: pictureOf(lesson), steps })}\n`;
+}
+
+const catalogueEntryOf = (lesson: Lesson) => ({
+  id: lesson.id,
+  level: lesson.level,
+  order: lesson.order,
+  title: inEachLanguage(language => textOf(lesson, language).title),
+  skill: inEachLanguage(language => textOf(lesson, language).skill),
+  stepCount: lesson.stages.length,
+  thumbUrl: thumbnailFileOf(lesson),
+  guideJsonUrl: guideFileOf(lesson),
+});
+
+/** The finished picture without its construction lines, as a PNG with no background. */
+export function thumbnailOf(lesson: Lesson) {
+  const paths = pictureOf(lesson)
+    .filter(stroke => stroke.role !== 'construction')
+    .map(({ d, width, role }) => {
+      const boldness = role === 'shade' ? 1 : THUMBNAIL_BOLDNESS;
+      return `<path d="${d}" stroke-width="${width * boldness}"/>`;
+    });
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS} ${CANVAS}"
+    width="${THUMBNAIL_PIXELS}" height="${THUMBNAIL_PIXELS}" fill="none" stroke="${THUMBNAIL_INK}"
+    stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</svg>`;
+  return sharp(Buffer.from(svg)).png({ palette: true, colours: 16, dither: 0 }).toBuffer();
+}
