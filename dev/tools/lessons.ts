@@ -38,5 +38,5 @@ function steps() {
   return writeContactSheet(file, rows, SHEET_PIXELS);
 }
 
-await { bundle, sheet, steps }[z.enum(['bundle', 'sheet', 'steps']).parse(command)]();
-[z.enum(['bundle', 'sheet', 'steps']).parse(command)]();
+const commands = { bundle, sheet, steps };
+await commands[z.enum(['bundle', 'sheet', 'steps']).parse(command)]();
