@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import type { Level } from '../../../common/levels';
+import { wordsIn } from '../drawing/readSketch';
+import { ANCHORS } from '../drawing/sketch';
+import { shelf } from '../sketchbook/shelf';
+
+// docs/scenes.md explains the attributes that are read here.
+
+const SIDE_VIEW = '.side';
+
+export const settings = shelf('settings');
+
+const accessoryFiles = shelf('accessories');
+export const accessories = {
+  ...accessoryFiles,
+  ids: accessoryFiles.ids.filter(id => !id.endsWith(SIDE_VIEW)),
+};
+
+const list = z.string().optional().transform(wordsIn);
+
+const settingAttributes = z
+  .object({
+    'data-usual-subject': z.string(),
+    'data-floor': z.enum(['ground', 'water', 'seabed', 'none']),
+    'data-loose': list,
+    'data-footing': z.string().optional(),
+    'data-accessories': list,
+  })
+  .transform(given => ({
+    usualSubject: given['data-usual-subject'],
+    floor: given['data-floor'],
+    looseParts: given['data-loose'],
+    footingStep: given['data-footing'],
+    accessories: given['data-accessories'],
+  }));
+
+const accessoryAttributes = z
+  .object({
+    'data-layer': z.enum(['front', 'behind']).default('front'),
+    'data-shortest': z.coerce.number().default(0),
+    'data-longest': z.coerce.number().default(Infinity),
+    'data-lean': z.coerce.number().default(0),
+  })
+  .transform(given => ({
+    layer: given['data-layer'],
+    shortest: given['data-shortest'],
+    longest: given['data-longest'],
+    mostLean: given['data-lean'],
+  }));
+
+export function settingAt(level: Level, id: string) {
+  const { shapes, steps, anchors } = settings.open(id, level);
+  const facts = settingAttributes.parse(settings.open(id, 'kid').attributes);
+  return { ...facts, shapes, steps, anchors };
+}
+
+export function accessoryAt(level: Level, id: string, view: 'front' | 'side' = 'front') {
+  const file = view === 'side' && accessoryFiles.ids.includes(id + SIDE_VIEW) ? id + SIDE_VIEW : id;
+  const { shapes, steps, anchors } = accessories.open(file, level);
+  const facts = accessoryAttributes.parse(accessories.open(file, 'kid').attributes);
+  const wornOn = ANCHORS.find(name => name in anchors);
+  const grip = wornOn && anchors[wornOn];
+  if (!grip) throw new Error(`The accessory ${file} has no anchor`);
+  return { ...facts, shapes, steps, anchors, wornOn, grip };
+}
+
+export type Setting = ReturnType<typeof settingAt>;
+export type Accessory = ReturnType<typeof accessoryAt>;
+
+/** What to draw for someone who names only a place. */
+export const usualSubjectOf = (setting: string) => settingAt('kid', setting).usualSubject;

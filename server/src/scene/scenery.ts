@@ -1,0 +1,84 @@
+import { lengthOf } from '../../../common/geometry';
+import { coversOf, visibleLinesOf } from '../drawing/hiddenLines';
+import { extentOf, type Shape } from '../drawing/sketch';
+import type { Subject } from '../sketchbook/subjects';
+import { maskBetweenLegsOf, wavesUnder } from './extras';
+import { bottomOf, isOutline, shifted } from './moves';
+import type { Setting } from './props';
+import { piecesOf, scattered } from './scatter';
+import { silhouetteOf } from './silhouette';
+import { FEET, HIGHEST_FEET, HORIZON, supportOf } from './stage';
+
+/** How far below the horizon the furthest feet stand. */
+const FOOTHOLD = 35;
+/** With less of its line in view, a part of the backdrop can no longer be recognised. */
+const LEAST_SHARE_IN_VIEW = 0.25;
+
+/** `isWhole` is false when the figures left no room for one of the setting's steps. */
+export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWhole: boolean };
+
+/** The setting, fitted around figures that are already in place. */
+export function sceneryAround(figures: Subject[], setting: Setting): Scenery {
+  const heldBy = (support: string) => figures.filter(one => supportOf(one, setting) === support);
+  const [standing, floating] = [heldBy('ground'), heldBy('water')];
+  const feet = [...standing, ...floating].map(figure => bottomOf(extentOf(figure)));
+  const horizon = Math.min(HORIZON, ...feet.map(y => y - FOOTHOLD));
+
+  const wanted = setting.shapes.filter(
+    shape => shape.step !== setting.footingStep || standing.length > 0,
+  );
+  const isLoose = ({ part = '' }: Shape) => setting.looseParts.includes(part);
+  const backdrop = wanted
+    .filter(shape => !isLoose(shape))
+    .flatMap(shape => raised([shape], horizon));
+  const pieces = piecesOf(wanted.filter(isLoose)).map(piece => raised(piece, horizon));
+  const waves = floating.map(wavesUnder);
+  const settled = scattered(pieces, {
+    figures: [...figures.map(figure => figure.shapes), ...waves].map(silhouetteOf),
+    backdrop: backdrop.map(shape => silhouetteOf([shape])),
+    horizon,
+  });
+
+  const masks = standing.map(maskBetweenLegsOf);
+  const cover = [...masks, ...figures.flatMap(figure => figure.shapes)];
+  const lost = [...hiddenIn(backdrop, cover), ...crowdedOut(pieces, settled)];
+  // A sentence names all of its step's parts, so the step goes when one of them does.
+  const isTrue = (step: string) => !lost.some(shape => shape.step === step);
+  return {
+    behind: [...[...backdrop, ...settled.flat()].filter(shape => isTrue(shape.step)), ...masks],
+    inFront: waves.flat(),
+    steps: [...waves.map(([wave]) => wave.step), ...setting.steps.filter(isTrue)],
+    isWhole: lost.length === 0,
+  };
+}
+
+/** Moves the middle distance up with the horizon. The sky and the foreground stay. */
+function raised(shapes: Shape[], horizon: number) {
+  const box = extentOf({ shapes });
+  const isMiddleDistance = bottomOf(box) > HIGHEST_FEET && box.y < FEET;
+  return isMiddleDistance ? shifted(shapes, { x: 0, y: horizon - HORIZON }) : shapes;
+}
+
+/** The shapes of each part that is all but hidden. */
+function hiddenIn(backdrop: Shape[], cover: Shape[]): Shape[] {
+  const covers = coversOf([...backdrop, ...cover]);
+  const inView = backdrop.filter((shape, depth) => {
+    const seen = visibleLinesOf(shape, covers[depth]).reduce(
+      (sum, line) => sum + lengthOf(line),
+      0,
+    );
+    return seen >= lengthOf(shape.points) * LEAST_SHARE_IN_VIEW;
+  });
+  return backdrop
+    .filter(isOutline)
+    .filter(({ part }) => !inView.some(shape => shape.part === part));
+}
+
+/** The shapes of each loose part that is gone, or that was several and is now only one. */
+function crowdedOut(pieces: Shape[][], settled: Shape[][]): Shape[] {
+  const countIn = (all: Shape[][], part?: string) =>
+    all.filter(([shape]) => shape.part === part).length;
+  return pieces
+    .flat()
+    .filter(({ part }) => countIn(settled, part) < Math.min(2, countIn(pieces, part)));
+}
