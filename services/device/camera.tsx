@@ -1,0 +1,108 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera as VisionCameraView,
+  CommonResolutions,
+  usePhotoOutput,
+  VisionCamera,
+  type CameraController,
+  type CameraRef,
+  type Constraint,
+  type MeteringMode,
+} from 'react-native-vision-camera';
+import type { Camera, CameraViewProps } from '../camera';
+import { photoOf, pixelsOf } from './images';
+import { useLenses } from './lenses';
+
+/** Stabilisation crops the preview, which would then show less than a still does. */
+const UNCROPPED: Constraint[] = [{ previewStabilizationMode: 'off' }];
+
+/** A torch or focus request rejects when a newer one replaces it or the camera pauses. */
+const carryOn = () => {};
+
+async function applyTorch(controller: CameraController | undefined, isLit: boolean) {
+  if (controller?.device.hasTorch)
+    await controller.setTorchMode(isLit ? 'on' : 'off').catch(carryOn);
+}
+
+async function applyFocusHold(controller: CameraController | undefined) {
+  if (!controller) return;
+  // White balance is left out: iOS would wait for it to change, which over still paper it may not.
+  const modes: MeteringMode[] = [];
+  if (controller.device.supportsExposureMetering) modes.push('AE');
+  if (controller.device.supportsFocusMetering) modes.push('AF');
+  const middle = VisionCamera.createNormalizedMeteringPoint(0.5, 0.5);
+  await controller
+    .focusTo(middle, { modes, adaptiveness: 'locked', autoResetAfter: null })
+    .catch(carryOn);
+}
+
+function CameraView({ ref, lens, torch, onReady, onError }: CameraViewProps) {
+  const lenses = useLenses();
+  const device = (lenses?.find(({ name }) => name === lens) ?? lenses?.[0])?.device;
+  const view = useRef<CameraRef>(null);
+  const isFocusHeld = useRef(false);
+  const photoOutput = usePhotoOutput({
+    // On iOS this also gives the preview its shape. Android's preview is 3:4 by default.
+    targetResolution: CommonResolutions.FHD_4_3,
+    containerFormat: 'jpeg',
+    // With `quality`, Android would focus again for each still.
+    qualityPrioritization: 'balanced',
+  });
+
+  // Not through the `torchMode` prop, which hands each rejection to `onError`.
+  useEffect(() => void applyTorch(view.current?.controller, torch), [torch]);
+
+  /** After an interruption the camera starts again by itself, but may have lost these. */
+  async function restoreTorchAndFocus() {
+    if (torch) await applyTorch(view.current?.controller, true);
+    if (isFocusHeld.current) await applyFocusHold(view.current?.controller);
+  }
+
+  async function capture({ enableShutterSound }: { enableShutterSound: boolean }) {
+    const photo = await photoOutput.capturePhoto({ flashMode: 'off', enableShutterSound }, {});
+    try {
+      return await photo.toImageAsync();
+    } finally {
+      photo.dispose();
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: () => capture({ enableShutterSound: true }).then(photoOf),
+    takePixels: () => capture({ enableShutterSound: false }).then(pixelsOf),
+    async holdFocus() {
+      isFocusHeld.current = true;
+      await applyFocusHold(view.current?.controller);
+    },
+    async releaseFocus() {
+      isFocusHeld.current = false;
+      await view.current?.resetFocus().catch(carryOn);
+    },
+  }));
+
+  if (!device) return null;
+  return (
+    <VisionCameraView
+      ref={view}
+      style={StyleSheet.absoluteFill}
+      isActive
+      device={device}
+      outputs={[photoOutput]}
+      constraints={UNCROPPED}
+      resizeMode="contain"
+      // A phone that lies flat has no orientation of its own.
+      orientationSource="interface"
+      // Lets Android draw the overlay on top of the preview.
+      implementationMode="compatible"
+      onPreviewStarted={() => {
+        void restoreTorchAndFocus();
+        onReady();
+      }}
+      onInterruptionEnded={() => void restoreTorchAndFocus()}
+      onError={onError}
+    />
+  );
+}
+
+export const camera: Camera = { View: CameraView, useLenses };

@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { Files } from '../Services';
+
+const { fs } = BlobUtil;
+
+export const RECORDING_PATH = `${fs.dirs.CacheDir}/recording.m4a`;
+export const SPEECH_PATH = `${fs.dirs.CacheDir}/speech.wav`;
+
+/** Where in the app's own folders image-picker copies a photo to, and what it calls the copy. */
+const PICKER_COPIES =
+  Platform.OS === 'ios'
+    ? { folder: `${fs.dirs.DocumentDir}/../tmp`, pattern: /^[0-9A-F-]{36}\.(jpg|png|gif)$/ }
+    : { folder: fs.dirs.CacheDir, pattern: /^rn_image_picker_lib_temp_/ };
+
+const inDocuments = (path: string) => `${fs.dirs.DocumentDir}/${path}`;
+
+const namesIn = async (absolutePath: string) =>
+  (await fs.exists(absolutePath)) ? fs.ls(absolutePath) : [];
+
+export async function removeIfThere(absolutePath: string) {
+  if (await fs.exists(absolutePath)) await fs.unlink(absolutePath);
+}
+
+/** Goes by name, as on Android the picker leaves a second, full-size copy that it does not report. */
+export async function removePickerCopies() {
+  const { folder, pattern } = PICKER_COPIES;
+  const copies = (await namesIn(folder)).filter(name => pattern.test(name));
+  await Promise.all(copies.map(name => removeIfThere(`${folder}/${name}`)));
+}
+
+export const files: Files = {
+  async write(path, content, encoding) {
+    await fs.writeFile(inDocuments(path), content, encoding);
+  },
+  readText: async path =>
+    (await fs.exists(inDocuments(path))) ? fs.readFile(inDocuments(path), 'utf8') : undefined,
+  list: folder => namesIn(inDocuments(folder)),
+  remove: path => removeIfThere(inDocuments(path)),
+  async clearTemporary() {
+    await Promise.all([
+      removeIfThere(RECORDING_PATH),
+      removeIfThere(SPEECH_PATH),
+      removePickerCopies(),
+    ]);
+  },
+  uriOf: path => `file://${inDocuments(path)}`,
+};

@@ -1,0 +1,36 @@
+import { AppState, Linking } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
+import { listeners } from '../listeners';
+import type { PermissionName, Permissions } from '../Services';
+import { oneAtATime } from './oneAtATime';
+
+const changes = listeners();
+/** After one refusal, Android still reports `not-determined`. */
+const refused = new Set<PermissionName>();
+/** Android never answers a request that a second one overtakes. */
+const inTurn = oneAtATime();
+
+// The user may have been to the system settings.
+AppState.addEventListener('change', () => changes.notify());
+
+export const permissions: Permissions = {
+  statusOf(name) {
+    const status =
+      name === 'camera'
+        ? VisionCamera.cameraPermissionStatus
+        : VisionCamera.microphonePermissionStatus;
+    if (status === 'authorized') return 'granted';
+    return status === 'not-determined' && !refused.has(name) ? 'unasked' : 'denied';
+  },
+  async request(name) {
+    const isGranted = await inTurn(() =>
+      name === 'camera'
+        ? VisionCamera.requestCameraPermission()
+        : VisionCamera.requestMicrophonePermission(),
+    );
+    if (!isGranted) refused.add(name);
+    changes.notify();
+  },
+  subscribe: changes.subscribe,
+  openSystemSettings: () => void Linking.openSettings(),
+};
