@@ -8,6 +8,8 @@ export const LIMITS = {
   userText: 500,
   /** Characters in anything that the coach says. */
   coachText: 800,
+  bodyBytes: 9_000_000,
+  questionBytes: 1_000_000,
   audioBytes: 6_000_000,
   audioSeconds: 29,
   imageBytes: 6_000_000,
@@ -43,7 +45,7 @@ export const guideRequest = z
   );
 export const guideReply = guideSchema.extend({ note: coachText.optional() });
 
-export const transcribeQuery = z.object({ language });
+export const transcribeQuery = z.object({ language: language.default('en') });
 export const transcribeReply = z.object({ text: z.string() });
 
 export const coachRequest = z.object({
@@ -98,6 +100,8 @@ export const failureReply = z.object({
   message: coachText,
   /** Ideas that the sketchbook can draw, each fit to send back as a prompt. */
   suggestions: z.array(userText).optional(),
+  /** For developers: the fields that were refused. */
+  details: z.array(z.string()).optional(),
 });
 
 export type GuideRequest = z.infer<typeof guideRequest>;

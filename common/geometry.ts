@@ -20,6 +20,11 @@ export function between(a: Point, b: Point, share: number): Point {
   return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
 }
 
+export function scaled({ x, y }: Point, factor: number): Point {
+  'worklet';
+  return { x: x * factor, y: y * factor };
+}
+
 export function lengthOf(line: readonly Point[]) {
   let length = 0;
   for (let i = 1; i < line.length; i++) length += distance(line[i - 1], line[i]);

@@ -31,4 +31,6 @@ export function languageOf(tag: string): Language | undefined {
   return LANGUAGES.find(language => language === base);
 }
 
+export const preferredLanguage = (tags: string[]) => tags.map(languageOf).find(Boolean) ?? 'en';
+
 export const isRightToLeft = (language: Language) => language === 'ar';

@@ -8,3 +8,6 @@ export const isChildLevel = (level: Level) => level === 'toddler' || level === '
 
 export const reachesLevel = (level: Level, lowest: Level) =>
   LEVELS.indexOf(level) >= LEVELS.indexOf(lowest);
+
+/** A child in a Teen lesson is still spoken to as a child. */
+export const youngerLevel = (a: Level, b: Level) => (reachesLevel(a, b) ? b : a);

@@ -1,0 +1,146 @@
+import type { Language } from '../../../common/languages';
+import type { Figure, Idea } from '../scene/idea';
+import { usualSubjectOf } from '../scene/props';
+import { subjectAt } from '../sketchbook/subjects';
+import { grammarOf } from '../words/grammar';
+import { isUnknownWord } from '../words/phraseBook';
+import { mentionsIn } from './tidyMentions';
+import { idOf, is, isDrawable, isSubject, type IdeaMention } from './vocabulary';
+
+export type Reading = {
+  idea: Idea;
+  /** A relative is drawn in place of what was asked for. */
+  hasStandIn: boolean;
+  /** Some of what was said is not in the idea. */
+  isPartial: boolean;
+};
+
+const isUnknown = (mention: IdeaMention) =>
+  isUnknownWord(mention) || (is('undrawable')(mention) && !isDrawable(mention));
+const isMany = (mention: IdeaMention) => is('many')(mention) || Number(mention.words[0].plain) > 3;
+
+export const plainReadingOf = (subject: string, setting?: string): Reading => ({
+  idea: { main: { subject, count: 1, accessories: [] }, setting },
+  hasStandIn: false,
+  isPartial: false,
+});
+
+/** Gives `anything` for "you pick", and nothing when the main thing is not in the sketchbook. */
+export function readIdea(text: string, language: Language): Reading | 'anything' | undefined {
+  const mentions = mentionsIn(text, language);
+  const carrier = carrierIn(mentions, language);
+  const main = mainIn(mentions, carrier, language);
+  if (main)
+    return belongsToUnknown(main, mentions, language)
+      ? undefined
+      : sceneAround(main, carrier, mentions, language);
+
+  const setting = idOf(mentions.find(is('setting')), 'setting');
+  const surprise = mentions.find(is('surprise'));
+  const isClear = !mentions.some(isUnknown);
+  if (setting && isClear) return plainReadingOf(usualSubjectOf(setting), setting);
+  // "Something" alone leaves the choice to us. "Something spooky" does not.
+  return surprise && (isClear || surprise.words.length > 1) ? 'anything' : undefined;
+}
+
+const headFirst = (mentions: IdeaMention[], language: Language) =>
+  grammarOf(language).mainSubjectComesLast ? mentions.toReversed() : mentions;
+
+/** The horse in "a cat on a horse". */
+function carrierIn(mentions: IdeaMention[], language: Language) {
+  const ordered = headFirst(mentions, language);
+  return ordered
+    .flatMap((mention, at) =>
+      is('on')(mention)
+        ? (ordered.slice(at + 1).find(next => isDrawable(next) || is('and', 'with')(next)) ?? [])
+        : [],
+    )
+    .find(isSubject);
+}
+
+function mainIn(mentions: IdeaMention[], carrier: IdeaMention | undefined, language: Language) {
+  const subjects = mentions.filter(
+    mention => is('subject')(mention) || (isSubject(mention) && !is('setting')(mention)),
+  );
+  // A hat or the rain is the main subject only when nothing else is.
+  const figures = subjects.filter(
+    mention => mention !== carrier && !is('accessory', 'setting')(mention),
+  );
+  if (figures.length < 2)
+    return figures[0] ?? subjects.find(mention => mention !== carrier) ?? carrier;
+
+  const [first, last] = [figures[0], figures[figures.length - 1]];
+  const isLinked = mentions.slice(mentions.indexOf(first), mentions.indexOf(last)).some(is('with'));
+  return grammarOf(language).mainSubjectComesLast && isLinked ? last : first;
+}
+
+/** "A wombat on a skateboard" is about the wombat, so a lone skateboard would be a wrong picture. */
+function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const ordered = headFirst(mentions, language);
+  const before = ordered.slice(0, ordered.indexOf(main));
+  const link = before.findLastIndex(is('on', 'with'));
+  return link > 0 && before.slice(0, link).some(isUnknown);
+}
+
+function sceneAround(
+  main: IdeaMention,
+  carrier: IdeaMention | undefined,
+  mentions: IdeaMention[],
+  language: Language,
+): Reading {
+  const figureOf = (mention: IdeaMention): Figure => ({
+    subject: idOf(mention, 'subject', 'near') ?? '',
+    count: countOf(mention, mentions, language),
+    accessories: [],
+  });
+  const idea: Idea = { main: figureOf(main) };
+  const reading = {
+    idea,
+    hasStandIn: !is('subject')(main),
+    isPartial: mentions.some(mention => isUnknown(mention) || isMany(mention)),
+  };
+
+  let wearer = idea.main;
+  for (const mention of headFirst(mentions, language).filter(isDrawable)) {
+    const accessory = idOf(mention, 'accessory');
+    const setting = idOf(mention, 'setting');
+    if (idOf(mention, 'subject', 'near') === idea.main.subject) {
+      wearer = idea.main;
+    } else if (accessory && (canHold(wearer) || !isSubject(mention))) {
+      wearer.accessories = [...new Set([...wearer.accessories, accessory])].sort();
+    } else if (setting && (idea.setting ?? setting) === setting) {
+      idea.setting = setting;
+    } else if (isSubject(mention) && !idea.other) {
+      idea.other = { ...figureOf(mention), carries: mention === carrier };
+      wearer = idea.other;
+      reading.hasStandIn ||= !is('subject')(mention);
+    } else {
+      reading.isPartial = true;
+    }
+  }
+  return reading;
+}
+
+/** A girl with a flower holds it. A house with a flower stands beside it. */
+const canHold = ({ subject }: Figure) => {
+  const { hand, hat } = subjectAt('kid', subject).anchors;
+  return Boolean(hand ?? hat);
+};
+
+function countOf(
+  subject: IdeaMention,
+  mentions: IdeaMention[],
+  language: Language,
+): Figure['count'] {
+  const at = mentions.indexOf(subject);
+  const endsSearch = (mention: IdeaMention) =>
+    is('two', 'three', 'and', 'on', 'with', 'correction')(mention) ||
+    isMany(mention) ||
+    isSubject(mention);
+  const neighbours = [
+    mentions.slice(0, at).findLast(endsSearch),
+    grammarOf(language).countMayFollow ? mentions.slice(at + 1).find(endsSearch) : undefined,
+  ];
+  if (neighbours.some(is('two'))) return 2;
+  return neighbours.some(mention => mention && (is('three')(mention) || isMany(mention))) ? 3 : 1;
+}

@@ -1,0 +1,60 @@
+import type { Language } from '../../../common/languages';
+import { perLanguage, textsOf } from '../text/texts';
+import { grammarOf } from '../words/grammar';
+import { phraseBook, type Mention } from '../words/phraseBook';
+
+type SubjectTexts = Record<string, { titles: string[]; words: string; near?: string }>;
+type SceneTexts = Record<
+  'settings' | 'accessories',
+  Record<string, { title: string; words: string }>
+>;
+
+const GRAMMAR_KINDS = [
+  'two',
+  'three',
+  'many',
+  'and',
+  'on',
+  'with',
+  'correction',
+  'negation',
+  'surprise',
+  'undrawable',
+  'fillers',
+] as const;
+
+/** `near` is a subject that stands in for a relative of its own, as a dog does for a poodle. */
+export type Kind = (typeof GRAMMAR_KINDS)[number] | 'subject' | 'near' | 'setting' | 'accessory';
+export type Meaning = { kind: Kind; id: string };
+export type IdeaMention = Mention<Meaning>;
+
+export const subjectTextsOf = (language: Language) => textsOf<SubjectTexts>(language, 'subjects');
+
+export const ideaBookFor = perLanguage(language => {
+  const { settings, accessories } = textsOf<SceneTexts>(language, 'scenes');
+  const subjects = Object.entries(subjectTextsOf(language));
+  const listed = (kind: Kind, id: string, list?: string): [string | undefined, Meaning] => [
+    list,
+    { kind, id },
+  ];
+
+  return phraseBook(language, [
+    ...subjects.map(([id, { words }]) => listed('subject', id, words)),
+    ...subjects.map(([id, { near }]) => listed('near', id, near)),
+    ...Object.entries(settings).map(([id, { words }]) => listed('setting', id, words)),
+    ...Object.entries(accessories).map(([id, { words }]) => listed('accessory', id, words)),
+    ...GRAMMAR_KINDS.map(kind => listed(kind, kind, grammarOf(language)[kind])),
+  ]);
+});
+
+/** What a mention names, as the first of these kinds that it can be. */
+export const idOf = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
+  kinds.flatMap(kind => mention?.meanings.filter(meaning => meaning.kind === kind) ?? []).at(0)?.id;
+
+export const is =
+  (...kinds: Kind[]) =>
+  (mention?: IdeaMention) =>
+    idOf(mention, ...kinds) !== undefined;
+
+export const isSubject = is('subject', 'near');
+export const isDrawable = is('subject', 'near', 'setting', 'accessory');

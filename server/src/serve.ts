@@ -1,0 +1,18 @@
+import { buildApp } from './app';
+import type { ReadyModels } from './models/Models';
+import type { Settings } from './settings';
+
+/** Listens until told to stop, and finishes the requests in hand first. */
+export async function serve(models: ReadyModels, settings: Settings) {
+  const app = await buildApp(models, settings);
+  const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+  console.log(`Linnet's backend is at ${address}`);
+
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, async () => {
+      await app.close();
+      // Also ends the worker processes and any model download.
+      process.exit(0);
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import { decoder as mp4Decoder } from '@audio/decode-mp4';
+import { decoder as wavDecoder, type AudioData } from '@audio/decode-wav';
+import { decoder as webmDecoder } from '@audio/decode-webm';
+import { parseBuffer } from 'music-metadata';
+import sherpa from 'sherpa-onnx-node';
+import { LIMITS } from '../../../common/api';
+import { Failure } from '../http/Failure';
+
+export const SAMPLE_RATE = 16_000;
+/** Less than this holds no word, and no audio at all crashes the recogniser. */
+const SHORTEST_SECONDS = 0.2;
+const RECORDING_RATES = { min: 8_000, max: 192_000 };
+const CHUNK_BYTES = 32_768;
+
+/** A recording as mono samples at the rate that the speech models take. */
+export async function readAudio(bytes: Uint8Array): Promise<Float32Array> {
+  const pieces = await decode(bytes).catch(error => {
+    throw error instanceof Failure ? error : new Failure('malformed', 'errors:audioCorrupt');
+  });
+  if (secondsOf(pieces) < SHORTEST_SECONDS) throw new Failure('malformed', 'errors:audioShort');
+
+  const { sampleRate } = pieces[0];
+  if (sampleRate < RECORDING_RATES.min || sampleRate > RECORDING_RATES.max) {
+    throw new Failure('malformed', 'errors:audioCorrupt');
+  }
+  const mono = Float32Array.from(pieces.flatMap(monoOf));
+  return new sherpa.LinearResampler(sampleRate, SAMPLE_RATE).flush(mono);
+}
+
+/** Decodes piece by piece, since a small file that states no length can hold hours. */
+async function decode(bytes: Uint8Array): Promise<AudioData[]> {
+  const { container = '', duration = 0 } = (await parseBuffer(bytes)).format;
+  refuseIfLong(duration);
+
+  const decoder = await decoderFor(container);
+  try {
+    const pieces: AudioData[] = [];
+    const keep = (piece: AudioData) => piece.channelData[0]?.length && pieces.push(piece);
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+      keep(await decoder.decode(bytes.subarray(start, start + CHUNK_BYTES)));
+      refuseIfLong(secondsOf(pieces));
+    }
+    keep(await decoder.flush());
+    return pieces;
+  } finally {
+    decoder.free();
+  }
+}
+
+function decoderFor(container: string) {
+  if (/WAVE/.test(container)) return wavDecoder();
+  if (/webm|matroska/i.test(container)) return webmDecoder();
+  if (/M4A|mp4|iso|3gp/i.test(container)) return mp4Decoder();
+  throw new Failure('malformed', 'errors:audioFormat');
+}
+
+function refuseIfLong(seconds: number) {
+  if (seconds > LIMITS.audioSeconds) throw new Failure('too_large', 'errors:audioLong');
+}
+
+const secondsOf = (pieces: AudioData[]) =>
+  pieces.reduce((sum, piece) => sum + piece.channelData[0].length / piece.sampleRate, 0);
+
+const monoOf = ({ channelData }: AudioData) =>
+  Array.from(
+    channelData[0],
+    (_, i) => channelData.reduce((sum, channel) => sum + channel[i], 0) / channelData.length,
+  );
