@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Size } from '../common/geometry';
+import { PAPER, RADIUS, SPACE } from '../constants/theme';
+import { useOneAtATime } from '../hooks/useOneAtATime';
+import { useToast } from '../hooks/useToast';
+import type { CameraControls } from '../services/camera';
+import type { Photo } from '../services/photo';
+import { CameraScreen } from './CameraScreen';
+import { fittedIn } from './Fitted';
+import { Header } from './Header';
+import { layout } from './layout';
+import { LiveCamera } from './LiveCamera';
+import { Footer } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const OUTLINE_SHARE = 0.86;
+const SHUTTER = 76;
+
+type Props = {
+  title: string;
+  hint: string;
+  /** The shape to line the subject up with. */
+  outline: Size;
+  /** A second action, beside the shutter. */
+  aside: ReactNode;
+  onPhoto(photo: Photo): void;
+};
+
+/** A whole screen for taking one photo. */
+export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [controls, setControls] = useState<CameraControls>();
+  const [shoot, isShooting] = useOneAtATime(async () =>
+    controls?.takePhoto().then(onPhoto, () => toast('photoFailed')),
+  );
+
+  return (
+    <CameraScreen>
+      <Header title={title} />
+      <LiveCamera onControls={setControls}>
+        {({ width, height }) => (
+          <View style={[layout.veil, layout.centred]}>
+            <View
+              style={[
+                styles.outline,
+                fittedIn({ width: width * OUTLINE_SHARE, height: height * OUTLINE_SHARE }, outline),
+              ]}
+            />
+          </View>
+        )}
+      </LiveCamera>
+      <Footer>
+        <Text variant="label" centred>
+          {hint}
+        </Text>
+        <View style={layout.row}>
+          <View style={layout.fill}>{aside}</View>
+          <Touchable
+            label={t('camera.shutter')}
+            disabled={!controls || isShooting}
+            onPress={shoot}
+            style={styles.shutter}
+          >
+            <View style={styles.shutterFace} />
+          </Touchable>
+          <View style={layout.fill} />
+        </View>
+      </Footer>
+    </CameraScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: {
+    borderWidth: 3,
+    borderStyle: 'dashed',
+    borderColor: PAPER.white,
+    borderRadius: RADIUS.inner,
+  },
+  shutter: {
+    width: SHUTTER,
+    height: SHUTTER,
+    padding: SPACE.xs,
+    borderWidth: 4,
+    borderColor: PAPER.white,
+    borderRadius: RADIUS.pill,
+  },
+  shutterFace: { flex: 1, backgroundColor: PAPER.white, borderRadius: RADIUS.pill },
+});

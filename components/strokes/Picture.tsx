@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { CANVAS, type Stroke } from '../../common/guide';
+import { PAPER } from '../../constants/theme';
+import { lookOf } from './look';
+
+/** In points. Thinner lines vanish from a thumbnail. */
+const THINNEST = { construction: 0.5, line: 1.2, shade: 0.3 };
+
+type Props = {
+  strokes: readonly Stroke[];
+  size: number;
+  /** Greys the strokes before this one, and colours the rest as new. */
+  newStrokeFrom?: number;
+};
+
+/** A still picture of strokes. */
+export const Picture = memo(function Picture({ strokes, size, newStrokeFrom }: Props) {
+  const colourOf = (index: number) => {
+    if (newStrokeFrom === undefined) return PAPER.ink;
+    return index < newStrokeFrom ? PAPER.earlierInk : PAPER.newInk;
+  };
+
+  // Hundreds of hatch lines make a handful of native views when those that look alike are joined.
+  const paths = new Map<string, { d: string; look: ReturnType<typeof lookOf> }>();
+  strokes.forEach(({ d, width, role = 'line' }, index) => {
+    const key = `${role} ${width} ${colourOf(index)}`;
+    const look = lookOf(role, colourOf(index), Math.max(width, (THINNEST[role] * CANVAS) / size));
+    paths.set(key, { look, d: (paths.get(key)?.d ?? '') + d });
+  });
+
+  return (
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <Svg width={size} height={size} viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
+        {[...paths].map(([key, { d, look }]) => (
+          <Path key={key} d={d} {...look} />
+        ))}
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,14 @@
+import { requiredContext } from './requiredContext';
+
+/** Lasts until the function that it gives is called. */
+type Hold = () => () => void;
+
+type FloatingLayer = {
+  /** Darkens the status bar, sheets and crayon box, to match a live camera. */
+  darken: Hold;
+  /** Hides the screens from screen readers while a sheet covers them. */
+  cover: Hold;
+};
+
+export const [FloatingLayerContext, useFloatingLayer] =
+  requiredContext<FloatingLayer>('floating layer');

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import type { Database } from '../services/storage/Database';
+import { useStorage } from './useStored';
+import { useToast } from './useToast';
+
+/** Runs a write at once. If it fails, as on a full disk, the user is told and the result is false. */
+export function useSave() {
+  const { db } = useStorage();
+  const toast = useToast();
+  return useCallback(
+    async (write: (db: Database) => unknown) => {
+      try {
+        await write(db);
+        return true;
+      } catch {
+        toast('saveFailed');
+        return false;
+      }
+    },
+    [db, toast],
+  );
+}

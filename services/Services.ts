@@ -1,0 +1,95 @@
+import type { ImageSourcePropType } from 'react-native';
+import type { Language } from '../common/languages';
+import type { Backend } from './backend';
+import type { Billing } from './billing';
+import type { Camera } from './camera';
+import type { Photo } from './photo';
+
+export type Unsubscribe = () => void;
+
+export type Microphone = {
+  /** Records until the signal aborts, and leaves no file behind. `onLevel` gets 0 to 1. */
+  record(until: AbortSignal, onLevel: (level: number) => void): Promise<Uint8Array<ArrayBuffer>>;
+};
+
+export type Speaker = {
+  /** Settles when the sound ends or the signal aborts, and leaves no file behind. */
+  play(wav: Uint8Array<ArrayBuffer>, signal: AbortSignal): Promise<void>;
+};
+
+export type SqlValue = string | number | null;
+export type SqliteFile = {
+  /** Runs one statement. */
+  execute(sql: string, values?: SqlValue[]): unknown[];
+  /** Closes the database and deletes its file. */
+  destroy(): void;
+};
+
+/** Paths are relative to the documents folder, which iOS moves on an update. */
+export type Files = {
+  write(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
+  readText(path: string): Promise<string | undefined>;
+  list(folder: string): Promise<string[]>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove(path: string): Promise<void>;
+  /** Removes recordings, speech and picked photos that a killed app left behind. */
+  clearTemporary(): Promise<void>;
+  uriOf(path: string): string;
+};
+
+export type Photos = {
+  /** Nothing when the user picks none. */
+  pickFromLibrary(): Promise<Photo | undefined>;
+  fromJpeg(base64: string): Promise<Photo>;
+  turnClockwise(photo: Photo): Promise<Photo>;
+};
+
+export type PermissionName = 'camera' | 'microphone';
+export type PermissionStatus = 'granted' | 'denied' | 'unasked';
+export type Permissions = {
+  statusOf(name: PermissionName): PermissionStatus;
+  request(name: PermissionName): Promise<void>;
+  subscribe(onChange: () => void): Unsubscribe;
+  openSystemSettings(): void;
+};
+
+export type Network = {
+  isOnline(): boolean;
+  subscribe(onChange: () => void): Unsubscribe;
+};
+
+/** Files that ship in the app. Each is read only when asked for. */
+export type Bundled = {
+  translations(language: Language): object;
+  lessonGuide(file: string): unknown;
+  lessonThumbnail(file: string): ImageSourcePropType;
+};
+
+export type Phone = {
+  languageTags: string[];
+  /** An ISO 3166 country code. */
+  region: string;
+  hideSplash(): void;
+  keepAwake(): Unsubscribe;
+  hapticTick(): void;
+  openLink(url: string): Promise<void>;
+  /** Takes over Android's back button. */
+  onBackButton(handle: () => void): Unsubscribe;
+};
+
+/** All that the app needs from outside. An entry point hands it to `<App>`. */
+export type Services = {
+  backend: Backend;
+  billing: Billing;
+  bundled: Bundled;
+  camera: Camera;
+  files: Files;
+  microphone: Microphone;
+  network: Network;
+  /** Gives the same connection until that one is destroyed. */
+  openSqlite(): SqliteFile;
+  permissions: Permissions;
+  phone: Phone;
+  photos: Photos;
+  speaker: Speaker;
+};
