@@ -1,0 +1,56 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Language } from '../../common/languages';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Mascot } from '../../components/Mascot';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
+import { useColumn } from '../../hooks/useColumn';
+import type { CoachState } from './Coach';
+
+type Props = {
+  text: string;
+  language?: Language;
+  mood?: CoachState;
+  /** The question that the text answers. */
+  question?: string;
+  onReplay?(): void;
+};
+
+export function CoachBubble({ text, language, mood, question, onReplay }: Props) {
+  const { t } = useTranslation();
+  const { isShort } = useColumn();
+  return (
+    <Card style={[layout.row, styles.bubble]}>
+      <Mascot size={isShort ? 36 : 46} mood={mood} />
+      <View style={layout.fill}>
+        {question && (
+          <Text variant="small" hint>
+            {t('common.quoted', { words: question })}
+          </Text>
+        )}
+        <Text variant={isShort ? 'body' : 'speech'} language={language}>
+          {text}
+        </Text>
+      </View>
+      {onReplay && (
+        <Button
+          shape="round"
+          kind="quiet"
+          icon={Volume2}
+          label={t('coach.sayAgain')}
+          onPress={onReplay}
+          style={styles.replay}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { gap: SPACE.s },
+  replay: { margin: -SPACE.s, alignSelf: 'flex-start' },
+});

@@ -1,0 +1,38 @@
+import Info from 'lucide-react-native/icons/info';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { Notice, type NoticeAction } from '../../components/Notice';
+import { MinutesNotice, type OpenDrawing } from '../minutes/MinutesNotice';
+import type { ScreenCoach } from './useCoach';
+
+type Props = OpenDrawing & {
+  coach: ScreenCoach;
+  /** Picks the words for being offline, which say what still works there. */
+  during: 'idea' | 'drawing' | 'review';
+  moreActions?: NoticeAction[];
+  onSuggestion?(idea: string): void;
+};
+
+/** Why the coach cannot help just now, if it cannot. */
+export function CoachNotice({ coach, during, moreActions = [], onSuggestion, ...drawing }: Props) {
+  const { t } = useTranslation();
+  if (!coach.isOnline)
+    return <Notice icon={WifiOff} text={t(`offline.${during}`)} actions={moreActions} />;
+  if (!coach.hasMinutes) return <MinutesNotice {...drawing} moreActions={moreActions} />;
+  if (!coach.trouble) return null;
+
+  const {
+    problem: { reason },
+    retry,
+  } = coach.trouble;
+  const { message, suggestions = [] } =
+    typeof reason === 'string' ? { message: t(`problem.${reason}`) } : reason;
+  const actions = [
+    ...(onSuggestion
+      ? suggestions.map(idea => ({ label: idea, onPress: () => onSuggestion(idea) }))
+      : []),
+    ...(retry ? [{ label: t('common.tryAgain'), onPress: retry }] : []),
+    ...moreActions,
+  ];
+  return <Notice icon={Info} text={message} actions={actions} />;
+}

@@ -1,0 +1,24 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { requiredContext } from '../../hooks/requiredContext';
+import { useServices } from '../../hooks/useServices';
+import { useStorage } from '../../hooks/useStored';
+import { Meter } from '../minutes/Meter';
+import { CoachAudio } from './CoachAudio';
+
+/** What all screens' coaches share. */
+export const [SharedCoachContext, useSharedCoach] = requiredContext<{
+  audio: CoachAudio;
+  meter: Meter;
+}>('coach');
+
+export function CoachProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const { db } = useStorage();
+  const shared = useMemo(
+    () => ({ audio: new CoachAudio(services), meter: new Meter(db) }),
+    [db, services],
+  );
+  // The store can report a purchase at any time, whichever screen is open.
+  useEffect(() => services.billing.onEntitlementChange(shared.meter.credit), [services, shared]);
+  return <SharedCoachContext value={shared}>{children}</SharedCoachContext>;
+}

@@ -1,0 +1,93 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import type { Language } from '../../common/languages';
+import { useAppState, useIsInFront } from '../../hooks/useIsInFront';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useProfile } from '../../hooks/useProfile';
+import { useSave } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import type { Backend } from '../../services/backend';
+import { Problem } from '../../services/Problem';
+import { useMinutesLeft } from '../minutes/useMinutesLeft';
+import { Coach } from './Coach';
+import { useSharedCoach } from './CoachProvider';
+
+export type ScreenCoach = ReturnType<typeof useCoach>;
+
+const LEVEL_EASE_MS = 90;
+
+/** A coach for one screen. It falls silent when the screen is left or the app is interrupted. */
+export function useCoach(sessionId?: string) {
+  const { backend } = useServices();
+  const { audio, meter } = useSharedCoach();
+  const profile = useProfile();
+  const save = useSave();
+  const [coach] = useState(
+    () => new Coach(audio, backend, ms => void save(() => meter.count(ms, sessionId))),
+  );
+  const state = useSyncExternalStore(coach.subscribe, coach.state);
+  const [trouble, setTrouble] = useState<{ problem: Problem; retry?: () => void }>();
+  const voiceLevel = useSharedValue(0);
+
+  const isInFront = useIsInFront();
+  const isAttended = useAppState() !== 'inactive' && isInFront;
+  useEffect(() => (isAttended ? coach.stop : undefined), [coach, isAttended]);
+
+  const isOnline = useIsOnline();
+  const hasMinutes = useMinutesLeft() > 0;
+  const isAvailable = isOnline && hasMinutes;
+  const speechOf = (text: string, language = profile.language) => ({
+    text,
+    language,
+    rate: profile.voiceRate,
+  });
+
+  async function attempt<Result>(
+    turn: () => Promise<Result | undefined>,
+    onDone?: (result: Result) => void,
+    canRetry = true,
+  ) {
+    if (!isAvailable) return;
+    setTrouble(undefined);
+    try {
+      const result = await turn();
+      if (result !== undefined) onDone?.(result);
+    } catch (error) {
+      const problem = Problem.from(error);
+      const retry = () => void attempt(turn, onDone);
+      setTrouble({ problem, retry: canRetry && !problem.refusal ? retry : undefined });
+      // A refusal is read out for those who cannot read. If that fails too, it is still on screen.
+      if (problem.refusal) coach.say(speechOf(problem.refusal), { isFree: true }).catch(() => {});
+    }
+  }
+
+  return {
+    state,
+    trouble,
+    voiceLevel,
+    isOnline,
+    hasMinutes,
+    isAvailable,
+    stop: coach.stop,
+    forgetTrouble: () => setTrouble(undefined),
+    finishListening: coach.finishListening,
+    listen(onHeard: (text: string) => void) {
+      const showLevel = (level: number) =>
+        voiceLevel.set(withTiming(level, { duration: LEVEL_EASE_MS }));
+      void attempt(() => coach.listen(profile.language, showLevel), onHeard, false);
+    },
+    request<Reply>(
+      send: (backend: Backend, signal: AbortSignal) => Promise<Reply>,
+      onReply: (reply: Reply) => void,
+    ) {
+      void attempt(() => coach.request(send), onReply);
+    },
+    say(text: string, language?: Language) {
+      coach.stop();
+      void attempt(() => coach.say(speechOf(text, language)));
+    },
+    prepare(text: string, language?: Language) {
+      if (isAvailable) void audio.fetchSpeech(speechOf(text, language));
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardButton } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
+import { useColumn } from '../../hooks/useColumn';
+import { useStored } from '../../hooks/useStored';
+import { countArtworks, newestArtworks } from '../../services/storage/artworks';
+import { Framed, FramedArtwork } from '../museum/Framed';
+
+const SHOWN = 3;
+const EMPTY_FRAME = { width: 64, height: 72 };
+
+export function MuseumCard({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const count = useStored('artworks', countArtworks);
+  const latest = useStored('artworks', newestArtworks, SHOWN);
+  const side = (useColumn().width - (SHOWN + 1) * SPACE.m) / SHOWN - 1;
+  const summary = count > 0 ? t('museum.drawings', { count }) : t('museum.empty');
+
+  return (
+    <CardButton label={`${t('museum.title')}, ${summary}`} onPress={onPress} style={layout.stack}>
+      <View style={[layout.row, { gap: SPACE.xs }]}>
+        <Text variant="label" style={layout.share}>
+          {t('museum.title')}
+        </Text>
+        {count > 0 && (
+          <Text variant="small" hint>
+            {summary}
+          </Text>
+        )}
+        <Icon icon={ChevronRight} size={18} />
+      </View>
+      <View style={layout.row}>
+        {latest.map(artwork => (
+          <FramedArtwork key={artwork.id} artwork={artwork} room={{ width: side, height: side }} />
+        ))}
+        {count === 0 && (
+          <>
+            <Framed display="frame_wood" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
+            <Text hint style={layout.fill}>
+              {summary}
+            </Text>
+          </>
+        )}
+      </View>
+    </CardButton>
+  );
+}

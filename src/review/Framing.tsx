@@ -1,0 +1,116 @@
+import Camera from 'lucide-react-native/icons/camera';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { layout } from '../../components/layout';
+import { Body, Footer, Screen } from '../../components/Screen';
+import { SPACE } from '../../constants/theme';
+import { useColumn } from '../../hooks/useColumn';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useSave } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { useStack } from '../../navigation/routes';
+import { dataUriOf, type Photo } from '../../services/photo';
+import { hangArtwork, type Display } from '../../services/storage/artworks';
+import type { GuideRecord } from '../../services/storage/guides';
+import { readSession, type Session } from '../../services/storage/sessions';
+import { CoachBubble } from '../coach/CoachBubble';
+import { CoachNotice } from '../coach/CoachNotice';
+import { useCoach } from '../coach/useCoach';
+import { Framed } from '../museum/Framed';
+import { DisplayChoices } from './DisplayChoices';
+import { useReview } from './useReview';
+
+type Props = { session: Session; guide: GuideRecord; photo: Photo; onRetake(): void };
+
+/** The photographed drawing, what the coach sees in it, and the choice of how to hang it. */
+export function Framing({ session, guide, photo, onRetake }: Props) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const column = useColumn();
+  const navigation = useStack();
+  const { files } = useServices();
+  const save = useSave();
+  const coach = useCoach(session.id);
+  const { picture, verdict, turn } = useReview(photo, guide, coach);
+  const [display, setDisplay] = useState<Display>('frame_wood');
+  const isLooking = coach.state === 'thinking';
+  const uri = dataUriOf(picture.base64);
+
+  const [hang, isHanging] = useOneAtATime(() =>
+    save(async db => {
+      // The button can still be tapped while this screen slides away.
+      if (readSession(db, session.id).state === 'finished') return;
+      await hangArtwork(db, files, {
+        picture,
+        session,
+        display,
+        feedback: verdict?.seesDrawing ? verdict.feedback : '',
+      });
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Home' }, { name: 'Museum', params: { celebrates: true } }],
+      });
+    }),
+  );
+
+  return (
+    <Screen ground={theme.wall}>
+      <Header title={t('review.yourDrawing')}>
+        <Button
+          shape="round"
+          kind="neutral"
+          icon={RotateCw}
+          label={t('review.rotate')}
+          disabled={isLooking}
+          onPress={turn}
+        />
+      </Header>
+      <Body>
+        <View style={[layout.centred, styles.wall]}>
+          <Framed
+            uri={uri}
+            display={display}
+            shape={picture}
+            room={{
+              width: column.width - SPACE.xl,
+              height: column.screenHeight * (column.isShort ? 0.33 : 0.42),
+            }}
+          />
+        </View>
+        <DisplayChoices uri={uri} shape={picture} chosen={display} onChoose={setDisplay} />
+        {isLooking && <CoachBubble mood="thinking" text={t('review.looking')} />}
+        {verdict && (
+          <CoachBubble
+            mood={coach.state}
+            text={verdict.feedback}
+            onReplay={() => coach.say(verdict.feedback)}
+          />
+        )}
+        <CoachNotice
+          coach={coach}
+          during="review"
+          guideLevel={guide.level}
+          sessionId={session.id}
+        />
+      </Body>
+      <Footer>
+        <View style={[layout.columns, { gap: SPACE.s }]}>
+          <Button kind="secondary" icon={Camera} label={t('review.retake')} onPress={onRetake} />
+          <Button
+            label={t(verdict?.seesDrawing === false ? 'review.hangAnyway' : 'review.hang')}
+            isBusy={isHanging}
+            onPress={hang}
+            style={layout.fill}
+          />
+        </View>
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wall: { flexGrow: 1, paddingVertical: SPACE.s } });

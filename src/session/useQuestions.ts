@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+import { LIMITS, type CoachReply } from '../../common/api';
+import { youngerLevel } from '../../common/levels';
+import { useProfile } from '../../hooks/useProfile';
+import { useSave } from '../../hooks/useSave';
+import type { GuideRecord } from '../../services/storage/guides';
+import { addChatTurns, type ChatTurn, type Session } from '../../services/storage/sessions';
+import type { ScreenCoach } from '../coach/useCoach';
+
+type Context = {
+  session: Session;
+  guide: GuideRecord;
+  coach: ScreenCoach;
+  moves: Record<NonNullable<CoachReply['action']>, () => void>;
+};
+
+/** Questions to the coach. Each step starts a new conversation, so that "it" never means an old part. */
+export function useQuestions({ session, guide, coach, moves }: Context) {
+  const profile = useProfile();
+  const save = useSave();
+  const [conversation, setConversation] = useState({
+    step: session.currentStep,
+    turns: [] as ChatTurn[],
+  });
+  const [isTyping, setIsTyping] = useState(false);
+  /** What has been typed stays until it has been answered. */
+  const draft = useRef('');
+
+  const { step, turns } = conversation;
+  if (step !== session.currentStep) setConversation({ step: session.currentStep, turns: [] });
+
+  function ask(text: string) {
+    setIsTyping(false);
+    const question = {
+      sessionId: session.id,
+      text,
+      level: youngerLevel(profile.level, guide.level),
+      language: profile.language,
+      guide: { title: guide.title, steps: guide.steps },
+      step,
+      turns: turns.slice(-LIMITS.chatTurns),
+    };
+    coach.request(
+      (backend, signal) => backend.coach(question, signal),
+      ({ reply, action }) => {
+        const exchange: ChatTurn[] = [
+          { role: 'user', text },
+          { role: 'coach', text: reply },
+        ];
+        void save(db => addChatTurns(db, session.id, exchange));
+        draft.current = '';
+        setConversation({ step, turns: action ? [] : [...turns, ...exchange] });
+        if (action) moves[action]();
+        else coach.say(reply);
+      },
+    );
+  }
+
+  const [asked, answered] = turns.slice(-2);
+  const latest = turns.length > 0 ? { question: asked.text, answer: answered.text } : undefined;
+  return { ask, latest, draft, isTyping, setIsTyping };
+}

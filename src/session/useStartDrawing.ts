@@ -1,0 +1,20 @@
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useSave } from '../../hooks/useSave';
+import { useServices } from '../../hooks/useServices';
+import { useStack } from '../../navigation/routes';
+import type { Photo } from '../../services/photo';
+import { saveGuide, type GuideRecord } from '../../services/storage/guides';
+import { openSession, type Mode } from '../../services/storage/sessions';
+
+export function useStartDrawing() {
+  const navigation = useStack();
+  const { files } = useServices();
+  const save = useSave();
+  const [start] = useOneAtATime((guide: GuideRecord, mode: Mode, photo?: Photo) =>
+    save(async db => {
+      await saveGuide(db, files, guide, photo);
+      navigation.navigate('Drawing', { sessionId: openSession(db, guide.id, mode).id });
+    }),
+  );
+  return start;
+}

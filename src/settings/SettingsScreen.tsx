@@ -1,0 +1,91 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Languages from 'lucide-react-native/icons/languages';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../common/languages';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Header } from '../../components/Header';
+import { LanguageChoices } from '../../components/LanguageChoices';
+import { LevelPills } from '../../components/LevelPills';
+import { Menu, MenuRow } from '../../components/Menu';
+import { Body, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useSave } from '../../hooks/useSave';
+import { useStorage } from '../../hooks/useStored';
+import { useTheme } from '../../hooks/useTheme';
+import { version } from '../../package.json';
+import { GrownUpLinks } from '../grownUp/GrownUpLinks';
+import { useVisitStore } from '../minutes/useVisitStore';
+import { useBalanceInWords } from './useBalanceInWords';
+import { VoiceSpeed } from './VoiceSpeed';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  const { eraseEverything } = useStorage();
+  const save = useSave();
+  const visitStore = useVisitStore();
+  const balance = useBalanceInWords();
+  const [sheet, setSheet] = useState<'language' | 'erase'>();
+  const closeSheet = () => setSheet(undefined);
+
+  return (
+    <Screen>
+      <Header title={t('settings.title')} />
+      <Body>
+        <Menu>
+          <MenuRow
+            icon={Languages}
+            label={t('settings.language')}
+            detail={LANGUAGE_NAMES[profile.language]}
+            onPress={() => setSheet('language')}
+          />
+          <MenuRow icon={Clock} label={t('store.title')} detail={balance} onPress={visitStore} />
+        </Menu>
+        <Text variant="label" role="heading">
+          {t('settings.level')}
+        </Text>
+        <LevelPills chosen={profile.level} onChoose={level => updateProfile({ level })} />
+        <VoiceSpeed />
+        <Text variant="label" role="heading">
+          {t('grownUp.title')}
+        </Text>
+        <GrownUpLinks />
+        <Menu>
+          <MenuRow
+            icon={Trash}
+            colour={theme.dangerText}
+            label={t('settings.erase')}
+            onPress={() => setSheet('erase')}
+          />
+        </Menu>
+        <Text variant="small" hint centred>
+          {t('settings.version', { version })}
+        </Text>
+      </Body>
+
+      {sheet === 'language' && (
+        <BottomSheet title={t('settings.language')} onClose={closeSheet}>
+          <LanguageChoices
+            chosen={profile.language}
+            onChoose={language => updateProfile({ language }).then(closeSheet)}
+          />
+        </BottomSheet>
+      )}
+      {sheet === 'erase' && (
+        <ConfirmSheet
+          title={t('settings.eraseQuestion')}
+          text={t('settings.eraseText')}
+          confirmLabel={t('settings.eraseConfirm')}
+          onConfirm={() => save(eraseEverything)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { BackButton, Header } from '../../components/Header';
+import { LanguageChoices } from '../../components/LanguageChoices';
+import { layout } from '../../components/layout';
+import { Mascot } from '../../components/Mascot';
+import { Body, Footer, Screen } from '../../components/Screen';
+import { StepBars } from '../../components/StepBars';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
+import { LevelChoices } from './LevelChoices';
+import { PermissionReasons } from './PermissionReasons';
+
+const PAGES = ['language', 'level', 'permissions'] as const;
+
+export function SetupScreen() {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  const [index, setIndex] = useState(0);
+  const page = PAGES[index];
+  const goBack = index > 0 ? () => setIndex(index - 1) : undefined;
+  useBackButton(goBack);
+  useAnnouncement(t(`setup.${page}.title`));
+
+  const [finish, isFinishing] = useOneAtATime(async () => {
+    // The phone shows one prompt at a time. However each ends, Home offers a way on.
+    await Promise.allSettled([permissions.request('microphone')]);
+    await Promise.allSettled([permissions.request('camera')]);
+    await updateProfile({ setupDone: true });
+  });
+
+  return (
+    <Screen>
+      <Header
+        leading={goBack ? <BackButton onPress={goBack} /> : null}
+        title={<StepBars step={index} steps={PAGES.length} />}
+      />
+      <Body key={page}>
+        <View style={layout.row}>
+          <Mascot size={64} />
+          <Text variant="title" role="heading" style={layout.fill}>
+            {t(`setup.${page}.title`)}
+          </Text>
+        </View>
+        <Text hint>{t(`setup.${page}.text`)}</Text>
+        {page === 'language' && (
+          <LanguageChoices
+            chosen={profile.language}
+            onChoose={language => updateProfile({ language })}
+          />
+        )}
+        {page === 'level' && (
+          <LevelChoices chosen={profile.level} onChoose={level => updateProfile({ level })} />
+        )}
+        {page === 'permissions' && <PermissionReasons />}
+      </Body>
+      <Footer>
+        <Button
+          label={t('common.continue')}
+          isBusy={isFinishing}
+          onPress={page === 'permissions' ? finish : () => setIndex(index + 1)}
+        />
+      </Footer>
+    </Screen>
+  );
+}

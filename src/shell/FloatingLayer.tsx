@@ -1,0 +1,57 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../components/layout';
+import { Toast } from '../../components/Toast';
+import { HEADER_HEIGHT, SPACE } from '../../constants/theme';
+import { useFleeting } from '../../hooks/useFleeting';
+import { FloatingLayerContext } from '../../hooks/useFloatingLayer';
+import { AlwaysDarkContext, useTheme } from '../../hooks/useTheme';
+import { ToastContext, type ToastKey } from '../../hooks/useToast';
+import { Crayons } from '../crayons/Crayons';
+
+const TOAST_MS = 4000;
+
+/** What floats above the screens, from the bottom up: sheets, a toast, and the crayons. */
+export function FloatingLayer({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { top } = useSafeAreaInsets();
+  const [toast, showToast] = useFleeting<ToastKey>(TOAST_MS);
+  const [isDarkened, darken] = useHold();
+  const [isCovered, cover] = useHold();
+  const layer = useMemo(() => ({ darken, cover }), [darken, cover]);
+
+  return (
+    <FloatingLayerContext value={layer}>
+      <ToastContext value={showToast}>
+        <AlwaysDarkContext value={isDarkened}>
+          <StatusBar barStyle={isDarkened || theme.isDark ? 'light-content' : 'dark-content'} />
+          <PortalProvider>
+            <View aria-hidden={isCovered} collapsable={false} style={layout.fill}>
+              <AlwaysDarkContext value={false}>{children}</AlwaysDarkContext>
+            </View>
+          </PortalProvider>
+          {toast && (
+            <View style={[layout.veil, { top: top + HEADER_HEIGHT, paddingHorizontal: SPACE.l }]}>
+              <Toast text={t(`toast.${toast}`)} />
+            </View>
+          )}
+          <Crayons />
+        </AlwaysDarkContext>
+      </ToastContext>
+    </FloatingLayerContext>
+  );
+}
+
+/** True while anybody holds it. */
+function useHold() {
+  const [holders, setHolders] = useState(0);
+  const hold = useCallback(() => {
+    setHolders(count => count + 1);
+    return () => setHolders(count => count - 1);
+  }, []);
+  return [holders > 0, hold] as const;
+}

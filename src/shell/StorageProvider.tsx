@@ -1,0 +1,43 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { preferredLanguage } from '../../common/languages';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../hooks/useServices';
+import { StorageContext } from '../../hooks/useStored';
+import type { Database } from '../../services/storage/Database';
+import { openDatabase, orderErase } from '../../services/storage/openDatabase';
+import { Localised } from './Localised';
+import { RecoveryScreen } from './RecoveryScreen';
+
+export function StorageProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const [db, setDb] = useState<Database | 'opening' | 'failed'>('opening');
+
+  useEffect(() => {
+    if (typeof db !== 'string') return () => db.close();
+    if (db === 'opening') {
+      void openDatabase(services)
+        .then(setDb, () => setDb('failed'))
+        .then(services.phone.hideSplash);
+    }
+  }, [db, services]);
+
+  const storage = useMemo(() => {
+    if (typeof db === 'string') return undefined;
+    return {
+      db,
+      async eraseEverything() {
+        await orderErase(db, services.files);
+        // The whole app unmounts first, which ends every request and sound.
+        setDb('opening');
+      },
+    };
+  }, [db, services]);
+
+  if (storage) return <StorageContext value={storage}>{children}</StorageContext>;
+  if (db === 'opening') return <Screen />;
+  return (
+    <Localised language={preferredLanguage(services.phone.languageTags)}>
+      <RecoveryScreen cause="storage" resetErrorBoundary={() => setDb('opening')} />
+    </Localised>
+  );
+}

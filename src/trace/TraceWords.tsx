@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout } from '../../components/layout';
+import { Mascot } from '../../components/Mascot';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SPACE, TOUCH } from '../../constants/theme';
+import { useColumn } from '../../hooks/useColumn';
+import { useCoachWords } from '../session/useCoachWords';
+import type { Drawing } from '../session/useDrawing';
+
+/** The step's instruction, under the coach's latest answer if there is one. */
+export function TraceWords({ drawing }: { drawing: Drawing }) {
+  const { t } = useTranslation();
+  const { guide, step, coach, showing } = drawing;
+  const words = useCoachWords(drawing);
+  const variant = useColumn().isNarrow ? 'small' : 'body';
+  return (
+    <View style={[layout.fill, styles.row]}>
+      <Touchable
+        label={t('session.showAgain')}
+        onPress={drawing.repeat}
+        style={[layout.centred, styles.mascot]}
+      >
+        <Mascot size={38} mood={coach.state} />
+      </Touchable>
+      <ScrollView
+        key={`${showing} ${words?.text}`}
+        persistentScrollbar
+        contentContainerStyle={styles.words}
+      >
+        {words?.question && (
+          <Text variant="small" hint>
+            {t('common.quoted', { words: words.question })}
+          </Text>
+        )}
+        {words && <Text variant={variant}>{words.text}</Text>}
+        <Text variant={variant} hint={Boolean(words)} language={guide.language}>
+          {step.instruction}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.xs },
+  mascot: { width: TOUCH.least },
+  words: { flexGrow: 1, justifyContent: 'center' },
+});
