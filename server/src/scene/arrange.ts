@@ -1,8 +1,8 @@
-import { centreOf } from '../../../common/geometry';
+import { centreOf, type Box } from '../../../common/geometry';
 import { extentOf } from '../drawing/sketch';
 import type { Subject } from '../sketchbook/subjects';
 import type { Cast } from './cast';
-import { baseOf, bottomOf, placed } from './moves';
+import { baseOf, bottomOf, extentOfAll, placed } from './moves';
 import type { Setting } from './props';
 import { HIGHEST_FEET, supportOf, type Stage } from './stage';
 
@@ -13,9 +13,6 @@ const ROW_STAGGER = 380;
 
 /** One row reads best, so two must make the figures this much bigger. */
 const WORTH_TWO_ROWS = 1.12;
-
-const extentOfAll = (figures: Subject[]) =>
-  extentOf({ shapes: figures.flatMap(figure => figure.shapes) });
 
 /** Lays the figures out on the stage, apart from each other and as large as they can be. */
 export function arranged({ main, others }: Cast, stage: Stage, setting?: Setting): Subject[] {
@@ -29,11 +26,13 @@ export function arranged({ main, others }: Cast, stage: Stage, setting?: Setting
     ([a], [b]) => Number(isAloft(a)) - Number(isAloft(b)) || a.size - b.size,
   );
   const twoRows = inTwoRows(front, back);
+  const gain = scaleToFit(stage, extentOfAll(twoRows)) / scaleToFit(stage, extentOfAll(oneRow));
+  if (gain < WORTH_TWO_ROWS) return fittedTo(stage, oneRow);
+
   const staged = fittedTo(stage, twoRows);
   const isGrounded = (figure: Subject) => bottomOf(extentOf(figure)) >= HIGHEST_FEET;
   const hasFooting = !setting || staged.every(figure => isAloft(figure) || isGrounded(figure));
-  const isWorthIt = scaleToFit(stage, twoRows) > scaleToFit(stage, oneRow) * WORTH_TWO_ROWS;
-  return hasFooting && isWorthIt ? staged : fittedTo(stage, oneRow);
+  return hasFooting ? staged : fittedTo(stage, oneRow);
 }
 
 /** Side by side. Fliers rise above the rest; where all fly, every other one does. */
@@ -59,13 +58,13 @@ function inTwoRows(front: Subject[], back: Subject[]) {
   return [...frontRow, ...backRow.map(figure => placed(figure, from, to))];
 }
 
-function scaleToFit(stage: Stage, figures: Subject[]) {
-  const { width, height } = extentOfAll(figures);
-  return Math.min(1, stage.width / width, stage.height / height);
-}
+const scaleToFit = (stage: Stage, { width, height }: Box) =>
+  Math.min(1, stage.width / width, stage.height / height);
 
 function fittedTo(stage: Stage, figures: Subject[]) {
-  const pinOf = stage.isStoodOn ? baseOf : centreOf;
-  const [from, scale] = [pinOf(extentOfAll(figures)), scaleToFit(stage, figures)];
-  return figures.map(figure => placed(figure, from, pinOf(stage), scale));
+  const { pinOf } = stage;
+  const group = extentOfAll(figures);
+  return figures.map(figure =>
+    placed(figure, pinOf(group), pinOf(stage), scaleToFit(stage, group)),
+  );
 }

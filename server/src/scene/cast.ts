@@ -3,10 +3,9 @@ import { reachesLevel, type Level } from '../../../common/levels';
 import { subjectAt, type Subject } from '../sketchbook/subjects';
 import { dressed, wearableBy } from './dress';
 import type { Figure, Idea } from './idea';
-import { mirrored, placed } from './moves';
-import { seated } from './ride';
+import { mirrored, ORIGIN, placed } from './moves';
+import { carrying, seated } from './ride';
 
-const ORIGIN = { x: 0, y: 0 };
 /** Beside a house, a mouse must still be big enough to draw. */
 const SMALLEST_BESIDE = 0.42;
 /** A study of this `data-size` or more is a whole view, such as a sunset. */
@@ -83,15 +82,6 @@ function rideOf(rider: Subject, asked: Figure['count'], carrier: Subject, carrie
     return { figures, riderCount, carrierCount };
   }
   return undefined;
-}
-
-function carrying(carrier: Subject, riders: Subject[]): Subject {
-  const aloft = riders.flatMap(rider => rider.shapes).filter(shape => shape.shade !== 'cast');
-  return {
-    ...carrier,
-    shapes: [...carrier.shapes, ...aloft],
-    steps: [...riders[0].steps, ...carrier.steps],
-  };
 }
 
 /** Two general steps. Its own five or six would be merged until most went unsaid. */

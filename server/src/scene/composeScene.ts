@@ -1,4 +1,4 @@
-import { clamp } from '../../../common/geometry';
+import { clamp, type Point } from '../../../common/geometry';
 import { CANVAS } from '../../../common/guide';
 import type { Level } from '../../../common/levels';
 import { moveSketch, type Shape, type Sketch } from '../drawing/sketch';
@@ -7,16 +7,17 @@ import { arranged } from './arrange';
 import { castOf, drawableOf, type Cast } from './cast';
 import { frameOf } from './extras';
 import type { Idea } from './idea';
-import { mirrored } from './moves';
+import { isPartOf, mirrored, placed, shapesOf } from './moves';
 import { settingAt, type Setting } from './props';
 import { sceneryAround, type Scenery } from './scenery';
 import { stageFor } from './stage';
 import { lookOf, varied, type Look } from './vary';
 
-/** Figures that crowd their setting out step back by this much, again and again. */
-const STEP_BACK = 0.9;
-const SMALLEST_SIZE = 0.6;
+const STEP_BACK = 0.87;
+const MOST_STEPS_BACK = 3;
 const EDGE = 5;
+/** Both a subject and a part of some settings. */
+const ONE_TO_A_SKY = ['sun', 'moon'];
 
 type Layout = { figures: Subject[]; scenery: Scenery };
 
@@ -32,7 +33,7 @@ export function composeScene(
   const cast = castOf(varied(drawableOf(idea, level), level, attempt), level);
   const { figures, scenery } = layOut(cast, lookOf(cast.drawn, attempt), settingOf(cast, level));
 
-  const figureShapes = figures.flatMap(figure => figure.shapes);
+  const figureShapes = shapesOf(figures);
   const named = namedApartFrom(figureShapes);
   const figureSteps = [...cast.main, ...cast.others].flatMap(figure => figure.steps);
   const sketch = {
@@ -43,11 +44,20 @@ export function composeScene(
   return { sketch: keptOnCanvas(sketch), drawn: cast.drawn };
 }
 
-function settingOf({ main: [first], drawn: { setting } }: Cast, level: Level) {
-  if (!setting) return undefined;
+function settingOf({ main: [first], drawn }: Cast, level: Level): Setting | undefined {
+  if (!drawn.setting) return undefined;
   // In the sea, a dolphin leaps over the waves and an octopus stays under them.
   const staysUnder = first.lives === 'water' && first.settings[0] === 'underwater';
-  return settingAt(level, setting === 'sea' && staysUnder ? 'underwater' : setting);
+  const setting = settingAt(
+    level,
+    drawn.setting === 'sea' && staysUnder ? 'underwater' : drawn.setting,
+  );
+
+  const doubled = ONE_TO_A_SKY.filter(
+    id => id === drawn.main.subject || id === drawn.other?.subject,
+  );
+  const spareSteps = setting.shapes.filter(isPartOf(doubled)).map(shape => shape.step);
+  return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
 }
 
 function layOut(cast: Cast, look: Look, setting?: Setting): Layout {
@@ -60,10 +70,20 @@ function layOut(cast: Cast, look: Look, setting?: Setting): Layout {
     const steps = behind.map(shape => shape.step);
     return { figures, scenery: { behind, inFront: [], steps, isWhole: true } };
   }
-  const scenery = sceneryAround(figures, facing(setting));
-  const size = look.size * STEP_BACK;
-  if (scenery.isWhole || size < SMALLEST_SIZE) return { figures, scenery };
-  return layOut(cast, { ...look, size }, setting);
+  return makeRoomFor(facing(setting), figures, { x: CANVAS / 2, y: stage.pinOf(stage).y });
+}
+
+/** Figures that crowd out a step of their setting shrink towards `pin` until it fits. */
+function makeRoomFor(
+  setting: Setting,
+  figures: Subject[],
+  pin: Point,
+  triesLeft = MOST_STEPS_BACK,
+): Layout {
+  const scenery = sceneryAround(figures, setting);
+  if (scenery.isWhole || triesLeft === 0) return { figures, scenery };
+  const smaller = figures.map(figure => placed(figure, pin, pin, STEP_BACK));
+  return makeRoomFor(setting, smaller, pin, triesLeft - 1);
 }
 
 /** Gives a part of the scenery the first number that no figure's part of that name has. */

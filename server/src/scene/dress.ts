@@ -3,12 +3,16 @@ import type { Level } from '../../../common/levels';
 import { densify, regionInside, type Region } from '../drawing/regions';
 import { extentOf, moveSketch, type Anchor, type Shape, type Sketch } from '../drawing/sketch';
 import type { Subject } from '../sketchbook/subjects';
-import { bottomOf, hasPart, isOutline } from './moves';
+import { bottomOf, hasPart, isOutline, isPartOf } from './moves';
 import { accessoryAt, type Accessory } from './props';
 
 const SAMPLE_GAP = 12;
+/** How much of a string or handle, from the grip up, may be stretched. */
+const STRETCHY_LENGTH = 450;
+/** Wings and capes follow a sloping back only this far, or they would droop. */
+const BACK_TILT = 0.4;
 /** In degrees from upright, away from the body. The last ones lean across it. */
-const LEANS = [12, 24, 36, 48, 60, 72, 84, -24, -48, -72];
+const LEANS = [0, 12, 24, 36, 48, 60, 72, 84, -24, -48, -72];
 
 const middleOf = ([left, right]: Anchor) => between(left, right, 0.5);
 const tiltOf = ([left, right]: Anchor) => Math.atan2(right.y - left.y, right.x - left.x);
@@ -40,15 +44,26 @@ function wearing(subject: Subject, accessory: Accessory): Subject {
   if (!anchor) return subject;
   const shapes =
     accessory.wornOn === 'hand'
-      ? heldClearOf(subject, accessory, anchor)
-      : fittedTo(anchor, accessory, tiltOf(anchor));
+      ? heldClearOf(subject, raisedOver(subject, accessory, anchor), anchor)
+      : fittedTo(anchor, accessory, tiltOf(anchor) * (accessory.wornOn === 'back' ? BACK_TILT : 1));
 
   if (accessory.layer === 'behind') {
     const steps = [...subject.steps, ...accessory.steps];
     return { ...subject, steps, shapes: [...shapes, ...subject.shapes] };
   }
   const steps = subject.steps.toSpliced(turnOf(shapes, subject), 0, ...accessory.steps);
-  return { ...subject, steps, shapes: [...subject.shapes, ...shapes] };
+  return {
+    ...subject,
+    steps,
+    shapes: subject.shapes.toSpliced(depthOf(accessory, subject), 0, ...shapes),
+  };
+}
+
+/** What is worn on the back lies over the body, but must not hide the head. */
+function depthOf({ wornOn }: Accessory, { shapes }: Sketch) {
+  const head = shapes.findIndex(isPartOf(['head']));
+  const isOverBody = head > shapes.findLastIndex(isPartOf(['body']));
+  return wornOn === 'back' && isOverBody ? head : shapes.length;
 }
 
 /** A hat leaves a gap in the head, so it is taught straight after the first step that it hides. */
@@ -60,15 +75,30 @@ function turnOf(worn: Shape[], { steps, shapes }: Sketch) {
   return firstHidden < 0 ? steps.length : firstHidden + 1;
 }
 
+const scaleOn = (anchor: Anchor, { grip, shortest, longest }: Accessory) =>
+  clamp(distance(...anchor), shortest, longest) / distance(...grip);
+
 function fittedTo(anchor: Anchor, accessory: Accessory, radians: number): Shape[] {
-  const { grip, shortest, longest } = accessory;
-  const scale = clamp(distance(...anchor), shortest, longest) / distance(...grip);
+  const scale = scaleOn(anchor, accessory);
   const [cos, sin] = [Math.cos(radians) * scale, Math.sin(radians) * scale];
-  const [from, to] = [middleOf(grip), middleOf(anchor)];
+  const [from, to] = [middleOf(accessory.grip), middleOf(anchor)];
   return moveSketch(accessory, ({ x, y }) => ({
     x: to.x + (x - from.x) * cos - (y - from.y) * sin,
     y: to.y + (x - from.x) * sin + (y - from.y) * cos,
   })).shapes;
+}
+
+/** Lets out a string or a handle until the thing is overhead, even when a low paw holds it. */
+function raisedOver(holder: Subject, accessory: Accessory, hand: Anchor): Accessory {
+  if (accessory.overhead === undefined) return accessory;
+  const grip = middleOf(accessory.grip).y;
+  const wanted = middleOf(hand).y - extentOf(holder).y + accessory.overhead;
+  const lacking = wanted / scaleOn(hand, accessory) - (grip - extentOf(accessory).y);
+  const extra = Math.max(lacking, -STRETCHY_LENGTH / 2);
+  return moveSketch(accessory, ({ x, y }) => ({
+    x,
+    y: y - extra * clamp((grip - y) / STRETCHY_LENGTH, 0, 1),
+  }));
 }
 
 /** Leans a held thing no further than it must to keep off its holder and the ground. */

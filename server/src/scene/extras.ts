@@ -9,6 +9,7 @@ import { outlineBelow, silhouetteOf } from './silhouette';
 
 const LINE_WIDTH = 7;
 const WAVE = { length: 110, depth: 26 };
+const SUNK_SHARE_OF_HEIGHT = 0.025;
 const LEGS_SHARE_OF_HEIGHT = 0.3;
 
 const FRAMES = {
@@ -50,7 +51,7 @@ export function wavesUnder(figure: Sketch): Shape[] {
   const count = Math.ceil(extent.width / WAVE.length);
   const length = (extent.width + WAVE.depth) / count;
   const left = centreOf(extent).x - (count * length) / 2;
-  const crests = bottomOf(extent) - WAVE.depth - LINE_WIDTH;
+  const crests = bottomOf(extent) - WAVE.depth - extent.height * SUNK_SHARE_OF_HEIGHT;
   const row = `M${left} ${crests}${` q${length / 2} ${WAVE.depth * 2} ${length} 0`.repeat(count)}`;
   const [water] = linesOf(`${row} V${bottomOf(extent) + 1} H${left} Z`);
   return [maskOf(water, 'waves'), lineOf(linesOf(row)[0], 'waves', 'waves')];

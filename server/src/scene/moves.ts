@@ -5,14 +5,24 @@ import { extentOf, moveSketch, type Shape, type Sketch } from '../drawing/sketch
 /** Lines this near the bottom of a figure count as its feet. */
 const FOOT_HEIGHT = 45;
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 export const bottomOf = (box: Box) => box.y + box.height;
 export const rightOf = (box: Box) => box.x + box.width;
 export const baseOf = (box: Box): Point => ({ x: centreOf(box).x, y: bottomOf(box) });
 
+export const shapesOf = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);
+export const extentOfAll = (figures: Sketch[]) => extentOf({ shapes: shapesOf(figures) });
+
 export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width > 0;
 
-export const hasPart = ({ shapes }: Sketch, ...parts: string[]) =>
-  shapes.some(({ part = '' }) => parts.includes(part));
+/** Tests a shape against parts' plain names, so `tail.2` counts as `tail`. */
+export const isPartOf =
+  (parts: string[]) =>
+  ({ part = '' }: Shape) =>
+    parts.includes(part.split('.')[0]);
+
+export const hasPart = ({ shapes }: Sketch, ...parts: string[]) => shapes.some(isPartOf(parts));
 
 export const shifted = (shapes: Shape[], by: Point): Shape[] =>
   shapes.map(shape => ({

@@ -39,12 +39,14 @@ const accessoryAttributes = z
     'data-layer': z.enum(['front', 'behind']).default('front'),
     'data-shortest': z.coerce.number().default(0),
     'data-longest': z.coerce.number().default(Infinity),
+    'data-overhead': z.coerce.number().optional(),
     'data-lean': z.coerce.number().default(0),
   })
   .transform(given => ({
     layer: given['data-layer'],
     shortest: given['data-shortest'],
     longest: given['data-longest'],
+    overhead: given['data-overhead'],
     mostLean: given['data-lean'],
   }));
 

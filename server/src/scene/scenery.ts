@@ -1,16 +1,18 @@
-import { lengthOf } from '../../../common/geometry';
+import { boundsOf, lengthOf } from '../../../common/geometry';
 import { coversOf, visibleLinesOf } from '../drawing/hiddenLines';
 import { extentOf, type Shape } from '../drawing/sketch';
 import type { Subject } from '../sketchbook/subjects';
 import { maskBetweenLegsOf, wavesUnder } from './extras';
-import { bottomOf, isOutline, shifted } from './moves';
+import { bottomOf, extentOfAll, isOutline, isPartOf, shapesOf, shifted } from './moves';
 import type { Setting } from './props';
 import { piecesOf, scattered } from './scatter';
 import { silhouetteOf } from './silhouette';
-import { FEET, HIGHEST_FEET, HORIZON, supportOf } from './stage';
+import { FEET, HORIZON, supportOf, type Support } from './stage';
 
 /** How far below the horizon the furthest feet stand. */
 const FOOTHOLD = 35;
+const HIGH_SKY = 300;
+const SHORE = 25;
 /** With less of its line in view, a part of the backdrop can no longer be recognised. */
 const LEAST_SHARE_IN_VIEW = 0.25;
 
@@ -19,15 +21,17 @@ export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWh
 
 /** The setting, fitted around figures that are already in place. */
 export function sceneryAround(figures: Subject[], setting: Setting): Scenery {
-  const heldBy = (support: string) => figures.filter(one => supportOf(one, setting) === support);
+  const heldBy = (support: Support) => figures.filter(one => supportOf(one, setting) === support);
   const [standing, floating] = [heldBy('ground'), heldBy('water')];
   const feet = [...standing, ...floating].map(figure => bottomOf(extentOf(figure)));
   const horizon = Math.min(HORIZON, ...feet.map(y => y - FOOTHOLD));
 
-  const wanted = setting.shapes.filter(
-    shape => shape.step !== setting.footingStep || standing.length > 0,
-  );
-  const isLoose = ({ part = '' }: Shape) => setting.looseParts.includes(part);
+  const wanted = setting.shapes.flatMap(shape => {
+    if (shape.step !== setting.footingStep) return shape;
+    if (standing.length === 0) return [];
+    return floating.length === 0 ? shape : narrowedTo(standing, shape);
+  });
+  const isLoose = isPartOf(setting.looseParts);
   const backdrop = wanted
     .filter(shape => !isLoose(shape))
     .flatMap(shape => raised([shape], horizon));
@@ -40,22 +44,33 @@ export function sceneryAround(figures: Subject[], setting: Setting): Scenery {
   });
 
   const masks = standing.map(maskBetweenLegsOf);
-  const cover = [...masks, ...figures.flatMap(figure => figure.shapes)];
+  const cover = [...masks, ...shapesOf(figures)];
   const lost = [...hiddenIn(backdrop, cover), ...crowdedOut(pieces, settled)];
   // A sentence names all of its step's parts, so the step goes when one of them does.
   const isTrue = (step: string) => !lost.some(shape => shape.step === step);
+  const shown = [...backdrop, ...settled.flat()].filter(shape => isTrue(shape.step));
+  const steps = setting.steps.filter(step => shown.some(shape => shape.step === step));
   return {
-    behind: [...[...backdrop, ...settled.flat()].filter(shape => isTrue(shape.step)), ...masks],
+    behind: [...shown, ...masks],
     inFront: waves.flat(),
-    steps: [...waves.map(([wave]) => wave.step), ...setting.steps.filter(isTrue)],
+    steps: [...waves.map(([wave]) => wave.step), ...steps],
     isWhole: lost.length === 0,
   };
+}
+
+/** An island only as wide as those who stand on it leaves open water for a boat. */
+function narrowedTo(standing: Subject[], island: Shape): Shape {
+  const from = boundsOf(island.points);
+  const to = extentOfAll(standing);
+  const scale = (to.width + 2 * SHORE) / from.width;
+  const points = island.points.map(({ x, y }) => ({ x: to.x - SHORE + (x - from.x) * scale, y }));
+  return { ...island, points };
 }
 
 /** Moves the middle distance up with the horizon. The sky and the foreground stay. */
 function raised(shapes: Shape[], horizon: number) {
   const box = extentOf({ shapes });
-  const isMiddleDistance = bottomOf(box) > HIGHEST_FEET && box.y < FEET;
+  const isMiddleDistance = bottomOf(box) > HIGH_SKY && box.y < FEET;
   return isMiddleDistance ? shifted(shapes, { x: 0, y: horizon - HORIZON }) : shapes;
 }
 

@@ -1,7 +1,7 @@
 import type { Point } from '../../../common/geometry';
 import { densify } from '../drawing/regions';
 import type { Shape } from '../drawing/sketch';
-import { isOutline } from './moves';
+import { isOutline, ORIGIN } from './moves';
 
 const ROW_HEIGHT = 8;
 const CLEAR_ROWS = 2;
@@ -15,15 +15,17 @@ export function silhouetteOf(shapes: Shape[]): Silhouette {
   for (const shape of shapes.filter(isOutline)) {
     for (const { x, y } of densify(shape.points, ROW_HEIGHT)) {
       const row = Math.round(y / ROW_HEIGHT);
-      const { left, right } = rows.get(row) ?? { left: x, right: x };
-      rows.set(row, { left: Math.min(left, x), right: Math.max(right, x) });
+      const span = rows.get(row);
+      if (!span) rows.set(row, { left: x, right: x });
+      else if (x < span.left) span.left = x;
+      else if (x > span.right) span.right = x;
     }
   }
   return rows;
 }
 
 /** Whether `moving`, shifted by `shift`, would touch `still` or come too near to look separate. */
-export function touches(moving: Silhouette, still: Silhouette, shift: Point = { x: 0, y: 0 }) {
+export function touches(moving: Silhouette, still: Silhouette, shift = ORIGIN) {
   const rowsDown = Math.round(shift.y / ROW_HEIGHT);
   for (const [row, { left, right }] of moving) {
     for (let near = -CLEAR_ROWS; near <= CLEAR_ROWS; near++) {

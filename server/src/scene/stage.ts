@@ -1,6 +1,6 @@
-import type { Box } from '../../../common/geometry';
+import { centreOf, type Box, type Point } from '../../../common/geometry';
 import type { Subject } from '../sketchbook/subjects';
-import { bottomOf } from './moves';
+import { baseOf, bottomOf } from './moves';
 import type { Setting } from './props';
 
 /** Every setting is drawn for figures whose feet are here, with its ground from the horizon down. */
@@ -12,17 +12,19 @@ export const HIGHEST_FEET = 540;
 const WHOLE_PAGE: Box = { x: 60, y: 60, width: 880, height: 880 };
 const WIDTH = { forOne: 700, forSeveral: 860 };
 const STANDING = { y: 175, height: FEET - 175 };
-const ABOVE_GROUND = { y: 140, height: 620 };
+const ABOVE_GROUND = { y: 135, height: 580 };
 const IN_OPEN_AIR = { y: 150, height: 700 };
 
-/** The box that the figures fill. They stand on its bottom edge, or hang in its middle. */
-export type Stage = Box & { isStoodOn: boolean };
+/** The box that the figures fill. `pinOf` says where they meet it: its base, or its middle. */
+export type Stage = Box & { pinOf: (box: Box) => Point };
 
 /** `size` shrinks the stage, and `aside` moves it towards an edge of the page, from -1 to 1. */
 export type Framing = { size: number; aside: number };
 
 /** What holds a figure up in a setting. */
-export function supportOf({ lives }: Subject, setting?: Setting): 'ground' | 'water' | 'nothing' {
+export type Support = 'ground' | 'water' | 'nothing';
+
+export function supportOf({ lives }: Subject, setting?: Setting): Support {
   const floor = setting?.floor;
   if (lives === 'air' || lives === 'space') return 'nothing';
   if (lives === 'water') return floor === 'seabed' || floor === 'none' ? 'nothing' : 'water';
@@ -38,11 +40,11 @@ export function stageFor(figures: Subject[], { size, aside }: Framing, setting?:
     y: full.isStoodOn ? bottomOf(full) - height : full.y + (full.height - height) / 2,
     width,
     height,
-    isStoodOn: full.isStoodOn,
+    pinOf: full.isStoodOn ? baseOf : centreOf,
   };
 }
 
-function fullStageIn(setting: Setting, figures: Subject[]): Stage {
+function fullStageIn(setting: Setting, figures: Subject[]) {
   const isStoodOn = figures.some(figure => supportOf(figure, setting) !== 'nothing');
   const aloft = setting.floor === 'none' ? IN_OPEN_AIR : ABOVE_GROUND;
   const width = figures.length === 1 ? WIDTH.forOne : WIDTH.forSeveral;

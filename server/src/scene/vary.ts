@@ -12,8 +12,8 @@ export type Look = Framing & { isMirrored: boolean; frame?: Frame };
 
 const IN_A_SETTING: Framing[] = [
   { size: 1, aside: 0 },
-  { size: 0.84, aside: 0.5 },
-  { size: 0.88, aside: 0.6 },
+  { size: 0.8, aside: 0.6 },
+  { size: 0.9, aside: 0.7 },
 ];
 /** A study takes no setting, so it is framed instead. */
 const ON_A_BARE_PAGE: (Framing & { frame?: Frame })[] = [
@@ -31,6 +31,8 @@ const TAKEN_BY: Partial<Record<AnchorName, string[]>> = {
   hand: ['sword', 'wand', 'broom', 'stick', 'fins'],
 };
 
+const SUITS_ANY_SETTING = 'hat';
+
 const inTurn = <T>(choices: T[], turn: number): T => choices[turn % choices.length];
 
 export function lookOf({ setting }: Idea, attempt: number): Look {
@@ -44,11 +46,13 @@ export function varied(idea: Idea, level: Level, attempt: number): Idea {
   const setting = idea.setting ?? inTurn<string | undefined>(settingsFor(idea, level), attempt - 1);
   if (!setting) return idea;
 
-  // A new setting is change enough for every other attempt.
-  const staysAsItIs = idea.main.accessories.length > 0 || (!idea.setting && attempt % 2 === 1);
-  if (staysAsItIs) return { ...idea, setting };
+  // Something more to wear could cost a rider its place on the seat.
+  const isDressed = idea.main.accessories.length > 0 || idea.other?.carries;
+  const isChangeEnough = !idea.setting && attempt % 2 === 1;
+  if (isDressed || isChangeEnough) return { ...idea, setting };
   const wearer = subjectAt(level, idea.main.subject);
-  const suitable = settingAt(level, setting).accessories.filter(id => suits(wearer, id));
+  const wardrobe = new Set([...settingAt(level, setting).accessories, SUITS_ANY_SETTING]);
+  const suitable = [...wardrobe].filter(id => suits(wearer, id));
   const outfits = [...suitable.map(id => [id]), []];
   return { ...idea, setting, main: { ...idea.main, accessories: inTurn(outfits, attempt - 1) } };
 }
