@@ -5,6 +5,8 @@ import type { Shape } from './sketch';
 
 const SAMPLE_GAP = 5;
 const SHORTEST_HATCH = 14;
+/** Neighbouring lines start at slightly different tones, so that a shadow fades out. */
+const FEATHERING = [0, 0.17, 0.06, 0.14];
 /** Where to look for a shape in front that throws its shadow here. */
 const TOWARDS_LIGHT = { x: -16, y: -26 };
 
@@ -12,8 +14,8 @@ const TOWARDS_LIGHT = { x: -16, y: -26 };
 type Layer = { step: string; degrees: number; gap: number; bend: number; fromTone: number };
 
 const FORM_LAYERS: Layer[] = [
-  { step: 'shade', degrees: -28, gap: 13, bend: 0.3, fromTone: 0.72 },
-  { step: 'deepenShade', degrees: 38, gap: 12, bend: 0.25, fromTone: 1.08 },
+  { step: 'shade', degrees: -28, gap: 10, bend: 0.38, fromTone: 0.62 },
+  { step: 'deepenShade', degrees: 38, gap: 10, bend: 0.25, fromTone: 0.98 },
 ];
 const CAST_LAYERS: Layer[] = [{ step: 'castShadow', degrees: 0, gap: 8, bend: 0, fromTone: 0 }];
 
@@ -38,12 +40,16 @@ export function hatchingOf(shape: Shape, isCovered: Region, toneAt?: Form['toneA
     isCovered({ x: point.x + TOWARDS_LIGHT.x * 4, y: point.y + TOWARDS_LIGHT.y * 4 })
       ? 0.55
       : 0);
+  const darkerThan =
+    (tone: number): Region =>
+    point =>
+      isInside(point) && !isCovered(point) && (toneAt ?? litToneAt)(point) >= tone;
 
   return (shape.shade === 'cast' ? CAST_LAYERS : FORM_LAYERS).map(layer => {
-    const isShaded: Region = point =>
-      isInside(point) && !isCovered(point) && (toneAt ?? litToneAt)(point) >= layer.fromTone;
     const lines = contoursOver(boundsOf(shape.points), form, layer)
-      .flatMap(contour => runsWithin(contour, isShaded))
+      .flatMap((contour, index) =>
+        runsWithin(contour, darkerThan(layer.fromTone + FEATHERING[index % FEATHERING.length])),
+      )
       .filter(line => lengthOf(line) >= SHORTEST_HATCH);
     return { step: layer.step, lines };
   });
