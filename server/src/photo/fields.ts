@@ -1,0 +1,62 @@
+import { blurred } from './filters';
+import { stepFrom } from './lines';
+import { planeOf, pointOf, valueAt, type Plane } from './plane';
+
+/** At each pixel, how strongly a line shows there, and the direction straight across it. */
+export type Field = { strength: Plane; across: Plane };
+
+/** Directions are pooled over this radius, so that tangled fur cancels out. */
+const POOLING = 1.8;
+const CREASE_BLUR = 1.8;
+const CREASE_REACH = 5;
+
+/** Where one colour meets another, by Di Zenzo's structure tensor. */
+export function edgesIn(channels: Plane[], mask: Plane, blur: number): Field {
+  const { width } = mask;
+  const [xx, xy, yy] = [0, 1, 2].map(() => planeOf(mask, () => 0));
+  for (const { data } of channels.map(channel => blurred(channel, blur))) {
+    for (let pixel = width; pixel < data.length - width; pixel++) {
+      const dx = data[pixel + 1] - data[pixel - 1];
+      const dy = data[pixel + width] - data[pixel - width];
+      xx.data[pixel] += dx * dx;
+      xy.data[pixel] += dx * dy;
+      yy.data[pixel] += dy * dy;
+    }
+  }
+  const cos = blurred(
+    planeOf(mask, pixel => xx.data[pixel] - yy.data[pixel]),
+    POOLING,
+  ).data;
+  const sin = blurred(
+    planeOf(mask, pixel => 2 * xy.data[pixel]),
+    POOLING,
+  ).data;
+  return {
+    strength: within(mask, pixel => 2.5 * Math.sqrt(Math.hypot(cos[pixel], sin[pixel]))),
+    across: within(mask, pixel => Math.atan2(sin[pixel], cos[pixel]) / 2),
+  };
+}
+
+/** The middles of thin dark lines, such as a mouth or a seam: darker than both their sides. */
+export function creasesIn(lightness: Plane, mask: Plane): Field {
+  const { data, width } = blurred(lightness, CREASE_BLUR);
+  const across = within(mask, pixel => {
+    const [above, below] = [pixel - width, pixel + width];
+    const bendX = data[pixel - 1] + data[pixel + 1];
+    const bendY = data[above] + data[below];
+    const twist = (data[above - 1] + data[below + 1] - data[above + 1] - data[below - 1]) / 2;
+    return Math.atan2(twist, bendX - bendY) / 2;
+  });
+  const sharp = blurred(lightness, 1);
+  const strength = within(mask, pixel => {
+    const point = pointOf(mask, pixel);
+    const oneSide = valueAt(sharp, stepFrom(point, across.data[pixel], CREASE_REACH));
+    const otherSide = valueAt(sharp, stepFrom(point, across.data[pixel], -CREASE_REACH));
+    const lopsidedness = Math.abs(oneSide - otherSide) / 4;
+    return Math.max(0, Math.min(oneSide, otherSide) - lopsidedness - sharp.data[pixel]);
+  });
+  return { strength: blurred(strength, 0.8), across };
+}
+
+const within = (mask: Plane, valueOf: (pixel: number) => number) =>
+  planeOf(mask, pixel => (mask.data[pixel] > 0 ? valueOf(pixel) : 0));

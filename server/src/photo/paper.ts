@@ -1,0 +1,78 @@
+import simplify from 'simplify-js';
+import { boundsOf, type Box, type Point, type Size } from '../../../common/geometry';
+import { contoursOf, maskInside } from './contours';
+import { blurred, closed, cropped, depthIn, grown } from './filters';
+import type { Line } from './lines';
+import { maskAbove, meanAlong, planeOf, sampleWithin, type Plane } from './plane';
+import { quantilesOf } from './statistics';
+import { frameAround, inPhoto, inView, VIEW } from './view';
+
+const WIDEST_MARK_RADIUS = 13;
+const PAPER = { leastLightness: 100, leastBlankShare: 0.7, margin: 8 };
+/** Ink is measured as the share of the paper's lightness that it takes away. */
+const INK = { ofGrain: 0.045, faintest: 0.04 };
+const LEAST_OUTLINED_SHARE = 0.975;
+/** How far a sheet's side may curve, as a share of its size. */
+const MOST_BOW = 0.018;
+const SMALLEST_MARK = 12;
+const SMALLEST_DRAWING = 60;
+
+/** Whether what was cut out has four straight sides, as a sheet on a desk does. */
+export function isSheet(edge: Line) {
+  const { width, height } = boundsOf(edge);
+  const corners = simplify(edge, MOST_BOW * Math.max(width, height), true).slice(1, -1);
+  return corners.length <= 4;
+}
+
+/** The marks on a page of mostly blank paper, as a mask that they fill. */
+export function marksOnPage(lightness: Plane, page: Point[]): Plane | undefined {
+  const frame = frameAround(boundsOf(page));
+  const pageIn = (shown: Box) => {
+    const depth = depthIn(maskInside([page.map(inView(shown))], VIEW));
+    return maskAbove(depth, (PAPER.margin * frame.width) / shown.width);
+  };
+  const area = pageIn(frame);
+  const { ink, paper } = inkIn(lightness, frame);
+  const isLight = quantilesOf(sampleWithin(paper, area), 0.5)[0] >= PAPER.leastLightness;
+  const isBlank = quantilesOf(sampleWithin(ink, area), PAPER.leastBlankShare)[0] <= INK.ofGrain;
+  if (!isLight || !isBlank) return undefined;
+
+  const marks = contoursOf(marksIn(ink, area), SMALLEST_MARK).flatMap(mark => mark.points);
+  const { width, height } = boundsOf(marks);
+  if (Math.min(width, height) < SMALLEST_DRAWING) return undefined;
+
+  const closeUp = frameAround(boundsOf(marks.map(inPhoto(frame))));
+  return marksIn(inkIn(lightness, closeUp).ink, pageIn(closeUp));
+}
+
+export const cornersOf = ({ width, height }: Size): Point[] => [
+  { x: 0, y: 0 },
+  { x: width, y: 0 },
+  { x: width, y: height },
+  { x: 0, y: height },
+];
+
+/** Whether a dark line runs all round what was cut out, as it does round a cartoon. */
+export function isOutlined(lightness: Plane, edge: Line) {
+  const frame = frameAround(boundsOf(edge));
+  const ring = edge.map(inView(frame));
+  const marks = marksIn(inkIn(lightness, frame).ink, maskInside([ring], VIEW));
+  return meanAlong(grown(marks, 5), ring) >= LEAST_OUTLINED_SHARE;
+}
+
+function inkIn(lightness: Plane, frame: Box) {
+  const seen = blurred(cropped(lightness, frame, VIEW), 0.8);
+  const paper = closed(seen, WIDEST_MARK_RADIUS);
+  const ink = planeOf(VIEW, pixel => 1 - (seen.data[pixel] + 1) / (paper.data[pixel] + 1));
+  return { ink, paper };
+}
+
+/** Each line is cut at a share of its own darkness, so that bold ones do not run together. */
+function marksIn(ink: Plane, area: Plane) {
+  const [grain, boldest] = quantilesOf(sampleWithin(ink, area), 0.4, 0.998);
+  const faintest = Math.max(INK.faintest, 2.2 * grain, boldest / 4);
+  const peaks = grown(ink, 3).data;
+  return planeOf(VIEW, pixel =>
+    ink.data[pixel] > Math.max(faintest, 0.6 * peaks[pixel]) ? area.data[pixel] : 0,
+  );
+}
