@@ -10,7 +10,6 @@ import { clamp } from '../../common/geometry';
 import type { Microphone, Speaker } from '../Services';
 import { whenAborted } from '../whenAborted';
 import { RECORDING_PATH, removeIfThere, SPEECH_PATH } from './files';
-import { oneAtATime } from './oneAtATime';
 
 const MONO_AAC: AudioSet = {
   AudioSourceAndroid: AudioSourceAndroidType.VOICE_RECOGNITION,
@@ -85,10 +84,6 @@ function whenSilent() {
   });
 }
 
-/** Otherwise the tidying up after one sound would stop the next, or delete its file. */
-const inTurn = oneAtATime();
-
-export const microphone: Microphone = {
-  record: (until, onLevel) => inTurn(() => record(until, onLevel)),
-};
-export const speaker: Speaker = { play: (wav, signal) => inTurn(() => play(wav, signal)) };
+// Calls must not overlap: they share one native object, and a file each.
+export const microphone: Microphone = { record };
+export const speaker: Speaker = { play };

@@ -32,16 +32,14 @@ async function applyFocusHold(controller: CameraController | undefined) {
   if (controller.device.supportsExposureMetering) modes.push('AE');
   if (controller.device.supportsFocusMetering) modes.push('AF');
   const middle = VisionCamera.createNormalizedMeteringPoint(0.5, 0.5);
-  await controller
-    .focusTo(middle, { modes, adaptiveness: 'locked', autoResetAfter: null })
-    .catch(carryOn);
+  await controller.focusTo(middle, { modes, adaptiveness: 'locked', autoResetAfter: null });
 }
 
 function CameraView({ ref, lens, torch, onReady, onError }: CameraViewProps) {
   const lenses = useLenses();
   const device = (lenses?.find(({ name }) => name === lens) ?? lenses?.[0])?.device;
   const view = useRef<CameraRef>(null);
-  const isFocusHeld = useRef(false);
+  const focusHold = useRef<Promise<void>>(undefined);
   const photoOutput = usePhotoOutput({
     // On iOS this also gives the preview its shape. Android's preview is 3:4 by default.
     targetResolution: CommonResolutions.FHD_4_3,
@@ -53,10 +51,19 @@ function CameraView({ ref, lens, torch, onReady, onError }: CameraViewProps) {
   // Not through the `torchMode` prop, which hands each rejection to `onError`.
   useEffect(() => void applyTorch(view.current?.controller, torch), [torch]);
 
+  function holdFocus() {
+    const hold = applyFocusHold(view.current?.controller);
+    focusHold.current = hold;
+    return hold.catch(error => {
+      // One that was released or replaced meanwhile has not failed.
+      if (focusHold.current === hold) throw error;
+    });
+  }
+
   /** After an interruption the camera starts again by itself, but may have lost these. */
   async function restoreTorchAndFocus() {
     if (torch) await applyTorch(view.current?.controller, true);
-    if (isFocusHeld.current) await applyFocusHold(view.current?.controller);
+    if (focusHold.current) await holdFocus().catch(carryOn);
   }
 
   async function capture({ enableShutterSound }: { enableShutterSound: boolean }) {
@@ -71,12 +78,9 @@ function CameraView({ ref, lens, torch, onReady, onError }: CameraViewProps) {
   useImperativeHandle(ref, () => ({
     takePhoto: () => capture({ enableShutterSound: true }).then(photoOf),
     takePixels: () => capture({ enableShutterSound: false }).then(pixelsOf),
-    async holdFocus() {
-      isFocusHeld.current = true;
-      await applyFocusHold(view.current?.controller);
-    },
+    holdFocus,
     async releaseFocus() {
-      isFocusHeld.current = false;
+      focusHold.current = undefined;
       await view.current?.resetFocus().catch(carryOn);
     },
   }));

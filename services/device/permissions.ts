@@ -2,13 +2,10 @@ import { AppState, Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import { listeners } from '../listeners';
 import type { PermissionName, Permissions } from '../Services';
-import { oneAtATime } from './oneAtATime';
 
 const changes = listeners();
 /** After one refusal, Android still reports `not-determined`. */
 const refused = new Set<PermissionName>();
-/** Android never answers a request that a second one overtakes. */
-const inTurn = oneAtATime();
 
 // The user may have been to the system settings.
 AppState.addEventListener('change', () => changes.notify());
@@ -23,11 +20,9 @@ export const permissions: Permissions = {
     return status === 'not-determined' && !refused.has(name) ? 'unasked' : 'denied';
   },
   async request(name) {
-    const isGranted = await inTurn(() =>
-      name === 'camera'
-        ? VisionCamera.requestCameraPermission()
-        : VisionCamera.requestMicrophonePermission(),
-    );
+    const isGranted = await (name === 'camera'
+      ? VisionCamera.requestCameraPermission()
+      : VisionCamera.requestMicrophonePermission());
     if (!isGranted) refused.add(name);
     changes.notify();
   },
