@@ -1,0 +1,62 @@
+import { XMLValidator } from 'fast-xml-parser';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import xcode from 'xcode';
+import { LANGUAGES } from '../../../common/languages';
+import type { Platform } from './bundle';
+
+const XML_FOLDERS = {
+  ios: ['ios/Linnet', 'ios/Linnet.xcodeproj/xcshareddata'],
+  android: ['android/app/src'],
+};
+const XML_FILE = /\.(xml|plist|storyboard|xcprivacy|xcscheme)$/;
+const PERMISSION_KEY = /NS\w+UsageDescription/g;
+
+const textOf = (file: string) => readFileSync(file, 'utf8');
+const filesIn = (folder: string) =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file => join(folder, file));
+
+export function xmlProblems(platform: Platform) {
+  const files = XML_FOLDERS[platform].flatMap(filesIn).filter(file => XML_FILE.test(file));
+  return files.flatMap(file => {
+    const verdict = XMLValidator.validate(textOf(file));
+    return verdict === true ? [] : [`${file}:${verdict.err.line} ${verdict.err.msg}`];
+  });
+}
+
+/** Leaves out what comes from the SDK, from CocoaPods or from the build. */
+function filesInXcodeProject() {
+  const project = xcode.project('ios/Linnet.xcodeproj/project.pbxproj').parseSync();
+  const { PBXFileReference, PBXGroup, PBXVariantGroup } = project.hash.project.objects;
+
+  function filesUnder(id: string, folder: string): string[] {
+    const entry = PBXFileReference[id] ?? PBXGroup[id] ?? PBXVariantGroup[id];
+    if (typeof entry !== 'object') throw new Error(`The Xcode project has no object ${id}`);
+    if (entry.sourceTree !== '"<group>"' || entry.path === 'Pods') return [];
+    const path = join(folder, entry.path?.replaceAll('"', '') ?? '');
+    return entry.children?.flatMap(child => filesUnder(child.value, path)) ?? [path];
+  }
+  return filesUnder(project.getFirstProject().firstProject.mainGroup, 'ios');
+}
+
+function promptProblems(file: string) {
+  const keys = textOf('ios/Linnet/Info.plist').match(PERMISSION_KEY) ?? [];
+  return keys
+    .filter(key => !new RegExp(`^"${key}" = "[^"]+";$`, 'm').test(textOf(file)))
+    .map(key => `${file} has no well-formed ${key}`);
+}
+
+export function xcodeProblems() {
+  const named = filesInXcodeProject();
+  const fonts = filesIn('assets/fonts').filter(file => file.endsWith('.ttf'));
+  const prompts = LANGUAGES.map(language =>
+    join('ios/Linnet', `${language}.lproj/InfoPlist.strings`),
+  );
+  return [
+    ...named.filter(file => !existsSync(file)).map(file => `${file} is missing`),
+    ...[...fonts, ...prompts]
+      .filter(file => !named.includes(file))
+      .map(file => `${file} is not in the Xcode project`),
+    ...prompts.filter(existsSync).flatMap(promptProblems),
+  ];
+}
