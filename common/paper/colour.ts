@@ -21,12 +21,13 @@ export const brightnessOf = (colour: Colour) => Math.max(colour[0], colour[1], c
 export const stepBetween = (a: Colour, b: Colour) =>
   Math.abs(a[0] - b[0]) + Math.abs(a[1] - b[1]) + Math.abs(a[2] - b[2]);
 
+const tintOf = (colour: Colour, channel: number) =>
+  (colour[channel] + NOISE_FLOOR) / (brightnessOf(colour) + NOISE_FLOOR);
+
 /** How far two colours differ in tint, from 0 to 1. A shadow changes this very little. */
 export function tintBetween(a: Colour, b: Colour) {
-  const tintOf = (colour: Colour, channel: number) =>
-    (colour[channel] + NOISE_FLOOR) / (brightnessOf(colour) + NOISE_FLOOR);
-  const gapIn = (channel: number) => Math.abs(tintOf(a, channel) - tintOf(b, channel));
-  return Math.max(gapIn(0), gapIn(1), gapIn(2));
+  const gaps = [0, 1, 2].map(channel => Math.abs(tintOf(a, channel) - tintOf(b, channel)));
+  return Math.max(gaps[0], gaps[1], gaps[2]);
 }
 
 export const couldBePaper = (colour: Colour) =>

@@ -67,6 +67,12 @@ test('does not take a drawn rectangle for a sheet', async () => {
   expect(findSheet(await plainDeskScene({ corners, desk: PAPER, marks }))).toBeUndefined();
 });
 
+test('does not take the edge of a painted sky for a side', async () => {
+  const sky = { points: box({ x: 105, y: 25 }, 210, 50), colour: '#6af' };
+  const scene = await plainDeskScene({ corners, marks: [sky] });
+  expect(verdictOn(findSheet(scene), corners, scene)).not.toBe('wrong');
+});
+
 test('does not take a coloured book for a sheet', async () => {
   const book = { points: box(SHEET_CENTRE, 220, 305), colour: '#e0b030' };
   expect(findSheet(await plainDeskScene({ corners, marks: [book] }))).toBeUndefined();

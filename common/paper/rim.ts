@@ -27,13 +27,7 @@ export function rimScore(quad: Quad, pixels: Pixels): number {
   const paper = medianColour(spots.flatMap(side => side.on).map(spot => spot.inside));
   if (!couldBePaper(paper)) return 0;
 
-  const judge = (some: Spot[]) => some.map(spot => findingAt(spot, paper));
-  const sides = spots.map(({ length, on, before, after }) => ({
-    length,
-    on: judge(on),
-    before: judge(before),
-    after: judge(after),
-  }));
+  const sides = spots.map(side => ({ ...side, on: side.on.map(spot => findingAt(spot, paper)) }));
   if (!isMostlyEdge(sides) || isPatchy(sides) || hasLooseSide(sides) || cutsAcrossSheet(sides))
     return 0;
   const worth = sumOf(sides.flatMap(side => side.on.map(finding => WORTH[finding] * side.length)));
@@ -78,12 +72,12 @@ const hasLooseSide = (sides: Side<Finding>[]) =>
   });
 
 /**
- * A side that both neighbours run on past is a shadow, a fold or a ruler on the sheet. One is
+ * A side that both neighbours run on past is a shadow, a fold or a painted sky on the sheet. One is
  * enough when the side is doubtful anyway.
  */
 const cutsAcrossSheet = (sides: Side<Finding>[]) =>
   sides.some((side, i) => {
-    const ends = [sides[(i + 3) % 4].after, sides[(i + 1) % 4].before];
-    const runningOn = ends.filter(end => end.every(isEdge)).length;
+    const ends = [sides[(i + 3) % 4].runsOnAfter, sides[(i + 1) % 4].runsOnBefore];
+    const runningOn = ends.filter(Boolean).length;
     return runningOn >= (shareOf(side.on, isOpen) >= DOUBTFULLY_OPEN ? 1 : 2);
   });

@@ -18,10 +18,16 @@ const SHARP = 0.6;
 const PAPER_GRAIN = 0.3;
 /** Where the frame leaves only a sliver of desk, that sliver must be unmistakable. */
 const SLIVER_CONTRAST = 90;
+const ONE_COLOUR = 90;
 
 /** One place on the outline: the colour inside, and whether something else starts there. */
 export type Spot = { inside: Colour; isPlain: boolean; isBoundary: boolean };
-export type Side<Place> = { length: number; on: Place[]; before: Place[]; after: Place[] };
+export type Side<Place> = {
+  length: number;
+  on: Place[];
+  runsOnBefore: boolean;
+  runsOnAfter: boolean;
+};
 
 /** Reads the colours along one side of an outline, and a little past both of its corners. */
 export function spotsOfSide(from: Point, to: Point, pixels: Pixels): Side<Spot> {
@@ -32,10 +38,14 @@ export function spotsOfSide(from: Point, to: Point, pixels: Pixels): Side<Spot> 
   return {
     length,
     on: Array.from({ length: SPOTS }, (_, i) => spot(((i + 0.5) * length) / SPOTS)),
-    before: past.map(gap => spot(-gap)),
-    after: past.map(gap => spot(length + gap)),
+    runsOnBefore: isOneBoundary(past.map(gap => spot(-gap))),
+    runsOnAfter: isOneBoundary(past.map(gap => spot(length + gap))),
   };
 }
+
+/** A patterned desk has boundaries everywhere, but not with one colour all along them. */
+const isOneBoundary = (spots: Spot[]) =>
+  spots.every(spot => spot.isBoundary && stepBetween(spot.inside, spots[0].inside) <= ONE_COLOUR);
 
 function spotAt(line: Line, ahead: number, pixels: Pixels): Spot {
   const longEdge = Math.max(pixels.width, pixels.height);

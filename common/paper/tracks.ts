@@ -7,7 +7,7 @@ import { rectangle } from './quad';
 /** A side that is darker than the desk is the rarer reading of an edge. */
 const REVERSED_WEIGHT = 0.7;
 const LEAST_EDGES = 12;
-/** The small copy cannot see a side that hugs the frame, so it is given the benefit of the doubt. */
+/** The small copy cannot see a side that hugs the frame, so it gets the benefit of the doubt. */
 const FRAME = { seen: 0.5, weight: 0.3 };
 
 /** A line that a side of the sheet may run along, and the evidence between two places on it. */

@@ -68,7 +68,8 @@ function svgOf(marks: Mark[], { sheet, frame, corners }: View) {
     const paint = width
       ? `fill="none" stroke="${colour}" stroke-opacity="${opacity}" stroke-width="${width * pixelsPerMm}"`
       : `fill="${colour}" fill-opacity="${opacity}"`;
-    const shape = `<polyline points="${seen.map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`).join(' ')}" ${paint}/>`;
+    const pairs = seen.map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`);
+    const shape = `<polyline points="${pairs.join(' ')}" ${paint}/>`;
     if (!blur) return shape;
     return `<filter id="blur${id}" x="-1" y="-1" width="3" height="3">
       <feGaussianBlur stdDeviation="${blur * pixelsPerMm}"/></filter>
