@@ -18,6 +18,7 @@ const HUE_WEIGHT = 2.6;
 const BRUSH = { fine: 3, broad: 7 };
 /** `least` keeps faint lines on a perfectly smooth surface from counting as clear. */
 const NOISE = { least: 5, ofTexture: 0.8, ofTufts: 0.6 };
+/** The depth of a subject's thickest part. */
 const BULK = { low: 45, high: 80 };
 const CREASE_WEIGHT = 1.7;
 const FRAGMENT = { leastDepth: 5, leastLength: 10, leastClarity: 2 };

@@ -19,10 +19,13 @@ export async function loadCutOut(modelPath: string): Promise<CutOut> {
   const session = await InferenceSession.create(await readFile(modelPath));
   const [input, output] = [session.inputNames[0], session.outputNames[0]];
 
-  return async image => {
+  const cutOut: CutOut = async image => {
     const results = await session.run({ [input]: await tensorOf(image) }, [output]);
     return { data: results[output].data as Float32Array, width: SIDE, height: SIDE };
   };
+  // The first run is a second slower while WebAssembly compiles, so no user's photo takes it.
+  await cutOut({ data: new Uint8Array(3), width: 1, height: 1 });
+  return cutOut;
 }
 
 async function tensorOf({ data, width, height }: RgbImage) {

@@ -7,6 +7,8 @@ export type Field = { strength: Plane; across: Plane };
 
 /** Directions are pooled over this radius, so that tangled fur cancels out. */
 const POOLING = 1.8;
+/** Turns the slope of a blurred edge back into about the height of its step. */
+const SLOPE_TO_STEP = 2.5;
 const CREASE_BLUR = 1.8;
 const CREASE_REACH = 5;
 
@@ -32,7 +34,7 @@ export function edgesIn(channels: Plane[], mask: Plane, blur: number): Field {
     POOLING,
   ).data;
   return {
-    strength: within(mask, pixel => 2.5 * Math.sqrt(Math.hypot(cos[pixel], sin[pixel]))),
+    strength: within(mask, pixel => SLOPE_TO_STEP * Math.sqrt(Math.hypot(cos[pixel], sin[pixel]))),
     across: within(mask, pixel => Math.atan2(sin[pixel], cos[pixel]) / 2),
   };
 }

@@ -50,8 +50,8 @@ export const resized = (plane: Plane, { width, height }: Size) =>
 /** A box of the plane, stretched to a size. Where the box overhangs, the edge repeats. */
 export function cropped(plane: Plane, box: Box, { width, height }: Size) {
   const [stepX, stepY] = [box.width / width, box.height / height];
-  const alias = stepX > 1.2 ? blurred(plane, stepX / 3) : plane;
-  return filtered(alias, cv.CV_32F, (from, to, own) => {
+  const softened = stepX > 1.2 ? blurred(plane, stepX / 3) : plane;
+  return filtered(softened, cv.CV_32F, (from, to, own) => {
     const toSource = own(cv.matFromArray(2, 3, cv.CV_64F, [stepX, 0, box.x, 0, stepY, box.y]));
     const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
     cv.warpAffine(from, to, toSource, new cv.Size(width, height), flags, cv.BORDER_REPLICATE);

@@ -37,7 +37,7 @@ export function marksOnPage(lightness: Plane, page: Point[]): Plane | undefined 
   const isBlank = quantilesOf(sampleWithin(ink, area), PAPER.leastBlankShare)[0] <= INK.ofGrain;
   if (!isLight || !isBlank) return undefined;
 
-  const marks = contoursOf(marksIn(ink, area), SMALLEST_MARK).flatMap(mark => mark.points);
+  const marks = edgesOf(marksIn(ink, area));
   const { width, height } = boundsOf(marks);
   if (Math.min(width, height) < SMALLEST_DRAWING) return undefined;
 
@@ -59,6 +59,17 @@ export function isOutlined(lightness: Plane, edge: Line) {
   const marks = marksIn(inkIn(lightness, frame).ink, maskInside([ring], VIEW));
   return meanAlong(grown(marks, 5), ring) >= LEAST_OUTLINED_SHARE;
 }
+
+/** Whether marks run from one side of the photo to the other, as the joints of tiles or planks do. */
+export function isPatterned(lightness: Plane) {
+  const frame = frameAround(boundsOf(cornersOf(lightness)));
+  const corners = cornersOf(lightness).map(inView(frame));
+  const marks = marksIn(inkIn(lightness, frame).ink, maskInside([corners], VIEW));
+  const [marked, whole] = [boundsOf(edgesOf(marks)), boundsOf(corners)];
+  return Math.min(whole.width - marked.width, whole.height - marked.height) < PAPER.margin;
+}
+
+const edgesOf = (marks: Plane) => contoursOf(marks, SMALLEST_MARK).flatMap(mark => mark.points);
 
 function inkIn(lightness: Plane, frame: Box) {
   const seen = blurred(cropped(lightness, frame, VIEW), 0.8);

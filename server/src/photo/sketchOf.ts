@@ -9,7 +9,7 @@ import { isRing, thinnedTo, type Line } from './lines';
 import type { Tracing } from './tracing';
 import { onCanvas } from './view';
 
-type StepKey = keyof typeof photoTexts;
+type StepKey = keyof typeof photoTexts | 'thenTheRest';
 
 const OUTLINE_THIRDS = ['beginOutline', 'continueOutline', 'finishOutline'] as const;
 const PLACES = ['Top', 'Middle', 'Bottom'] as const;
@@ -29,12 +29,13 @@ export function sketchOf(tracing: Tracing, level: Level): Sketch {
   const shapes = [
     ...(isChildLevel(level) ? [] : underdrawingOf(tracing)),
     ...spots,
-    ...innerShapesOf(tracing, box),
+    ...innerShapesOf(tracing, box, level),
     ...outline,
   ];
   const steps = [
     ...outline.map(shape => shape.step),
     ...PLACES.map(place => `lines${place}`),
+    'thenTheRest',
     ...spots.map(shape => shape.step),
     'smallLines',
   ];
@@ -49,6 +50,12 @@ function shapeOf(line: Line, part: keyof typeof WIDTH, step: StepKey): Shape {
 function placeOf(line: Line, whole: Box) {
   const share = (centreOf(boundsOf(line)).y - whole.y) / Math.max(1, whole.height);
   return PLACES[clamp(Math.floor(share * PLACES.length), 0, PLACES.length - 1)];
+}
+
+function placeOfAll(lines: Line[], whole: Box) {
+  const centres = lines.map(line => centreOf(boundsOf(line)));
+  const isScattered = boundsOf(centres).height > whole.height / PLACES.length;
+  return isScattered ? 'AllOver' : placeOf(centres, whole);
 }
 
 function outlineShapesOf({ source, outline, innerLines, spots }: Tracing, level: Level): Shape[] {
@@ -82,20 +89,23 @@ function outlineStepOf(outline: Line, level: Level): StepKey {
   return width > height * OBLONG ? 'wideOutline' : 'evenOutline';
 }
 
-function innerShapesOf({ innerLines, details }: Tracing, box: Box) {
-  const stepOf = (line: Line): StepKey =>
-    lengthOf(line) > LONGEST_SMALL_LINE ? `lines${placeOf(line, box)}` : 'smallLines';
+function innerShapesOf({ innerLines, details }: Tracing, box: Box, level: Level) {
+  const long = innerLines.filter(line => lengthOf(line) > LONGEST_SMALL_LINE);
+  const small = [...details, ...innerLines.filter(line => !long.includes(line))];
+  // A toddler's lines share one step, since merged steps would say too many words.
+  const stepOf = (line: Line): StepKey => {
+    const place = level === 'toddler' ? placeOfAll(long, box) : placeOf(line, box);
+    return place === 'AllOver' ? 'thenTheRest' : `lines${place}`;
+  };
   return [
-    ...details.map(line => shapeOf(line, 'pattern', 'smallLines')),
-    ...innerLines.map(line => shapeOf(line, 'pattern', stepOf(line))),
+    ...long.map(line => shapeOf(line, 'pattern', stepOf(line))),
+    ...small.map(line => shapeOf(line, 'pattern', 'smallLines')),
   ];
 }
 
 function spotShapesOf({ spots }: Tracing, box: Box): Shape[] {
-  const isScattered = boundsOf(spots.flat()).height > box.height / 2;
-  const step: StepKey = isScattered ? 'spotsAllOver' : `spots${placeOf(spots.flat(), box)}`;
   return spots.map(ring => ({
-    ...shapeOf(ring, 'spots', step),
+    ...shapeOf(ring, 'spots', `spots${placeOfAll(spots, box)}`),
     fill: 'black',
   }));
 }

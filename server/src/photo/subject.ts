@@ -58,11 +58,10 @@ export function closeUpOf(colours: Colours, silhouette: Silhouette): Subject | u
 }
 
 /** Cropping repeats the border, which would otherwise stretch a subject that touches it. */
-function withEmptyBorder({ data, width, height }: Plane) {
-  return planeOf({ width, height }, pixel => {
-    const [x, y] = [pixel % width, Math.floor(pixel / width)];
-    return x > 0 && y > 0 && x < width - 1 && y < height - 1 ? data[pixel] : 0;
-  });
+function withEmptyBorder({ data, width, height }: Plane): Plane {
+  const inner = data.slice().fill(0, 0, width).fill(0, -width);
+  for (let row = 1; row < height; row++) inner.fill(0, row * width - 1, row * width + 1);
+  return { data: inner, width, height };
 }
 
 /** Blurs the edge only where the model wavers, as on whiskers, so that ears stay pointed. */

@@ -6,7 +6,7 @@ import type { RgbImage } from '../pictures/readImage';
 import { textsOf } from '../text/texts';
 import type { CutOut } from './cutOut';
 import { detailFor, type Detail } from './detail';
-import { cornersOf, isOutlined, isSheet, marksOnPage } from './paper';
+import { cornersOf, isOutlined, isPatterned, isSheet, marksOnPage } from './paper';
 import type { Plane } from './plane';
 import { shadowsIn } from './shadows';
 import { silhouetteIn } from './silhouette';
@@ -53,7 +53,7 @@ function tracingOf(image: RgbImage, cut: Plane, detail: Detail): Tracing | undef
     if (marks) return traceDrawing(marks, detail);
   }
   // Where paper fills the photo, it cuts out one figure or nothing.
-  if (!silhouette || isOutlined(lightness, silhouette.edge)) {
+  if (silhouette ? isOutlined(lightness, silhouette.edge) : !isPatterned(lightness)) {
     const marks = marksOnPage(lightness, cornersOf(image));
     const drawing = marks && traceDrawing(marks, detail);
     if (drawing) return drawing;
