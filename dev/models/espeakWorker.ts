@@ -1,0 +1,4 @@
+import { offerJobs } from '../../server/src/models/workerProcess';
+import { speakWithEspeak } from './espeak';
+
+offerJobs({ speak: speakWithEspeak });

@@ -1,0 +1,92 @@
+import { useRoute } from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { finishedPictureOf } from '../../common/guide';
+import { STILL_EDGE } from '../../common/paper/findSheet';
+import { useStorage } from '../../hooks/useStored';
+import type { Camera, CameraViewProps } from '../../services/camera';
+import type { Database } from '../../services/storage/Database';
+import { readGuide } from '../../services/storage/guides';
+import { unfinishedSession } from '../../services/storage/sessions';
+import { controls, onControlsChange } from './controls';
+import { drawDesk, type DeskScene } from './desk';
+import { contextOf, photoOf, shrink } from './photos';
+
+const FRAME = { width: 768, height: 1024 };
+const SUITED_TO: Partial<Record<string, DeskScene>> = {
+  Review: 'pencilled',
+  PhotoSource: 'object',
+};
+
+function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
+  const { db } = useStorage();
+  const screen = useRoute().name;
+  const chosen = useSyncExternalStore(onControlsChange, () => controls().scene);
+  const scene = chosen === 'auto' ? (SUITED_TO[screen] ?? 'flat') : chosen;
+  const [canvas] = useState(() =>
+    Object.assign(document.createElement('canvas'), FRAME, { style: 'width: 100%' }),
+  );
+
+  const start = useEffectEvent(() => {
+    if (scene === 'webcam') return showWebcam(canvas, onReady, onError);
+    drawDesk(contextOf(canvas), scene, openPicture(db));
+    onReady();
+  });
+  useEffect(() => start(), [scene]);
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => photoOf(canvas),
+    async takePixels() {
+      const still = shrink(canvas, STILL_EDGE);
+      const { data, width, height } = still.getImageData(
+        0,
+        0,
+        still.canvas.width,
+        still.canvas.height,
+      );
+      return { data, width, height, channels: 4 };
+    },
+    holdFocus: async () => {},
+    releaseFocus: async () => {},
+  }));
+
+  return (
+    <div
+      ref={box => box?.append(canvas)}
+      style={{ position: 'absolute', inset: 0, filter: `brightness(${torch ? 1.12 : 1})` }}
+    />
+  );
+}
+
+function openPicture(db: Database) {
+  const session = unfinishedSession(db);
+  return session ? finishedPictureOf(readGuide(db, session.guideId)) : [];
+}
+
+/** A webcam is wide, so its middle stands in for a phone's upright frame. */
+function showWebcam(canvas: HTMLCanvasElement, onReady: () => void, onError: () => void) {
+  const video = document.createElement('video');
+  const opening = navigator.mediaDevices.getUserMedia({ video: true });
+  opening
+    .then(srcObject => Object.assign(video, { srcObject, muted: true }).play())
+    .then(onReady, onError);
+
+  const timer = setInterval(() => {
+    const width = (FRAME.height * video.videoWidth) / video.videoHeight;
+    contextOf(canvas).drawImage(video, (FRAME.width - width) / 2, 0, width, FRAME.height);
+  }, 1000 / 30);
+  return () => {
+    clearInterval(timer);
+    opening.then(stream => stream.getTracks().forEach(track => track.stop()), onError);
+  };
+}
+
+export const camera: Camera = {
+  View: CameraView,
+  useLenses: () => [{ name: 'main', hasTorch: true }],
+};

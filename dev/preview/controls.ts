@@ -1,0 +1,34 @@
+import { listeners } from '../../services/listeners';
+import type { FakeBilling } from '../FakeBilling';
+import type { DeskScene } from './desk';
+
+// The panel and the app are two pages, which share these through local storage.
+
+const DEFAULTS = {
+  offline: false,
+  cameraDenied: false,
+  microphoneDenied: false,
+  talking: 'auto' as 'auto' | 'words',
+  idea: 'a fox in the snow',
+  question: 'How big is the tail?',
+  scene: 'auto' as DeskScene | 'auto' | 'webcam',
+  purchase: 'purchased' as FakeBilling['outcome'],
+  /** Seconds. The app's next start takes this, and clears it. */
+  newBalance: null as number | null,
+};
+
+export type Controls = typeof DEFAULTS;
+
+const changes = listeners();
+addEventListener('storage', () => changes.notify());
+
+export const onControlsChange = changes.subscribe;
+
+export const controls = (): Controls => ({
+  ...DEFAULTS,
+  ...JSON.parse(localStorage.controls ?? '{}'),
+});
+
+export function setControls(some: Partial<Controls>) {
+  localStorage.controls = JSON.stringify({ ...controls(), ...some });
+}

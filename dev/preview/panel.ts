@@ -1,0 +1,14 @@
+import { controls, setControls, type Controls } from './controls';
+
+for (const field of document.querySelectorAll<HTMLInputElement>('form [name]')) {
+  const property = field.type === 'checkbox' ? 'checked' : 'value';
+  Object.assign(field, { [property]: controls()[field.name as keyof Controls] });
+  field.addEventListener('input', () => setControls({ [field.name]: field[property] }));
+}
+
+for (const button of document.querySelectorAll('button')) {
+  button.addEventListener('click', () => {
+    setControls({ newBalance: Number(button.value) });
+    frames[0].location.reload();
+  });
+}

@@ -1,0 +1,52 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+import type { SqliteFile, SqlValue } from '../../services/Services';
+import type { Disk } from './Disk';
+
+export const DATABASE_FILE = 'linnet.sqlite';
+
+/** Real SQLite, whose file lies on a stand-in disk. */
+export function sqliteOn(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
+  let open: Database | undefined;
+  let isFlushDue = false;
+
+  // The app's transactions are synchronous, so a microtask never falls inside one.
+  function flush() {
+    isFlushDue = false;
+    if (!open) return;
+    disk.put(DATABASE_FILE, open.export());
+    // Exporting reopens the connection.
+    open.run('PRAGMA foreign_keys = ON');
+  }
+
+  return () => {
+    const db = (open ??= new sqlJs.Database(
+      disk.contents.get(DATABASE_FILE) as Uint8Array | undefined,
+    ));
+    return {
+      execute(sql, values) {
+        if (/^(INSERT|DELETE|CREATE)/.test(sql)) {
+          disk.refuseIfFull();
+          if (!isFlushDue) void Promise.resolve().then(flush);
+          isFlushDue = true;
+        }
+        return rowsOf(db, sql, values);
+      },
+      destroy() {
+        db.close();
+        open = undefined;
+        disk.delete(DATABASE_FILE);
+      },
+    };
+  };
+}
+
+function rowsOf(db: Database, sql: string, values?: SqlValue[]) {
+  const statement = db.prepare(sql, values);
+  try {
+    const rows = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
