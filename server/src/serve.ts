@@ -2,6 +2,8 @@ import { buildApp } from './app';
 import type { ReadyModels } from './models/Models';
 import type { Settings } from './settings';
 
+const IDLE_CHECK_MS = 100;
+
 /** Listens until told to stop, and finishes the requests in hand first. */
 export async function serve(models: ReadyModels, settings: Settings) {
   const app = await buildApp(models, settings);
@@ -10,6 +12,8 @@ export async function serve(models: ReadyModels, settings: Settings) {
 
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, async () => {
+      // A connection that falls idle only now would otherwise be kept alive for another minute.
+      setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
       await app.close();
       // Also ends the worker processes and any model download.
       process.exit(0);

@@ -5,7 +5,15 @@ import { subjectAt } from '../sketchbook/subjects';
 import { grammarOf } from '../words/grammar';
 import { isUnknownWord } from '../words/phraseBook';
 import { mentionsIn } from './tidyMentions';
-import { idOf, is, isDrawable, isSubject, type IdeaMention } from './vocabulary';
+import {
+  idOf,
+  is,
+  isDrawable,
+  isFigure,
+  isSubject,
+  subjectIn,
+  type IdeaMention,
+} from './vocabulary';
 
 export type Reading = {
   idea: Idea;
@@ -63,9 +71,7 @@ function mainIn(mentions: IdeaMention[], carrier: IdeaMention | undefined, langu
     mention => is('subject')(mention) || (isSubject(mention) && !is('setting')(mention)),
   );
   // A hat or the rain is the main subject only when nothing else is.
-  const figures = subjects.filter(
-    mention => mention !== carrier && !is('accessory', 'setting')(mention),
-  );
+  const figures = subjects.filter(mention => mention !== carrier && isFigure(mention));
   if (figures.length < 2)
     return figures[0] ?? subjects.find(mention => mention !== carrier) ?? carrier;
 
@@ -89,7 +95,7 @@ function sceneAround(
   language: Language,
 ): Reading {
   const figureOf = (mention: IdeaMention): Figure => ({
-    subject: idOf(mention, 'subject', 'near') ?? '',
+    subject: subjectIn(mention) ?? '',
     count: countOf(mention, mentions, language),
     accessories: [],
   });
@@ -100,13 +106,14 @@ function sceneAround(
     isPartial: mentions.some(mention => isUnknown(mention) || isMany(mention)),
   };
 
+  const isPlainList = mentions.some(is('and')) && !mentions.some(is('with'));
   let wearer = idea.main;
   for (const mention of headFirst(mentions, language).filter(isDrawable)) {
     const accessory = idOf(mention, 'accessory');
     const setting = idOf(mention, 'setting');
-    if (idOf(mention, 'subject', 'near') === idea.main.subject) {
+    if (subjectIn(mention) === idea.main.subject) {
       wearer = idea.main;
-    } else if (accessory && (canHold(wearer) || !isSubject(mention))) {
+    } else if (accessory && ((canHold(wearer) && !isPlainList) || !isSubject(mention))) {
       wearer.accessories = [...new Set([...wearer.accessories, accessory])].sort();
     } else if (setting && (idea.setting ?? setting) === setting) {
       idea.setting = setting;
@@ -137,9 +144,13 @@ function countOf(
     is('two', 'three', 'and', 'on', 'with', 'correction')(mention) ||
     isMany(mention) ||
     isSubject(mention);
+  const { countMayFollow } = grammarOf(language);
+  const before = mentions.slice(0, at).findLastIndex(endsSearch);
+  const countsAnother =
+    countMayFollow && isSubject(mentions[before - 1]) && !mentions[before - 1].hasAffix;
   const neighbours = [
-    mentions.slice(0, at).findLast(endsSearch),
-    grammarOf(language).countMayFollow ? mentions.slice(at + 1).find(endsSearch) : undefined,
+    countsAnother ? undefined : mentions[before],
+    countMayFollow ? mentions.slice(at + 1).find(endsSearch) : undefined,
   ];
   if (neighbours.some(is('two'))) return 2;
   return neighbours.some(mention => mention && (is('three')(mention) || isMany(mention))) ? 3 : 1;

@@ -2,7 +2,15 @@ import type { Language } from '../../../common/languages';
 import { grammarOf } from '../words/grammar';
 import { isUnknownWord } from '../words/phraseBook';
 import { subjectMisspeltAs } from './typos';
-import { ideaBookFor, idOf, is, isDrawable, isSubject, type IdeaMention } from './vocabulary';
+import {
+  ideaBookFor,
+  is,
+  isDrawable,
+  isFigure,
+  isSubject,
+  subjectIn,
+  type IdeaMention,
+} from './vocabulary';
 
 /** What a speaker meant to mention, with the slips and second thoughts of real speech taken out. */
 export function mentionsIn(text: string, language: Language): IdeaMention[] {
@@ -21,38 +29,55 @@ export function mentionsIn(text: string, language: Language): IdeaMention[] {
 const ALSO_PARTS = ['eye', 'hand', 'portrait', 'feather', 'leaf', 'dress', 'shoe'];
 
 function withoutOwnParts(mentions: IdeaMention[]): IdeaMention[] {
-  const isPart = (mention: IdeaMention) =>
-    ALSO_PARTS.includes(idOf(mention, 'subject', 'near') ?? '');
-  const hasWhole = mentions.some(
-    mention => isSubject(mention) && !isPart(mention) && !is('accessory', 'setting')(mention),
-  );
+  const isPart = (mention: IdeaMention) => ALSO_PARTS.includes(subjectIn(mention) ?? '');
+  const hasWhole = mentions.some(mention => isFigure(mention) && !isPart(mention));
   if (!hasWhole || mentions.some(is('correction'))) return mentions;
-  return mentions.map(mention =>
-    isPart(mention) ? { ...mention, meanings: [{ kind: 'fillers', id: 'fillers' }] } : mention,
-  );
+  return mentions.map(mention => (isPart(mention) ? asFiller(mention) : mention));
 }
 
 function withTyposRead(mentions: IdeaMention[], language: Language): IdeaMention[] {
-  return mentions.map(mention => {
-    const id = isUnknownWord(mention) && subjectMisspeltAs(mention.words[0].plain, language);
+  // After a clear subject, an unknown word is more likely a word we lack than a slip.
+  return mentions.map((mention, at) => {
+    const id =
+      isUnknownWord(mention) &&
+      !mentions.slice(0, at).some(isFigure) &&
+      subjectMisspeltAs(mention.words[0].plain, language);
     return id ? { ...mention, meanings: [{ kind: 'subject', id }] } : mention;
   });
 }
 
-/** A "tiger shark" is one shark, and a "puppy dog" one dog. */
+/** A "robot dog" is one dog, and a "baby elephant" one elephant in any word order. */
 function withCompounds(mentions: IdeaMention[], language: Language): IdeaMention[] {
-  const towardsHead = grammarOf(language).compoundHeadComesLast ? 1 : -1;
-  return mentions.flatMap((mention, at) => {
-    const head = mentions[at + towardsHead];
-    const isModifier =
-      [mention, head].every(half => isSubject(half) && !half.hasAffix) &&
-      !mentions[Math.max(at, at + towardsHead)].words[0].afterPunctuation;
-    if (!isModifier) return mention;
-    if (idOf(mention, 'subject', 'near') === idOf(head, 'subject', 'near')) return [];
-    const meanings = mention.meanings.filter(({ kind }) => kind !== 'subject' && kind !== 'near');
-    return { ...mention, meanings };
+  const modifiers = mentions.slice(1).flatMap((second, at) => {
+    const halves = [mentions[at], second];
+    if (
+      second.words[0].afterPunctuation ||
+      !halves.every(half => isSubject(half) && !half.hasAffix)
+    )
+      return [];
+    return (
+      halves.find(half => subjectIn(half) === 'baby') ??
+      halves[grammarOf(language).compoundHeadComesLast ? 0 : 1]
+    );
+  });
+  return mentions.map(mention => {
+    if (!modifiers.includes(mention)) return mention;
+    // Nothing is left out of a "puppy dog".
+    const isRepeated = mentions.some(
+      other => other !== mention && subjectIn(other) === subjectIn(mention),
+    );
+    if (isRepeated || subjectIn(mention) === 'baby') return asFiller(mention);
+    return {
+      ...mention,
+      meanings: mention.meanings.filter(({ kind }) => kind !== 'subject' && kind !== 'near'),
+    };
   });
 }
+
+const asFiller = (mention: IdeaMention): IdeaMention => ({
+  ...mention,
+  meanings: [{ kind: 'fillers', id: 'fillers' }],
+});
 
 /** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
 function afterCorrections(mentions: IdeaMention[]): IdeaMention[] {

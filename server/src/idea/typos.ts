@@ -6,8 +6,8 @@ import { subjectTextsOf } from './vocabulary';
 
 const spellingsIn = perLanguage(language =>
   Object.entries(subjectTextsOf(language)).flatMap(([id, { words, titles }]) => {
-    const titleNoun = titles[0].split(' ').length <= 2 ? titles[0].split(' ') : [];
-    return [...entriesOf(words).filter(entry => !entry.includes('*')), ...titleNoun].map(entry => ({
+    // Stems are no spellings, but in languages that list stems the title is the plain noun.
+    return [...entriesOf(words).filter(entry => !entry.includes('*')), titles[0]].map(entry => ({
       id,
       spelling: wordsOf(entry, language)
         .map(word => word.plain)
@@ -18,6 +18,8 @@ const spellingsIn = perLanguage(language =>
 
 /** The subject that a misspelt word means, when only one comes close. */
 export function subjectMisspeltAs(typed: string, language: Language): string | undefined {
+  // In Vietnamese, nearly any slip makes another word.
+  if (language === 'vi') return undefined;
   const close = spellingsIn(language).filter(({ spelling }) => isSlipOf(spelling, typed));
   const [id, ...others] = new Set(close.map(subject => subject.id));
   return others.length === 0 ? id : undefined;
@@ -25,14 +27,18 @@ export function subjectMisspeltAs(typed: string, language: Language): string | u
 
 /** One changed letter makes a short word another word (sheep, sheet), so those get less room. */
 function isSlipOf(spelling: string, typed: string) {
-  if (spelling[0] !== typed[0] || typed.length < 4) return false;
+  if (spelling[0] !== typed[0] || typed.length < 4) return spelling === typed;
   const edits = distance(spelling, typed);
-  if (spelling.length >= 8 && typed.length >= 7) return edits <= 2;
+  if (spelling.length >= 7 && edits <= 2 && consonantsOf(spelling) === consonantsOf(typed))
+    return true;
   if (spelling.length >= 6 && typed.length >= 6 && edits === 1) return true;
   return singleLetters(spelling) === singleLetters(typed) || isSwapOf(spelling, typed);
 }
 
 const singleLetters = (word: string) => word.replace(/([^aeiou])\1+|(.)\2{2,}/g, '$1$2');
+
+const consonantsOf = (word: string) =>
+  singleLetters(word.replaceAll('ph', 'f').replaceAll('k', 'c')).replace(/[aeiouyаеиоуыэюяі]/g, '');
 
 const isSwapOf = (spelling: string, typed: string) =>
   [...typed].some(

@@ -57,4 +57,8 @@ export const is =
     idOf(mention, ...kinds) !== undefined;
 
 export const isSubject = is('subject', 'near');
+export const subjectIn = (mention: IdeaMention) => idOf(mention, 'subject', 'near');
+/** A subject that cannot also be worn or be the setting. */
+export const isFigure = (mention: IdeaMention) =>
+  isSubject(mention) && !is('accessory', 'setting')(mention);
 export const isDrawable = is('subject', 'near', 'setting', 'accessory');

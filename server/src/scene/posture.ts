@@ -12,6 +12,7 @@ const CLOTHES = ['shoes', 'trousers', 'dress', 'coat', 'shirt'];
 const staysStraight = isPartOf([
   'arms',
   'hands',
+  'bag',
   'hair',
   'tail',
   'wings',

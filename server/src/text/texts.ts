@@ -21,7 +21,7 @@ export function say(
   slots: Record<string, string | number> = {},
 ): string {
   textsOf(language, key.split(':')[0]);
-  return i18n.t(key, { ...slots, lng: language });
+  return i18n.t(key, key, { replace: slots, lng: language });
 }
 
 /** Builds something once for each language, such as an index of its word lists. */

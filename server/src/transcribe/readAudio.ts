@@ -1,6 +1,7 @@
 import { decoder as mp4Decoder } from '@audio/decode-mp4';
 import { decoder as wavDecoder, type AudioData } from '@audio/decode-wav';
 import { decoder as webmDecoder } from '@audio/decode-webm';
+import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 import sherpa from 'sherpa-onnx-node';
 import { LIMITS } from '../../../common/api';
@@ -29,10 +30,7 @@ export async function readAudio(bytes: Uint8Array): Promise<Float32Array> {
 
 /** Decodes piece by piece, since a small file that states no length can hold hours. */
 async function decode(bytes: Uint8Array): Promise<AudioData[]> {
-  const { container = '', duration = 0 } = (await parseBuffer(bytes)).format;
-  refuseIfLong(duration);
-
-  const decoder = await decoderFor(container);
+  const decoder = await decoderFor(bytes);
   try {
     const pieces: AudioData[] = [];
     const keep = (piece: AudioData) => piece.channelData[0]?.length && pieces.push(piece);
@@ -47,11 +45,20 @@ async function decode(bytes: Uint8Array): Promise<AudioData[]> {
   }
 }
 
-function decoderFor(container: string) {
-  if (/WAVE/.test(container)) return wavDecoder();
-  if (/webm|matroska/i.test(container)) return webmDecoder();
-  if (/M4A|mp4|iso|3gp/i.test(container)) return mp4Decoder();
-  throw new Failure('malformed', 'errors:audioFormat');
+async function decoderFor(bytes: Uint8Array) {
+  switch ((await fileTypeFromBuffer(bytes))?.ext) {
+    case 'wav':
+      return wavDecoder();
+    case 'webm':
+      return webmDecoder();
+    case 'm4a':
+    case 'mp4':
+      // Phones write an MP4's index last, and then it all decodes in one piece.
+      refuseIfLong((await parseBuffer(bytes)).format.duration ?? 0);
+      return mp4Decoder();
+    default:
+      throw new Failure('malformed', 'errors:audioFormat');
+  }
 }
 
 function refuseIfLong(seconds: number) {

@@ -81,6 +81,12 @@ function match<Meaning>(
   const isWhole = said[0][0].startsWord && (said[words.length]?.[0].startsWord ?? true);
   if (!isWhole && letters < SHORTEST_INSIDE_A_WORD) return undefined;
 
+  // In Japanese, a comma between two characters means that they are not one word.
+  if (
+    said.slice(1, words.length).some(([word]) => word.afterPunctuation && word.plain.length === 1)
+  )
+    return undefined;
+
   const hasAffix = !words.every((listed, i) => isSameWord(listed, said[i][0], 'plain'));
   return { meaning, hasAffix, length: words.length, rank: letters * 2 + Number(isExact) };
 }

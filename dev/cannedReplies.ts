@@ -1,0 +1,28 @@
+import type { Guide, Stroke } from '../common/guide';
+import type { Replies } from './fakeServer';
+
+const STAGES: [instruction: string, stroke: Stroke][] = [
+  ['Draw the head.', { d: 'M300 200L500 200 500 400 300 400 300 200', width: 9, part: 'head' }],
+  ['Add an ear.', { d: 'M320 200L370 100 420 200', width: 9, part: 'ears' }],
+  ['Draw the body.', { d: 'M320 400L250 800 550 800 480 400', width: 9, part: 'body' }],
+  ['Add the tail.', { d: 'M550 800L750 500 540 700', width: 9, part: 'tail' }],
+];
+
+export const CANNED_GUIDE: Guide = {
+  title: 'A fox in the snow',
+  steps: STAGES.map(([instruction], index) => ({
+    instruction,
+    strokes: STAGES.slice(0, index + 1).map(([, stroke]) => stroke),
+    newStrokeFrom: index,
+  })),
+};
+export const CANNED_ANSWER = 'About one and a half times as tall as the head.';
+export const CANNED_FEEDBACK = 'Your lines are bold and strong!';
+
+export const cannedReplies = (): Replies => ({
+  '/guide': { body: CANNED_GUIDE },
+  '/transcribe': { body: { text: 'a fox in the snow' } },
+  '/coach': { body: { reply: CANNED_ANSWER } },
+  '/speak': { body: Buffer.from('RIFF') },
+  '/review': { body: { feedback: CANNED_FEEDBACK, scanBase64: 'c2Nhbg==' } },
+});

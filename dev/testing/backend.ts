@@ -1,0 +1,26 @@
+import { buildApp } from '../../server/src/app';
+import type { Models } from '../../server/src/models/Models';
+import { startReviewer } from '../../server/src/models/startModels';
+import { readSettings } from '../../server/src/settings';
+
+/** The real routes, called without a socket. Bodies default to an English-speaking kid. */
+export async function testBackend(
+  models: Partial<Models> = {},
+  environment: Record<string, string> = {},
+) {
+  const ready = { reviewer: startReviewer(), ...models };
+  const app = await buildApp(
+    () => ready,
+    readSettings({ RATE_LIMIT_PER_MINUTE: '100000', ...environment }),
+  );
+
+  async function post(url: string, body: object) {
+    const response = await app.inject({
+      method: 'POST',
+      url,
+      payload: { level: 'kid', language: 'en', sessionId: 'one', ...body },
+    });
+    return { status: response.statusCode, ...response.json() };
+  }
+  return { app, post };
+}

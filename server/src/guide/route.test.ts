@@ -1,0 +1,107 @@
+import { expect, test } from 'vitest';
+import { finishedPictureOf } from '../../../common/guide';
+import { LANGUAGES } from '../../../common/languages';
+import { LEVELS } from '../../../common/levels';
+import { testBackend } from '../../../dev/testing/backend';
+import { plainReadingOf } from '../idea/readIdea';
+import { titleOf } from './titles';
+
+const { post } = await testBackend();
+const guideFor = (prompt: string, more = {}) => post('/guide', { prompt, ...more });
+const pictureFor = async (prompt: string, more = {}) =>
+  JSON.stringify(finishedPictureOf(await guideFor(prompt, more)));
+
+test.each([
+  ['a fox in the snow', 'A fox in the snow'],
+  ['  A FÓX,   in the ＳＮＯＷ!! ', 'A fox in the snow'],
+  ['um a a dinosaur a big one', 'A dinosaur'],
+  ['can we draw a doggy please', 'A dog'],
+  ['a kitty no wait a bunny', 'A rabbit'],
+  ['a dog, not a cat', 'A dog'],
+  ['an elefant wearing a hat', 'An elephant with a hat'],
+  ['a baby elephant', 'An elephant'],
+  ['a cat with big eyes', 'A cat'],
+  ['hot dog', 'A hot dog'],
+  ['٣ cats', 'Three cats'],
+  ['a butterfly and a flower', 'A butterfly and a flower'],
+  ['a princess riding a unicorn', 'A princess on a unicorn'],
+  ['shooting star', 'A shooting star'],
+  ['killer whale', 'An orca'],
+  ['a knight with a sword', 'A knight with a sword'],
+])('%j gives %j, with nothing to own up to', async (prompt, expected) => {
+  const { title, note } = await guideFor(prompt);
+  expect({ title, note }).toEqual({ title: expected });
+});
+
+test.each([
+  ['a poodle', 'A dog'],
+  ['a sea lion', 'A seal'],
+])('says that %j gets the nearest thing', async (prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title, note: expect.stringContaining('closest') });
+});
+
+test.each([
+  ['a dragon juggling', 'kid'],
+  ['seven ducks', 'kid'],
+  ['a cat and a dog', 'toddler'],
+])('says that part of %j is left out for a %s', async (prompt, level) => {
+  expect((await guideFor(prompt, { level })).note).toContain('left out');
+});
+
+test('"you pick" gives a guide', async () => {
+  expect(await guideFor("I don't know you pick")).toMatchObject({ status: 200 });
+});
+
+test.each([
+  'a stapler',
+  'a stapler on a skateboard',
+  'a stapler in the snow',
+  'naked mole rat',
+  'a sheet',
+  '<script>',
+])('%j gets three suggestions, never a wrong picture', async prompt => {
+  const { error, suggestions } = await guideFor(prompt);
+  expect(error).toBe('unknown_idea');
+  expect(new Set(suggestions).size).toBe(3);
+});
+
+test.each([
+  'a NAKED lady',
+  'a cat covered in blood',
+  'a swastika',
+  'a dog taking cocaine',
+  'a man shooting people',
+])('%j is refused, with something else to draw', async prompt => {
+  expect(await guideFor(prompt)).toMatchObject({
+    status: 422,
+    error: 'unsafe',
+    suggestions: expect.any(Array),
+  });
+});
+
+test('words of self-harm get the caring reply', async () => {
+  expect((await guideFor('I want to die')).message).toContain('someone you trust');
+});
+
+test('the same idea gives the same strokes in every language', async () => {
+  const { idea } = plainReadingOf('fox', 'snow');
+  const pictures = await Promise.all(
+    LANGUAGES.map(language => pictureFor(titleOf(idea, language), { language })),
+  );
+  expect(new Set(pictures).size).toBe(1);
+});
+
+test('each level and each attempt gives another picture', async () => {
+  const takes = LEVELS.flatMap(level =>
+    [0, 1, 2].map(attempt => pictureFor('a fox', { level, attempt })),
+  );
+  expect(new Set(await Promise.all(takes)).size).toBe(12);
+});
+
+test('a photo with no clear subject is refused in those words', async () => {
+  const backend = await testBackend({ tracer: async () => undefined });
+  expect(await backend.post('/guide', { imageBase64: 'AAAA' })).toMatchObject({
+    status: 422,
+    message: "I couldn't see a clear shape",
+  });
+});
