@@ -11,6 +11,8 @@ import { SPACE } from '../../constants/theme';
 import { useColumn } from '../../hooks/useColumn';
 import type { CoachState } from './Coach';
 
+const LONG_TEXT = 90;
+
 type Props = {
   text: string;
   language?: Language;
@@ -32,7 +34,7 @@ export function CoachBubble({ text, language, mood, question, onReplay }: Props)
             {t('common.quoted', { words: question })}
           </Text>
         )}
-        <Text variant={isShort ? 'body' : 'speech'} language={language}>
+        <Text variant={isShort || text.length > LONG_TEXT ? 'body' : 'speech'} language={language}>
           {text}
         </Text>
       </View>

@@ -36,7 +36,9 @@ export function MuseumCard({ onPress }: { onPress(): void }) {
       </View>
       <View style={layout.row}>
         {latest.map(artwork => (
-          <FramedArtwork key={artwork.id} artwork={artwork} room={{ width: side, height: side }} />
+          <View key={artwork.id} style={[layout.centred, { width: side }]}>
+            <FramedArtwork artwork={artwork} room={{ width: side, height: side }} />
+          </View>
         ))}
         {count === 0 && (
           <>

@@ -2,11 +2,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import { PAPER, RADIUS } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { LESSONS, type Lesson } from './lessons';
+import type { Lesson } from './lessons';
 
 export function LessonPicture({ lesson }: { lesson: Lesson }) {
   const { bundled } = useServices();
-  const tint = PAPER.tints[LESSONS.indexOf(lesson) % PAPER.tints.length];
+  const tint = PAPER.tints[(lesson.order - 1) % PAPER.tints.length];
   return (
     <View aria-hidden style={[layout.centred, styles.paper, { backgroundColor: tint }]}>
       <Image

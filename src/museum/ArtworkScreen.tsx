@@ -55,7 +55,7 @@ export function ArtworkScreen({ navigation, route: { params: artwork } }: Screen
         <View accessible role="img" aria-label={title} style={[layout.centred, styles.wall]}>
           <FramedArtwork
             artwork={artwork}
-            room={{ width: column.width, height: column.screenHeight * 0.52 }}
+            room={{ width: column.width, height: column.screenHeight * 0.46 }}
           />
         </View>
         <View>

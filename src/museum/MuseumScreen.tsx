@@ -39,7 +39,7 @@ function EmptyWall({ onStart }: { onStart(): void }) {
           <Mascot size={64} />
         </View>
         <Framed display="frame_gold" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
-        <Text variant="title" centred>
+        <Text variant="title" centred style={{ maxWidth: 260 }}>
           {t('museum.empty')}
         </Text>
       </Body>

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TOUCH } from '../../constants/theme';
 import { useColumn } from '../../hooks/useColumn';
 import { useTalk } from '../coach/useTalk';
 import { NextStepButton, PreviousStepButton } from './StepButtons';
@@ -37,11 +37,12 @@ export function PaperControls({ drawing }: { drawing: Drawing }) {
         />
       </View>
       <View style={styles.ways}>
-        <Text variant="caption" hint centred aria-hidden style={layout.shrink}>
+        <View style={{ width: TOUCH.least }} />
+        <Text variant="caption" hint centred aria-hidden style={layout.fill}>
           {t('session.holdToAsk')}
         </Text>
         <Button
-          shape="pill"
+          shape="round"
           kind="quiet"
           icon={KeyboardIcon}
           label={t('session.type')}
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
   step: { flex: 1, paddingHorizontal: SPACE.xs },
   onward: { flexDirection: 'row-reverse' },
   microphone: { width: 72, height: 72 },
-  ways: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  ways: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -37,7 +37,7 @@ export function useDrawing(sessionId: string) {
     back: () => (index === 0 ? setReplays(count => count + 1) : change({ currentStep: index - 1 })),
     repeat: () => setReplays(count => count + 1),
   };
-  const questions = useQuestions({ session, guide, coach, moves });
+  const questions = useQuestions({ session, guide, coach, moves, showing });
 
   return {
     session,

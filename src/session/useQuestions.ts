@@ -11,23 +11,21 @@ type Context = {
   session: Session;
   guide: GuideRecord;
   coach: ScreenCoach;
+  showing: string;
   moves: Record<NonNullable<CoachReply['action']>, () => void>;
 };
 
-/** Questions to the coach. Each step starts a new conversation, so that "it" never means an old part. */
-export function useQuestions({ session, guide, coach, moves }: Context) {
+/** Questions to the coach. Showing a step starts a new conversation, so "it" is never an old part. */
+export function useQuestions({ session, guide, coach, moves, showing }: Context) {
   const profile = useProfile();
   const save = useSave();
-  const [conversation, setConversation] = useState({
-    step: session.currentStep,
-    turns: [] as ChatTurn[],
-  });
+  const [conversation, setConversation] = useState({ showing, turns: [] as ChatTurn[] });
   const [isTyping, setIsTyping] = useState(false);
   /** What has been typed stays until it has been answered. */
   const draft = useRef('');
 
-  const { step, turns } = conversation;
-  if (step !== session.currentStep) setConversation({ step: session.currentStep, turns: [] });
+  const { turns } = conversation;
+  if (conversation.showing !== showing) setConversation({ showing, turns: [] });
 
   function ask(text: string) {
     setIsTyping(false);
@@ -37,7 +35,7 @@ export function useQuestions({ session, guide, coach, moves }: Context) {
       level: youngerLevel(profile.level, guide.level),
       language: profile.language,
       guide: { title: guide.title, steps: guide.steps },
-      step,
+      step: session.currentStep,
       turns: turns.slice(-LIMITS.chatTurns),
     };
     coach.request(
@@ -49,7 +47,7 @@ export function useQuestions({ session, guide, coach, moves }: Context) {
         ];
         void save(db => addChatTurns(db, session.id, exchange));
         draft.current = '';
-        setConversation({ step, turns: action ? [] : [...turns, ...exchange] });
+        setConversation({ showing, turns: action ? [] : [...turns, ...exchange] });
         if (action) moves[action]();
         else coach.say(reply);
       },

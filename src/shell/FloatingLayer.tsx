@@ -5,20 +5,21 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components/layout';
 import { Toast } from '../../components/Toast';
-import { HEADER_HEIGHT, SPACE } from '../../constants/theme';
+
 import { useFleeting } from '../../hooks/useFleeting';
 import { FloatingLayerContext } from '../../hooks/useFloatingLayer';
 import { AlwaysDarkContext, useTheme } from '../../hooks/useTheme';
 import { ToastContext, type ToastKey } from '../../hooks/useToast';
 import { Crayons } from '../crayons/Crayons';
 
-const TOAST_MS = 4000;
+const TOAST_MS = 3500;
+const ABOVE_FOOTERS = 152;
 
 /** What floats above the screens, from the bottom up: sheets, a toast, and the crayons. */
 export function FloatingLayer({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [toast, showToast] = useFleeting<ToastKey>(TOAST_MS);
   const [isDarkened, darken] = useHold();
   const [isCovered, cover] = useHold();
@@ -35,7 +36,13 @@ export function FloatingLayer({ children }: { children: ReactNode }) {
             </View>
           </PortalProvider>
           {toast && (
-            <View style={[layout.veil, { top: top + HEADER_HEIGHT, paddingHorizontal: SPACE.l }]}>
+            <View
+              style={[
+                layout.veil,
+                layout.column,
+                { justifyContent: 'flex-end', bottom: bottom + ABOVE_FOOTERS },
+              ]}
+            >
               <Toast text={t(`toast.${toast}`)} />
             </View>
           )}

@@ -13,33 +13,24 @@ const UNLOCK_HOLD_MS = 600;
 export function LockButton({ trace: { overlay, showHint } }: { trace: Trace }) {
   const { t } = useTranslation();
   const { phone } = useServices();
+  const { locked } = overlay;
 
   function toggle() {
     phone.hapticTick();
-    overlay.change({ locked: !overlay.locked });
-    showHint(overlay.locked ? undefined : 'holdToUnlock');
+    overlay.change({ locked: !locked });
+    showHint(locked ? undefined : 'holdToUnlock');
   }
 
-  if (!overlay.locked)
-    return (
-      <Button
-        shape="tile"
-        kind="neutral"
-        icon={LockOpen}
-        label={t('trace.lock')}
-        onPress={toggle}
-        style={layout.fill}
-      />
-    );
   return (
     <Button
       shape="tile"
-      kind="chosen"
-      icon={Lock}
-      label={t('trace.unlock')}
-      delayLongPress={UNLOCK_HOLD_MS}
+      kind={locked ? 'chosen' : 'neutral'}
+      icon={locked ? Lock : LockOpen}
+      label={t(locked ? 'trace.unlock' : 'trace.lock')}
+      onPress={locked ? () => showHint('holdToUnlock') : toggle}
+      // Set when unlocked too, or lifting the finger that unlocked would count as a tap.
       onLongPress={toggle}
-      onPress={() => showHint('holdToUnlock')}
+      delayLongPress={UNLOCK_HOLD_MS}
       {...whenActivated(toggle)}
       style={layout.fill}
     />

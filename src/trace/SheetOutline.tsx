@@ -28,8 +28,7 @@ export function SheetOutline({
         <Path
           testID="sheet outline"
           d={`${toPath(points)}Z`}
-          fill={colour}
-          fillOpacity={0.12}
+          fill="none"
           stroke={colour}
           strokeWidth={3}
           strokeLinejoin="round"

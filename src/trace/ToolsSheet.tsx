@@ -61,6 +61,11 @@ export function ToolsSheet({
           chosen={overlay.lineColour}
           onChoose={lineColour => overlay.change({ lineColour })}
         />
+        <Tool
+          icon={CircleQuestionMark}
+          label={t('trace.help')}
+          onPress={() => setOpenSheet('help')}
+        />
         {!locked && camera.hasUltraWide && (
           <Tool
             role="switch"
@@ -76,11 +81,7 @@ export function ToolsSheet({
           label={t('trace.paperInstead')}
           onPress={closeAnd(() => drawing.switchTo('paper'))}
         />
-        <Tool
-          icon={CircleQuestionMark}
-          label={t('trace.help')}
-          onPress={() => setOpenSheet('help')}
-        />
+
         <Tool
           icon={KeyboardIcon}
           label={t('trace.typeQuestion')}

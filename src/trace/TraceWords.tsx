@@ -9,7 +9,7 @@ import { useColumn } from '../../hooks/useColumn';
 import { useCoachWords } from '../session/useCoachWords';
 import type { Drawing } from '../session/useDrawing';
 
-/** The step's instruction, under the coach's latest answer if there is one. */
+/** The step's instruction, or the coach's latest answer until a tap on the mascot replays the step. */
 export function TraceWords({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
   const { guide, step, coach, showing } = drawing;
@@ -34,9 +34,9 @@ export function TraceWords({ drawing }: { drawing: Drawing }) {
             {t('common.quoted', { words: words.question })}
           </Text>
         )}
-        {words && <Text variant={variant}>{words.text}</Text>}
-        <Text variant={variant} hint={Boolean(words)} language={guide.language}>
-          {step.instruction}
+
+        <Text variant={variant} language={words ? undefined : guide.language}>
+          {words?.text ?? step.instruction}
         </Text>
       </ScrollView>
     </View>

@@ -1,0 +1,76 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { App } from '../../../App';
+import type { SpeakRequest } from '../../../common/api';
+import { connectBackend, type Backend } from '../../../services/backend';
+import type { Database } from '../../../services/storage/Database';
+import { openDatabase } from '../../../services/storage/openDatabase';
+import { updateProfile, type Profile } from '../../../services/storage/profile';
+import { cannedReplies } from '../../cannedReplies';
+import { startFakeServer } from '../../fakeServer';
+import { setBalance } from '../../standIns/setBalance';
+import { testPhone } from './testPhone';
+
+type PhoneState = Awaited<ReturnType<typeof testPhone>>['state'];
+type Options = {
+  profile?: Partial<Profile>;
+  seconds?: number;
+  phone?: Partial<PhoneState>;
+  stored?(db: Database): void;
+};
+
+let stopServer = () => {};
+afterEach(() => stopServer());
+
+/** Starts `<App>` on a test phone, against the canned server, by default with Setup done. */
+export async function launch({ profile, seconds = 600, phone: phoneState, stored }: Options = {}) {
+  const phone = await testPhone();
+  Object.assign(phone.state, phoneState);
+  const db = await openDatabase(phone.services);
+  updateProfile(db, { setupDone: true, hasSeenTraceHelp: true, ...profile });
+  setBalance(db, seconds);
+  stored?.(db);
+
+  const server = await startFakeServer(cannedReplies());
+  stopServer = server.stop;
+  const client = connectBackend(server.url);
+  const speechOf = new Map<Uint8Array, SpeakRequest>();
+  const backend: Backend = {
+    ...client,
+    async speak(speech) {
+      const wav = await client.speak(speech);
+      speechOf.set(wav, speech);
+      return wav;
+    },
+  };
+
+  const onRender = jest.fn();
+  async function start() {
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App services={{ ...phone.services, backend }} />
+      </Profiler>,
+    );
+    await screen.findByTestId('app');
+  }
+  await start();
+
+  return {
+    ...phone,
+    server,
+    onRender,
+    rows: (table: string) =>
+      phone.services.openSqlite().execute(`SELECT * FROM ${table}`) as Record<string, number>[],
+    spoken: () => phone.state.played.map(wav => speechOf.get(wav)),
+    spokenWords: () => phone.state.played.map(wav => speechOf.get(wav)?.text),
+    changePhone: (changed: Partial<PhoneState>) =>
+      act(async () => {
+        Object.assign(phone.state, changed);
+        phone.changes.notify();
+      }),
+    async killAndRestart() {
+      screen.unmount();
+      await start();
+    },
+  };
+}
