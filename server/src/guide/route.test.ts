@@ -48,6 +48,14 @@ test.each([
   expect((await guideFor(prompt, { level })).note).toContain('left out');
 });
 
+test.each([
+  ['my son wants a tractor for Grandad', 'A tractor'],
+  ['a dog called Biscuit', 'A dog'],
+  ['mummy and daddy and my brother', 'A family'],
+])('the chatter in %j gives %j', async (prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title });
+});
+
 test('"you pick" gives a guide', async () => {
   expect(await guideFor("I don't know you pick")).toMatchObject({ status: 200 });
 });
@@ -56,6 +64,7 @@ test.each([
   'a stapler',
   'a stapler on a skateboard',
   'a stapler in the snow',
+  'a stapler for my grandma',
   'naked mole rat',
   'a sheet',
   '<script>',

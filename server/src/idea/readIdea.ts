@@ -2,7 +2,7 @@ import type { Language } from '../../../common/languages';
 import type { Figure, Idea } from '../scene/idea';
 import { usualSubjectOf } from '../scene/props';
 import { subjectAt } from '../sketchbook/subjects';
-import { grammarOf } from '../words/grammar';
+import { grammarOf, headFirst } from '../words/grammar';
 import { isUnknownWord } from '../words/phraseBook';
 import { mentionsIn } from './tidyMentions';
 import {
@@ -51,9 +51,6 @@ export function readIdea(text: string, language: Language): Reading | 'anything'
   return surprise && (isClear || surprise.words.length > 1) ? 'anything' : undefined;
 }
 
-const headFirst = (mentions: IdeaMention[], language: Language) =>
-  grammarOf(language).mainSubjectComesLast ? mentions.toReversed() : mentions;
-
 /** The horse in "a cat on a horse". */
 function carrierIn(mentions: IdeaMention[], language: Language) {
   const ordered = headFirst(mentions, language);
@@ -85,7 +82,10 @@ function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], language: 
   const ordered = headFirst(mentions, language);
   const before = ordered.slice(0, ordered.indexOf(main));
   const link = before.findLastIndex(is('on', 'with'));
-  return link > 0 && before.slice(0, link).some(isUnknown);
+  const isSameClause = !ordered
+    .slice(link + 1, before.length + 1)
+    .some(({ words }) => words[0].afterPunctuation);
+  return link > 0 && isSameClause && before.slice(0, link).some(isUnknown);
 }
 
 function sceneAround(
@@ -152,6 +152,6 @@ function countOf(
     countsAnother ? undefined : mentions[before],
     countMayFollow ? mentions.slice(at + 1).find(endsSearch) : undefined,
   ];
-  if (neighbours.some(is('two'))) return 2;
-  return neighbours.some(mention => mention && (is('three')(mention) || isMany(mention))) ? 3 : 1;
+  if (neighbours.some(mention => mention && (is('three')(mention) || isMany(mention)))) return 3;
+  return is('dual')(subject) || neighbours.some(is('two')) ? 2 : 1;
 }

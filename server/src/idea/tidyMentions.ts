@@ -1,6 +1,7 @@
 import type { Language } from '../../../common/languages';
-import { grammarOf } from '../words/grammar';
+import { grammarOf, headFirst } from '../words/grammar';
 import { isUnknownWord } from '../words/phraseBook';
+import { withFamily, withoutOnlookers } from './relatives';
 import { subjectMisspeltAs } from './typos';
 import {
   ideaBookFor,
@@ -8,6 +9,7 @@ import {
   isDrawable,
   isFigure,
   isSubject,
+  meaning,
   subjectIn,
   type IdeaMention,
 } from './vocabulary';
@@ -21,6 +23,8 @@ export function mentionsIn(text: string, language: Language): IdeaMention[] {
     withCompounds,
     afterCorrections,
     withoutNegated,
+    withoutOnlookers,
+    withFamily,
   ];
   return tidyings.reduce((mentions, tidy) => tidy(mentions, language), heard);
 }
@@ -42,7 +46,7 @@ function withTyposRead(mentions: IdeaMention[], language: Language): IdeaMention
       isUnknownWord(mention) &&
       !mentions.slice(0, at).some(isFigure) &&
       subjectMisspeltAs(mention.words[0].plain, language);
-    return id ? { ...mention, meanings: [{ kind: 'subject', id }] } : mention;
+    return id ? meaning('subject', id, mention) : mention;
   });
 }
 
@@ -50,6 +54,8 @@ function withTyposRead(mentions: IdeaMention[], language: Language): IdeaMention
 function withCompounds(mentions: IdeaMention[], language: Language): IdeaMention[] {
   const modifiers = mentions.slice(1).flatMap((second, at) => {
     const halves = [mentions[at], second];
+    // Where "on" follows its noun, "cat horse on" is two things.
+    if (grammarOf(language).mainSubjectComesLast && is('on', 'with')(mentions[at + 2])) return [];
     if (
       second.words[0].afterPunctuation ||
       !halves.every(half => isSubject(half) && !half.hasAffix)
@@ -74,10 +80,7 @@ function withCompounds(mentions: IdeaMention[], language: Language): IdeaMention
   });
 }
 
-const asFiller = (mention: IdeaMention): IdeaMention => ({
-  ...mention,
-  meanings: [{ kind: 'fillers', id: 'fillers' }],
-});
+const asFiller = (mention: IdeaMention) => meaning('fillers', 'fillers', mention);
 
 /** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
 function afterCorrections(mentions: IdeaMention[]): IdeaMention[] {
@@ -90,14 +93,19 @@ function afterCorrections(mentions: IdeaMention[]): IdeaMention[] {
   });
 }
 
-/** Drops the cat from "a dog, not a cat". */
+/** Drops the cat from "a dog, not a cat", and the biscuit from "a dog called Biscuit". */
 function withoutNegated(mentions: IdeaMention[], language: Language): IdeaMention[] {
-  const ordered = grammarOf(language).mainSubjectComesLast ? mentions.toReversed() : mentions;
+  const ordered = headFirst(mentions, language);
   const negated = ordered.flatMap((mention, at) =>
-    is('negation')(mention)
+    is('negation', 'named')(mention)
       ? (ordered.slice(at + 1).find(next => isDrawable(next) || isUnknownWord(next)) ?? [])
       : [],
   );
-  const kept = mentions.filter(mention => !negated.includes(mention));
+  const kept = mentions.filter(
+    mention =>
+      !negated.some(
+        other => other === mention || (isSubject(other) && subjectIn(other) === subjectIn(mention)),
+      ),
+  );
   return kept.some(isDrawable) ? kept : mentions;
 }

@@ -3,7 +3,10 @@ import { perLanguage, textsOf } from '../text/texts';
 import { grammarOf } from '../words/grammar';
 import { phraseBook, type Mention } from '../words/phraseBook';
 
-type SubjectTexts = Record<string, { titles: string[]; words: string; near?: string }>;
+type SubjectTexts = Record<
+  string,
+  { titles: string[]; words: string; near?: string; dual?: string }
+>;
 type SceneTexts = Record<
   'settings' | 'accessories',
   Record<string, { title: string; words: string }>
@@ -18,13 +21,17 @@ const GRAMMAR_KINDS = [
   'with',
   'correction',
   'negation',
+  'wants',
+  'forWhom',
+  'named',
   'surprise',
   'undrawable',
   'fillers',
 ] as const;
 
 /** `near` is a subject that stands in for a relative of its own, as a dog does for a poodle. */
-export type Kind = (typeof GRAMMAR_KINDS)[number] | 'subject' | 'near' | 'setting' | 'accessory';
+export type Kind =
+  (typeof GRAMMAR_KINDS)[number] | 'subject' | 'dual' | 'near' | 'setting' | 'accessory';
 export type Meaning = { kind: Kind; id: string };
 export type IdeaMention = Mention<Meaning>;
 
@@ -41,6 +48,11 @@ export const ideaBookFor = perLanguage(language => {
   return phraseBook(language, [
     ...subjects.map(([id, { words }]) => listed('subject', id, words)),
     ...subjects.map(([id, { near }]) => listed('near', id, near)),
+    // An Arabic dual is the subject and its count in one word.
+    ...subjects.flatMap(([id, { dual }]) => [
+      listed('subject', id, dual),
+      listed('dual', id, dual),
+    ]),
     ...Object.entries(settings).map(([id, { words }]) => listed('setting', id, words)),
     ...Object.entries(accessories).map(([id, { words }]) => listed('accessory', id, words)),
     ...GRAMMAR_KINDS.map(kind => listed(kind, kind, grammarOf(language)[kind])),
@@ -49,12 +61,18 @@ export const ideaBookFor = perLanguage(language => {
 
 /** What a mention names, as the first of these kinds that it can be. */
 export const idOf = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
-  kinds.flatMap(kind => mention?.meanings.filter(meaning => meaning.kind === kind) ?? []).at(0)?.id;
+  kinds.flatMap(kind => mention?.meanings.filter(each => each.kind === kind) ?? []).at(0)?.id;
 
 export const is =
   (...kinds: Kind[]) =>
   (mention?: IdeaMention) =>
     idOf(mention, ...kinds) !== undefined;
+
+/** The same words, taken to mean just this. */
+export const meaning = (kind: Kind, id: string, mention: IdeaMention): IdeaMention => ({
+  ...mention,
+  meanings: [{ kind, id }],
+});
 
 export const isSubject = is('subject', 'near');
 export const subjectIn = (mention: IdeaMention) => idOf(mention, 'subject', 'near');

@@ -4,7 +4,7 @@ import { LANGUAGES, type Language } from '../../../common/languages';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 /** Lists of what people say are written for each language, not translated. */
-const WORD_LIST = /^grammar\.|\.words(\.|$)|\.near$/;
+const WORD_LIST = /^grammar\.|\.words(\.|$)|\.(near|dual)$/;
 
 const read = (path: string) => readFileSync(path, 'utf8');
 
@@ -32,7 +32,9 @@ const englishFor = (key: string) => english.get(key.replace(PLURAL, '_other')) ?
 const slotsIn = (text: string) => (text.match(/{{.*?}}/g) ?? []).sort().join();
 const keysOf = (texts: Map<string, string>) =>
   new Set(
-    [...texts.keys()].filter(key => !key.endsWith('.near')).map(key => key.replace(PLURAL, '')),
+    [...texts.keys()]
+      .filter(key => !/\.(near|dual)$/.test(key))
+      .map(key => key.replace(PLURAL, '')),
   );
 
 describe.each(LANGUAGES)('in [%s]', language => {

@@ -5,6 +5,10 @@ import { entriesOf, wordsOf, type Word } from './words';
 
 export const grammarOf = (language: Language) => textsOf<typeof english>(language, 'grammar');
 
+/** In the order of English, where "on" comes before its noun and the main subject first. */
+export const headFirst = <Item>(said: Item[], language: Language) =>
+  grammarOf(language).mainSubjectComesLast ? said.toReversed() : said;
+
 const affixesOf = perLanguage(language => {
   const plain = (list: string) => [
     '',

@@ -77,7 +77,8 @@ function match<Meaning>(
   if (!fitsBy('plain')) return undefined;
 
   const isExact = fitsBy('exact');
-  if (usesAccents && !isExact && letters < SHORTEST_WITH_LOOSE_ACCENTS) return undefined;
+  const longestWord = Math.max(...words.map(word => word.plain.length));
+  if (usesAccents && !isExact && longestWord < SHORTEST_WITH_LOOSE_ACCENTS) return undefined;
   const isWhole = said[0][0].startsWord && (said[words.length]?.[0].startsWord ?? true);
   if (!isWhole && letters < SHORTEST_INSIDE_A_WORD) return undefined;
 
