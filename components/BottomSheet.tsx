@@ -35,7 +35,7 @@ export function BottomSheet({ title, isClear, actions, onClose, children }: Prop
   return (
     <Portal>
       <KeyboardAvoidingView
-        aria-modal
+        key={title}
         role="dialog"
         aria-label={title}
         behavior="padding"

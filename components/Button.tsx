@@ -16,6 +16,8 @@ const coloursIn = (theme: Theme) => ({
   quiet: { fill: 'transparent', edge: 'transparent', ink: theme.accentText },
 });
 
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   icon?: LucideIcon;
   kind?: keyof ReturnType<typeof coloursIn>;
@@ -50,6 +52,7 @@ export function Button({
           colour={ink}
           centred
           style={layout.shrink}
+          {...(shape === 'tile' && ONE_LINE)}
         >
           {props.label}
         </Text>
@@ -85,7 +88,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH.drawing + SPACE.xs,
     minWidth: TOUCH.drawing,
     borderRadius: RADIUS.card,
-    padding: SPACE.xs,
+    padding: 2,
   },
   round: { width: TOUCH.least, height: TOUCH.least, borderRadius: RADIUS.pill },
 });

@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../common/geometry';
 import { SPACE, TOUCH } from '../constants/theme';
@@ -21,6 +21,7 @@ type Props = {
 export function Slider({ label, range, step, initialValue, onSlide, onRelease }: Props) {
   const theme = useTheme();
   const [value, setValue] = useState(initialValue);
+  const isSliding = useRef(false);
   const percentage = value.toLocaleString(useLanguage(), { style: 'percent' });
   // The native sliders report single-precision numbers, such as 0.8999999.
   const tidy = (reported: number) => clamp(Math.round(reported * 100) / 100, range.min, range.max);
@@ -29,7 +30,7 @@ export function Slider({ label, range, step, initialValue, onSlide, onRelease }:
   return (
     <View style={[layout.fill, layout.row, { direction: 'ltr', gap: SPACE.s }]}>
       <NativeSlider
-        aria-label={label}
+        accessibilityLabel={label}
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}
@@ -38,8 +39,14 @@ export function Slider({ label, range, step, initialValue, onSlide, onRelease }:
         onValueChange={reported => {
           setValue(tidy(reported));
           onSlide?.(tidy(reported));
+          // A screen reader changes the value with no slide to release.
+          if (!isSliding.current) onRelease(tidy(reported));
         }}
-        onSlidingComplete={reported => onRelease(tidy(reported))}
+        onSlidingStart={() => (isSliding.current = true)}
+        onSlidingComplete={reported => {
+          isSliding.current = false;
+          onRelease(tidy(reported));
+        }}
         minimumTrackTintColor={colour}
         maximumTrackTintColor={theme.track}
         thumbTintColor={colour}

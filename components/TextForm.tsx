@@ -58,6 +58,7 @@ export function TextForm({
           {...input}
           aria-label={label}
           value={text}
+          readOnly={disabled}
           onChangeText={typed => {
             setText(typed);
             onChangeText?.(typed);

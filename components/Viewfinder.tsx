@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../common/geometry';
@@ -7,6 +7,7 @@ import { useOneAtATime } from '../hooks/useOneAtATime';
 import { useToast } from '../hooks/useToast';
 import type { CameraControls } from '../services/camera';
 import type { Photo } from '../services/photo';
+import { Button } from './Button';
 import { CameraScreen } from './CameraScreen';
 import { fittedIn } from './Fitted';
 import { Header } from './Header';
@@ -25,7 +26,7 @@ type Props = {
   /** The shape to line the subject up with. */
   outline: Size;
   /** A second action, beside the shutter. */
-  aside: ReactNode;
+  aside: { label: string; onPress(): void };
   onPhoto(photo: Photo): void;
 };
 
@@ -58,7 +59,7 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
           {hint}
         </Text>
         <View style={layout.row}>
-          <View style={layout.fill}>{aside}</View>
+          <Button shape="pill" kind="quiet" {...aside} style={styles.aside} />
           <Touchable
             label={t('camera.shutter')}
             disabled={!controls || isShooting}
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
     borderColor: PAPER.white,
     borderRadius: RADIUS.inner,
   },
+  aside: { flex: 1, paddingHorizontal: 0, borderWidth: 0 },
   shutter: {
     width: SHUTTER,
     height: SHUTTER,

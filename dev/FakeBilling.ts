@@ -1,4 +1,10 @@
-import type { Billing, Entitlement, Product, ProductId, PurchaseOutcome } from '../services/billing';
+import type {
+  Billing,
+  Entitlement,
+  Product,
+  ProductId,
+  PurchaseOutcome,
+} from '../services/billing';
 import { listeners } from '../services/listeners';
 import { newId, timestamp } from '../services/storage/newRow';
 

@@ -27,7 +27,9 @@ export function CoachBubble({ text, language, mood, question, onReplay }: Props)
   const { isShort } = useColumn();
   return (
     <Card style={[layout.row, styles.bubble]}>
-      <Mascot size={isShort ? 36 : 46} mood={mood} />
+      <View style={styles.mascot}>
+        <Mascot size={isShort ? 36 : 46} mood={mood} />
+      </View>
       <View style={layout.fill}>
         {question && (
           <Text variant="small" hint>
@@ -54,5 +56,6 @@ export function CoachBubble({ text, language, mood, question, onReplay }: Props)
 
 const styles = StyleSheet.create({
   bubble: { gap: SPACE.s },
+  mascot: { alignSelf: 'flex-start' },
   replay: { margin: -SPACE.s, alignSelf: 'flex-start' },
 });

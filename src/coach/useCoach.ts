@@ -68,6 +68,7 @@ export function useCoach(sessionId?: string) {
     isOnline,
     hasMinutes,
     isAvailable,
+    isAttended,
     stop: coach.stop,
     forgetTrouble: () => setTrouble(undefined),
     finishListening: coach.finishListening,

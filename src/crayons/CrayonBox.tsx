@@ -16,11 +16,13 @@ import {
   TOUCH,
   type CrayonName,
 } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 
 type Props = { chosen: CrayonName; onChoose(crayon: CrayonName): void; onClear(): void };
 
 export function CrayonBox({ chosen, onChoose, onClear }: Props) {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Entrance style={[styles.tray, { marginBottom: bottom + SPACE.s }]}>
@@ -31,7 +33,7 @@ export function CrayonBox({ chosen, onChoose, onClear }: Props) {
         label={t('crayons.clear')}
         onPress={onClear}
       />
-      <Card role="radiogroup" style={styles.box}>
+      <Card role="radiogroup" style={[styles.box, { backgroundColor: theme.control }]}>
         {(Object.keys(CRAYONS) as CrayonName[]).map(name => (
           <Touchable
             key={name}

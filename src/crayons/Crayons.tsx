@@ -36,7 +36,10 @@ export function Crayons() {
   useBackButton(isOn ? toggle : undefined);
 
   return (
-    <View aria-modal={isOn} style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: top }]}>
+    <View
+      accessibilityViewIsModal={isOn}
+      style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: top }]}
+    >
       {isOn && <Doodle key={page} colour={CRAYONS[crayon]} />}
       <View style={styles.header}>
         <Touchable

@@ -1,13 +1,13 @@
-import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
-import { between } from '../../common/geometry';
+import { between, type Point } from '../../common/geometry';
 import { layout } from '../../components/layout';
 import { lookOf } from '../../components/strokes/look';
-import { useFingers } from '../../hooks/useFingers';
+import { Fingers } from '../../components/Fingers';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const WAX_WIDTH = 9;
@@ -38,38 +38,40 @@ const KeptMark = memo(function KeptMark({ d, colour }: Mark) {
 });
 
 function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): void }) {
+  const { t } = useTranslation();
   const line = useSharedValue({ d: NO_LINE, tip: { x: 0, y: 0 }, isDown: false });
 
-  const gesture = useFingers({
-    testID: 'doodle',
-    onGrip: ([finger]) => {
-      'worklet';
-      if (line.get().isDown) scheduleOnRN(onLift, line.get().d);
-      // The lifted line stays until the next begins, so that it cannot blink before React has it.
-      if (!finger) line.set({ ...line.get(), isDown: false });
-      // The tiny first step is what makes a tap leave a dot.
-      else line.set({ d: `M${finger.x} ${finger.y}l0.1 0`, tip: finger, isDown: true });
-    },
-    onMove: ([finger]) => {
-      'worklet';
-      // Curving through the midpoints smooths the corners between touch samples.
-      const { d, tip } = line.get();
-      const middle = between(tip, finger, 0.5);
-      const curve = [tip.x, tip.y, middle.x, middle.y].map(number => number.toFixed(1)).join(' ');
-      line.set({ d: `${d}Q${curve}`, tip: finger, isDown: true });
-    },
-  });
+  const gesture = useMemo(
+    () => ({
+      onGrip: ([finger]: Point[]) => {
+        'worklet';
+        if (line.get().isDown) scheduleOnRN(onLift, line.get().d);
+        // The lifted line stays until the next begins, so that it cannot blink before React has it.
+        if (!finger) line.set({ ...line.get(), isDown: false });
+        // The tiny first step is what makes a tap leave a dot.
+        else line.set({ d: `M${finger.x} ${finger.y}l0.1 0`, tip: finger, isDown: true });
+      },
+      onMove: ([finger]: Point[]) => {
+        'worklet';
+        // Curving through the midpoints smooths the corners between touch samples.
+        const { d, tip } = line.get();
+        const middle = between(tip, finger, 0.5);
+        const curve = [tip.x, tip.y, middle.x, middle.y].map(number => number.toFixed(1)).join(' ');
+        line.set({ d: `${d}Q${curve}`, tip: finger, isDown: true });
+      },
+    }),
+    [line, onLift],
+  );
   const path = useAnimatedProps(() => ({ d: line.get().d }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <View style={layout.veil}>
-          <Svg width="100%" height="100%">
-            <AnimatedPath animatedProps={path} {...lookOf('line', colour, WAX_WIDTH)} />
-          </Svg>
-        </View>
+    <>
+      <View style={layout.veil}>
+        <Svg width="100%" height="100%">
+          <AnimatedPath animatedProps={path} {...lookOf('line', colour, WAX_WIDTH)} />
+        </Svg>
       </View>
-    </GestureDetector>
+      <Fingers testID="doodle" label={t('crayons.title')} {...gesture} />
+    </>
   );
 }

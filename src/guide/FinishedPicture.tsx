@@ -11,14 +11,14 @@ import { dataUriOf } from '../../services/photo';
 import type { Take } from './take';
 
 const PHOTO_SHARE = 0.34;
-const SHARE_OF_SCREEN = 0.37;
+const SHARE_OF_SCREEN = { short: 0.3, tall: 0.37 };
 
 export function FinishedPicture({ guide, photo }: Take) {
   const { t } = useTranslation();
   const column = useColumn();
   const photoWidth = column.width * PHOTO_SHARE;
   const size = Math.min(
-    column.screenHeight * SHARE_OF_SCREEN,
+    column.screenHeight * SHARE_OF_SCREEN[column.isShort ? 'short' : 'tall'],
     photo ? column.width - photoWidth - SPACE.m : column.width,
   );
 

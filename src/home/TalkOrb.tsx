@@ -78,9 +78,11 @@ export function TalkOrb({ coach, heard, onHeard }: Props) {
           </Text>
         </Touchable>
       </View>
-      <Text hint={!heard} centred>
-        {heard ? t('common.quoted', { words: heard }) : status}
-      </Text>
+      {coach.isAvailable && (
+        <Text hint={!heard} centred>
+          {heard ? t('common.quoted', { words: heard }) : status}
+        </Text>
+      )}
     </>
   );
 }

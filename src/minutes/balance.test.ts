@@ -9,6 +9,7 @@ const bought = (productId: ProductId, onDay = 0, purchaseId: string = productId)
   productId,
   purchasedAt: new Date(day(onDay)).toISOString(),
 });
+const cancelledWeekly = { ...bought('weekly'), endsAt: new Date(day(7)).toISOString() };
 const walletWith = (productId: ProductId) => credit(welcomeWallet(), bought(productId), day(0));
 
 test('shows the balance rounded up to the minute', () => {
@@ -44,12 +45,16 @@ test('a weekly renewal from the store does not refill a second time', () => {
 });
 
 test('a cancelled weekly plan stops refilling', () => {
-  const cancelled = credit(
-    walletWith('weekly'),
-    { ...bought('weekly'), endsAt: new Date(day(7)).toISOString() },
-    day(3),
-  );
+  const cancelled = credit(walletWith('weekly'), cancelledWeekly, day(3));
   expect(upToDate(cancelled, day(7))).toMatchObject({ plan: 'none', subscriptionSeconds: 0 });
+});
+
+test('a cancelled weekly plan that renews after all comes back', () => {
+  const lapsed = upToDate(credit(walletWith('weekly'), cancelledWeekly, day(3)), day(8));
+  expect(credit(lapsed, bought('weekly'), day(8))).toMatchObject({
+    plan: 'weekly',
+    subscriptionSeconds: 3600,
+  });
 });
 
 test('Lite lasts until its term ends', () => {
@@ -104,10 +109,10 @@ test('no run of spending, buying, restoring and waiting loses or invents a secon
             ofPacks: books.ofPacks + books.ofPlan,
           });
       } else {
-        wallet = purchases.reduce(
-          (restored, purchase) => credit(restored, purchase, day(books.today)),
-          wallet,
-        );
+        // A store stops reporting a weekly plan that another has replaced.
+        wallet = purchases
+          .filter(({ productId }) => productId !== 'weekly' || books.plan === 'weekly')
+          .reduce((restored, purchase) => credit(restored, purchase, day(books.today)), wallet);
       }
       expect(wallet).toMatchObject({
         subscriptionSeconds: books.ofPlan,

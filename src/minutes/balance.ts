@@ -60,7 +60,8 @@ export function credit(wallet: Wallet, entitlement: Entitlement, now: number): W
   // A running weekly plan refills by the calendar. The store only tells us when it is to stop.
   if (productId === 'weekly' && wallet.plan === 'weekly')
     return upToDate({ ...noted, subscriptionEndsAt: endsAt }, now);
-  if (!isNew) return noted;
+  const isRenewingAgain = productId === 'weekly' && wallet.plan === 'none' && !endsAt;
+  if (!isNew && !isRenewingAgain) return noted;
   if (productId !== 'weekly' && productId !== 'lite')
     return { ...noted, packSeconds: wallet.packSeconds + secondsIn(productId) };
 

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -8,9 +9,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { layout } from '../../components/layout';
+import { Toast } from '../../components/Toast';
 import { CRAYONS } from '../../constants/theme';
+import { useFleeting } from '../../hooks/useFleeting';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 
 const FALL_MS = 2800;
 const COLOURS = Object.values(CRAYONS);
@@ -24,19 +26,23 @@ const CONFETTI = Array.from({ length: 36 }, (_, index) => ({
 /** Confetti, once, for a drawing that has just been hung. */
 export function Celebration() {
   const { phone } = useServices();
-  const toast = useToast();
+  const { t } = useTranslation();
+  const [isCheering] = useFleeting(FALL_MS, true);
   const fallen = useSharedValue(0);
   useEffect(() => {
     phone.hapticTick();
-    toast('hung');
     fallen.set(withTiming(1, { duration: FALL_MS, easing: Easing.linear }));
-  }, [fallen, phone, toast]);
+  }, [fallen, phone]);
 
+  if (!isCheering) return null;
   return (
     <View style={[layout.veil, { direction: 'ltr', overflow: 'hidden' }]}>
       {CONFETTI.map((scrap, index) => (
         <Scrap key={index} {...scrap} fallen={fallen} />
       ))}
+      <View style={styles.cheer}>
+        <Toast text={t('toast.hung')} />
+      </View>
     </View>
   );
 }
@@ -60,5 +66,6 @@ function Scrap({
 }
 
 const styles = StyleSheet.create({
+  cheer: { marginTop: 'auto', marginBottom: 64 },
   scrap: { position: 'absolute', width: 9, height: 15, borderRadius: 2 },
 });

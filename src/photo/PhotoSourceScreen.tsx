@@ -45,11 +45,9 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
   );
 
   if (isAiming) {
-    const cancel = (
-      <Button kind="quiet" label={t('common.cancel')} onPress={() => setIsAiming(false)} />
-    );
+    const cancel = { label: t('common.cancel'), onPress: () => setIsAiming(false) };
     return (
-      <CameraGate why={t('photo.whyCamera')} otherWay={cancel}>
+      <CameraGate why={t('photo.whyCamera')} otherWay={<Button kind="secondary" {...cancel} />}>
         <Viewfinder
           title={t('photo.title')}
           hint={t('photo.hint')}

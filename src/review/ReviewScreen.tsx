@@ -36,7 +36,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
         title={t('review.title')}
         hint={t('review.hint')}
         outline={SHEET_OF_PAPER}
-        aside={<Button kind="quiet" label={t('review.skip')} onPress={finishWithoutPhoto} />}
+        aside={{ label: t('review.skip'), onPress: finishWithoutPhoto }}
         onPhoto={setPhoto}
       />
     </CameraGate>

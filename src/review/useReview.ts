@@ -17,7 +17,7 @@ export function useReview(photo: Photo, guide: GuideRecord, coach: ScreenCoach) 
   const [verdict, setVerdict] = useState<{ feedback: string; seesDrawing: boolean }>();
 
   const review = useEffectEvent(() => {
-    if (verdict) return;
+    if (verdict || !coach.isAttended) return;
     const request = {
       imageBase64: picture.base64,
       level: youngerLevel(level, guide.level),
@@ -36,8 +36,8 @@ export function useReview(photo: Photo, guide: GuideRecord, coach: ScreenCoach) 
       },
     );
   });
-  // Also when the network or the minutes come back.
-  useEffect(() => review(), [coach.isAvailable]);
+  // Also when the network, the minutes or the user come back.
+  useEffect(() => review(), [coach.isAvailable, coach.isAttended]);
 
   const [turn] = useOneAtATime(() =>
     photos.turnClockwise(picture).then(setPicture, () => toast('photoFailed')),

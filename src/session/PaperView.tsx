@@ -17,10 +17,11 @@ import type { Drawing } from './useDrawing';
 
 export function PaperView({ drawing }: { drawing: Drawing }) {
   const { session, guide, coach, index, step } = drawing;
-  const { isNarrow } = useColumn();
+  const { isNarrow, isShort } = useColumn();
   const words = useCoachWords(drawing);
   const body = useRef<ScrollView>(null);
-  const showNews = () => (words || coach.trouble) && body.current?.scrollToEnd();
+  const showNews = () =>
+    (words || coach.trouble || !coach.isAvailable) && body.current?.scrollToEnd();
 
   return (
     <Screen>
@@ -38,13 +39,21 @@ export function PaperView({ drawing }: { drawing: Drawing }) {
       </View>
       <Body ref={body} onContentSizeChange={showNews}>
         <StepCanvas drawing={drawing} />
-        <CoachBubble
-          text={step.instruction}
-          language={guide.language}
-          mood={words ? 'idle' : coach.state}
-          onReplay={coach.isAvailable ? drawing.repeat : undefined}
-        />
-        {words && <CoachBubble {...words} mood={coach.state} />}
+        {!(words && isShort) && (
+          <CoachBubble
+            text={step.instruction}
+            language={guide.language}
+            mood={words ? 'idle' : coach.state}
+            onReplay={coach.isAvailable ? drawing.repeat : undefined}
+          />
+        )}
+        {words && (
+          <CoachBubble
+            {...words}
+            mood={coach.state}
+            onReplay={isShort ? drawing.repeat : undefined}
+          />
+        )}
         <CoachNotice
           coach={coach}
           during="drawing"

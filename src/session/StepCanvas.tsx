@@ -66,7 +66,7 @@ function StepLines({ drawing: { step, showing }, size }: { drawing: Drawing; siz
 }
 
 const styles = StyleSheet.create({
-  canvas: { flexGrow: 1, minHeight: 220 },
+  canvas: { flexGrow: 1, minHeight: 180 },
   corners: {
     flexDirection: 'row-reverse',
     justifyContent: 'space-between',

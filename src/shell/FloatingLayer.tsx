@@ -5,7 +5,7 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components/layout';
 import { Toast } from '../../components/Toast';
-
+import { SPACE } from '../../constants/theme';
 import { useFleeting } from '../../hooks/useFleeting';
 import { FloatingLayerContext } from '../../hooks/useFloatingLayer';
 import { AlwaysDarkContext, useTheme } from '../../hooks/useTheme';
@@ -39,8 +39,11 @@ export function FloatingLayer({ children }: { children: ReactNode }) {
             <View
               style={[
                 layout.veil,
-                layout.column,
-                { justifyContent: 'flex-end', bottom: bottom + ABOVE_FOOTERS },
+                {
+                  marginHorizontal: SPACE.l,
+                  justifyContent: 'flex-end',
+                  bottom: bottom + ABOVE_FOOTERS,
+                },
               ]}
             >
               <Toast text={t(`toast.${toast}`)} />

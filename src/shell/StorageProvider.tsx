@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { preferredLanguage } from '../../common/languages';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
@@ -12,9 +12,11 @@ export function StorageProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [db, setDb] = useState<Database | 'opening' | 'failed'>('opening');
 
+  const erased = useRef<Database>(undefined);
+
   useEffect(() => {
-    if (typeof db !== 'string') return () => db.close();
     if (db === 'opening') {
+      erased.current?.close();
       void openDatabase(services)
         .then(setDb, () => setDb('failed'))
         .then(services.phone.hideSplash);
@@ -27,6 +29,7 @@ export function StorageProvider({ children }: { children: ReactNode }) {
       db,
       async eraseEverything() {
         await orderErase(db, services.files);
+        erased.current = db;
         // The whole app unmounts first, which ends every request and sound.
         setDb('opening');
       },

@@ -1,11 +1,10 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, distance, type Point, type Size } from '../../common/geometry';
 import type { Quad } from '../../common/paper/quad';
-import { useFingers } from '../../hooks/useFingers';
+import { Fingers } from '../../components/Fingers';
 import { CAMERA_FRAME } from '../../services/camera';
 import { SheetOutline } from './SheetOutline';
 
@@ -35,31 +34,25 @@ export function CornerHandles({
   const current = useSharedValue(corners);
   const start = useSharedValue({ corners, finger: corners[0] });
 
-  const gesture = useFingers({
-    testID: 'corners',
-    unit: frame.width,
-    onGrip: fingers => {
-      'worklet';
-      if (fingers.length > 0) start.set({ corners: current.get(), finger: fingers[0] });
-    },
-    onMove: fingers => {
-      'worklet';
-      current.set(withCornerDragged(start.get().corners, start.get().finger, fingers[0]));
-      scheduleOnRN(onChange, current.get());
-    },
-  });
+  const gesture = useMemo(
+    () => ({
+      onGrip: (fingers: Point[]) => {
+        'worklet';
+        if (fingers.length > 0) start.set({ corners: current.get(), finger: fingers[0] });
+      },
+      onMove: (fingers: Point[]) => {
+        'worklet';
+        current.set(withCornerDragged(start.get().corners, start.get().finger, fingers[0]));
+        scheduleOnRN(onChange, current.get());
+      },
+    }),
+    [current, onChange, start],
+  );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('trace.corners')}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
-        <SheetOutline corners={corners} frame={frame} hasHandles />
-      </View>
-    </GestureDetector>
+    <>
+      <SheetOutline corners={corners} frame={frame} hasHandles />
+      <Fingers testID="corners" label={t('trace.corners')} unit={frame.width} {...gesture} />
+    </>
   );
 }

@@ -25,14 +25,14 @@ export function CornerPanel({ corners, paper }: { corners: Quad; paper: PaperFit
           kind="neutral"
           label={t('common.cancel')}
           onPress={() => paper.setHandles(undefined)}
-          style={layout.fill}
+          style={layout.share}
         />
         <Button
           icon={Check}
           label={t('common.done')}
           disabled={!isSheet}
           onPress={paper.acceptHandles}
-          style={layout.fill}
+          style={layout.share}
         />
       </View>
     </>

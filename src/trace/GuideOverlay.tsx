@@ -1,19 +1,17 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
 import type { Size } from '../../common/geometry';
 import { finishedPictureOf, newStrokesOf } from '../../common/guide';
+import { Fingers } from '../../components/Fingers';
 import { layout } from '../../components/layout';
 import { FinishedLines, SelfDrawingLines } from '../../components/strokes/MovingLines';
 import type { Pen } from '../../components/strokes/pens';
 import { TRACE_LINES } from '../../constants/theme';
-import type { Drawing } from '../session/useDrawing';
 import { viewOf } from './placement';
-import type { LiveOverlay } from './useOverlay';
 import { usePlacingGesture } from './usePlacingGesture';
+import type { Trace } from './useTrace';
 
 /** In points, at every scale: a line must stay thin enough to see the pencil under it. */
 const LINE_WIDTHS = { construction: 1.25, line: 2.25, shade: 1 };
@@ -21,20 +19,16 @@ const FAINT = { earlier: 0.45, later: 0.3 };
 
 const widthOf = (pen: Pen) => LINE_WIDTHS[pen.role];
 
-type Props = { drawing: Drawing; overlay: LiveOverlay; frame: Size; isHidden: boolean };
-
 /** The guide over the camera. The `Svg` stays still and its points move, which keeps lines sharp. */
-export function GuideOverlay({
-  drawing: { guide, step, showing },
-  overlay,
-  frame,
-  isHidden,
-}: Props) {
+export function GuideOverlay({ trace, frame }: { trace: Trace; frame: Size }) {
+  const { overlay, isHidden, openSheet } = trace;
+  const { guide, step, showing } = trace.drawing;
   const { t } = useTranslation();
   const { pose, liveOpacity } = overlay;
   const { width } = frame;
-  // A guide that cannot be seen must not be moved by mistake.
-  const gesture = usePlacingGesture({ ...overlay, locked: overlay.locked || isHidden }, width);
+  // A guide that is hidden, or under a sheet, must not be moved by mistake.
+  const canMove = !overlay.locked && !isHidden && !openSheet;
+  const gesture = usePlacingGesture(overlay);
   const view = useDerivedValue(() => viewOf(pose.get().placement, pose.get().surface, width));
   const seeThrough = useAnimatedStyle(() => ({ opacity: isHidden ? 0 : liveOpacity.get() }));
 
@@ -49,26 +43,23 @@ export function GuideOverlay({
   const look = { view, widthOf, colour: TRACE_LINES[overlay.lineColour] };
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('trace.overlay')}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
-        <Animated.View testID="guide" style={[layout.veil, seeThrough]}>
-          <Svg {...frame}>
-            <G key={showing}>
-              {!overlay.locked && (
-                <FinishedLines strokes={later} strength={FAINT.later} {...look} />
-              )}
-              <FinishedLines strokes={earlier} strength={FAINT.earlier} {...look} />
-              <SelfDrawingLines strokes={fresh} {...look} />
-            </G>
-          </Svg>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      <Animated.View testID="guide" style={[layout.veil, seeThrough]}>
+        <Svg {...frame}>
+          <G key={showing}>
+            {!overlay.locked && <FinishedLines strokes={later} strength={FAINT.later} {...look} />}
+            <FinishedLines strokes={earlier} strength={FAINT.earlier} {...look} />
+            <SelfDrawingLines strokes={fresh} {...look} />
+          </G>
+        </Svg>
+      </Animated.View>
+      <Fingers
+        testID="overlay"
+        label={t('trace.overlay')}
+        enabled={canMove}
+        unit={width}
+        {...gesture}
+      />
+    </>
   );
 }

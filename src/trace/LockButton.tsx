@@ -10,7 +10,7 @@ import type { Trace } from './useTrace';
 const UNLOCK_HOLD_MS = 600;
 
 /** Locks with a tap. Unlocking takes a hold, so that a stray touch cannot do it. */
-export function LockButton({ trace: { overlay, showHint } }: { trace: Trace }) {
+export function LockButton({ trace: { overlay, paper, showHint } }: { trace: Trace }) {
   const { t } = useTranslation();
   const { phone } = useServices();
   const { locked } = overlay;
@@ -24,6 +24,7 @@ export function LockButton({ trace: { overlay, showHint } }: { trace: Trace }) {
   return (
     <Button
       shape="tile"
+      disabled={paper.isFinding}
       kind={locked ? 'chosen' : 'neutral'}
       icon={locked ? Lock : LockOpen}
       label={t(locked ? 'trace.unlock' : 'trace.lock')}
@@ -32,7 +33,7 @@ export function LockButton({ trace: { overlay, showHint } }: { trace: Trace }) {
       onLongPress={toggle}
       delayLongPress={UNLOCK_HOLD_MS}
       {...whenActivated(toggle)}
-      style={layout.fill}
+      style={layout.share}
     />
   );
 }

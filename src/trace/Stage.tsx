@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../components/layout';
 import { LiveCamera } from '../../components/LiveCamera';
 import { SPACE } from '../../constants/theme';
 import { CornerHandles } from './CornerHandles';
@@ -11,9 +10,9 @@ import type { Trace } from './useTrace';
 
 /** The camera and all that lies over it. */
 export function Stage({ trace }: { trace: Trace }) {
-  const { drawing, overlay, camera, paper, isHidden } = trace;
+  const { overlay, camera, paper } = trace;
   return (
-    <View style={layout.fill}>
+    <View style={styles.stage}>
       <LiveCamera lens={overlay.lens} torch={camera.torch} onControls={camera.setControls}>
         {frame =>
           paper.handles ? (
@@ -21,7 +20,7 @@ export function Stage({ trace }: { trace: Trace }) {
           ) : (
             <>
               {paper.foundOutline && <SheetOutline corners={paper.foundOutline} frame={frame} />}
-              <GuideOverlay drawing={drawing} overlay={overlay} frame={frame} isHidden={isHidden} />
+              <GuideOverlay trace={trace} frame={frame} />
             </>
           )
         }
@@ -39,6 +38,8 @@ export function Stage({ trace }: { trace: Trace }) {
 }
 
 const styles = StyleSheet.create({
+  // Above the panel, which a message in large text can reach.
+  stage: { flex: 1, zIndex: 1 },
   message: {
     position: 'absolute',
     top: SPACE.s,

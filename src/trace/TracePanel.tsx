@@ -29,7 +29,12 @@ export function TracePanel({ trace }: { trace: Trace }) {
           <TraceWords drawing={drawing} />
           <OpacityRow trace={trace} />
           <View style={styles.buttons}>
-            <PreviousStepButton drawing={drawing} shape="tile" kind="neutral" style={layout.fill} />
+            <PreviousStepButton
+              drawing={drawing}
+              shape="tile"
+              kind="neutral"
+              style={layout.share}
+            />
             <LockButton trace={trace} />
             <AskButton drawing={drawing} />
             <NextStepButton drawing={drawing} shape="tile" style={styles.next} />
@@ -74,7 +79,7 @@ function AskButton({ drawing }: { drawing: Drawing }) {
       icon={isListening ? Square : Mic}
       label={t(isListening ? 'trace.stop' : 'trace.ask')}
       {...byTapping}
-      style={layout.fill}
+      style={layout.share}
     />
   );
 }
@@ -82,5 +87,5 @@ function AskButton({ drawing }: { drawing: Drawing }) {
 const styles = StyleSheet.create({
   panel: { height: 192, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
   buttons: { flexDirection: 'row', gap: 6 },
-  next: { flex: 1.25 },
+  next: { flexGrow: 2.5, flexShrink: 1 },
 });

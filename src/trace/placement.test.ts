@@ -19,12 +19,10 @@ const PLAIN = surfaceOf(null);
 const upTo = (most: number) => fc.integer({ min: 0, max: most }).map(points => points / VIEW_WIDTH);
 const finger = fc.record({ x: upTo(390), y: upTo(520) });
 /** What happens between one finger landing or lifting and the next. */
-const grip = fc
-  .array(fc.tuple(finger, finger), { minLength: 1, maxLength: 4 })
-  .map(moves => ({
-    from: moves.map(([from]) => from),
-    to: moves.map(([from, far]) => between(from, far, 0.3)),
-  }));
+const grip = fc.array(fc.tuple(finger, finger), { minLength: 1, maxLength: 4 }).map(moves => ({
+  from: moves.map(([from]) => from),
+  to: moves.map(([from, far]) => between(from, far, 0.3)),
+}));
 const anySurface = fc.constantFrom(PLAIN, surfaceOf(sheetAt(sheetCornersIn('tilted'), 'GB')));
 
 type Move = { before: Placement; after: Placement; from: Point[]; to: Point[]; surface: Surface };

@@ -42,7 +42,8 @@ export function useOverlay(sessionId: string) {
       surface: changes.sheet === undefined ? surface : surfaceOf(changes.sheet),
     });
     setOverlay(current => ({ ...current, ...changes }));
-    remember(changes);
+    // A finger may still be down, with the placement not yet saved.
+    remember({ placement, ...changes });
   }
 
   const { sheet, opacity, locked, lineColour, lens } = overlay;

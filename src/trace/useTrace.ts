@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useIsInFront } from '../../hooks/useIsInFront';
 import { useProfile } from '../../hooks/useProfile';
 import type { Drawing } from '../session/useDrawing';
 import { useHints } from './useHints';
@@ -22,7 +22,7 @@ export function useTrace(drawing: Drawing) {
   );
 
   // On Android a hand that brushes the screen's edge means "back".
-  const holdsBack = useIsInFront() && (overlay.locked || paper.handles !== undefined);
+  const holdsBack = useIsFocused() && (overlay.locked || paper.handles !== undefined);
   useBackButton(
     holdsBack
       ? () => (paper.handles ? paper.setHandles(undefined) : showHint('holdToUnlock'))
