@@ -34,3 +34,6 @@ export function languageOf(tag: string): Language | undefined {
 export const preferredLanguage = (tags: string[]) => tags.map(languageOf).find(Boolean) ?? 'en';
 
 export const isRightToLeft = (language: Language) => language === 'ar';
+
+export const capitalised = (text: string, language: Language) =>
+  text.charAt(0).toLocaleUpperCase(language) + text.slice(1);

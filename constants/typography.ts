@@ -5,10 +5,10 @@ import type { Language } from '../common/languages';
 export const TEXT_STYLES = {
   display: { size: 30, weight: 'bold', grows: 1.2 },
   title: { size: 25, weight: 'bold', grows: 1.3 },
-  heading: { size: 19, weight: 'bold', grows: 1.3 },
+  heading: { size: 19, weight: 'bold', grows: 1.15 },
   speech: { size: 18, weight: 'regular', grows: 1.6 },
   body: { size: 16, weight: 'regular', grows: 1.6 },
-  label: { size: 16, weight: 'semiBold', grows: 1.3 },
+  label: { size: 16, weight: 'semiBold', grows: 1.15 },
   small: { size: 14, weight: 'regular', grows: 1.5 },
   caption: { size: 14, weight: 'semiBold', grows: 1.15 },
 } as const;

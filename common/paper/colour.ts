@@ -1,4 +1,4 @@
-import { medianOf } from './statistics';
+import { medianOf } from '../statistics';
 
 /** Added to each colour before tints are compared, since noise decides the tint of near-black. */
 const NOISE_FLOOR = 30;

@@ -2,7 +2,7 @@ import type { Point } from '../geometry';
 import { stepBetween, whitestOf, type Colour } from './colour';
 import { pointOn, type Line } from './line';
 import type { Pixels } from './pixels';
-import { sumOf } from './statistics';
+import { sumOf } from '../statistics';
 
 const LEAST_STEP = 10;
 /** A step this large beside the probe's largest may be the paper's edge too. */

@@ -3,7 +3,7 @@ import { across, crossingOf, fitLine, lineThrough, type Line } from './line';
 import type { Pixels } from './pixels';
 import { paperEndAcross } from './probe';
 import type { Quad } from './quad';
-import { medianOf } from './statistics';
+import { medianOf } from '../statistics';
 
 const PROBES = 24;
 // Distances are shares of the picture's long edge.

@@ -2,7 +2,7 @@ import { couldBePaper, medianColour, tintBetween, whitenessOf, type Colour } fro
 import type { Pixels } from './pixels';
 import type { Quad } from './quad';
 import { spotsOfSide, type Side, type Spot } from './rimSpots';
-import { shareOf, sumOf } from './statistics';
+import { shareOf, sumOf } from '../statistics';
 
 const SAME_TINT = 0.14;
 const DEEPEST_SHADOW = 0.2;

@@ -3,7 +3,7 @@ import { stepBetween, whitenessOf, whitestOf, type Colour } from './colour';
 import { lineThrough, pointOn, type Line } from './line';
 import type { Pixels } from './pixels';
 import { colourAt, largestStepAcross, lastingContrast } from './probe';
-import { shareOf } from './statistics';
+import { shareOf } from '../statistics';
 
 const SPOTS = 20;
 // Distances are shares of the picture's long edge.

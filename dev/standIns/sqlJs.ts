@@ -2,7 +2,7 @@ import type { Database, SqlJsStatic } from 'sql.js';
 import type { SqliteFile, SqlValue } from '../../services/Services';
 import type { Disk } from './Disk';
 
-export const DATABASE_FILE = 'linnet.sqlite';
+const DATABASE_FILE = 'linnet.sqlite';
 
 /** Real SQLite, whose file lies on a stand-in disk. */
 export function sqliteOn(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {

@@ -4,7 +4,7 @@ import { readSession, updateSession } from '../../services/storage/sessions';
 import { readWallet, saveWallet } from '../../services/storage/wallet';
 import { credit, spend, upToDate } from './balance';
 
-export const currentWallet = (db: Database) => upToDate(readWallet(db), Date.now());
+const currentWallet = (db: Database) => upToDate(readWallet(db), Date.now());
 
 /** The one place where minutes are spent and added. */
 export class Meter {

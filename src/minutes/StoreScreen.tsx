@@ -27,7 +27,7 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>) {
   return (
     <Screen>
       <Header title={t('store.title')}>
-        <MinutesPill />
+        <MinutesPill isBare />
       </Header>
       <Body>
         {products === 'loading' && <ActivityIndicator size="large" style={layout.fill} />}

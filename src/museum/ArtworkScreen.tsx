@@ -88,7 +88,7 @@ function DrawAgain({ guideId }: { guideId: string }) {
   const startDrawing = useStartDrawing();
   return (
     <Footer>
-      <View style={[layout.columns, { gap: SPACE.s }]}>
+      <View style={layout.wrap}>
         <Button
           icon={Pencil}
           label={t('museum.drawAgain')}

@@ -27,7 +27,7 @@ export function Exhibit({ artwork, room, caption }: Props) {
       <View style={[layout.centred, styles.picture]}>
         <FramedArtwork artwork={artwork} room={room} />
       </View>
-      <Text variant="caption" centred numberOfLines={1}>
+      <Text variant="caption" centred numberOfLines={2}>
         {title}
       </Text>
       <Text variant="small" hint centred>

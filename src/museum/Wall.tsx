@@ -1,12 +1,14 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { capitalised } from '../../common/languages';
 import { layout } from '../../components/layout';
 import { Pills } from '../../components/Pills';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
 import { useColumn } from '../../hooks/useColumn';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useStored } from '../../hooks/useStored';
 import { newestArtworks } from '../../services/storage/artworks';
 import { Exhibit } from './Exhibit';
@@ -53,13 +55,14 @@ export function Wall() {
 }
 
 const Row = memo(function Row({ startsMonth, artworks }: WallRow) {
+  const language = useLanguage();
   const formatMonth = useDateFormat('month');
   const width = (useColumn().width - SPACE.m) / PER_ROW;
   return (
     <View style={[layout.stack, styles.row]}>
       {startsMonth && (
         <Text variant="heading" role="heading">
-          {formatMonth(artworks[0].createdAt)}
+          {capitalised(formatMonth(artworks[0].createdAt), language)}
         </Text>
       )}
       <View style={layout.columns}>

@@ -38,5 +38,12 @@ export function DisplayChoices({ chosen, onChoose, ...picture }: Props) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: SPACE.s },
-  choice: { flex: 1, alignItems: 'center', gap: SPACE.xs, padding: SPACE.xs, paddingTop: SPACE.s },
+  choice: {
+    flexGrow: 1,
+    minWidth: '28%',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.xs,
+    paddingTop: SPACE.s,
+  },
 });

@@ -99,13 +99,19 @@ export function Framing({ session, guide, photo, onRetake }: Props) {
         />
       </Body>
       <Footer>
-        <View style={[layout.columns, { gap: SPACE.s }]}>
-          <Button kind="secondary" icon={Camera} label={t('review.retake')} onPress={onRetake} />
+        <View style={layout.wrap}>
+          <Button
+            kind="secondary"
+            icon={Camera}
+            label={t('review.retake')}
+            onPress={onRetake}
+            style={layout.share}
+          />
           <Button
             label={t(verdict?.seesDrawing === false ? 'review.hangAnyway' : 'review.hang')}
             isBusy={isHanging}
             onPress={hang}
-            style={layout.fill}
+            style={{ flexGrow: 4 }}
           />
         </View>
       </Footer>

@@ -4,8 +4,6 @@ import type { CameraControls } from '../../services/camera';
 import type { ShowHint } from './useHints';
 import type { LiveOverlay } from './useOverlay';
 
-export type TraceCamera = ReturnType<typeof useTraceCamera>;
-
 /** The torch, the lenses, and a focus that is held for as long as the overlay is locked. */
 export function useTraceCamera({ locked, lens }: LiveOverlay, showHint: ShowHint) {
   const lenses = useServices().camera.useLenses() ?? [];

@@ -11,7 +11,7 @@ const THUMBNAIL_INK = '#222';
 /** Outlines of their true width would look frail on a small card. */
 const THUMBNAIL_BOLDNESS = 1.35;
 
-export const guideFileOf = ({ id }: Lesson) => `${id}.json`;
+const guideFileOf = ({ id }: Lesson) => `${id}.json`;
 export const thumbnailFileOf = ({ id }: Lesson) => `${id}.png`;
 
 /** Every file of the bundle but the thumbnails, by name. */

@@ -10,14 +10,14 @@ import { textsOf } from '../../../server/src/text/texts';
 
 type LessonText = { title: string; skill: string; steps: Record<string, string> };
 
-export const lessons = shelf('lessons');
+const lessons = shelf('lessons');
 
 export const lessonLanguages = LANGUAGES.filter(language =>
   existsSync(new URL(`../../../server/text/${language}/lessons.json`, import.meta.url)),
 );
 
 /** A lesson's drawing, in no language. Its folder gives its level. */
-export function lessonNamed(id: string) {
+function lessonNamed(id: string) {
   const level = z.enum(LEVELS).parse(lessons.groupOf(id));
   const sketch = lessons.open(id, level);
   const order = z.coerce.number().parse(sketch.attributes['data-order']);

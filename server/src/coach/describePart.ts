@@ -1,6 +1,6 @@
 import { centreOf, distance } from '../../../common/geometry';
 import { CANVAS } from '../../../common/guide';
-import { capitalised } from '../guide/titles';
+import { capitalised } from '../../../common/languages';
 import type { Learner } from '../llm/coachManner';
 import { say } from '../text/texts';
 import { placeOf, sideOf, sizeOf, startOf } from './measure';

@@ -35,7 +35,7 @@ export function partsOf(guide: Guide): Part[] {
   });
 }
 
-export const partOf = (key: string, lines: Point[][], steps: number[]): Part => ({
+const partOf = (key: string, lines: Point[][], steps: number[]): Part => ({
   key,
   name: key.split('.')[0],
   lines,

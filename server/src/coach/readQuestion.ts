@@ -23,7 +23,7 @@ const TOPICS = [
   'next',
   'thanks',
 ] as const;
-export type Topic = (typeof TOPICS)[number];
+type Topic = (typeof TOPICS)[number];
 
 export type Question = {
   topic?: Topic;

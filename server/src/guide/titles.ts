@@ -1,10 +1,7 @@
-import type { Language } from '../../../common/languages';
+import { capitalised, type Language } from '../../../common/languages';
 import { subjectTextsOf } from '../idea/vocabulary';
 import type { Figure, Idea } from '../scene/idea';
 import { say } from '../text/texts';
-
-export const capitalised = (text: string, language: Language) =>
-  text.replace(/\p{L}/u, letter => letter.toLocaleUpperCase(language));
 
 /** Names what is drawn, in the learner's language. */
 export function titleOf({ main, other, setting }: Idea, language: Language): string {

@@ -6,7 +6,7 @@ import { joined } from './joining';
 import { alongside, type Line } from './lines';
 import { meanAlong, planeOf, valueAt, sampleWithin, type Plane } from './plane';
 import { splitAtBends } from './smoothing';
-import { quantilesOf, shareOfWay } from './statistics';
+import { quantilesOf, shareOfWay } from '../../../common/statistics';
 import type { Subject } from './subject';
 import type { Colours } from './view';
 

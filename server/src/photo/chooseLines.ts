@@ -4,7 +4,7 @@ import type { Candidate } from './candidateLines';
 import type { Detail } from './detail';
 import { Footprint } from './Footprint';
 import { wobbleOf, type Line } from './lines';
-import { shareOfWay, sumOf } from './statistics';
+import { shareOfWay, sumOf } from '../../../common/statistics';
 
 /** Lines closer than this would run together under a crayon. */
 export const ELBOW_ROOM = 7;

@@ -1,7 +1,7 @@
 import { distance, type Point } from '../../../common/geometry';
 import { cv, withMats } from '../pictures/openCv';
 import { directionOf, stepFrom } from './lines';
-import { meanOf } from './statistics';
+import { meanOf } from '../../../common/statistics';
 
 /** The first radius lies along `angle`, in radians. */
 export type Ellipse = { centre: Point; radii: [number, number]; angle: number };

@@ -3,7 +3,7 @@ import { blurred } from './filters';
 import { directionOf, stepFrom, turnBetween } from './lines';
 import { valueAt, type Plane } from './plane';
 import { colouredSpotsOf, overlap, type Spot } from './spots';
-import { correlationOf } from './statistics';
+import { correlationOf } from '../../../common/statistics';
 import { isFurry, type Subject } from './subject';
 import { VIEW } from './view';
 

@@ -4,7 +4,7 @@ import { rimOf } from './ellipses';
 import type { Face } from './face';
 import { stepFrom, type Line } from './lines';
 import { valueAt, type Plane } from './plane';
-import { meanOf, quantilesOf } from './statistics';
+import { meanOf, quantilesOf } from '../../../common/statistics';
 
 // Tracing a face's few pixels gives a grimace. So tidy shapes are fitted to them instead, and
 // drawn only where the photo bears them out. Sizes are shares of the span between the eyes.

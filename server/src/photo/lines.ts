@@ -1,6 +1,6 @@
 import { polygonHull } from 'd3-polygon';
 import { distance, type Point } from '../../../common/geometry';
-import { meanOf } from './statistics';
+import { meanOf } from '../../../common/statistics';
 
 /** Points in order, about a pixel apart. */
 export type Line = Point[];

@@ -4,7 +4,7 @@ import { contoursOf, maskInside } from './contours';
 import { blurred, closed, cropped, depthIn, grown } from './filters';
 import type { Line } from './lines';
 import { maskAbove, meanAlong, planeOf, sampleWithin, type Plane } from './plane';
-import { quantilesOf } from './statistics';
+import { quantilesOf } from '../../../common/statistics';
 import { frameAround, inPhoto, inView, VIEW } from './view';
 
 const WIDEST_MARK_RADIUS = 13;

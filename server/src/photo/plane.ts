@@ -1,5 +1,5 @@
 import { clamp, type Point, type Size } from '../../../common/geometry';
-import { meanOf } from './statistics';
+import { meanOf } from '../../../common/statistics';
 
 /** One number a pixel, in rows from the top. A mask is a plane of ones and zeros. */
 export type Plane = Size & { data: Float32Array };

@@ -2,7 +2,7 @@ import type { Point } from '../../../common/geometry';
 import { contoursOf, maskInside } from './contours';
 import { blurred, despeckled } from './filters';
 import { pixelOf, planeOf, sampleWithin, type Plane } from './plane';
-import { quantilesOf } from './statistics';
+import { quantilesOf } from '../../../common/statistics';
 import { fromCanvas } from './view';
 
 /** A shadow is among the darkest `share` of the subject, and this much darker than its light. */

@@ -6,7 +6,7 @@ import { blurred, despeckled, opened, resized } from './filters';
 import { directionOf, hullOf, stepFrom, type Line } from './lines';
 import { maskAbove, meanAlong, planeOf, valueAt, type Plane } from './plane';
 import { smoothed } from './smoothing';
-import { quantilesOf } from './statistics';
+import { quantilesOf } from '../../../common/statistics';
 import type { Subject } from './subject';
 import type { Colours } from './view';
 

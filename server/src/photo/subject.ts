@@ -5,7 +5,7 @@ import { blurred, cropped, depthIn, despeckled } from './filters';
 import type { Line } from './lines';
 import { planeOf, sampleWithin, type Plane } from './plane';
 import { likelyPartOf, type Silhouette } from './silhouette';
-import { quantilesOf, shareOfWay } from './statistics';
+import { quantilesOf, shareOfWay } from '../../../common/statistics';
 import { frameAround, inPhoto, VIEW, type Colours } from './view';
 
 const WAVERING_BLUR = 9;

@@ -9,7 +9,7 @@ import { endOf, longestFirst, type Line } from './lines';
 import { penworkIn } from './penwork';
 import { maskAbove, planeOf, type Plane } from './plane';
 import { smoothed } from './smoothing';
-import { sumOf } from './statistics';
+import { sumOf } from '../../../common/statistics';
 import type { Tracing } from './tracing';
 
 /** Someone has already chosen a drawing's lines, so more are kept, and followed more closely. */

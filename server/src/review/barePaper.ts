@@ -8,7 +8,7 @@ import {
 } from '../../../common/paper/colour';
 import { blurred, closed, grown, opened, resized } from '../photo/filters';
 import { maskAbove, planeOf, type Plane } from '../photo/plane';
-import { quantilesOf } from '../photo/statistics';
+import { quantilesOf } from '../../../common/statistics';
 import { colourOf, whitenessIn, type Channels } from './channels';
 import {
   comesFromOutside,

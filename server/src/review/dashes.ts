@@ -2,7 +2,7 @@ import { between, distance, type Point, type Size } from '../../../common/geomet
 import { edgesIn } from '../photo/fields';
 import { depthIn, resized } from '../photo/filters';
 import { maskAbove, pixelOf, planeOf, pointOf } from '../photo/plane';
-import { quantilesOf } from '../photo/statistics';
+import { quantilesOf } from '../../../common/statistics';
 import type { Marks } from './marks';
 import { pixelsOf } from './masks';
 

@@ -1,7 +1,7 @@
 import { clamp } from '../../../common/geometry';
 import { grown, resized } from '../photo/filters';
 import { maskAbove } from '../photo/plane';
-import { quantilesOf } from '../photo/statistics';
+import { quantilesOf } from '../../../common/statistics';
 import type { RgbImage } from '../pictures/readImage';
 import { FAINTEST_MARK, type Marks } from './marks';
 import { depthOf, maskOf, patchesOf, touchesBorder } from './masks';

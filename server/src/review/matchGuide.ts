@@ -1,6 +1,6 @@
 import { lengthOf } from '../../../common/geometry';
 import { finishedPictureOf, type Guide, type Stroke } from '../../../common/guide';
-import { shareOf, sumOf } from '../../../common/paper/statistics';
+import { shareOf, sumOf } from '../../../common/statistics';
 import { pointsOf } from '../../../common/path';
 import { align, NINE_WAYS } from './align';
 import { dashesAlong, dashesOfDrawing, gaugeOf, type Dash, type Gauge } from './dashes';

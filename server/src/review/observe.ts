@@ -1,7 +1,7 @@
 import { centreOf, type Box, type Size } from '../../../common/geometry';
 import { blurred, closed, grown, opened } from '../photo/filters';
 import { maskAbove, pointOf } from '../photo/plane';
-import { quantilesOf } from '../photo/statistics';
+import { quantilesOf } from '../../../common/statistics';
 import { colourOf } from './channels';
 import { coloursOf, isColoured, type ColourName } from './colours';
 import type { Marks } from './marks';

@@ -1,5 +1,5 @@
 import { brightnessOf, couldBePaper, whitenessOf, type Colour } from '../../../common/paper/colour';
-import { medianOf } from '../../../common/paper/statistics';
+import { medianOf } from '../../../common/statistics';
 import { blurred, closed, resized } from '../photo/filters';
 import { planeOf, type Plane } from '../photo/plane';
 import type { RgbImage } from '../pictures/readImage';

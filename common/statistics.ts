@@ -1,4 +1,4 @@
-import { clamp } from '../../../common/geometry';
+import { clamp } from './geometry';
 
 export const sumOf = (values: readonly number[]) => values.reduce((sum, value) => sum + value, 0);
 
@@ -22,3 +22,12 @@ export function correlationOf(one: number[], other: number[]) {
   });
   return sumOf(a.map((value, i) => value * b[i])) / (Math.hypot(...a) * Math.hypot(...b)) || 0;
 }
+
+export const quantileOf = (values: ArrayLike<number>, share: number) =>
+  quantilesOf(values, share)[0];
+
+export const medianOf = (values: readonly number[]) => quantileOf(values, 0.5);
+
+/** The share of the items that pass the test. Zero when there are none. */
+export const shareOf = <Item>(items: readonly Item[], test: (item: Item) => boolean) =>
+  items.length === 0 ? 0 : items.filter(test).length / items.length;
