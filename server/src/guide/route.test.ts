@@ -56,6 +56,58 @@ test.each([
   expect(await guideFor(prompt)).toMatchObject({ title });
 });
 
+test.each([
+  ['the last noun of a compound is its subject', 'a peacock feather', 'A feather'],
+  ['a face is drawn with its owner', 'a tiger face', 'A tiger'],
+  ['the word after a pet is its name', 'my rabbit Cookie', 'A rabbit'],
+  ['a role after an animal is its costume', 'a penguin wizard', 'A penguin'],
+  ['the more exact half of a compound wins', 'a flamingo bird', 'A flamingo'],
+  ['a place after a subject is its setting', 'a duck pond', 'A duck in the sea'],
+  ['an owner is not drawn', "a witch's black cat", 'A cat'],
+  ['a restatement replaces the general word', 'a dinosaur, the t rex one', 'A T. rex'],
+  ['a general word and its kind may stand together', 'a bird and an owl', 'A bird and an owl'],
+  ['a fresh request replaces an earlier sentence', 'The dog is out. Can I draw a fox?', 'A fox'],
+  [
+    'a correction that adds a detail keeps the subject',
+    'a cat, actually with a hat',
+    'A cat with a hat',
+  ],
+  ['a negation ends at the comma', 'why ever not, a cat with a hat', 'A cat with a hat'],
+  ['where the idea came from is not drawn', 'at school we saw an owl', 'An owl'],
+  ["a parent's child is the one who asks", 'my toddler is dinosaur mad', 'A dinosaur'],
+  ['a slip in half of a name keeps the whole name', 'a guinnea pig', 'A guinea pig'],
+  ['a child named with another is drawn', 'my son and his dog', 'A boy and a dog'],
+  ['a plural needs no listing', 'two pugs', 'Two dogs'],
+  ['a description stands for a name', 'the dinosaur with three horns', 'A triceratops'],
+])('%s: %j', async (_, prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title });
+});
+
+test.each([
+  ['a subject named alone after chatter', 'the bus is late, so quick, a fish', /^A fish/],
+  ['something to wear that is named first', 'a crown with jewels', /^A crown/],
+  ['a body part that is named first', 'a hand holding a rose', /^A hand/],
+  ['what is asked for after an unknown place', 'stuck in a queue so give me a frog', /^A frog/],
+  ['what follows an unknown sentence', 'We cannot agree. Help me with a frog', /^A frog/],
+  ['a lone setting with a drawing of its own', 'the solar system', /^A planet/],
+])('%s is the main subject: %j', async (_, prompt, title) => {
+  expect((await guideFor(prompt)).title).toMatch(title);
+});
+
+test('a part that the drawing has is not said to be left out', async () => {
+  const { title, note } = await guideFor('a cat with long whiskers');
+  expect({ title, note }).toEqual({ title: 'A cat' });
+});
+
+test.each([
+  ['a subject that only describes another noun', 'a bus ticket'],
+  ['a subject that was taken back', 'a dog no wait a stapler'],
+  ['the person who asks', 'my son wants a stapler'],
+  ['a word one letter away from a title', 'asleep'],
+])('%s is not drawn for want of anything else: %j', async (_, prompt) => {
+  expect(await guideFor(prompt)).toMatchObject({ error: 'unknown_idea' });
+});
+
 test('"you pick" gives a guide', async () => {
   expect(await guideFor("I don't know you pick")).toMatchObject({ status: 200 });
 });

@@ -1,16 +1,17 @@
 import type { Language } from '../../../common/languages';
 import type { Figure, Idea } from '../scene/idea';
 import { usualSubjectOf } from '../scene/props';
-import { subjectAt } from '../sketchbook/subjects';
 import { grammarOf, headFirst } from '../words/grammar';
-import { isUnknownWord } from '../words/phraseBook';
+import { withoutDrawnParts } from './drawnParts';
+import { isCharacter } from './kinds';
+import { belongsToUnknown, carrierIn, mainIn } from './mainSubject';
 import { mentionsIn } from './tidyMentions';
 import {
   idOf,
   is,
   isDrawable,
-  isFigure,
   isSubject,
+  isUnknown,
   subjectIn,
   type IdeaMention,
 } from './vocabulary';
@@ -23,8 +24,6 @@ export type Reading = {
   isPartial: boolean;
 };
 
-const isUnknown = (mention: IdeaMention) =>
-  isUnknownWord(mention) || (is('undrawable')(mention) && !isDrawable(mention));
 const isMany = (mention: IdeaMention) => is('many')(mention) || Number(mention.words[0].plain) > 3;
 
 export const plainReadingOf = (subject: string, setting?: string): Reading => ({
@@ -51,43 +50,6 @@ export function readIdea(text: string, language: Language): Reading | 'anything'
   return surprise && (isClear || surprise.words.length > 1) ? 'anything' : undefined;
 }
 
-/** The horse in "a cat on a horse". */
-function carrierIn(mentions: IdeaMention[], language: Language) {
-  const ordered = headFirst(mentions, language);
-  return ordered
-    .flatMap((mention, at) =>
-      is('on')(mention)
-        ? (ordered.slice(at + 1).find(next => isDrawable(next) || is('and', 'with')(next)) ?? [])
-        : [],
-    )
-    .find(isSubject);
-}
-
-function mainIn(mentions: IdeaMention[], carrier: IdeaMention | undefined, language: Language) {
-  const subjects = mentions.filter(
-    mention => is('subject')(mention) || (isSubject(mention) && !is('setting')(mention)),
-  );
-  // A hat or the rain is the main subject only when nothing else is.
-  const figures = subjects.filter(mention => mention !== carrier && isFigure(mention));
-  if (figures.length < 2)
-    return figures[0] ?? subjects.find(mention => mention !== carrier) ?? carrier;
-
-  const [first, last] = [figures[0], figures[figures.length - 1]];
-  const isLinked = mentions.slice(mentions.indexOf(first), mentions.indexOf(last)).some(is('with'));
-  return grammarOf(language).mainSubjectComesLast && isLinked ? last : first;
-}
-
-/** "A wombat on a skateboard" is about the wombat, so a lone skateboard would be a wrong picture. */
-function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], language: Language) {
-  const ordered = headFirst(mentions, language);
-  const before = ordered.slice(0, ordered.indexOf(main));
-  const link = before.findLastIndex(is('on', 'with'));
-  const isSameClause = !ordered
-    .slice(link + 1, before.length + 1)
-    .some(({ words }) => words[0].afterPunctuation);
-  return link > 0 && isSameClause && before.slice(0, link).some(isUnknown);
-}
-
 function sceneAround(
   main: IdeaMention,
   carrier: IdeaMention | undefined,
@@ -103,7 +65,9 @@ function sceneAround(
   const reading = {
     idea,
     hasStandIn: !is('subject')(main),
-    isPartial: mentions.some(mention => isUnknown(mention) || isMany(mention)),
+    isPartial:
+      mentions.some(isMany) ||
+      withoutDrawnParts(mentions, idea.main.subject, language).some(isUnknown),
   };
 
   const isPlainList = mentions.some(is('and')) && !mentions.some(is('with'));
@@ -113,7 +77,10 @@ function sceneAround(
     const setting = idOf(mention, 'setting');
     if (subjectIn(mention) === idea.main.subject) {
       wearer = idea.main;
-    } else if (accessory && ((canHold(wearer) && !isPlainList) || !isSubject(mention))) {
+    } else if (
+      accessory &&
+      ((isCharacter(wearer.subject) && !isPlainList) || !isSubject(mention))
+    ) {
       wearer.accessories = [...new Set([...wearer.accessories, accessory])].sort();
     } else if (setting && (idea.setting ?? setting) === setting) {
       idea.setting = setting;
@@ -127,12 +94,6 @@ function sceneAround(
   }
   return reading;
 }
-
-/** A girl with a flower holds it. A house with a flower stands beside it. */
-const canHold = ({ subject }: Figure) => {
-  const { hand, hat } = subjectAt('kid', subject).anchors;
-  return Boolean(hand ?? hat);
-};
 
 function countOf(
   subject: IdeaMention,

@@ -1,18 +1,27 @@
 import type { Language } from '../../../common/languages';
 import { headFirst } from '../words/grammar';
-import { isUnknownWord } from '../words/phraseBook';
-import { is, isDrawable, meaning, subjectIn, type IdeaMention } from './vocabulary';
+import { introducedBy } from './clauses';
+import { isOneOf } from './kinds';
+import {
+  is,
+  isDrawable,
+  isThing,
+  isUnknown,
+  meaning,
+  subjectIn,
+  type IdeaMention,
+} from './vocabulary';
 
 const RELATIVES = ['boy', 'girl', 'man', 'woman', 'baby', 'grandma', 'grandpa'];
 const SMALLEST_FAMILY = 3;
 
-const isRelative = (mention: IdeaMention) => RELATIVES.includes(subjectIn(mention) ?? '');
+export const isRelative = isOneOf(RELATIVES);
+const isIdea = (mention: IdeaMention) => isDrawable(mention) || isUnknown(mention);
 
 /** In "my son wants a tractor for Grandad", only the tractor is to be drawn. */
 export function withoutOnlookers(mentions: IdeaMention[], language: Language): IdeaMention[] {
-  const lastDrawable = mentions.findLastIndex(isDrawable);
-  const wish = mentions.slice(0, lastDrawable).findLastIndex(is('wants'));
-  const askers = mentions.filter((_, at) => at < wish);
+  const wish = mentions.findLastIndex(mention => opensWish(mention, mentions, language));
+  const askers = mentions.slice(0, wish + 1);
 
   const ordered = headFirst(mentions, language);
   const recipients = ordered.flatMap((mention, at) =>
@@ -21,7 +30,14 @@ export function withoutOnlookers(mentions: IdeaMention[], language: Language): I
 
   const onlookers = [...askers, ...recipients].filter(isRelative);
   const kept = mentions.filter(mention => !onlookers.includes(mention));
-  return kept.some(isDrawable) || kept.some(isUnknownWord) ? kept : mentions;
+  return kept.some(isIdea) ? kept : mentions;
+}
+
+function opensWish(cue: IdeaMention, mentions: IdeaMention[], language: Language) {
+  if (!is('wants')(cue)) return false;
+  const wished = introducedBy(cue, mentions, language);
+  // "My son" is a cue by itself in "my son is tractor mad", but not in "my son and his dog".
+  return isRelative(cue) ? wished.some(isThing) && !is('and')(wished[0]) : wished.some(isIdea);
 }
 
 /** More people than a scene can hold make the family drawing. */

@@ -1,16 +1,19 @@
 import type { Language } from '../../../common/languages';
-import { grammarOf, headFirst } from '../words/grammar';
+import { headFirst } from '../words/grammar';
 import { isUnknownWord } from '../words/phraseBook';
+import { introducedBy } from './clauses';
+import { withCompounds, withoutOwners } from './compounds';
+import { isOneOf } from './kinds';
 import { withFamily, withoutOnlookers } from './relatives';
+import { afterCorrections, afterRestatements, withoutNegated } from './secondThoughts';
 import { subjectMisspeltAs } from './typos';
 import {
+  asFiller,
   ideaBookFor,
   is,
-  isDrawable,
   isFigure,
-  isSubject,
+  isThing,
   meaning,
-  subjectIn,
   type IdeaMention,
 } from './vocabulary';
 
@@ -18,25 +21,31 @@ import {
 export function mentionsIn(text: string, language: Language): IdeaMention[] {
   const heard = ideaBookFor(language)(text);
   const tidyings = [
+    withTwoWordTyposRead,
     withTyposRead,
-    withoutOwnParts,
     withCompounds,
+    withoutOwners,
     afterCorrections,
     withoutNegated,
+    afterRestatements,
     withoutOnlookers,
+    withoutWhereabouts,
+    withoutOwnParts,
     withFamily,
   ];
   return tidyings.reduce((mentions, tidy) => tidy(mentions, language), heard);
 }
 
-/** These subjects are also parts of others: "a cat with big eyes" has no eye standing beside it. */
-const ALSO_PARTS = ['eye', 'hand', 'portrait', 'feather', 'leaf', 'dress', 'shoe'];
-
-function withoutOwnParts(mentions: IdeaMention[]): IdeaMention[] {
-  const isPart = (mention: IdeaMention) => ALSO_PARTS.includes(subjectIn(mention) ?? '');
-  const hasWhole = mentions.some(mention => isFigure(mention) && !isPart(mention));
-  if (!hasWhole || mentions.some(is('correction'))) return mentions;
-  return mentions.map(mention => (isPart(mention) ? asFiller(mention) : mention));
+/** A "guinnea pig" is no pig. */
+function withTwoWordTyposRead(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  for (let at = 0; at < mentions.length - 1; at++) {
+    const pair = mentions.slice(at, at + 2);
+    if (!pair.some(isUnknownWord) || !pair.some(isThing)) continue;
+    const words = pair.flatMap(mention => mention.words);
+    const id = subjectMisspeltAs(words.map(word => word.plain).join(''), language);
+    if (id) return mentions.toSpliced(at, 2, meaning('subject', id, { ...pair[0], words }));
+  }
+  return mentions;
 }
 
 function withTyposRead(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -50,62 +59,30 @@ function withTyposRead(mentions: IdeaMention[], language: Language): IdeaMention
   });
 }
 
-/** A "robot dog" is one dog, and a "baby elephant" one elephant in any word order. */
-function withCompounds(mentions: IdeaMention[], language: Language): IdeaMention[] {
-  const modifiers = mentions.slice(1).flatMap((second, at) => {
-    const halves = [mentions[at], second];
-    // Where "on" follows its noun, "cat horse on" is two things.
-    if (grammarOf(language).mainSubjectComesLast && is('on', 'with')(mentions[at + 2])) return [];
-    if (
-      second.words[0].afterPunctuation ||
-      !halves.every(half => isSubject(half) && !half.hasAffix)
-    )
-      return [];
-    return (
-      halves.find(half => subjectIn(half) === 'baby') ??
-      halves[grammarOf(language).compoundHeadComesLast ? 0 : 1]
-    );
-  });
-  return mentions.map(mention => {
-    if (!modifiers.includes(mention)) return mention;
-    // Nothing is left out of a "puppy dog".
-    const isRepeated = mentions.some(
-      other => other !== mention && subjectIn(other) === subjectIn(mention),
-    );
-    if (isRepeated || subjectIn(mention) === 'baby') return asFiller(mention);
-    return {
-      ...mention,
-      meanings: mention.meanings.filter(({ kind }) => kind !== 'subject' && kind !== 'near'),
-    };
-  });
+const isWhereabouts = isOneOf(['school', 'house', 'book', 'car']);
+
+/** "At school we learnt about penguins" only says where the idea came from. */
+function withoutWhereabouts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const first = mentions.find(isFigure);
+  if (!first || !isWhereabouts(first)) return mentions;
+  const isPlace = mentions.slice(0, mentions.indexOf(first)).some(is('with'));
+  return isPlace && introducedBy(first, mentions, language).some(isFigure)
+    ? mentions.filter(mention => mention !== first)
+    : mentions;
 }
 
-const asFiller = (mention: IdeaMention) => meaning('fillers', 'fillers', mention);
+/** These subjects are also parts of others: "a cat with big eyes" has no eye standing beside it. */
+const ALSO_PARTS = ['eye', 'hand', 'portrait', 'feather', 'leaf', 'dress', 'shoe'];
 
-/** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
-function afterCorrections(mentions: IdeaMention[]): IdeaMention[] {
-  return mentions.filter((mention, at) => {
-    const later = mentions.slice(at + 1);
-    const correction = later.findIndex(is('correction'));
-    const replacements = correction < 0 ? [] : later.slice(correction + 1);
-    const kinds = [isSubject, is('setting'), is('accessory'), is('two', 'three', 'many')];
-    return !kinds.some(isKind => isKind(mention) && replacements.some(isKind));
-  });
-}
+const isPart = isOneOf(ALSO_PARTS);
 
-/** Drops the cat from "a dog, not a cat", and the biscuit from "a dog called Biscuit". */
-function withoutNegated(mentions: IdeaMention[], language: Language): IdeaMention[] {
+function withoutOwnParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
   const ordered = headFirst(mentions, language);
-  const negated = ordered.flatMap((mention, at) =>
-    is('negation', 'named')(mention)
-      ? (ordered.slice(at + 1).find(next => isDrawable(next) || isUnknownWord(next)) ?? [])
-      : [],
+  const whole = ordered.findIndex(mention => isFigure(mention) && !isPart(mention));
+  if (whole < 0) return mentions;
+  // The hand in "a hand holding a rose" is no part of the rose.
+  const link = ordered.slice(0, whole).findLastIndex(is('on', 'with'));
+  return mentions.map(mention =>
+    isPart(mention) && ordered.indexOf(mention) > link ? asFiller(mention) : mention,
   );
-  const kept = mentions.filter(
-    mention =>
-      !negated.some(
-        other => other === mention || (isSubject(other) && subjectIn(other) === subjectIn(mention)),
-      ),
-  );
-  return kept.some(isDrawable) ? kept : mentions;
 }

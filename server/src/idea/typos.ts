@@ -7,7 +7,8 @@ import { subjectTextsOf } from './vocabulary';
 const spellingsIn = perLanguage(language =>
   Object.entries(subjectTextsOf(language)).flatMap(([id, { words, titles }]) => {
     // Stems are no spellings, but in languages that list stems the title is the plain noun.
-    return [...entriesOf(words).filter(entry => !entry.includes('*')), titles[0]].map(entry => ({
+    const entries = entriesOf(words).map(entry => (entry.includes('*') ? titles[0] : entry));
+    return [...new Set(entries)].map(entry => ({
       id,
       spelling: wordsOf(entry, language)
         .map(word => word.plain)

@@ -1,7 +1,7 @@
 import type { Language } from '../../../common/languages';
 import { perLanguage, textsOf } from '../text/texts';
 import { grammarOf } from '../words/grammar';
-import { phraseBook, type Mention } from '../words/phraseBook';
+import { isUnknownWord, phraseBook, type Mention } from '../words/phraseBook';
 
 type SubjectTexts = Record<
   string,
@@ -74,9 +74,16 @@ export const meaning = (kind: Kind, id: string, mention: IdeaMention): IdeaMenti
   meanings: [{ kind, id }],
 });
 
+export const asFiller = (mention: IdeaMention) => meaning('fillers', 'fillers', mention);
+
 export const isSubject = is('subject', 'near');
 export const subjectIn = (mention: IdeaMention) => idOf(mention, 'subject', 'near');
 /** A subject that cannot also be worn or be the setting. */
 export const isFigure = (mention: IdeaMention) =>
   isSubject(mention) && !is('accessory', 'setting')(mention);
 export const isDrawable = is('subject', 'near', 'setting', 'accessory');
+/** A listed noun, whether or not the sketchbook has it. */
+export const isThing = is('subject', 'near', 'undrawable');
+/** It carries meaning, and nothing in the sketchbook shows it. */
+export const isUnknown = (mention: IdeaMention) =>
+  isUnknownWord(mention) || (is('undrawable')(mention) && !isDrawable(mention));
