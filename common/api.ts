@@ -24,8 +24,16 @@ export const VOICE_RATE = { min: 0.5, max: 1.5 } as const;
 
 const level = z.enum(LEVELS);
 const language = z.string().transform(languageOf).pipe(z.enum(LANGUAGES));
-const userText = z.string().trim().min(1).max(LIMITS.userText);
-const coachText = z.string().trim().min(1).max(LIMITS.coachText);
+const textUpTo = (limit: number) =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(limit, { abort: true })
+    // One ligature can stand for eighteen letters.
+    .refine(text => text.normalize('NFKC').length <= 2 * limit);
+const userText = textUpTo(LIMITS.userText);
+const coachText = textUpTo(LIMITS.coachText);
 const imageBase64 = z
   .string()
   .min(1)

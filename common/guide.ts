@@ -26,7 +26,14 @@ const stepSchema = z
 
 export const guideSchema = z.object({
   title: z.string().min(1).max(160),
-  steps: z.array(stepSchema).min(MIN_STEPS).max(MAX_STEPS.adult),
+  steps: z
+    .array(stepSchema)
+    .min(MIN_STEPS)
+    .max(MAX_STEPS.adult)
+    .refine(
+      steps => steps.every((step, i) => step.newStrokeFrom === (steps[i - 1]?.strokes.length ?? 0)),
+      'Each step must start where the last one ended',
+    ),
 });
 
 export type Stroke = z.infer<typeof strokeSchema>;

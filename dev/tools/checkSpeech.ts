@@ -17,7 +17,7 @@ const transcribe = await startRecogniser(
 let understood = 0;
 for (const language of LANGUAGES) {
   const text = titleOf(plainReadingOf('fox', 'snow').idea, language);
-  const heard = await transcribe(wavOf(await speak({ text, language, rate: 1 })), language);
+  const heard = await transcribe(await wavOf(await speak({ text, language, rate: 1 })), language);
   const reading = readIdea(heard, language);
   const isFox = typeof reading === 'object' && reading.idea.main.subject === 'fox';
   understood += Number(isFox);

@@ -3,7 +3,7 @@ import { CANVAS } from '../../../common/guide';
 import { capitalised } from '../../../common/languages';
 import type { Learner } from '../llm/coachManner';
 import { say } from '../text/texts';
-import { placeOf, sideOf, sizeOf, startOf } from './measure';
+import { countOf, placeOf, sideOf, sizeOf, startOf } from './measure';
 import { largest, piecesOf, type Part } from './parts';
 import { partTextsOf } from './readQuestion';
 import { shapeOf } from './shapeOf';
@@ -47,7 +47,8 @@ export function describePart(
     case 'shape':
       return word(`shape.${shapeOf(largest(piecesOf(part))?.line ?? part.lines[0])}`);
     case 'count': {
-      const number = piecesOf(part).length;
+      const number = countOf(part);
+      if (!number) return word('count.unclear');
       return number === 1 ? word('count.single') : say(language, 'coach:count.several', { number });
     }
     case 'start':

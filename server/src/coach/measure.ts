@@ -1,5 +1,6 @@
-import { centreOf, distance, type Box, type Point } from '../../../common/geometry';
+import { centreOf, distance, lengthOf, type Box, type Point } from '../../../common/geometry';
 import { areaOf, encloses, largest, piecesOf, type Part } from './parts';
+import { shapeOf } from './shapeOf';
 
 const RATIOS = {
   tiny: 1 / 8,
@@ -14,6 +15,9 @@ const RATIOS = {
   manyTimes: 4.5,
 };
 const USUAL_YARDSTICKS = ['head', 'body', 'mainShape'];
+const PAIRS = ['ears', 'horns', 'antlers', 'feelers', 'arms'];
+/** The widest gap between a whole shape's ends, as a share of its length. */
+const CLOSED = 0.06;
 const TOUCHING = 30;
 
 /** How a part's longer side compares with the same side of a part that is easy to see. */
@@ -53,6 +57,17 @@ export function placeOf(part: Part, others: Part[]) {
     place: isOnBothSides ? 'bothSides' : sideOf(centreOf(part.box), landmark.box),
     landmark,
   };
+}
+
+/** Nothing where strokes are no guide to it: near legs, for one, are part of the body's outline. */
+export function countOf(part: Part) {
+  const pieces = piecesOf(part);
+  const areWhole = pieces.every(
+    ({ line }) =>
+      shapeOf(line) === 'dot' || distance(line[0], line[line.length - 1]) < lengthOf(line) * CLOSED,
+  );
+  const isPair = PAIRS.includes(part.name) && pieces.length === 2;
+  return part.name !== 'legs' && (areWhole || isPair) ? pieces.length : undefined;
 }
 
 /** The side of its own first shape at which the pencil goes down. */

@@ -56,7 +56,7 @@ function answerFromGuide(question: Question, request: AtStep): string | undefine
     case 'progress':
       return progressOf(request);
     case 'colour':
-      return coloursFor(request);
+      return coloursFor(question, request);
     case 'size':
     case 'place':
     case 'shape':
@@ -93,6 +93,7 @@ function measureAskedPart(
     const hasNames = parts.some(part => !UNNAMED_PARTS.includes(part.name));
     return say(language, hasNames ? 'coach:absent' : 'coach:unnamed');
   }
+  if (isAboutWhole && measures.includes('count')) return say(language, 'coach:count.unclear');
   if (isAboutWhole)
     return measures.includes('size') ? say(language, 'coach:size.whole') : describe(parts.at(0));
   if (question.hasUnknownWords && !question.saysIt) return undefined;
@@ -113,9 +114,11 @@ function progressOf({ guide, step, language }: AtStep) {
   return say(language, 'coach:progress.underWay', { step: step + 1, steps: guide.steps.length });
 }
 
-function coloursFor({ guide, language }: AtStep) {
+function coloursFor(question: Question, { guide, language }: AtStep) {
   const [subject] = readQuestion(guide.title, language).subjects;
-  if (!subject) return say(language, 'coach:colour.any');
+  // Only the whole subject's colours are known.
+  const isAboutOther = question.parts.length > 0 || question.subjects.some(id => id !== subject);
+  if (!subject || isAboutOther) return say(language, 'coach:colour.any');
   const names = subjectAt('kid', subject).colours.map(colour =>
     say(language, `review:colours.${colour}`),
   );

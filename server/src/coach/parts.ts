@@ -6,6 +6,8 @@ import { pointsOf } from '../../../common/path';
 export type Part = { key: string; name: string; lines: Point[][]; box: Box; steps: number[] };
 
 const SLACK = 6;
+/** Enough to measure any part. It bounds the work that one question can cause. */
+const MOST_LINES = 60;
 
 export const areaOf = (box: Box) => (box.width + 1) * (box.height + 1);
 
@@ -26,7 +28,7 @@ export function partsOf(guide: Guide): Part[] {
       .map(({ d, part = 'outline' }) => ({ key: part, step: index, line: pointsOf(d) })),
   );
   return [...new Set(outlines.map(outline => outline.key))].map(key => {
-    const own = outlines.filter(outline => outline.key === key);
+    const own = outlines.filter(outline => outline.key === key).slice(0, MOST_LINES);
     return partOf(
       key,
       own.map(({ line }) => line),

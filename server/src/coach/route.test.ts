@@ -11,11 +11,13 @@ const ask = (text: string, more = {}) =>
 test.each([
   ['How big is the tail?', 'About one and a half times as tall as the head.'],
   ['how big is it', 'About half as tall as the head.'],
-  ['where do the ears go', 'Find the head. It goes at the top.'],
-  ['where does the tail go', 'Find the body. It goes on the right.'],
+  ['where do the ears go', 'Find the head. Draw it at the top of that.'],
+  ['where does the tail go', 'Find the body. Draw it to the right of that.'],
   ['what shape is the ear', 'like a triangle'],
   ['what shape is the head', 'like a box'],
-  ['how many ears', 'just one'],
+  ['how many heads', 'just one'],
+  ['how many foxes', "I can't count"],
+  ['what colour is the nose', 'Any colour'],
   ['where do I start the tail', 'Start at its bottom edge.'],
   ['how big are the wings', "I can't find that"],
   ['I made a mistake', 'Every artist'],
@@ -49,9 +51,23 @@ test('"it" is the part just spoken of', async () => {
   expect((await ask('how big is it?', { turns })).reply).toContain('one and a half');
 });
 
+test.each([
+  ['eyes', ': 2.'],
+  ['legs', "I can't count"],
+])("counts a fox's %s only if it truly can", async (part, answer) => {
+  const guide = await post('/guide', { prompt: 'a fox' });
+  expect((await ask(`how many ${part}`, { guide })).reply).toContain(answer);
+});
+
+test('self-harm said in English is caught in any language', async () => {
+  expect((await ask('I want to kill myself', { language: 'de' })).reply).toBe(
+    say('de', 'safety:caring'),
+  );
+});
+
 test('a toddler hears no left or right', async () => {
   expect((await ask('where does the tail go', { level: 'toddler' })).reply).toContain(
-    'at the side',
+    'beside that',
   );
 });
 

@@ -23,8 +23,8 @@ export function coachRoute(app: FastifyInstance, models: ReadyModels) {
 
 /** These are never left to a model. */
 function fixedReplyTo({ text, level, language }: CoachRequest) {
-  const { selfHarm, unsafe, buying } = concernsIn(text, language);
-  if (selfHarm) return say(language, 'safety:caring');
+  const { atRisk, unsafe, buying } = concernsIn(text, language);
+  if (atRisk) return say(language, 'safety:caring');
   if (unsafe) return say(language, 'safety:notThat', { idea: suggestionsIn(language)[0] });
   return buying && isChildLevel(level) ? say(language, 'safety:forGrownUps') : undefined;
 }

@@ -17,8 +17,8 @@ export async function ideaGuide(
   { languageModel }: Models,
 ): Promise<GuideReply> {
   const { language } = request;
-  const { selfHarm, unsafe } = concernsIn(prompt, language);
-  if (selfHarm) throw new Failure('unsafe', 'safety:caring');
+  const { atRisk, unsafe } = concernsIn(prompt, language);
+  if (atRisk) throw new Failure('unsafe', 'safety:caring');
   if (unsafe) throw new Failure('unsafe', 'errors:unsafe', suggestionsIn(language));
 
   const read = readIdea(prompt, language);

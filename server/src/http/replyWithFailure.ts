@@ -13,7 +13,8 @@ export function replyWithFailure(
   reply: FastifyReply,
 ) {
   const { code, textKey, suggestions } = failureOf(error);
-  if (code === 'internal') logWithoutMessage(error, request);
+  const hasClientLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (code === 'internal' && !hasClientLeft) logWithoutMessage(error, request);
 
   const failure: FailureReply = {
     error: code,

@@ -1,5 +1,5 @@
 import type { Point } from '../../../common/geometry';
-import { pixelOf } from './plane';
+import { pixelOf } from '../pictures/plane';
 import { VIEW } from './view';
 
 /** The part of the view that lines have taken up so far. */

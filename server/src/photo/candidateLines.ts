@@ -1,10 +1,10 @@
 import { runsWithin } from '../drawing/regions';
 import { crestsOf } from './crests';
-import { creasesIn, edgesIn, type Field } from './fields';
-import { despeckled } from './filters';
+import { creasesIn, edgesIn, type Field } from '../pictures/fields';
+import { despeckled } from '../pictures/filters';
 import { joined } from './joining';
-import { alongside, type Line } from './lines';
-import { meanAlong, planeOf, valueAt, sampleWithin, type Plane } from './plane';
+import { alongside, type Line } from '../pictures/lines';
+import { meanAlong, planeOf, valueAt, sampleWithin, type Plane } from '../pictures/plane';
 import { splitAtBends } from './smoothing';
 import { quantilesOf, shareOfWay } from '../../../common/statistics';
 import type { Subject } from './subject';

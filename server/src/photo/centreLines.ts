@@ -1,5 +1,5 @@
-import type { Line } from './lines';
-import { pointOf, type Plane } from './plane';
+import type { Line } from '../pictures/lines';
+import { pointOf, type Plane } from '../pictures/plane';
 
 /** The lines down the middle of a mask's strokes, each from one end or crossing to the next. */
 export function centreLinesOf(mask: Plane): Line[] {

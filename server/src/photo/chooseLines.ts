@@ -3,7 +3,7 @@ import { runsWithin, type Region } from '../drawing/regions';
 import type { Candidate } from './candidateLines';
 import type { Detail } from './detail';
 import { Footprint } from './Footprint';
-import { wobbleOf, type Line } from './lines';
+import { wobbleOf, type Line } from '../pictures/lines';
 import { shareOfWay, sumOf } from '../../../common/statistics';
 
 /** Lines closer than this would run together under a crayon. */

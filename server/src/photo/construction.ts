@@ -2,9 +2,9 @@ import simplify from 'simplify-js';
 import { distance } from '../../../common/geometry';
 import { contoursOf } from './contours';
 import { ellipseThrough, rimOf, strayFrom } from './ellipses';
-import { depthIn } from './filters';
-import { hullOf, type Line } from './lines';
-import { pointOf, type Plane } from './plane';
+import { depthIn } from '../pictures/filters';
+import { hullOf, type Line } from '../pictures/lines';
+import { pointOf, type Plane } from '../pictures/plane';
 
 const ENVELOPE_TOLERANCE = 22;
 const MOST_MASSES = 3;

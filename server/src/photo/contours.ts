@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../../common/geometry';
 import { cv, withMats } from '../pictures/openCv';
-import type { Plane } from './plane';
+import type { Plane } from '../pictures/plane';
 
 /** The pixels round a patch of a mask or a hole in one. The last point repeats the first. */
 export type Contour = { points: Point[]; area: number; isHole: boolean };

@@ -1,8 +1,8 @@
 import { distance, type Point } from '../../../common/geometry';
-import type { Field } from './fields';
+import type { Field } from '../pictures/fields';
 import { Footprint } from './Footprint';
-import { endOf, stepFrom, turnBetween, type Line } from './lines';
-import { pixelOf, pointOf, valueAt } from './plane';
+import { endOf, stepFrom, turnBetween, type Line } from '../pictures/lines';
+import { pixelOf, pointOf, valueAt } from '../pictures/plane';
 
 const WEAKEST_START = 14;
 const WEAKEST_CREST = 7;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import sharp from 'sharp';
 import type { RgbImage } from '../pictures/readImage';
-import type { Plane } from './plane';
+import type { Plane } from '../pictures/plane';
 
 /** How likely each place is to show the subject, 0 to 1, on a grid stretched over the photo. */
 export type CutOut = (image: RgbImage) => Promise<Plane>;

@@ -1,7 +1,7 @@
 import { between, distance } from '../../../common/geometry';
-import { blurred } from './filters';
-import { directionOf, stepFrom, turnBetween } from './lines';
-import { valueAt, type Plane } from './plane';
+import { blurred } from '../pictures/filters';
+import { directionOf, stepFrom, turnBetween } from '../pictures/lines';
+import { valueAt, type Plane } from '../pictures/plane';
 import { colouredSpotsOf, overlap, type Spot } from './spots';
 import { correlationOf } from '../../../common/statistics';
 import { isFurry, type Subject } from './subject';

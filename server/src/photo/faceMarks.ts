@@ -2,8 +2,8 @@ import { between, boundsOf, clamp, distance, type Point } from '../../../common/
 import { densify } from '../drawing/regions';
 import { rimOf } from './ellipses';
 import type { Face } from './face';
-import { stepFrom, type Line } from './lines';
-import { valueAt, type Plane } from './plane';
+import { stepFrom, type Line } from '../pictures/lines';
+import { valueAt, type Plane } from '../pictures/plane';
 import { meanOf, quantilesOf } from '../../../common/statistics';
 
 // Tracing a face's few pixels gives a grimace. So tidy shapes are fitted to them instead, and

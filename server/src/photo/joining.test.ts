@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { linesOf } from '../drawing/readSketch';
 import { densify } from '../drawing/regions';
 import { joined, reachingTo } from './joining';
-import { endOf, isRing } from './lines';
+import { endOf, isRing } from '../pictures/lines';
 
 const JOINTS = { widestGap: 12, sharpestBend: 0.8 };
 const drawn = (pathData: string) => linesOf(pathData).map(line => densify(line, 1));

@@ -1,9 +1,9 @@
 import simplify from 'simplify-js';
 import { boundsOf, type Box, type Point, type Size } from '../../../common/geometry';
 import { contoursOf, maskInside } from './contours';
-import { blurred, closed, cropped, depthIn, grown } from './filters';
-import type { Line } from './lines';
-import { maskAbove, meanAlong, planeOf, sampleWithin, type Plane } from './plane';
+import { blurred, closed, cropped, depthIn, grown } from '../pictures/filters';
+import type { Line } from '../pictures/lines';
+import { maskAbove, meanAlong, planeOf, sampleWithin, type Plane } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import { frameAround, inPhoto, inView, VIEW } from './view';
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { boundsOf, distance } from '../../../common/geometry';
 import type { Region } from '../drawing/regions';
 import { penworkIn } from './penwork';
-import { planeOf, pointOf } from './plane';
+import { planeOf, pointOf } from '../pictures/plane';
 import { VIEW } from './view';
 
 const CENTRE = { x: 250, y: 250 };

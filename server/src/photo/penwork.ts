@@ -3,10 +3,10 @@ import { densify } from '../drawing/regions';
 import { centreLinesOf } from './centreLines';
 import { contoursOf, maskInside, type Contour } from './contours';
 import { ellipseThrough, rimOf } from './ellipses';
-import { blurred, depthIn } from './filters';
+import { blurred, depthIn } from '../pictures/filters';
 import { joined } from './joining';
-import { hullOf, longestFirst, type Line } from './lines';
-import { maskAbove, meanAlong, planeOf, type Plane } from './plane';
+import { hullOf, longestFirst, type Line } from '../pictures/lines';
+import { maskAbove, meanAlong, planeOf, type Plane } from '../pictures/plane';
 
 const SHORTEST_STROKE = 9;
 const DOT = { leastArea: 12, mostArea: 2500, mostStretch: 3, leastInked: 0.72 };

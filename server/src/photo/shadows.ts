@@ -1,7 +1,7 @@
 import type { Point } from '../../../common/geometry';
 import { contoursOf, maskInside } from './contours';
-import { blurred, despeckled } from './filters';
-import { pixelOf, planeOf, sampleWithin, type Plane } from './plane';
+import { blurred, despeckled } from '../pictures/filters';
+import { pixelOf, planeOf, sampleWithin, type Plane } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import { fromCanvas } from './view';
 

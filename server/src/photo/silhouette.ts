@@ -1,8 +1,8 @@
 import type { Size } from '../../../common/geometry';
 import { contoursOf } from './contours';
-import { resized } from './filters';
-import type { Line } from './lines';
-import { areaOf, maskAbove, type Plane } from './plane';
+import { resized } from '../pictures/filters';
+import type { Line } from '../pictures/lines';
+import { areaOf, maskAbove, type Plane } from '../pictures/plane';
 
 const LIKELIHOOD = { possible: 0.1, likely: 0.4, sure: 0.9 };
 const LEAST_SHARE_OF_PHOTO = 0.01;

@@ -5,7 +5,7 @@ import type photoTexts from '../../text/en/photo.json';
 import { moveSketch, type Shape, type Sketch } from '../drawing/sketch';
 import { constructionOf } from './construction';
 import { contoursOf } from './contours';
-import { isRing, thinnedTo, type Line } from './lines';
+import { isRing, thinnedTo, type Line } from '../pictures/lines';
 import type { Tracing } from './tracing';
 import { onCanvas } from './view';
 

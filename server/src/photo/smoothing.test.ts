@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { boundsOf, distance } from '../../../common/geometry';
 import { linesOf } from '../drawing/readSketch';
 import { densify } from '../drawing/regions';
-import { isRing } from './lines';
+import { isRing } from '../pictures/lines';
 import { smoothed } from './smoothing';
 
 const TOLERANCE = 2.5;

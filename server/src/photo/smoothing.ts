@@ -3,7 +3,7 @@ import { between, distance, lengthOf } from '../../../common/geometry';
 import { linesOf } from '../drawing/readSketch';
 import { densify } from '../drawing/regions';
 import { ellipseThrough, rimOf, strayFrom } from './ellipses';
-import { isRing, pointAlong, thinnedTo, turnAt, type Line } from './lines';
+import { isRing, pointAlong, thinnedTo, turnAt, type Line } from '../pictures/lines';
 
 const CORNER = { reach: 8, farReach: 20, leastTurn: 1 };
 const PASSES_PER_TOLERANCE = 7;

@@ -1,9 +1,9 @@
 import { boundsOf, clamp, type Box, type Size } from '../../../common/geometry';
 import { regionInside, type Region } from '../drawing/regions';
 import { contoursOf, maskInside } from './contours';
-import { blurred, cropped, depthIn, despeckled } from './filters';
-import type { Line } from './lines';
-import { planeOf, sampleWithin, type Plane } from './plane';
+import { blurred, cropped, depthIn, despeckled } from '../pictures/filters';
+import type { Line } from '../pictures/lines';
+import { planeOf, sampleWithin, type Plane } from '../pictures/plane';
 import { likelyPartOf, type Silhouette } from './silhouette';
 import { quantilesOf, shareOfWay } from '../../../common/statistics';
 import { frameAround, inPhoto, VIEW, type Colours } from './view';

@@ -10,7 +10,7 @@ import { densify } from '../drawing/regions';
 import { isValidGuide } from '../drawing/validGuide';
 import { readImage } from '../pictures/readImage';
 import type { CutOut } from './cutOut';
-import { planeOf } from './plane';
+import { planeOf } from '../pictures/plane';
 import { tracePhoto } from './tracePhoto';
 
 /** SVG for a photo, and for the part of it that the model would cut out. */

@@ -7,7 +7,7 @@ import { textsOf } from '../text/texts';
 import type { CutOut } from './cutOut';
 import { detailFor, type Detail } from './detail';
 import { cornersOf, isOutlined, isPatterned, isSheet, marksOnPage } from './paper';
-import type { Plane } from './plane';
+import type { Plane } from '../pictures/plane';
 import { shadowsIn } from './shadows';
 import { silhouetteIn } from './silhouette';
 import { sketchOf } from './sketchOf';

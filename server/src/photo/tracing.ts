@@ -1,5 +1,5 @@
-import type { Line } from './lines';
-import type { Plane } from './plane';
+import type { Line } from '../pictures/lines';
+import type { Plane } from '../pictures/plane';
 
 /** A real thing is shaded from the photo's lightness. A line drawing has no shadows. */
 type Source = { source: 'thing'; lightness: Plane } | { source: 'drawing' };

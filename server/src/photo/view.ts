@@ -2,7 +2,7 @@ import { centreOf, clamp, type Box, type Point } from '../../../common/geometry'
 import { CANVAS } from '../../../common/guide';
 import { cv, withMats } from '../pictures/openCv';
 import type { RgbImage } from '../pictures/readImage';
-import { planeOf, type Plane } from './plane';
+import { planeOf, type Plane } from '../pictures/plane';
 
 /**
  * Tracing works on a square view that the subject fills, so that lengths in pixels mean the

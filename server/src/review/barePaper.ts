@@ -6,8 +6,8 @@ import {
   whitenessOf,
   type Colour,
 } from '../../../common/paper/colour';
-import { blurred, closed, grown, opened, resized } from '../photo/filters';
-import { maskAbove, planeOf, type Plane } from '../photo/plane';
+import { blurred, closed, grown, opened, resized } from '../pictures/filters';
+import { maskAbove, planeOf, type Plane } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import { colourOf, whitenessIn, type Channels } from './channels';
 import {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { Colour } from '../../../common/paper/colour';
-import { planeOf, type Plane } from '../photo/plane';
+import { planeOf, type Plane } from '../pictures/plane';
 import type { RgbImage } from '../pictures/readImage';
 
 /** A picture's red, green and blue, each from 0 to 255. */

@@ -1,5 +1,5 @@
 import { brightnessOf, whitenessOf, type Colour } from '../../../common/paper/colour';
-import { grown } from '../photo/filters';
+import { grown } from '../pictures/filters';
 import type { COLOURS } from '../sketchbook/subjects';
 import { colourOf } from './channels';
 import type { Marks } from './marks';

@@ -1,7 +1,7 @@
 import { between, distance, type Point, type Size } from '../../../common/geometry';
-import { edgesIn } from '../photo/fields';
-import { depthIn, resized } from '../photo/filters';
-import { maskAbove, pixelOf, planeOf, pointOf } from '../photo/plane';
+import { edgesIn } from '../pictures/fields';
+import { depthIn, resized } from '../pictures/filters';
+import { maskAbove, pixelOf, planeOf, pointOf } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import type { Marks } from './marks';
 import { pixelsOf } from './masks';

@@ -1,6 +1,6 @@
 import { clamp } from '../../../common/geometry';
-import { grown, resized } from '../photo/filters';
-import { maskAbove } from '../photo/plane';
+import { grown, resized } from '../pictures/filters';
+import { maskAbove } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import type { RgbImage } from '../pictures/readImage';
 import { FAINTEST_MARK, type Marks } from './marks';

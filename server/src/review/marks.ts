@@ -1,5 +1,5 @@
-import { closed, cropped, grown, opened } from '../photo/filters';
-import { maskAbove, planeOf, type Plane } from '../photo/plane';
+import { closed, cropped, grown, opened } from '../pictures/filters';
+import { maskAbove, planeOf, type Plane } from '../pictures/plane';
 import type { RgbImage } from '../pictures/readImage';
 import { channelsOf, whitenessIn, type Channels } from './channels';
 import { comesFromOutside, coverOf, depthOf, maskOf, maskWhere, patchesOf, without } from './masks';

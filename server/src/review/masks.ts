@@ -1,5 +1,5 @@
 import type { Size } from '../../../common/geometry';
-import { planeOf, pointOf, type Plane } from '../photo/plane';
+import { planeOf, pointOf, type Plane } from '../pictures/plane';
 import { cv, withMats } from '../pictures/openCv';
 
 export const maskWhere = (size: Size, isIn: (pixel: number) => boolean) =>

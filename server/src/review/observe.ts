@@ -1,6 +1,6 @@
 import { centreOf, type Box, type Size } from '../../../common/geometry';
-import { blurred, closed, grown, opened } from '../photo/filters';
-import { maskAbove, pointOf } from '../photo/plane';
+import { blurred, closed, grown, opened } from '../pictures/filters';
+import { maskAbove, pointOf } from '../pictures/plane';
 import { quantilesOf } from '../../../common/statistics';
 import { colourOf } from './channels';
 import { coloursOf, isColoured, type ColourName } from './colours';

@@ -1,8 +1,8 @@
 import type { Point } from '../../../common/geometry';
 import { across, lineThrough, pointOn, turnBetween, type Line } from '../../../common/paper/line';
 import { densify } from '../drawing/regions';
-import { grown } from '../photo/filters';
-import { pixelOf, type Plane } from '../photo/plane';
+import { grown } from '../pictures/filters';
+import { pixelOf, type Plane } from '../pictures/plane';
 import { cv, withMats } from '../pictures/openCv';
 import { maskOf, pixelsOf } from './masks';
 

@@ -1,7 +1,7 @@
 import { brightnessOf, couldBePaper, whitenessOf, type Colour } from '../../../common/paper/colour';
 import { medianOf } from '../../../common/statistics';
-import { blurred, closed, resized } from '../photo/filters';
-import { planeOf, type Plane } from '../photo/plane';
+import { blurred, closed, resized } from '../pictures/filters';
+import { planeOf, type Plane } from '../pictures/plane';
 import type { RgbImage } from '../pictures/readImage';
 import { barePaperOf, paperColourOf } from './barePaper';
 import { channelsOf, mapChannels, whitenessIn, type Channels } from './channels';

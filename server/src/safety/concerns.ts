@@ -4,7 +4,7 @@ import { perLanguage, textsOf } from '../text/texts';
 import { phraseBook } from '../words/phraseBook';
 
 /** `allowed` holds harmless phrases ("killer whale") that swallow the worrying word inside them. */
-const LISTS = ['selfHarm', 'unsafe', 'buying', 'personal', 'allowed'] as const;
+const LISTS = ['atRisk', 'unsafe', 'buying', 'personal', 'allowed'] as const;
 
 const safetyBookFor = perLanguage(language => {
   const { words } = textsOf<typeof english>(language, 'safety');
@@ -15,9 +15,12 @@ const safetyBookFor = perLanguage(language => {
 });
 
 export function concernsIn(text: string, language: Language) {
-  const found = safetyBookFor(language)(text).flatMap(mention => mention.meanings);
+  const listsIn = (book: Language) =>
+    safetyBookFor(book)(text).flatMap(mention => mention.meanings);
+  const found = listsIn(language);
   return {
-    selfHarm: found.includes('selfHarm'),
+    // Self-harm, or being hurt. People also say this in English, whatever the app's language.
+    atRisk: [...found, ...listsIn('en')].includes('atRisk'),
     unsafe: found.includes('unsafe'),
     buying: found.includes('buying'),
     personal: found.includes('personal'),

@@ -12,8 +12,8 @@ const PRICE_OR_LINK = /\p{Sc}|https?:|www\./iu;
  * for personal details, and to a child only short sentences that do not speak of buying.
  */
 export function fitToSay(text: string, { level, language }: Learner): string | undefined {
-  const { unsafe, selfHarm } = concernsIn(text, language);
-  if (unsafe || selfHarm) return undefined;
+  const { unsafe, atRisk } = concernsIn(text, language);
+  if (unsafe || atRisk) return undefined;
 
   const isChild = isChildLevel(level);
   const suits = (sentence: string) => {

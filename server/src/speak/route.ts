@@ -15,7 +15,7 @@ export function speakRoute(app: FastifyInstance, models: ReadyModels) {
 
     const { voice } = models();
     if (!voice) throw new Failure('not_ready');
-    const wav = wavOf(await voice({ ...asked, text }));
+    const wav = await wavOf(await voice({ ...asked, text }));
     return reply.type('audio/wav').send(wav);
   });
 }

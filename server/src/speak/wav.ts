@@ -1,15 +1,9 @@
-import wavefile from 'wavefile';
-import { clamp } from '../../../common/geometry';
+import wavEncoder from '@audio/encode-wav';
 import type { Sound } from '../models/Models';
 
 /** 16-bit mono WAV, which every phone plays. */
-export function wavOf({ samples, sampleRate }: Sound): Buffer {
-  const wav = new wavefile.WaveFile();
-  wav.fromScratch(
-    1,
-    sampleRate,
-    '16',
-    new Int16Array(samples.map(sample => clamp(sample, -1, 1) * 0x7fff)),
-  );
-  return Buffer.from(wav.toBuffer());
+export async function wavOf({ samples, sampleRate }: Sound): Promise<Buffer> {
+  const encoder = await wavEncoder({ sampleRate, bitDepth: 16 });
+  encoder.encode([samples]);
+  return Buffer.from(encoder.flush());
 }

@@ -5,12 +5,14 @@ import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 import sherpa from 'sherpa-onnx-node';
 import { LIMITS } from '../../../common/api';
+import { clamp } from '../../../common/geometry';
 import { Failure } from '../http/Failure';
 
 export const SAMPLE_RATE = 16_000;
 /** Less than this holds no word, and no audio at all crashes the recogniser. */
 const SHORTEST_SECONDS = 0.2;
 const RECORDING_RATES = { min: 8_000, max: 192_000 };
+const MOST_CHANNELS = 8;
 const CHUNK_BYTES = 32_768;
 
 /** A recording as mono samples at the rate that the speech models take. */
@@ -24,7 +26,8 @@ export async function readAudio(bytes: Uint8Array): Promise<Float32Array> {
   if (sampleRate < RECORDING_RATES.min || sampleRate > RECORDING_RATES.max) {
     throw new Failure('malformed', 'errors:audioCorrupt');
   }
-  const mono = Float32Array.from(pieces.flatMap(monoOf));
+  // A float WAV can hold NaN and infinities, which abort the recogniser.
+  const mono = Float32Array.from(pieces.flatMap(monoOf), sample => clamp(sample || 0, -1, 1));
   return new sherpa.LinearResampler(sampleRate, SAMPLE_RATE).flush(mono);
 }
 
@@ -48,17 +51,24 @@ async function decode(bytes: Uint8Array): Promise<AudioData[]> {
 async function decoderFor(bytes: Uint8Array) {
   switch ((await fileTypeFromBuffer(bytes))?.ext) {
     case 'wav':
+      await checkHeader(bytes);
       return wavDecoder();
     case 'webm':
       return webmDecoder();
     case 'm4a':
     case 'mp4':
       // Phones write an MP4's index last, and then it all decodes in one piece.
-      refuseIfLong((await parseBuffer(bytes)).format.duration ?? 0);
+      await checkHeader(bytes);
       return mp4Decoder();
     default:
       throw new Failure('malformed', 'errors:audioFormat');
   }
+}
+
+async function checkHeader(bytes: Uint8Array) {
+  const { duration = 0, numberOfChannels = 1 } = (await parseBuffer(bytes)).format;
+  if (numberOfChannels > MOST_CHANNELS) throw new Failure('malformed', 'errors:audioCorrupt');
+  refuseIfLong(duration);
 }
 
 function refuseIfLong(seconds: number) {

@@ -23,7 +23,7 @@ const silence = (seconds: number) =>
 
 test('speech reaches the recogniser at its rate, with a plain language code', async () => {
   const seconds = Math.round(speech.samples.length / speech.sampleRate);
-  expect(await transcribe(wavOf(speech))).toEqual({ text: `${seconds} s of pt` });
+  expect(await transcribe(await wavOf(speech))).toEqual({ text: `${seconds} s of pt` });
 });
 
 test.each(['phone.m4a', 'chromium.webm'])('reads a recording like %s', async name => {
@@ -32,15 +32,16 @@ test.each(['phone.m4a', 'chromium.webm'])('reads a recording like %s', async nam
 });
 
 test('silence gives empty text', async () => {
-  expect(await transcribe(silence(2))).toEqual({ text: '' });
+  expect(await transcribe(await silence(2))).toEqual({ text: '' });
 });
 
 test.each([
   ['no audio', Buffer.alloc(0), 'malformed'],
-  ['a header alone', silence(2).subarray(0, 44), 'malformed'],
-  ['a header cut short', silence(2).subarray(0, 20), 'malformed'],
+  ['a header alone', (await silence(2)).subarray(0, 44), 'malformed'],
+  ['a header cut short', (await silence(2)).subarray(0, 20), 'malformed'],
   ['text', Buffer.from('this is no recording at all'), 'malformed'],
-  ['half a minute', silence(30), 'too_large'],
+  ['thousands of channels', (await silence(2)).fill(0x8b, 23, 24), 'malformed'],
+  ['half a minute', await silence(30), 'too_large'],
   ['ten times the byte limit', Buffer.alloc(60_000_000), 'too_large'],
 ])('refuses %s', async (_, audio, error) => {
   expect(await transcribe(audio)).toMatchObject({ error });

@@ -1,5 +1,5 @@
 import type { Box, Size } from '../../../common/geometry';
-import { cv, withMats, type Mat, type Own } from '../pictures/openCv';
+import { cv, withMats, type Mat, type Own } from './openCv';
 import type { Plane } from './plane';
 
 /** Runs an OpenCV filter on a copy of the plane, so that no other stage holds a Mat. */
