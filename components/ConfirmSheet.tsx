@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 type Props = {
   title: string;
-  text: string;
+  text?: string;
   confirmLabel: string;
   onConfirm(): Promise<unknown>;
   onClose(): void;
@@ -27,7 +27,7 @@ export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: 
         </>
       }
     >
-      <Text hint>{text}</Text>
+      {text && <Text hint>{text}</Text>}
     </BottomSheet>
   );
 }

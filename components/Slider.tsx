@@ -60,6 +60,6 @@ export function Slider({ label, range, step, initialValue, onSlide, onRelease }:
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: TOUCH.least },
+  slider: { flex: 1, minWidth: 0, height: TOUCH.least },
   value: { minWidth: 44 },
 });

@@ -59,7 +59,7 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
           {hint}
         </Text>
         <View style={layout.row}>
-          <Button shape="pill" kind="quiet" {...aside} style={styles.aside} />
+          <View style={layout.fill} />
           <Touchable
             label={t('camera.shutter')}
             disabled={!controls || isShooting}
@@ -68,7 +68,7 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
           >
             <View style={styles.shutterFace} />
           </Touchable>
-          <View style={layout.fill} />
+          <Button shape="pill" kind="quiet" {...aside} style={styles.aside} />
         </View>
       </Footer>
     </CameraScreen>

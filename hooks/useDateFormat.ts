@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { languageOf } from '../common/languages';
 import { useLanguage } from './useLanguage';
+import { useServices } from './useServices';
 
 const FORMATS = {
   day: { day: 'numeric', month: 'short' },
@@ -10,8 +12,11 @@ const FORMATS = {
 /** Gives a function that writes an ISO time in the app's language. */
 export function useDateFormat(format: keyof typeof FORMATS) {
   const language = useLanguage();
+  // The phone's own tag adds its region: "7 January" or "January 7".
+  const locale =
+    useServices().phone.languageTags.find(tag => languageOf(tag) === language) ?? language;
   return useMemo(() => {
-    const formatter = new Intl.DateTimeFormat(language, FORMATS[format]);
+    const formatter = new Intl.DateTimeFormat(locale, FORMATS[format]);
     return (time: string) => formatter.format(new Date(time));
-  }, [format, language]);
+  }, [format, locale]);
 }

@@ -25,7 +25,7 @@ export type Artwork = {
 const WITH_TITLES =
   'SELECT artworks.*, title FROM artworks LEFT JOIN guides ON guides.id = guideId';
 
-type Hanging = Pick<Artwork, 'feedback' | 'display'> & { picture: Photo; session: Session };
+export type Hanging = Pick<Artwork, 'feedback' | 'display'> & { picture: Photo; session: Session };
 
 /** Saves the artwork and finishes its session, or does neither. */
 export function hangArtwork(

@@ -1,4 +1,5 @@
 import type { Database } from './Database';
+import type { GuideRecord } from './guides';
 import { newId, timestamp } from './newRow';
 
 export type Mode = 'paper' | 'ar';
@@ -18,6 +19,15 @@ export type ChatTurn = { role: 'user' | 'coach'; text: string };
 /** At most one drawing is unfinished at a time. */
 export const unfinishedSession = (db: Database) =>
   db.first<Session>("SELECT * FROM sessions WHERE state IN ('active', 'paused_purchase')");
+
+/** The id under which the same lesson is being drawn already, if it is. */
+export const unfinishedCopyOf = (db: Database, { lessonId, language }: GuideRecord) =>
+  db.first<{ id: string }>(
+    'SELECT id FROM guides WHERE id = ? AND lessonId = ? AND language = ?',
+    unfinishedSession(db)?.guideId ?? null,
+    lessonId,
+    language,
+  )?.id;
 
 export const readSession = (db: Database, id: string) =>
   db.only<Session>('SELECT * FROM sessions WHERE id = ?', id);

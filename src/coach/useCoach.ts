@@ -32,6 +32,7 @@ export function useCoach(sessionId?: string) {
   const isInFront = useIsInFront();
   const isAttended = useAppState() !== 'inactive' && isInFront;
   useEffect(() => (isAttended ? coach.stop : undefined), [coach, isAttended]);
+  useEffect(() => () => setTrouble(undefined), [isInFront]);
 
   const isOnline = useIsOnline();
   const hasMinutes = useMinutesLeft() > 0;

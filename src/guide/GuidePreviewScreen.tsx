@@ -29,6 +29,7 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
   const coach = useCoach();
   const startDrawing = useStartDrawing();
   const [{ guide, photo, note, attempt }, setTake] = useState({ ...route.params, attempt: 0 });
+  const isFree = coach.isAvailable && coach.state !== 'thinking';
   const canRetake = guide.source !== 'lesson';
 
   const prepareFirstStep = useEffectEvent(() =>
@@ -70,7 +71,7 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
         {canRetake && (
           <LevelPills
             chosen={guide.level}
-            disabled={!coach.isAvailable}
+            disabled={!isFree}
             onChoose={level => retake(level, attempt)}
           />
         )}
@@ -94,7 +95,7 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
               kind="secondary"
               icon={RefreshCw}
               label={t('guide.tryAgain')}
-              disabled={!coach.isAvailable}
+              disabled={!isFree}
               isBusy={coach.state === 'thinking'}
               onPress={() => retake(guide.level, attempt + 1)}
               style={layout.share}

@@ -62,7 +62,11 @@ export function IdeaPrompt({ coach }: { coach: ScreenCoach }) {
           onSubmit={draw}
         />
       ) : (
-        <TalkOrb coach={coach} heard={heard} onHeard={draw} />
+        <TalkOrb
+          coach={coach}
+          heard={coach.state === 'thinking' || coach.trouble ? heard : undefined}
+          onHeard={draw}
+        />
       )}
       <CoachNotice coach={coach} during="idea" onSuggestion={draw} />
       <PermissionNotice name="microphone" />

@@ -41,7 +41,7 @@ export function Celebration() {
         <Scrap key={index} {...scrap} fallen={fallen} />
       ))}
       <View style={styles.cheer}>
-        <Toast text={t('toast.hung')} />
+        <Toast text={t('museum.hung')} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
@@ -30,6 +31,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
   const isCameraDenied = usePermission('camera') === 'denied';
   const [isAiming, setIsAiming] = useState(false);
   const [shown, setShown] = useState<Photo>();
+  usePreventRemove(isAiming, () => setIsAiming(false));
   const isLooking = coach.state === 'thinking';
 
   function show(photo: Photo | undefined) {

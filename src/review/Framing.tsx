@@ -4,25 +4,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
 import { useColumn } from '../../hooks/useColumn';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { useSave } from '../../hooks/useSave';
-import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { useStack } from '../../navigation/routes';
 import { dataUriOf, type Photo } from '../../services/photo';
-import { hangArtwork, type Display } from '../../services/storage/artworks';
+import type { Display } from '../../services/storage/artworks';
 import type { GuideRecord } from '../../services/storage/guides';
-import { readSession, type Session } from '../../services/storage/sessions';
+import type { Session } from '../../services/storage/sessions';
 import { CoachBubble } from '../coach/CoachBubble';
 import { CoachNotice } from '../coach/CoachNotice';
 import { useCoach } from '../coach/useCoach';
 import { Framed } from '../museum/Framed';
 import { DisplayChoices } from './DisplayChoices';
+import { useHanging } from './useHanging';
 import { useReview } from './useReview';
 
 type Props = { session: Session; guide: GuideRecord; photo: Photo; onRetake(): void };
@@ -32,30 +30,16 @@ export function Framing({ session, guide, photo, onRetake }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
   const column = useColumn();
-  const navigation = useStack();
-  const { files } = useServices();
-  const save = useSave();
   const coach = useCoach(session.id);
   const { picture, verdict, turn } = useReview(photo, guide, coach);
   const [display, setDisplay] = useState<Display>('frame_wood');
   const isLooking = coach.state === 'thinking';
   const uri = dataUriOf(picture.base64);
 
-  const [hang, isHanging] = useOneAtATime(() =>
-    save(async db => {
-      // The button can still be tapped while this screen slides away.
-      if (readSession(db, session.id).state === 'finished') return;
-      await hangArtwork(db, files, {
-        picture,
-        session,
-        display,
-        feedback: verdict?.seesDrawing ? verdict.feedback : '',
-      });
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Museum', params: { celebrates: true } }],
-      });
-    }),
+  const feedback = verdict?.seesDrawing ? verdict.feedback : '';
+  const { hang, isHanging, leaving } = useHanging(
+    { picture, session, display, feedback },
+    isLooking,
   );
 
   return (
@@ -88,15 +72,17 @@ export function Framing({ session, guide, photo, onRetake }: Props) {
           <CoachBubble
             mood={coach.state}
             text={verdict.feedback}
-            onReplay={() => coach.say(verdict.feedback)}
+            onReplay={coach.isAvailable ? () => coach.say(verdict.feedback) : undefined}
           />
         )}
-        <CoachNotice
-          coach={coach}
-          during="review"
-          guideLevel={guide.level}
-          sessionId={session.id}
-        />
+        {(!verdict || coach.isOnline) && (
+          <CoachNotice
+            coach={coach}
+            during="review"
+            guideLevel={guide.level}
+            sessionId={session.id}
+          />
+        )}
       </Body>
       <Footer>
         <View style={layout.wrap}>
@@ -115,6 +101,13 @@ export function Framing({ session, guide, photo, onRetake }: Props) {
           />
         </View>
       </Footer>
+      {leaving && (
+        <ConfirmSheet
+          title={t('review.leaveQuestion')}
+          confirmLabel={t('common.goBack')}
+          {...leaving}
+        />
+      )}
     </Screen>
   );
 }

@@ -32,12 +32,22 @@ test('a blank page can be hung anyway', async () => {
   expect(app.rows('artworks')).toHaveLength(1);
 });
 
-test('a double tap hangs once', async () => {
+test('a double tap hangs once, after the coach has looked', async () => {
   const app = await launch();
   await photographLesson();
   const hang = await button('Hang it');
   await act(async () => [hang, hang].forEach(each => fireEvent.press(each)));
-  expect(app.rows('artworks')).toHaveLength(1);
+  await expectText('1 drawing');
+  expect(app.rows('artworks')).toMatchObject([{ feedback: CANNED_FEEDBACK }]);
+});
+
+test('leaving before the drawing is hung asks first', async () => {
+  await launch({ phone: { isOnline: false } });
+  await photographLesson();
+  await tap('Go back');
+  await expectText('Leave without hanging it?');
+  await tap('Go back');
+  expect(await button('Finished')).toBeOnTheScreen();
 });
 
 test('after a failed write, the same drawing can be hung again', async () => {
@@ -65,6 +75,7 @@ test('a rotated drawing hangs that way up', async () => {
 test('a lesson gets its tick once drawn', async () => {
   await launch();
   await photographLesson();
+  await expectText(CANNED_FEEDBACK);
   for (const name of ['Hang it', 'Go back', 'Inspiration']) await tap(name);
   expect(await button(/^Fish/)).toHaveAccessibleName(/Already drawn/);
 });

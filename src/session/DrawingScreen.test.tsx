@@ -6,6 +6,7 @@ import {
   expectText,
   setAppState,
   startDrawing,
+  startLesson,
   tap,
   typeAndSend,
 } from '../../dev/testing/app/user';
@@ -54,6 +55,13 @@ test('a killed app offers the same step again', async () => {
   await app.killAndRestart();
   await tap(/^Carry on drawing/);
   await expectText('Add an ear.');
+});
+
+test('opening the unfinished lesson again carries on at its step', async () => {
+  await launch();
+  await startLesson(/^Fish/);
+  for (const name of ['Next', 'Go back', 'Go back', /^Fish/, 'Start on paper']) await tap(name);
+  await expectText(/^Step 2 of/);
 });
 
 test('without a voice, the steps go on in text', async () => {

@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStack } from '../../navigation/routes';
 import type { Photo } from '../../services/photo';
 import { saveGuide, type GuideRecord } from '../../services/storage/guides';
-import { openSession, type Mode } from '../../services/storage/sessions';
+import { openSession, unfinishedCopyOf, type Mode } from '../../services/storage/sessions';
 
 export function useStartDrawing() {
   const navigation = useStack();
@@ -12,8 +12,9 @@ export function useStartDrawing() {
   const save = useSave();
   const [start] = useOneAtATime((guide: GuideRecord, mode: Mode, photo?: Photo) =>
     save(async db => {
-      await saveGuide(db, files, guide, photo);
-      navigation.navigate('Drawing', { sessionId: openSession(db, guide.id, mode).id });
+      const guideId = unfinishedCopyOf(db, guide);
+      if (!guideId) await saveGuide(db, files, guide, photo);
+      navigation.navigate('Drawing', { sessionId: openSession(db, guideId ?? guide.id, mode).id });
     }),
   );
   return start;

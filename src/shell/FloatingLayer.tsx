@@ -13,7 +13,7 @@ import { ToastContext, type ToastKey } from '../../hooks/useToast';
 import { Crayons } from '../crayons/Crayons';
 
 const TOAST_MS = 3500;
-const ABOVE_FOOTERS = 152;
+const ABOVE_FOOTERS = 256;
 
 /** What floats above the screens, from the bottom up: sheets, a toast, and the crayons. */
 export function FloatingLayer({ children }: { children: ReactNode }) {
