@@ -1,7 +1,10 @@
+import type { Language } from '../../common/languages';
+import type english from '../../i18n/en/app.json';
 import { connectBackend, type Backend } from '../../services/backend';
 import type { Microphone, Speaker } from '../../services/Services';
 import { whenAborted } from '../../services/whenAborted';
-import { controls } from './controls';
+import { bundled } from './browser';
+import { controls, DEFAULTS } from './controls';
 
 const BACKEND_URL = '/backend';
 const LEVEL_EVERY_MS = 90;
@@ -11,12 +14,20 @@ const realBackend = connectBackend(BACKEND_URL);
 /** The real backend, except that an empty recording stands for the panel's words. */
 export const backend: Backend = {
   ...realBackend,
-  async transcribe(audio, ...rest) {
-    if (audio.length > 0) return realBackend.transcribe(audio, ...rest);
+  async transcribe(audio, language, signal) {
+    if (audio.length > 0) return realBackend.transcribe(audio, language, signal);
     // In a browser, the navigator keeps the open screen's name in the title.
-    return { text: document.title === 'Drawing' ? controls().question : controls().idea };
+    return { text: wordsToSay(document.title === 'Drawing' ? 'question' : 'idea', language) };
   },
 };
+
+/** Words that are still as prefilled are said in the app's language. */
+function wordsToSay(kind: 'idea' | 'question', language: Language) {
+  const words = controls()[kind];
+  if (language === 'en' || words !== DEFAULTS[kind]) return words;
+  const { home, session } = bundled.translations(language) as typeof english;
+  return kind === 'idea' ? home.example : session.readyQuestions.size;
+}
 
 async function canUseRealMicrophone() {
   if (controls().talking === 'words') return false;

@@ -4,7 +4,7 @@ import type { DeskScene } from './desk';
 
 // The panel and the app are two pages, which share these through local storage.
 
-const DEFAULTS = {
+export const DEFAULTS = {
   offline: false,
   cameraDenied: false,
   microphoneDenied: false,

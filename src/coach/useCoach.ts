@@ -46,17 +46,18 @@ export function useCoach(sessionId?: string) {
   async function attempt<Result>(
     turn: () => Promise<Result | undefined>,
     onDone?: (result: Result) => void,
-    canRetry = true,
+    { isListening = false } = {},
   ) {
     if (!isAvailable) return;
-    setTrouble(undefined);
+    // A notice that went now would move the button that is being held.
+    if (!isListening) setTrouble(undefined);
     try {
       const result = await turn();
       if (result !== undefined) onDone?.(result);
     } catch (error) {
       const problem = Problem.from(error);
       const retry = () => void attempt(turn, onDone);
-      setTrouble({ problem, retry: canRetry && !problem.refusal ? retry : undefined });
+      setTrouble({ problem, retry: isListening || problem.refusal ? undefined : retry });
       // A refusal is read out for those who cannot read. If that fails too, it is still on screen.
       if (problem.refusal) coach.say(speechOf(problem.refusal), { isFree: true }).catch(() => {});
     }

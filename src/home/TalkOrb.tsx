@@ -49,9 +49,7 @@ export function TalkOrb({ coach, heard, onHeard }: Props) {
   );
 
   const isBusy = state === 'listening' || state === 'thinking';
-  const status = isBusy
-    ? t(`coach.${state}`)
-    : t('home.holdAndSay', { example: t('home.example') });
+  const status = heard ? t('common.quoted', { words: heard }) : isBusy && t(`coach.${state}`);
 
   return (
     <>
@@ -79,9 +77,19 @@ export function TalkOrb({ coach, heard, onHeard }: Props) {
         </Touchable>
       </View>
       {coach.isAvailable && (
-        <Text hint={!heard} centred>
-          {heard ? t('common.quoted', { words: heard }) : status}
-        </Text>
+        <View>
+          {/* It keeps its room when hidden, so that nothing moves under the finger. */}
+          {!heard && (
+            <Text hint centred aria-hidden={isBusy} style={isBusy && styles.unseen}>
+              {t('home.holdAndSay', { example: t('home.example') })}
+            </Text>
+          )}
+          {status && (
+            <Text centred style={!heard && StyleSheet.absoluteFill}>
+              {status}
+            </Text>
+          )}
+        </View>
       )}
     </>
   );
@@ -107,4 +115,5 @@ function Ripple({ reach, opacity, size, swell }: RippleProps) {
 const styles = StyleSheet.create({
   round: { borderRadius: RADIUS.pill },
   ripple: { position: 'absolute' },
+  unseen: { opacity: 0 },
 });
