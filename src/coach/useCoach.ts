@@ -77,7 +77,7 @@ export function useCoach(sessionId?: string) {
     listen(onHeard: (text: string) => void) {
       const showLevel = (level: number) =>
         voiceLevel.set(withTiming(level, { duration: LEVEL_EASE_MS }));
-      void attempt(() => coach.listen(profile.language, showLevel), onHeard, false);
+      void attempt(() => coach.listen(profile.language, showLevel), onHeard, { isListening: true });
     },
     request<Reply>(
       send: (backend: Backend, signal: AbortSignal) => Promise<Reply>,
