@@ -3,12 +3,15 @@ import type { Models } from '../../server/src/models/Models';
 import { startReviewer } from '../../server/src/models/startModels';
 import { readSettings } from '../../server/src/settings';
 
+/** Started only by the tests that ask for a review. */
+let reviewer: Models['reviewer'] | undefined;
+
 /** The real routes, called without a socket. Bodies default to an English-speaking kid. */
 export async function testBackend(
   models: Partial<Models> = {},
   environment: Record<string, string> = {},
 ) {
-  const ready = { reviewer: startReviewer(), ...models };
+  const ready: Models = { reviewer: request => (reviewer ??= startReviewer())(request), ...models };
   const app = await buildApp(
     () => ready,
     readSettings({ RATE_LIMIT_PER_MINUTE: '100000', ...environment }),

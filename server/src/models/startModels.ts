@@ -48,13 +48,14 @@ export async function startTracer(u2netp: string): Promise<Model<'tracer'>> {
   return request => worker.run('trace', request);
 }
 
-/** Needs no model file, so its process starts with the first review. */
+/** Needs no model file, so it takes reviews at once, while its process is still starting. */
 export function startReviewer(): Model<'reviewer'> {
   const worker = workerProcess<ReviewJobs>(
     script('../pictures/reviewWorker.ts'),
     [],
     LONGEST_QUEUE.reviewer,
   );
+  worker.ready().catch(error => console.warn(`The reviewer could not be started: ${error}`));
   return request => worker.run('review', request);
 }
 

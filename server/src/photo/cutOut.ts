@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import { clamp } from '../../../common/geometry';
 import sharp from 'sharp';
 import type { RgbImage } from '../pictures/readImage';
 import type { Plane } from '../pictures/plane';
 
+const MOST_THREADS = 4;
 /** How likely each place is to show the subject, 0 to 1, on a grid stretched over the photo. */
 export type CutOut = (image: RgbImage) => Promise<Plane>;
 
@@ -14,8 +17,8 @@ const DEVIATION = [0.229, 0.224, 0.225];
 const EXPOSURE = { dim: 0.25, good: 0.4, lowestGamma: 0.45 };
 
 export async function loadCutOut(modelPath: string): Promise<CutOut> {
-  // One core a photo leaves the others free for quick requests.
-  env.wasm.numThreads = 1;
+  // One core stays free for quick requests.
+  env.wasm.numThreads = clamp(availableParallelism() - 1, 1, MOST_THREADS);
   const session = await InferenceSession.create(await readFile(modelPath));
   const [input, output] = [session.inputNames[0], session.outputNames[0]];
 
