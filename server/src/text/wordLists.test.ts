@@ -48,6 +48,18 @@ describe.each(LANGUAGES)('in [%s]', language => {
     expectTitlesToReadBack(eachSubject(1), title => title.toLocaleUpperCase(language));
   });
 
+  test('every subject is understood, and not refused, without its accents', () => {
+    for (const idea of eachSubject(1)) {
+      const typed = titleOf(idea, language)
+        .normalize('NFD')
+        .replace(/(?<=\p{sc=Latin})\p{M}+/gu, '');
+      expect
+        .soft(readIdea(typed, language), typed)
+        .toMatchObject({ idea: { main: { subject: idea.main.subject } } });
+      expect.soft(concernsIn(typed, language).unsafe, typed).toBe(false);
+    }
+  });
+
   test('every setting is understood by its title', () => {
     expectTitlesToReadBack(settings.ids.map(setting => ({ main: figure('fox'), setting })));
   });
