@@ -42,6 +42,7 @@ test('2. Holding Talk and saying an idea leads to its guide', async () => {
 
   await expectText('A fox in the snow');
   await expectText('4 steps · Kid');
+  await expectText('“a fox in the snow”');
   expect(app.server.bodiesSentTo('/guide')).toMatchObject([
     { prompt: 'a fox in the snow', level: 'kid' },
   ]);

@@ -1,5 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { requiredContext } from '../../hooks/requiredContext';
+import { useAppState } from '../../hooks/useIsInFront';
+import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useStorage } from '../../hooks/useStored';
 import { Meter } from '../minutes/Meter';
@@ -20,5 +22,10 @@ export function CoachProvider({ children }: { children: ReactNode }) {
   );
   // The store can report a purchase at any time, whichever screen is open.
   useEffect(() => services.billing.onEntitlementChange(shared.meter.credit), [services, shared]);
+
+  const save = useSave();
+  const appState = useAppState();
+  useEffect(() => void save(() => shared.meter.settle()), [appState, save, shared]);
+
   return <SharedCoachContext value={shared}>{children}</SharedCoachContext>;
 }

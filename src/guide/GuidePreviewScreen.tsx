@@ -50,7 +50,15 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
 
   return (
     <Screen>
-      <Header />
+      <Header
+        title={
+          guide.prompt && (
+            <Text variant="caption" hint centred numberOfLines={2}>
+              {t('common.quoted', { words: guide.prompt })}
+            </Text>
+          )
+        }
+      />
       <Body>
         {canRetake && <CoachNotice coach={coach} during="drawing" guideLevel={guide.level} />}
         <FinishedPicture key={guide.id} guide={guide} photo={photo} />

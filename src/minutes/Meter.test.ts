@@ -1,6 +1,6 @@
 import { testPhone } from '../../dev/testing/app/testPhone';
 import { openDatabase } from '../../services/storage/openDatabase';
-import { readWallet } from '../../services/storage/wallet';
+import { readWallet, saveWallet } from '../../services/storage/wallet';
 import { Meter } from './Meter';
 
 test('counts whole seconds and carries the rest over', async () => {
@@ -11,4 +11,16 @@ test('counts whole seconds and carries the rest over', async () => {
     return readWallet(db).packSeconds;
   });
   expect(balances).toEqual([600, 599, 598]);
+});
+
+test('a plan that has ended stays ended, whatever the clock says later', async () => {
+  const db = await openDatabase((await testPhone()).services);
+  saveWallet(db, {
+    ...readWallet(db),
+    plan: 'lite',
+    subscriptionSeconds: 900,
+    subscriptionResetAt: '2020-01-01T00:00:00Z',
+  });
+  new Meter(db).settle();
+  expect(readWallet(db)).toMatchObject({ plan: 'none', subscriptionSeconds: 0 });
 });

@@ -28,6 +28,13 @@ export class Meter {
     });
   }
 
+  /** Stores a refill or an ending that is due, so that turning the clock back cannot undo it. */
+  settle() {
+    const stored = readWallet(this.db);
+    const current = upToDate(stored, Date.now());
+    if (current !== stored) saveWallet(this.db, current);
+  }
+
   credit = (entitlements: Entitlement[]) => {
     const credited = entitlements.reduce(
       (wallet, each) => credit(wallet, each, Date.now()),
