@@ -48,7 +48,7 @@ export function phraseBook<Meaning>(
 
   return (text: string): Mention<Meaning>[] => {
     const words = wordsOf(text, language);
-    const usesAccents = words.some(word => word.exact !== word.plain && /[a-z]/.test(word.plain));
+    const usesAccents = words.some(word => /[a-z]\p{M}/u.test(word.exact.normalize('NFD')));
     const said = words.map(word => formsOf(word, language));
     const mentions: Mention<Meaning>[] = [];
     for (let at = 0; at < said.length; at += mentions[mentions.length - 1].words.length) {
