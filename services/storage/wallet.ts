@@ -29,17 +29,21 @@ export const welcomeWallet = (): Wallet => ({
   creditedPurchaseIds: [],
 });
 
+const creditedIn = (db: Database) =>
+  db.all<{ id: string }>('SELECT id FROM creditedPurchases').map(row => row.id);
+
 export const readWallet = (db: Database): Wallet =>
   walletSchema.parse({
     ...db.only<object>('SELECT * FROM minuteBalance'),
-    creditedPurchaseIds: db
-      .all<{ id: string }>('SELECT id FROM creditedPurchases')
-      .map(row => row.id),
+    creditedPurchaseIds: creditedIn(db),
   });
 
 export function saveWallet(db: Database, { creditedPurchaseIds, ...balance }: Wallet) {
   db.transaction(() => {
-    creditedPurchaseIds.forEach(id => db.put('creditedPurchases', { id }));
+    const stored = creditedIn(db);
+    creditedPurchaseIds
+      .filter(id => !stored.includes(id))
+      .forEach(id => db.put('creditedPurchases', { id }));
     db.put('minuteBalance', { id: 1, ...balance });
   });
 }
