@@ -14,6 +14,12 @@ export function distance(a: Point, b: Point) {
   return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 }
 
+/** In radians, clockwise on screen from "to the right". */
+export function directionOf(from: Point, to: Point) {
+  'worklet';
+  return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
 /** The point that lies `share` of the way from `a` to `b`. */
 export function between(a: Point, b: Point, share: number): Point {
   'worklet';

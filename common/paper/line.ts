@@ -1,4 +1,5 @@
 import { distance, type Point } from '../geometry';
+import { meanOf } from '../statistics';
 
 /** An endless line through a point, with a heading of length 1. The sheet lies to its right. */
 export type Line = Point & { dx: number; dy: number };
@@ -31,8 +32,8 @@ export const crossingOf = (a: Line, b: Line) => pointOn(a, across(b, a) / turnBe
 
 /** The least-squares line through the points, heading the same way as `rough`. */
 export function fitLine(points: readonly Point[], rough: Line): Line {
-  const x = points.reduce((sum, point) => sum + point.x, 0) / points.length;
-  const y = points.reduce((sum, point) => sum + point.y, 0) / points.length;
+  const x = meanOf(points.map(point => point.x));
+  const y = meanOf(points.map(point => point.y));
   let level = 0;
   let diagonal = 0;
   for (const point of points) {

@@ -1,4 +1,12 @@
-import { between, clamp, distance, scaled, type Point, type Size } from '../../common/geometry';
+import {
+  directionOf,
+  between,
+  clamp,
+  distance,
+  scaled,
+  type Point,
+  type Size,
+} from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import { homographyBetween, invert, project, type Homography } from '../../common/paper/homography';
 import { mapQuad, rectangle } from '../../common/paper/quad';
@@ -60,7 +68,7 @@ function gripOf(fingers: Point[], surface: Surface) {
   return {
     middle: between(first, second, 0.5),
     spread: distance(first, second),
-    angle: Math.atan2(second.y - first.y, second.x - first.x),
+    angle: directionOf(first, second),
   };
 }
 

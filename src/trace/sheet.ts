@@ -1,4 +1,4 @@
-import { centreOf, type Box } from '../../common/geometry';
+import { directionOf, centreOf, type Box } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import { homographyBetween, project } from '../../common/paper/homography';
 import {
@@ -49,9 +49,9 @@ export function sheetAt(outline: Quad, region: string): Sheet {
 
 /** The same sheet at a new outline, turned as little as it can be from where it last lay. */
 export function sheetMovedTo(outline: Quad, last: Sheet): Sheet {
-  const directionOf = ([from, to]: Quad) => Math.atan2(to.y - from.y, to.x - from.x);
+  const slantOf = ([from, to]: Quad) => directionOf(from, to);
   const likenessOf = (corners: Quad) =>
-    Math.cos(directionOf(corners) - directionOf(last.corners)) +
+    Math.cos(slantOf(corners) - slantOf(last.corners)) +
     // A long side cannot have become a short one, however far the sheet has turned.
     (liesSideways(corners) === last.width > last.height ? 2 : 0);
 

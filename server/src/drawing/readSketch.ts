@@ -50,7 +50,10 @@ export function readSketch(svg: string): Sketch & { attributes: Attributes } {
   return { ...sketch, attributes: root.attributes };
 }
 
-export const wordsIn = (list = '') => list.split(/\s+/).filter(Boolean);
+const wordsIn = (list = '') => list.split(/\s+/).filter(Boolean);
+
+/** An attribute that lists words, and may be left out. */
+export const wordList = z.string().optional().transform(wordsIn);
 
 /** SVG path data as polylines, one for each subpath. */
 export function linesOf(pathData: string, transform = ''): Point[][] {

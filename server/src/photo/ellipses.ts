@@ -1,6 +1,6 @@
-import { distance, type Point } from '../../../common/geometry';
+import { directionOf, distance, type Point } from '../../../common/geometry';
 import { cv, withMats } from '../pictures/openCv';
-import { directionOf, stepFrom } from '../pictures/lines';
+import { stepFrom } from '../pictures/lines';
 import { meanOf } from '../../../common/statistics';
 
 /** The first radius lies along `angle`, in radians. */

@@ -1,6 +1,6 @@
-import { between, distance } from '../../../common/geometry';
+import { directionOf, between, distance } from '../../../common/geometry';
 import { blurred } from '../pictures/filters';
-import { directionOf, stepFrom, turnBetween } from '../pictures/lines';
+import { stepFrom, turnBetween } from '../pictures/lines';
 import { valueAt, type Plane } from '../pictures/plane';
 import { colouredSpotsOf, overlap, type Spot } from './spots';
 import { correlationOf } from '../../../common/statistics';

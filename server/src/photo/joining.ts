@@ -1,6 +1,6 @@
-import { distance, type Point } from '../../../common/geometry';
+import { directionOf, distance, type Point } from '../../../common/geometry';
 import { densify } from '../drawing/regions';
-import { directionOf, endOf, headingAt, isRing, turnBetween, type Line } from '../pictures/lines';
+import { endOf, headingAt, isRing, turnBetween, type Line } from '../pictures/lines';
 
 const HEADING_REACH = 7;
 const WIDEST_AIM = 0.7;

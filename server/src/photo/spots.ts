@@ -1,9 +1,9 @@
-import { between, distance } from '../../../common/geometry';
+import { directionOf, between, distance } from '../../../common/geometry';
 import { densify } from '../drawing/regions';
 import { contoursOf, type Contour } from './contours';
 import { ellipseThrough, rimOf, strayFrom, type Ellipse } from './ellipses';
 import { blurred, despeckled, opened, resized } from '../pictures/filters';
-import { directionOf, hullOf, stepFrom, type Line } from '../pictures/lines';
+import { hullOf, stepFrom, type Line } from '../pictures/lines';
 import { maskAbove, meanAlong, planeOf, valueAt, type Plane } from '../pictures/plane';
 import { smoothed } from './smoothing';
 import { quantilesOf } from '../../../common/statistics';

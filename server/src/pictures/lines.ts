@@ -1,5 +1,5 @@
 import { polygonHull } from 'd3-polygon';
-import { distance, type Point } from '../../../common/geometry';
+import { directionOf, distance, type Point } from '../../../common/geometry';
 import { meanOf } from '../../../common/statistics';
 
 /** Points in order, about a pixel apart. */
@@ -14,7 +14,6 @@ export const isRing = (line: Line) => distance(line[0], endOf(line)) < 0.01;
 export const longestFirst = (lines: Line[]) => lines.toSorted((a, b) => b.length - a.length);
 
 /** In radians, like every angle here. */
-export const directionOf = (from: Point, to: Point) => Math.atan2(to.y - from.y, to.x - from.x);
 
 export const stepFrom = ({ x, y }: Point, direction: number, length: number): Point => ({
   x: x + Math.cos(direction) * length,

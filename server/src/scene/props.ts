@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Level } from '../../../common/levels';
-import { wordsIn } from '../drawing/readSketch';
+import { wordList } from '../drawing/readSketch';
 import { ANCHORS } from '../drawing/sketch';
 import { shelf } from '../sketchbook/shelf';
 
@@ -16,15 +16,13 @@ export const accessories = {
   ids: accessoryFiles.ids.filter(id => !id.endsWith(SIDE_VIEW)),
 };
 
-const list = z.string().optional().transform(wordsIn);
-
 const settingAttributes = z
   .object({
     'data-usual-subject': z.string(),
     'data-floor': z.enum(['ground', 'water', 'seabed', 'none']),
-    'data-loose': list,
+    'data-loose': wordList,
     'data-footing': z.string().optional(),
-    'data-accessories': list,
+    'data-accessories': wordList,
   })
   .transform(given => ({
     usualSubject: given['data-usual-subject'],

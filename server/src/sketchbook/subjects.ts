@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { boundsOf } from '../../../common/geometry';
 import { CANVAS } from '../../../common/guide';
 import type { Level } from '../../../common/levels';
-import { linesOf, wordsIn } from '../drawing/readSketch';
+import { linesOf, wordList } from '../drawing/readSketch';
 import { extentOf, type Shape, type Sketch } from '../drawing/sketch';
 import { ellipsePath } from '../drawing/svgShapes';
 import { shelf } from './shelf';
@@ -21,13 +21,12 @@ export const COLOURS = [
   'white',
 ] as const;
 
-const list = z.string().optional().transform(wordsIn);
 const subjectAttributes = z
   .object({
     'data-lives': z.enum(['land', 'air', 'water', 'surface', 'space', 'alone']),
     'data-size': z.coerce.number().min(1).max(5),
-    'data-settings': list,
-    'data-colours': list.pipe(z.array(z.enum(COLOURS)).min(1).max(3)),
+    'data-settings': wordList,
+    'data-colours': wordList.pipe(z.array(z.enum(COLOURS)).min(1).max(3)),
   })
   .transform(given => ({
     lives: given['data-lives'],
@@ -40,7 +39,17 @@ export type Subject = Sketch & { id: string } & z.infer<typeof subjectAttributes
 
 export const subjects = shelf('subjects');
 
+const built = new Map<string, Subject>();
+
+/** One request asks for the same subject several times, so each is built once. */
 export function subjectAt(level: Level, id: string): Subject {
+  const key = `${level} ${id}`;
+  const subject = built.get(key) ?? buildSubject(level, id);
+  built.set(key, subject);
+  return subject;
+}
+
+function buildSubject(level: Level, id: string): Subject {
   const facts = subjectAttributes.parse(subjects.open(id, 'kid').attributes);
   const { shapes, steps, anchors } = subjects.open(id, level);
   const shadow = facts.lives === 'land' ? [castShadowUnder(shapes)] : [];
