@@ -2,12 +2,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './hooks/useServices';
-import { Navigator } from './navigation/Navigator';
+import { Navigator } from './src/shell/Navigator';
 import type { Services } from './services/Services';
 import { CoachProvider } from './src/coach/CoachProvider';
 import { GrownUpProvider } from './src/grownUp/GrownUpProvider';
 import { FloatingLayer } from './src/shell/FloatingLayer';
-import { InProfileLanguage } from './src/shell/Localised';
+import { ProfileLanguageProvider } from './src/shell/LanguageProvider';
 import { RecoveryScreen } from './src/shell/RecoveryScreen';
 import { StorageProvider } from './src/shell/StorageProvider';
 
@@ -17,7 +17,7 @@ export function App({ services }: { services: Services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StorageProvider>
-            <InProfileLanguage>
+            <ProfileLanguageProvider>
               <ErrorBoundary FallbackComponent={RecoveryScreen}>
                 <FloatingLayer>
                   <CoachProvider>
@@ -27,7 +27,7 @@ export function App({ services }: { services: Services }) {
                   </CoachProvider>
                 </FloatingLayer>
               </ErrorBoundary>
-            </InProfileLanguage>
+            </ProfileLanguageProvider>
           </StorageProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

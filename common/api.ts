@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { guideSchema } from './guide';
-import { LANGUAGES, languageOf } from './languages';
+import { LANGUAGES, parseLanguage } from './languages';
 import { LEVELS } from './levels';
 
 export const LIMITS = {
@@ -23,7 +23,7 @@ export const LIMITS = {
 export const VOICE_RATE = { min: 0.5, max: 1.5 } as const;
 
 const level = z.enum(LEVELS);
-const language = z.string().transform(languageOf).pipe(z.enum(LANGUAGES));
+const language = z.string().transform(parseLanguage).pipe(z.enum(LANGUAGES));
 const textUpTo = (limit: number) =>
   z
     .string()
@@ -113,6 +113,7 @@ export const failureReply = z.object({
 });
 
 export type GuideRequest = z.infer<typeof guideRequest>;
+export type PhotoRequest = GuideRequest & { imageBase64: string };
 export type GuideReply = z.infer<typeof guideReply>;
 export type CoachRequest = z.infer<typeof coachRequest>;
 export type CoachReply = z.infer<typeof coachReply>;

@@ -15,29 +15,29 @@ export function distance(a: Point, b: Point) {
 }
 
 /** In radians, clockwise on screen from "to the right". */
-export function directionOf(from: Point, to: Point) {
+export function getDirection(from: Point, to: Point) {
   'worklet';
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
 /** The point that lies `share` of the way from `a` to `b`. */
-export function between(a: Point, b: Point, share: number): Point {
+export function interpolatePoint(a: Point, b: Point, share: number): Point {
   'worklet';
   return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
 }
 
-export function scaled({ x, y }: Point, factor: number): Point {
+export function scalePoint({ x, y }: Point, factor: number): Point {
   'worklet';
   return { x: x * factor, y: y * factor };
 }
 
-export function lengthOf(line: readonly Point[]) {
+export function measureLength(line: readonly Point[]) {
   let length = 0;
   for (let i = 1; i < line.length; i++) length += distance(line[i - 1], line[i]);
   return length;
 }
 
-export function boundsOf(points: readonly Point[]): Box {
+export function measureBounds(points: readonly Point[]): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points) {
     left = Math.min(left, x);
@@ -48,7 +48,7 @@ export function boundsOf(points: readonly Point[]): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-export const centreOf = (box: Box): Point => ({
+export const getCentre = (box: Box): Point => ({
   x: box.x + box.width / 2,
   y: box.y + box.height / 2,
 });

@@ -40,7 +40,6 @@ export type Stroke = z.infer<typeof strokeSchema>;
 export type Step = z.infer<typeof stepSchema>;
 export type Guide = z.infer<typeof guideSchema>;
 
-export const newStrokesOf = (step: Step) => step.strokes.slice(step.newStrokeFrom);
+export const getNewStrokes = (step: Step) => step.strokes.slice(step.newStrokeFrom);
 
-export const finishedPictureOf = ({ steps }: Pick<Guide, 'steps'>) =>
-  steps[steps.length - 1].strokes;
+export const getAllStrokes = ({ steps }: Pick<Guide, 'steps'>) => steps[steps.length - 1].strokes;

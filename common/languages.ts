@@ -26,14 +26,14 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 /** Reads a BCP-47 tag such as `pt-BR` as one of our languages. */
-export function languageOf(tag: string): Language | undefined {
+export function parseLanguage(tag: string): Language | undefined {
   const base = tag.trim().toLowerCase().split(/[-_]/)[0];
   return LANGUAGES.find(language => language === base);
 }
 
-export const preferredLanguage = (tags: string[]) => tags.map(languageOf).find(Boolean) ?? 'en';
+export const pickLanguage = (tags: string[]) => tags.map(parseLanguage).find(Boolean) ?? 'en';
 
 export const isRightToLeft = (language: Language) => language === 'ar';
 
-export const capitalised = (text: string, language: Language) =>
+export const capitalise = (text: string, language: Language) =>
   text.charAt(0).toLocaleUpperCase(language) + text.slice(1);

@@ -19,7 +19,7 @@ export function toPath(line: readonly Point[]) {
   return path;
 }
 
-export function pointsOf(path: string): Point[] {
+export function parsePath(path: string): Point[] {
   const numbers = path.slice(1).split(/[ L]/).map(Number);
   const points: Point[] = [];
   for (let i = 0; i < numbers.length; i += 2) points.push({ x: numbers[i], y: numbers[i + 1] });

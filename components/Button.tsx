@@ -7,7 +7,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const coloursIn = (theme: Theme) => ({
+const getButtonColours = (theme: Theme) => ({
   primary: { fill: theme.accent, edge: theme.accent, ink: theme.onAccent },
   secondary: { fill: theme.card, edge: theme.border, ink: theme.accentText },
   neutral: { fill: theme.control, edge: theme.border, ink: theme.text },
@@ -20,7 +20,7 @@ const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   icon?: LucideIcon;
-  kind?: keyof ReturnType<typeof coloursIn>;
+  kind?: keyof ReturnType<typeof getButtonColours>;
   /** A `tile` has its icon above its label. A `round` button shows only its icon. */
   shape?: 'bar' | 'pill' | 'tile' | 'round';
   isBusy?: boolean;
@@ -34,7 +34,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { fill, edge, ink } = coloursIn(useTheme())[kind];
+  const { fill, edge, ink } = getButtonColours(useTheme())[kind];
   return (
     <Touchable
       aria-busy={isBusy}

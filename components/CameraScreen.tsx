@@ -10,7 +10,7 @@ export function CameraScreen({ children }: { children: ReactNode }) {
   useFocusEffect(useFloatingLayer().darken);
   return (
     <AlwaysDarkContext value>
-      <Screen ground={THEMES.dark.page}>{children}</Screen>
+      <Screen background={THEMES.dark.page}>{children}</Screen>
     </AlwaysDarkContext>
   );
 }

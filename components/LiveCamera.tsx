@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Size } from '../common/geometry';
 import { SPACE } from '../constants/theme';
-import { useIsInFront } from '../hooks/useIsInFront';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useServices } from '../hooks/useServices';
 import { CAMERA_FRAME, type CameraControls, type LensName } from '../services/camera';
 import { Button } from './Button';
-import { Fitted } from './Fitted';
+import { AspectFitBox } from './AspectFitBox';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -27,7 +27,7 @@ type Props = {
 /** The camera's whole frame. It runs only while its screen is in front, and starts afresh on return. */
 export function LiveCamera({ lens = 'main', torch = false, onControls, children }: Props) {
   const { t } = useTranslation();
-  const isInFront = useIsInFront();
+  const isInFront = useIsScreenVisible();
   const [failures, setFailures] = useState(0);
   useEffect(() => setFailures(0), [isInFront, lens]);
 
@@ -47,7 +47,7 @@ export function LiveCamera({ lens = 'main', torch = false, onControls, children 
     );
   }
   return (
-    <Fitted shape={CAMERA_FRAME}>
+    <AspectFitBox shape={CAMERA_FRAME}>
       {frame => (
         <>
           {isInFront && (
@@ -62,7 +62,7 @@ export function LiveCamera({ lens = 'main', torch = false, onControls, children 
           {children(frame)}
         </>
       )}
-    </Fitted>
+    </AspectFitBox>
   );
 }
 
@@ -84,7 +84,7 @@ function CameraRun({ lens, torch, onControls, onFailure }: RunProps) {
   }, [isReady, onControls]);
 
   return (
-    <View style={[layout.veil, layout.centred]}>
+    <View style={[layout.overlay, layout.centred]}>
       <camera.View
         ref={controls}
         lens={lens}

@@ -16,18 +16,20 @@ const WASH_HEIGHT = 440;
 
 type Props = {
   children?: ReactNode;
-  /** A flat colour in place of the washed page. */ ground?: string;
+  /** A flat colour in place of the washed page. */ background?: string;
   /** Makes room for the keyboard. A screen under a sheet's field should hold still. */
   hasField?: boolean;
 };
 
 /** A screen's frame, clear of the status bar and the home bar. */
-export function Screen({ children, ground, hasField = false }: Props) {
+export function Screen({ children, background, hasField = false }: Props) {
   const theme = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, { backgroundColor: ground ?? theme.page, paddingBottom: bottom }]}>
-      {!ground && <Wash />}
+    <View
+      style={[layout.fill, { backgroundColor: background ?? theme.page, paddingBottom: bottom }]}
+    >
+      {!background && <BackgroundGradient />}
       <KeyboardAvoidingView
         behavior="padding"
         enabled={hasField}
@@ -58,11 +60,11 @@ export function Footer({ children }: { children: ReactNode }) {
   return <View style={[layout.column, styles.footer]}>{children}</View>;
 }
 
-function Wash() {
+function BackgroundGradient() {
   const { accent } = useTheme();
   const id = useId();
   return (
-    <View style={layout.veil}>
+    <View style={layout.overlay}>
       <Svg width="100%" height={WASH_HEIGHT}>
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { isRightToLeft, type Language } from '../common/languages';
-import { fontOf, TEXT_STYLES, type TextVariant } from '../constants/typography';
+import { getFontStyle, TEXT_STYLES, type TextVariant } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
 import { useTheme } from '../hooks/useTheme';
 
@@ -30,7 +30,7 @@ export function Text({
       maxFontSizeMultiplier={TEXT_STYLES[variant].grows}
       {...props}
       style={[
-        fontOf(variant, written),
+        getFontStyle(variant, written),
         {
           color: colour ?? (hint ? theme.hint : theme.text),
           writingDirection: isRightToLeft(written) ? 'rtl' : 'ltr',

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { LIMITS } from '../common/api';
 import { isRightToLeft } from '../common/languages';
 import { RADIUS, SPACE, TOUCH } from '../constants/theme';
-import { fontOf, TEXT_STYLES } from '../constants/typography';
+import { getFontStyle, TEXT_STYLES } from '../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLanguage } from '../hooks/useLanguage';
 import { useTheme } from '../hooks/useTheme';
@@ -69,7 +69,7 @@ export function TextForm({
           maxFontSizeMultiplier={TEXT_STYLES.label.grows}
           style={[
             styles.field,
-            fontOf('body', language),
+            getFontStyle('body', language),
             {
               color: theme.text,
               backgroundColor: theme.card,

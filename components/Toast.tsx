@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
-import { Entrance } from './Entrance';
+import { FadeInView } from './FadeInView';
 import { Text } from './Text';
 
 /** A passing line that needs no answer. */
@@ -10,11 +10,11 @@ export function Toast({ text }: { text: string }) {
   const theme = useTheme();
   useAnnouncement(text);
   return (
-    <Entrance role="alert" style={[styles.toast, { backgroundColor: theme.text }]}>
+    <FadeInView role="alert" style={[styles.toast, { backgroundColor: theme.text }]}>
       <Text variant="caption" colour={theme.page} centred>
         {text}
       </Text>
-    </Entrance>
+    </FadeInView>
   );
 }
 

@@ -26,7 +26,7 @@ export function Touchable({ label, style, ...props }: TouchableProps) {
 }
 
 /** For a button that is held, which a screen reader cannot do: what its double tap does instead. */
-export const whenActivated = (act: () => void) =>
+export const makeActivateProps = (act: () => void) =>
   Platform.OS === 'ios'
     ? { onAccessibilityTap: act }
     : { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: act };

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../common/geometry';
 import { PAPER, RADIUS, SPACE } from '../constants/theme';
-import { useOneAtATime } from '../hooks/useOneAtATime';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useToast } from '../hooks/useToast';
 import type { CameraControls } from '../services/camera';
 import type { Photo } from '../services/photo';
 import { Button } from './Button';
 import { CameraScreen } from './CameraScreen';
-import { fittedIn } from './Fitted';
+import { fitInside } from './AspectFitBox';
 import { Header } from './Header';
 import { layout } from './layout';
 import { LiveCamera } from './LiveCamera';
@@ -35,7 +35,7 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const [controls, setControls] = useState<CameraControls>();
-  const [shoot, isShooting] = useOneAtATime(async () =>
+  const [shoot, isShooting] = useAsyncAction(async () =>
     controls?.takePhoto().then(onPhoto, () => toast('photoFailed')),
   );
 
@@ -44,11 +44,14 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
       <Header title={title} />
       <LiveCamera onControls={setControls}>
         {({ width, height }) => (
-          <View style={[layout.veil, layout.centred]}>
+          <View style={[layout.overlay, layout.centred]}>
             <View
               style={[
                 styles.outline,
-                fittedIn({ width: width * OUTLINE_SHARE, height: height * OUTLINE_SHARE }, outline),
+                fitInside(
+                  { width: width * OUTLINE_SHARE, height: height * OUTLINE_SHARE },
+                  outline,
+                ),
               ]}
             />
           </View>

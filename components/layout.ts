@@ -20,5 +20,5 @@ export const layout = StyleSheet.create({
     paddingHorizontal: SPACE.l,
   },
   /** Covers its parent and lets touches through. */
-  veil: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ const PAIRS = [
 ] as const;
 
 /** As WCAG defines it. */
-function luminanceOf(hex: string) {
+function measureLuminance(hex: string) {
   const [red, green, blue] = [1, 3, 5]
     .map(at => parseInt(hex.slice(at, at + 2), 16) / 255)
     .map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
@@ -19,7 +19,7 @@ function luminanceOf(hex: string) {
 
 test.each(Object.entries(THEMES))('%s text has a contrast of 4.5 on every ground', (_, theme) => {
   const weak = PAIRS.filter(pair => {
-    const [dim, bright] = pair.map(name => luminanceOf(theme[name])).sort((a, b) => a - b);
+    const [dim, bright] = pair.map(name => measureLuminance(theme[name])).sort((a, b) => a - b);
     return (bright + 0.05) / (dim + 0.05) < 4.5;
   });
   expect(weak).toEqual([]);

@@ -25,7 +25,7 @@ const SYSTEM_WEIGHTS = { regular: '400', semiBold: '600', bold: '700' } as const
 const IN_SYSTEM_FONT: Language[] = ['ru', 'uk', 'ar', 'hi', 'ja', 'ko'];
 const WITH_TALL_LETTERS: Language[] = ['ar', 'hi', 'vi'];
 
-export function fontOf(variant: TextVariant, language: Language): TextStyle {
+export function getFontStyle(variant: TextVariant, language: Language): TextStyle {
   const { size, weight } = TEXT_STYLES[variant];
   return {
     fontSize: size,

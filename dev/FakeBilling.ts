@@ -5,7 +5,7 @@ import type {
   ProductId,
   PurchaseOutcome,
 } from '../services/billing';
-import { listeners } from '../services/listeners';
+import { createEmitter } from '../services/createEmitter';
 import { newId, timestamp } from '../services/storage/newRow';
 
 const PRODUCTS: Product[] = [
@@ -20,7 +20,7 @@ export class FakeBilling implements Billing {
   /** How the next purchase ends. */
   outcome: PurchaseOutcome | 'unreachable' = 'purchased';
 
-  private readonly changes = listeners<Entitlement[]>();
+  private readonly changes = createEmitter<Entitlement[]>();
   private readonly entitlements: Entitlement[] = [];
 
   onEntitlementChange = this.changes.subscribe;

@@ -1,9 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
-import { between, distance, scaled, type Point } from '../common/geometry';
+import { interpolatePoint, distance, scalePoint, type Point } from '../common/geometry';
 import { homographyBetween, project } from '../common/paper/homography';
 import { rectangle } from '../common/paper/quad';
-import { pointsOf } from '../common/path';
-import { sheetCornersIn } from '../dev/preview/desk';
+import { parsePath } from '../common/path';
+import { getSheetCorners } from '../dev/preview/desk';
 import { control, expectText, openHome, openLessonInAr, setPanel, tap } from './phone';
 
 async function frameOf(page: Page) {
@@ -19,7 +19,7 @@ async function landmarks(page: Page): Promise<Point[]> {
     () => new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn))),
   );
   const path = await page.getByTestId('finished lines').last().getAttribute('d');
-  const line = pointsOf(`M${path?.split('M')[1]}`).map(({ x, y }) => ({
+  const line = parsePath(`M${path?.split('M')[1]}`).map(({ x, y }) => ({
     x: x + frame.x,
     y: y + frame.y,
   }));
@@ -42,7 +42,7 @@ async function slide(
 
   await touch('touchStart', from);
   for (let step = 1; step <= 20; step++) {
-    const fingers = from.map((start, finger) => between(start, to[finger], step / 20));
+    const fingers = from.map((start, finger) => interpolatePoint(start, to[finger], step / 20));
     await touch('touchMove', fingers);
     await afterEachStep?.(fingers);
   }
@@ -108,9 +108,9 @@ test('after a bump, "Line up again" puts a locked guide back within 1% of the sh
 }) => {
   async function landmarksOnSheet(scene: 'tilted' | 'bumped') {
     const frame = await frameOf(page);
-    const toSheet = homographyBetween(sheetCornersIn(scene), rectangle(1, 297 / 210));
+    const toSheet = homographyBetween(getSheetCorners(scene), rectangle(1, 297 / 210));
     return (await landmarks(page)).map(({ x, y }) =>
-      project(toSheet, scaled({ x: x - frame.x, y: y - frame.y }, 1 / frame.width)),
+      project(toSheet, scalePoint({ x: x - frame.x, y: y - frame.y }, 1 / frame.width)),
     );
   }
   await fitToTiltedSheet(page);

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { languageOf } from '../common/languages';
+import { parseLanguage } from '../common/languages';
 import { useLanguage } from './useLanguage';
 import { useServices } from './useServices';
 
@@ -14,7 +14,7 @@ export function useDateFormat(format: keyof typeof FORMATS) {
   const language = useLanguage();
   // The phone's own tag adds its region: "7 January" or "January 7".
   const locale =
-    useServices().phone.languageTags.find(tag => languageOf(tag) === language) ?? language;
+    useServices().phone.languageTags.find(tag => parseLanguage(tag) === language) ?? language;
   return useMemo(() => {
     const formatter = new Intl.DateTimeFormat(locale, FORMATS[format]);
     return (time: string) => formatter.format(new Date(time));

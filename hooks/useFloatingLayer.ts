@@ -1,4 +1,4 @@
-import { requiredContext } from './requiredContext';
+import { createRequiredContext } from './createRequiredContext';
 
 /** Lasts until the function that it gives is called. */
 type Hold = () => () => void;
@@ -11,4 +11,4 @@ type FloatingLayer = {
 };
 
 export const [FloatingLayerContext, useFloatingLayer] =
-  requiredContext<FloatingLayer>('floating layer');
+  createRequiredContext<FloatingLayer>('floating layer');

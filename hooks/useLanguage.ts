@@ -1,4 +1,4 @@
 import type { Language } from '../common/languages';
-import { requiredContext } from './requiredContext';
+import { createRequiredContext } from './createRequiredContext';
 
-export const [LanguageContext, useLanguage] = requiredContext<Language>('language');
+export const [LanguageContext, useLanguage] = createRequiredContext<Language>('language');

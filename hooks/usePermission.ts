@@ -4,5 +4,5 @@ import { useServices } from './useServices';
 
 export function usePermission(name: PermissionName) {
   const { permissions } = useServices();
-  return useSyncExternalStore(permissions.subscribe, () => permissions.statusOf(name));
+  return useSyncExternalStore(permissions.subscribe, () => permissions.getStatus(name));
 }

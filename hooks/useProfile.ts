@@ -1,8 +1,8 @@
 import { readProfile, updateProfile, type Profile } from '../services/storage/profile';
 import { useSave } from './useSave';
-import { useStored } from './useStored';
+import { useDbQuery } from './useDbQuery';
 
-export const useProfile = () => useStored('profile', readProfile);
+export const useProfile = () => useDbQuery('profile', readProfile);
 
 export function useUpdateProfile() {
   const save = useSave();

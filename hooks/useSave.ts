@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { Database } from '../services/storage/Database';
-import { useStorage } from './useStored';
+import { useStorage } from './useDbQuery';
 import { useToast } from './useToast';
 
 /** Runs a write at once. If it fails, as on a full disk, the user is told and the result is false. */

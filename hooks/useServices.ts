@@ -1,4 +1,4 @@
 import type { Services } from '../services/Services';
-import { requiredContext } from './requiredContext';
+import { createRequiredContext } from './createRequiredContext';
 
-export const [ServicesContext, useServices] = requiredContext<Services>('services');
+export const [ServicesContext, useServices] = createRequiredContext<Services>('services');

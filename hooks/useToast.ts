@@ -1,6 +1,6 @@
 import type english from '../i18n/en/app.json';
-import { requiredContext } from './requiredContext';
+import { createRequiredContext } from './createRequiredContext';
 
 export type ToastKey = keyof typeof english.toast;
 
-export const [ToastContext, useToast] = requiredContext<(key: ToastKey) => void>('toast');
+export const [ToastContext, useToast] = createRequiredContext<(key: ToastKey) => void>('toast');

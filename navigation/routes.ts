@@ -4,14 +4,14 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Artwork } from '../services/storage/artworks';
-import type { Take } from '../src/guide/take';
+import type { GuideDraft } from '../services/storage/guides';
 
 export type Routes = {
   Setup: undefined;
   Home: undefined;
   PhotoSource: undefined;
   Inspiration: undefined;
-  GuidePreview: Take;
+  GuidePreview: GuideDraft;
   Drawing: { sessionId: string };
   Review: { sessionId: string };
   Museum: { celebrates: boolean } | undefined;

@@ -3,9 +3,8 @@ import type { Language } from '../common/languages';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
+import type { Unsubscribe } from './createEmitter';
 import type { Photo } from './photo';
-
-export type Unsubscribe = () => void;
 
 export type Microphone = {
   /** Records until the signal aborts, and leaves no file behind. `onLevel` gets 0 to 1. */
@@ -34,7 +33,7 @@ export type Files = {
   remove(path: string): Promise<void>;
   /** Removes recordings, speech and picked photos that a killed app left behind. */
   clearTemporary(): Promise<void>;
-  uriOf(path: string): string;
+  getUri(path: string): string;
 };
 
 export type Photos = {
@@ -47,7 +46,7 @@ export type Photos = {
 export type PermissionName = 'camera' | 'microphone';
 export type PermissionStatus = 'granted' | 'denied' | 'unasked';
 export type Permissions = {
-  statusOf(name: PermissionName): PermissionStatus;
+  getStatus(name: PermissionName): PermissionStatus;
   request(name: PermissionName): Promise<void>;
   subscribe(onChange: () => void): Unsubscribe;
   openSystemSettings(): void;

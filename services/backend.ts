@@ -12,7 +12,7 @@ import {
   type SpeakRequest,
 } from '../common/api';
 import type { Language } from '../common/languages';
-import { Problem } from './Problem';
+import { CoachError } from './CoachError';
 
 export type Backend = ReturnType<typeof connectBackend>;
 
@@ -24,7 +24,8 @@ const jsonAs =
     schema.parse(await response.json());
 
 async function wav(response: Response) {
-  if (!response.headers.get('content-type')?.startsWith('audio/')) throw new Problem('unexpected');
+  if (!response.headers.get('content-type')?.startsWith('audio/'))
+    throw new CoachError('unexpected');
   return new Uint8Array(await response.arrayBuffer());
 }
 
@@ -51,11 +52,11 @@ export function connectBackend(url: string) {
         body: isAudio ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
         signal: request.signal,
       });
-      if (!response.ok) throw new Problem(await jsonAs(failureReply)(response));
+      if (!response.ok) throw new CoachError(await jsonAs(failureReply)(response));
       return await read(response);
     } catch (error) {
-      if (request.signal.aborted) throw new Problem('slow');
-      throw response ? Problem.from(error) : new Problem('unreachable');
+      if (request.signal.aborted) throw new CoachError('slow');
+      throw response ? CoachError.from(error) : new CoachError('unreachable');
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Services';
+import type { Unsubscribe } from './createEmitter';
 
 export const PRODUCT_MINUTES = { weekly: 60, lite: 600, pack30: 30, pack120: 120 } as const;
 export type ProductId = keyof typeof PRODUCT_MINUTES;

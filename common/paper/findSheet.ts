@@ -2,7 +2,7 @@ import { edgesOf } from './edges';
 import { houghLines } from './houghLines';
 import { likelyOutlines } from './outlines';
 import type { Pixels } from './pixels';
-import { fromTopLeft, mapQuad, type Quad } from './quad';
+import { orderFromTopLeft, mapQuad, type Quad } from './quad';
 import { refit } from './refit';
 import { rimScore } from './rim';
 import { isSheetShaped } from './sheetShape';
@@ -23,7 +23,7 @@ export function findSheet(pixels: Pixels): Quad | undefined {
     .map(({ quad, straightness }) => ({ quad, score: straightness ** 2 * rimScore(quad, pixels) }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score);
-  return best && fromTopLeft(best.quad);
+  return best && orderFromTopLeft(best.quad);
 }
 
 /** Searches a small copy, and gives what it finds in the full picture's coordinates. */

@@ -1,6 +1,6 @@
 import type { Size } from '../geometry';
 import type { Edge } from './edges';
-import { agreementOf, fitLine, pointOn, reversed, type Line } from './line';
+import { dotProduct, fitLine, offsetPoint, reverseLine, type Line } from './line';
 
 const HEADINGS = 180;
 /** An edge's own heading is rough, so it votes for this many headings to either side. */
@@ -31,7 +31,7 @@ export function houghLines(edges: Edge[], size: Size): EdgeLine[] {
   const found: EdgeLine[] = [];
   const taken = new Set<Edge>();
   for (const peak of peaksOf(byHeading, size)) {
-    const parallels = found.filter(({ line }) => agreementOf(line, peak) > PARALLEL);
+    const parallels = found.filter(({ line }) => dotProduct(line, peak) > PARALLEL);
     if (parallels.length >= MOST_PARALLELS) continue;
     const fresh = edgesOn(peak, byHeading).filter(edge => !taken.has(edge));
     if (fresh.length < LEAST_EDGES) continue;
@@ -39,7 +39,7 @@ export function houghLines(edges: Edge[], size: Size): EdgeLine[] {
     const line = fitLine(fresh, peak);
     const own = edgesOn(line, byHeading);
     own.forEach(edge => taken.add(edge));
-    found.push({ line, edges: own.concat(edgesOn(reversed(line), byHeading)) });
+    found.push({ line, edges: own.concat(edgesOn(reverseLine(line), byHeading)) });
     if (found.length === MOST_LINES) break;
   }
   return found;
@@ -84,7 +84,7 @@ function peaksOf(byHeading: Edge[][], size: Size): Line[] {
     .map(({ heading, offset }) => {
       const dx = COSINES[heading];
       const dy = SINES[heading];
-      const { x, y } = pointOn({ x: size.width / 2, y: size.height / 2, dx, dy }, 0, offset);
+      const { x, y } = offsetPoint({ x: size.width / 2, y: size.height / 2, dx, dy }, 0, offset);
       return { x, y, dx, dy };
     });
 }

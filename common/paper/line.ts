@@ -1,5 +1,5 @@
+import { mean } from 'es-toolkit';
 import { distance, type Point } from '../geometry';
-import { meanOf } from '../statistics';
 
 /** An endless line through a point, with a heading of length 1. The sheet lies to its right. */
 export type Line = Point & { dx: number; dy: number };
@@ -10,30 +10,31 @@ export function lineThrough(from: Point, to: Point): Line {
 }
 
 /** How far ahead of the line's own point another point lies. */
-export const along = (line: Line, point: Point) =>
+export const distanceAlong = (line: Line, point: Point) =>
   (point.x - line.x) * line.dx + (point.y - line.y) * line.dy;
 
 /** How far to the right of the line a point lies. */
-export const across = (line: Line, point: Point) =>
+export const signedDistance = (line: Line, point: Point) =>
   (point.y - line.y) * line.dx - (point.x - line.x) * line.dy;
 
-export const pointOn = (line: Line, ahead: number, right = 0): Point => ({
+export const offsetPoint = (line: Line, ahead: number, right = 0): Point => ({
   x: line.x + line.dx * ahead - line.dy * right,
   y: line.y + line.dy * ahead + line.dx * right,
 });
 
 /** The sine of the turn from one heading to the other: 1 for a square turn to the right. */
-export const turnBetween = (a: Line, b: Line) => a.dx * b.dy - a.dy * b.dx;
+export const crossProduct = (a: Line, b: Line) => a.dx * b.dy - a.dy * b.dx;
 
 /** The cosine of that turn: 1 for the same heading, -1 for the opposite. */
-export const agreementOf = (a: Line, b: Line) => a.dx * b.dx + a.dy * b.dy;
+export const dotProduct = (a: Line, b: Line) => a.dx * b.dx + a.dy * b.dy;
 
-export const crossingOf = (a: Line, b: Line) => pointOn(a, across(b, a) / turnBetween(a, b));
+export const intersectLines = (a: Line, b: Line) =>
+  offsetPoint(a, signedDistance(b, a) / crossProduct(a, b));
 
 /** The least-squares line through the points, heading the same way as `rough`. */
 export function fitLine(points: readonly Point[], rough: Line): Line {
-  const x = meanOf(points.map(point => point.x));
-  const y = meanOf(points.map(point => point.y));
+  const x = mean(points.map(point => point.x));
+  const y = mean(points.map(point => point.y));
   let level = 0;
   let diagonal = 0;
   for (const point of points) {
@@ -44,7 +45,7 @@ export function fitLine(points: readonly Point[], rough: Line): Line {
   }
   const angle = Math.atan2(diagonal, level) / 2;
   const line = { x, y, dx: Math.cos(angle), dy: Math.sin(angle) };
-  return agreementOf(line, rough) < 0 ? reversed(line) : line;
+  return dotProduct(line, rough) < 0 ? reverseLine(line) : line;
 }
 
-export const reversed = ({ x, y, dx, dy }: Line): Line => ({ x, y, dx: -dx, dy: -dy });
+export const reverseLine = ({ x, y, dx, dy }: Line): Line => ({ x, y, dx: -dx, dy: -dy });

@@ -1,5 +1,5 @@
 import { distance, type Point, type Size } from '../geometry';
-import { along, crossingOf, turnBetween } from './line';
+import { distanceAlong, intersectLines, crossProduct } from './line';
 import type { Quad } from './quad';
 import { isInView, isSheetShaped } from './sheetShape';
 import type { Track } from './tracks';
@@ -66,11 +66,11 @@ function loopsOf(tracks: Track[], frame: Size): Outline[] {
 function cornersOn(track: Track, tracks: Track[], frame: Size): Corner[] {
   const corners: Corner[] = [];
   tracks.forEach((onward, next) => {
-    if (turnBetween(track.line, onward.line) < LEAST_TURN) return;
-    const point = crossingOf(track.line, onward.line);
+    if (crossProduct(track.line, onward.line) < LEAST_TURN) return;
+    const point = intersectLines(track.line, onward.line);
     if (!isInView(point, frame)) return;
-    const arrives = along(track.line, point);
-    const leaves = along(onward.line, point);
+    const arrives = distanceAlong(track.line, point);
+    const leaves = distanceAlong(onward.line, point);
     const overrun =
       track.weight(arrives + OVERRUN.from, arrives + OVERRUN.to) +
       onward.weight(leaves - OVERRUN.to, leaves - OVERRUN.from);

@@ -1,8 +1,8 @@
+import { sum } from 'es-toolkit';
 import type { Point } from '../geometry';
-import { stepBetween, whitestOf, type Colour } from './colour';
-import { pointOn, type Line } from './line';
+import { colourDistance, pickWhitest, type Colour } from './colour';
+import { offsetPoint, type Line } from './line';
 import type { Pixels } from './pixels';
-import { sumOf } from '../statistics';
 
 const LEAST_STEP = 10;
 /** A step this large beside the probe's largest may be the paper's edge too. */
@@ -15,7 +15,7 @@ const LASTING = 0.15;
 export const lastingContrast = (step: number) => Math.max(LEAST_STEP, step * LASTING);
 
 /** The colour of the pixel under a point, or of the nearest one in the frame. */
-export function colourAt({ data, width, height, channels }: Pixels, { x, y }: Point): Colour {
+export function samplePixel({ data, width, height, channels }: Pixels, { x, y }: Point): Colour {
   const column = x < 0 ? 0 : Math.min(Math.floor(x), width - 1);
   const row = y < 0 ? 0 : Math.min(Math.floor(y), height - 1);
   const i = (row * width + column) * channels;
@@ -26,11 +26,11 @@ export function colourAt({ data, width, height, channels }: Pixels, { x, y }: Po
 function walkAcross(pixels: Pixels, line: Line, ahead: number, reach: number) {
   const colours: Colour[] = [];
   for (let right = reach + SPAN; right >= -reach - SPAN; right--) {
-    colours.push(colourAt(pixels, pointOn(line, ahead, right)));
+    colours.push(samplePixel(pixels, offsetPoint(line, ahead, right)));
   }
   const steps: number[] = [];
   for (let i = SPAN; i < colours.length - SPAN; i++) {
-    steps.push(stepBetween(colours[i - SPAN], colours[i + SPAN]));
+    steps.push(colourDistance(colours[i - SPAN], colours[i + SPAN]));
   }
   return { colours, steps };
 }
@@ -47,10 +47,10 @@ export function paperEndAcross(pixels: Pixels, line: Line, ahead: number, reach:
   const least = Math.max(LEAST_STEP, Math.max(...steps) * RIVAL_STEP);
   for (let i = SPAN; i < steps.length - SPAN; i++) {
     if (steps[i] < least || steps[i] <= steps[i - 1] || steps[i] < steps[i + 1]) continue;
-    const paper = whitestOf(colours.slice(0, i + 1));
+    const paper = pickWhitest(colours.slice(0, i + 1));
     const beyond = colours.slice(i + 2 * SPAN, i + 2 * SPAN + reach);
-    const isInk = beyond.some(colour => stepBetween(colour, paper) < lastingContrast(steps[i]));
-    if (!isInk) return pointOn(line, ahead, reach - centreOfPeak(steps, i));
+    const isInk = beyond.some(colour => colourDistance(colour, paper) < lastingContrast(steps[i]));
+    if (!isInk) return offsetPoint(line, ahead, reach - centreOfPeak(steps, i));
   }
   return undefined;
 }
@@ -60,5 +60,5 @@ function centreOfPeak(values: number[], peak: number) {
   const heights = values
     .slice(peak - SPAN, peak + SPAN + 1)
     .map(value => Math.max(0, value - values[peak] / 3));
-  return peak + sumOf(heights.map((height, i) => height * (i - SPAN))) / sumOf(heights);
+  return peak + sum(heights.map((height, i) => height * (i - SPAN))) / sum(heights);
 }

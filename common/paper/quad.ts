@@ -33,11 +33,11 @@ export function rectangle(width: number, height: number): Quad {
   ];
 }
 
-export const areaOf = ([a, b, c, d]: Quad) =>
+export const measureQuadArea = ([a, b, c, d]: Quad) =>
   Math.abs((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 
 /** The same corners, starting with the side that runs most nearly left to right. */
-export function fromTopLeft(quad: Quad): Quad {
+export function orderFromTopLeft(quad: Quad): Quad {
   const at = (index: number) => quad[index % 4];
   const slants = quad.map(({ x, y }, i) => Math.abs(Math.atan2(at(i + 1).y - y, at(i + 1).x - x)));
   const first = slants.indexOf(Math.min(...slants));

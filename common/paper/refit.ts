@@ -1,5 +1,5 @@
 import { distance, type Point } from '../geometry';
-import { across, crossingOf, fitLine, lineThrough, type Line } from './line';
+import { signedDistance, intersectLines, fitLine, lineThrough, type Line } from './line';
 import type { Pixels } from './pixels';
 import { paperEndAcross } from './probe';
 import type { Quad } from './quad';
@@ -34,7 +34,7 @@ export function refit(rough: Quad, pixels: Pixels): Fit | undefined {
     straightness += points.length / (4 * PROBES);
   }
   if (straightness < LEAST_STRAIGHTNESS) return undefined;
-  const corner = (i: number) => crossingOf(sides[(i + 3) % 4], sides[i]);
+  const corner = (i: number) => intersectLines(sides[(i + 3) % 4], sides[i]);
   return { quad: [corner(0), corner(1), corner(2), corner(3)], straightness };
 }
 
@@ -50,7 +50,7 @@ function straightEdgeNear(from: Point, to: Point, pixels: Pixels): Point[] {
 
 function fitWithoutOutliers(points: Point[], rough: Line): Line {
   const line = fitLine(points, rough);
-  const miss = (point: Point) => Math.abs(across(line, point));
+  const miss = (point: Point) => Math.abs(signedDistance(line, point));
   const farthest = medianOf(points.map(miss)) * OUTLIER;
   const close = points.filter(point => miss(point) <= farthest);
   return fitLine(close, line);
@@ -62,7 +62,7 @@ function mostInLine(points: Point[], slack: number): Point[] {
   for (const gap of PAIR_GAPS) {
     for (let i = 0; i + gap < points.length; i++) {
       const line = lineThrough(points[i], points[i + gap]);
-      const near = points.filter(point => Math.abs(across(line, point)) <= slack);
+      const near = points.filter(point => Math.abs(signedDistance(line, point)) <= slack);
       if (near.length >= most.length) most = near;
     }
   }

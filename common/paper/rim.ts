@@ -1,8 +1,9 @@
-import { couldBePaper, medianColour, tintBetween, whitenessOf, type Colour } from './colour';
+import { sum } from 'es-toolkit';
+import { couldBePaper, medianColour, tintDistance, getWhiteness, type Colour } from './colour';
 import type { Pixels } from './pixels';
 import type { Quad } from './quad';
 import { spotsOfSide, type Side, type Spot } from './rimSpots';
-import { shareOf, sumOf } from '../statistics';
+import { measureShare } from '../statistics';
 
 const SAME_TINT = 0.14;
 const DEEPEST_SHADOW = 0.2;
@@ -30,16 +31,16 @@ export function rimScore(quad: Quad, pixels: Pixels): number {
   const sides = spots.map(side => ({ ...side, on: side.on.map(spot => findingAt(spot, paper)) }));
   if (!isMostlyEdge(sides) || isPatchy(sides) || hasLooseSide(sides) || cutsAcrossSheet(sides))
     return 0;
-  const worth = sumOf(sides.flatMap(side => side.on.map(finding => WORTH[finding] * side.length)));
+  const worth = sum(sides.flatMap(side => side.on.map(finding => WORTH[finding] * side.length)));
   // Whiteness counts, so that a sheet wins against the larger mat that it lies on.
-  return worth * whitenessOf(paper);
+  return worth * getWhiteness(paper);
 }
 
 function findingAt({ inside, isPlain, isBoundary }: Spot, paper: Colour): Finding {
   const isPaper =
     isPlain &&
-    whitenessOf(inside) >= whitenessOf(paper) * DEEPEST_SHADOW &&
-    tintBetween(inside, paper) <= SAME_TINT;
+    getWhiteness(inside) >= getWhiteness(paper) * DEEPEST_SHADOW &&
+    tintDistance(inside, paper) <= SAME_TINT;
   if (!isPaper) return 'hidden';
   return isBoundary ? 'edge' : 'open';
 }
@@ -50,9 +51,9 @@ const isOpen = (finding: Finding) => finding === 'open';
 function isMostlyEdge(sides: Side<Finding>[]) {
   const all = sides.flatMap(side => side.on);
   return (
-    shareOf(all, isEdge) >= LEAST_EDGE_IN_ALL &&
-    sides.every(({ on }) => shareOf(on, isEdge) >= LEAST_EDGE_OF_A_SIDE) &&
-    sides.every(({ on }) => shareOf(on, isOpen) <= MOST_OPEN_OF_A_SIDE)
+    measureShare(all, isEdge) >= LEAST_EDGE_IN_ALL &&
+    sides.every(({ on }) => measureShare(on, isEdge) >= LEAST_EDGE_OF_A_SIDE) &&
+    sides.every(({ on }) => measureShare(on, isOpen) <= MOST_OPEN_OF_A_SIDE)
   );
 }
 
@@ -79,5 +80,5 @@ const cutsAcrossSheet = (sides: Side<Finding>[]) =>
   sides.some((side, i) => {
     const ends = [sides[(i + 3) % 4].runsOnAfter, sides[(i + 1) % 4].runsOnBefore];
     const runningOn = ends.filter(Boolean).length;
-    return runningOn >= (shareOf(side.on, isOpen) >= DOUBTFULLY_OPEN ? 1 : 2);
+    return runningOn >= (measureShare(side.on, isOpen) >= DOUBTFULLY_OPEN ? 1 : 2);
   });

@@ -1,9 +1,9 @@
 import { distance, type Point, type Size } from '../geometry';
-import { stepBetween, whitenessOf, whitestOf, type Colour } from './colour';
-import { lineThrough, pointOn, type Line } from './line';
+import { colourDistance, getWhiteness, pickWhitest, type Colour } from './colour';
+import { lineThrough, offsetPoint, type Line } from './line';
 import type { Pixels } from './pixels';
-import { colourAt, largestStepAcross, lastingContrast } from './probe';
-import { shareOf } from '../statistics';
+import { samplePixel, largestStepAcross, lastingContrast } from './probe';
+import { measureShare } from '../statistics';
 
 const SPOTS = 20;
 // Distances are shares of the picture's long edge.
@@ -45,18 +45,21 @@ export function spotsOfSide(from: Point, to: Point, pixels: Pixels): Side<Spot> 
 
 /** A patterned desk has boundaries everywhere, but not with one colour all along them. */
 const isOneBoundary = (spots: Spot[]) =>
-  spots.every(spot => spot.isBoundary && stepBetween(spot.inside, spots[0].inside) <= ONE_COLOUR);
+  spots.every(
+    spot => spot.isBoundary && colourDistance(spot.inside, spots[0].inside) <= ONE_COLOUR,
+  );
 
 function spotAt(line: Line, ahead: number, pixels: Pixels): Spot {
   const longEdge = Math.max(pixels.width, pixels.height);
-  const colourTo = (right: number) => colourAt(pixels, pointOn(line, ahead, right * longEdge));
+  const colourTo = (right: number) =>
+    samplePixel(pixels, offsetPoint(line, ahead, right * longEdge));
   const insides = DEPTHS.map(colourTo);
-  const inside = whitestOf(insides);
-  const grain = whitenessOf(inside) * PAPER_GRAIN;
-  const isPlain = shareOf(insides, colour => stepBetween(colour, inside) <= grain) >= 0.5;
-  const contrast = Math.min(...DEPTHS.map(depth => stepBetween(inside, colourTo(-depth))));
+  const inside = pickWhitest(insides);
+  const grain = getWhiteness(inside) * PAPER_GRAIN;
+  const isPlain = measureShare(insides, colour => colourDistance(colour, inside) <= grain) >= 0.5;
+  const contrast = Math.min(...DEPTHS.map(depth => colourDistance(inside, colourTo(-depth))));
   const step = largestStepAcross(pixels, line, ahead, Math.ceil(CURL * longEdge));
-  const least = isInFrame(pointOn(line, ahead, -DEPTHS[2] * longEdge), pixels)
+  const least = isInFrame(offsetPoint(line, ahead, -DEPTHS[2] * longEdge), pixels)
     ? 0
     : SLIVER_CONTRAST;
   const isBoundary = contrast >= Math.max(least, lastingContrast(step)) && step >= contrast * SHARP;

@@ -17,13 +17,13 @@ function sidesInSpace(quad: Quad, { width, height }: Size) {
 }
 
 /** The real sheet's top side over its right side, with the perspective undone. */
-export function sheetAspect(quad: Quad, frame: Size): number {
+export function measureSheetAspect(quad: Quad, frame: Size): number {
   const { top, right } = sidesInSpace(quad, frame);
   return Math.hypot(...top) / Math.hypot(...right);
 }
 
 /** How far the real shape's corners are from square, in radians. Near zero for any rectangle. */
-export function sheetSkew(quad: Quad, frame: Size): number {
+export function measureSheetSkew(quad: Quad, frame: Size): number {
   const { top, right } = sidesInSpace(quad, frame);
   const overlap = top[0] * right[0] + top[1] * right[1] + top[2] * right[2];
   return Math.asin(Math.abs(overlap) / (Math.hypot(...top) * Math.hypot(...right)));

@@ -1,6 +1,6 @@
 import type { Point, Size } from '../geometry';
-import { areaOf, isClockwiseConvex, type Quad } from './quad';
-import { sheetAspect, sheetSkew } from './sheetAspect';
+import { measureQuadArea, isClockwiseConvex, type Quad } from './quad';
+import { measureSheetAspect, measureSheetSkew } from './sheetAspect';
 
 /** A corner that grazes the frame is still in view. A share of the frame's long edge. */
 const GRAZE = 0.015;
@@ -16,8 +16,10 @@ export function isInView({ x, y }: Point, { width, height }: Size) {
 
 /** Whether a camera could see a whole sheet of paper as this quad. */
 export function isSheetShaped(quad: Quad, frame: Size) {
-  if (areaOf(quad) < LEAST_FILL * frame.width * frame.height) return false;
+  if (measureQuadArea(quad) < LEAST_FILL * frame.width * frame.height) return false;
   if (!isClockwiseConvex(quad) || !quad.every(corner => isInView(corner, frame))) return false;
-  const aspect = sheetAspect(quad, frame);
-  return Math.max(aspect, 1 / aspect) <= LONGEST_ASPECT && sheetSkew(quad, frame) <= MOST_SKEW;
+  const aspect = measureSheetAspect(quad, frame);
+  return (
+    Math.max(aspect, 1 / aspect) <= LONGEST_ASPECT && measureSheetSkew(quad, frame) <= MOST_SKEW
+  );
 }

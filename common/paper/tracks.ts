@@ -1,7 +1,7 @@
 import { clamp, type Size } from '../geometry';
 import type { Edge } from './edges';
 import type { EdgeLine } from './houghLines';
-import { agreementOf, along, lineThrough, reversed, type Line } from './line';
+import { dotProduct, distanceAlong, lineThrough, reverseLine, type Line } from './line';
 import { rectangle } from './quad';
 
 /** A side that is darker than the desk is the rarer reading of an edge. */
@@ -23,7 +23,9 @@ export type Track = {
 export function tracksOf(lines: EdgeLine[], size: Size): Track[] {
   const reach = Math.ceil(Math.hypot(size.width, size.height));
   const tracks = lines
-    .flatMap(({ line, edges }) => [line, reversed(line)].map(way => withSheetOnRight(way, edges)))
+    .flatMap(({ line, edges }) =>
+      [line, reverseLine(line)].map(way => withSheetOnRight(way, edges)),
+    )
     .filter(({ edges }) => edges.length >= LEAST_EDGES)
     .map(line => trackAlong(line, reach));
   return [...tracks, ...frameTracks(size)];
@@ -31,15 +33,15 @@ export function tracksOf(lines: EdgeLine[], size: Size): Track[] {
 
 const withSheetOnRight = (line: Line, edges: Edge[]): EdgeLine => ({
   line,
-  edges: edges.filter(edge => edge.isReversible || agreementOf(edge, line) > 0),
+  edges: edges.filter(edge => edge.isReversible || dotProduct(edge, line) > 0),
 });
 
 function trackAlong({ line, edges }: EdgeLine, reach: number): Track {
   const weights = new Float32Array(2 * reach + 1);
   for (const edge of edges) {
-    const weight = agreementOf(edge, line) > 0 ? edge.weight : edge.weight * REVERSED_WEIGHT;
+    const weight = dotProduct(edge, line) > 0 ? edge.weight : edge.weight * REVERSED_WEIGHT;
     // On a slanting line the pixels are more than 1 apart, so each covers two places.
-    const place = Math.floor(along(line, edge)) + reach;
+    const place = Math.floor(distanceAlong(line, edge)) + reach;
     weights[place] = Math.max(weights[place], weight);
     weights[place + 1] = Math.max(weights[place + 1], weight);
   }

@@ -11,8 +11,8 @@ import { clamp } from '../../common/geometry';
 import type { Stroke } from '../../common/guide';
 import { project, type Homography } from '../../common/paper/homography';
 import { PAPER } from '../../constants/theme';
-import { lookOf } from './look';
-import { pathAt, pensOf, startAt, type Pen } from './pens';
+import { getStrokeStyle } from './strokeStyle';
+import { pathAt, groupStrokes, startAt, type StrokeGroup } from './strokeGroups';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -27,20 +27,20 @@ type Look = {
   colour: string;
   /** From 0, unseen, to 1. */
   strength?: number;
-  widthOf(pen: Pen): number;
+  getWidth(pen: StrokeGroup): number;
 };
 type Props = Look & { strokes: readonly Stroke[] };
 
 /** Whole strokes that follow a view. */
 export function FinishedLines({ strokes, ...look }: Props) {
-  const pens = useMemo(() => pensOf(strokes), [strokes]);
+  const pens = useMemo(() => groupStrokes(strokes), [strokes]);
   return pens.map(pen => <PenPath key={pen.key} pen={pen} {...look} />);
 }
 
 /** Strokes that draw themselves, one after another, each from a start dot. A new `key` replays them. */
 export function SelfDrawingLines({ strokes, ...look }: Props) {
   const { view } = look;
-  const pens = useMemo(() => pensOf(strokes), [strokes]);
+  const pens = useMemo(() => groupStrokes(strokes), [strokes]);
   const lines = useMemo(() => pens.flatMap(pen => pen.lines).sort((a, b) => a.to - b.to), [pens]);
   const starts = useMemo(() => lines.map(({ to, points }) => ({ to, point: points[0] })), [lines]);
   const length = lines.reduce((sum, line) => sum + line.length, 0);
@@ -79,8 +79,8 @@ function PenPath({
   view,
   colour,
   strength,
-  widthOf,
-}: Look & { pen: Pen; progress?: DerivedValue<number> }) {
+  getWidth,
+}: Look & { pen: StrokeGroup; progress?: DerivedValue<number> }) {
   const { lines } = pen;
   const path = useAnimatedProps(() => ({
     d: pathAt(progress ? progress.get() : 1, lines, view.get()),
@@ -89,7 +89,7 @@ function PenPath({
     <AnimatedPath
       testID={progress ? 'new lines' : 'finished lines'}
       animatedProps={path}
-      {...lookOf(pen.role, colour, widthOf(pen), strength)}
+      {...getStrokeStyle(pen.role, colour, getWidth(pen), strength)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CANVAS, type Stroke } from '../../common/guide';
 import { PAPER } from '../../constants/theme';
-import { lookOf } from './look';
+import { getStrokeStyle } from './strokeStyle';
 
 /** In points. Thinner lines vanish from a thumbnail. */
 const THINNEST = { construction: 0.5, line: 1.2, shade: 0.3 };
@@ -17,16 +17,20 @@ type Props = {
 
 /** A still picture of strokes. */
 export const Picture = memo(function Picture({ strokes, size, newStrokeFrom }: Props) {
-  const colourOf = (index: number) => {
+  const getColour = (index: number) => {
     if (newStrokeFrom === undefined) return PAPER.ink;
     return index < newStrokeFrom ? PAPER.earlierInk : PAPER.newInk;
   };
 
   // Hundreds of hatch lines make a handful of native views when those that look alike are joined.
-  const paths = new Map<string, { d: string; look: ReturnType<typeof lookOf> }>();
+  const paths = new Map<string, { d: string; look: ReturnType<typeof getStrokeStyle> }>();
   strokes.forEach(({ d, width, role = 'line' }, index) => {
-    const key = `${role} ${width} ${colourOf(index)}`;
-    const look = lookOf(role, colourOf(index), Math.max(width, (THINNEST[role] * CANVAS) / size));
+    const key = `${role} ${width} ${getColour(index)}`;
+    const look = getStrokeStyle(
+      role,
+      getColour(index),
+      Math.max(width, (THINNEST[role] * CANVAS) / size),
+    );
     paths.set(key, { look, d: (paths.get(key)?.d ?? '') + d });
   });
 

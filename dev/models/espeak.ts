@@ -1,6 +1,6 @@
 import loadEspeak from '@echogarden/espeak-ng-emscripten';
 import type { SpeakRequest } from '../../common/api';
-import type { Sound } from '../../server/src/models/Models';
+import type { Sound } from '../../server/src/speech/Sound';
 
 const WORDS_PER_MINUTE = 155;
 

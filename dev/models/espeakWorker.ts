@@ -1,4 +1,4 @@
-import { offerJobs } from '../../server/src/models/workerProcess';
+import { registerJobs } from '../../server/src/workers/createWorker';
 import { speakWithEspeak } from './espeak';
 
-offerJobs({ speak: speakWithEspeak });
+registerJobs({ speak: speakWithEspeak });

@@ -2,7 +2,7 @@ import type { Language } from '../../common/languages';
 import type english from '../../i18n/en/app.json';
 import { connectBackend, type Backend } from '../../services/backend';
 import type { Microphone, Speaker } from '../../services/Services';
-import { whenAborted } from '../../services/whenAborted';
+import { waitForAbort } from '../../services/waitForAbort';
 import { bundled } from './browser';
 import { controls, DEFAULTS } from './controls';
 
@@ -38,7 +38,7 @@ async function canUseRealMicrophone() {
 
 async function reportUntil(until: AbortSignal, report: () => void) {
   const timer = setInterval(report, LEVEL_EVERY_MS);
-  await whenAborted(until);
+  await waitForAbort(until);
   clearInterval(timer);
 }
 
@@ -75,7 +75,7 @@ export const speaker: Speaker = {
     const audio = new Audio(URL.createObjectURL(new Blob([wav], { type: 'audio/wav' })));
     const ended = new Promise(resolve => (audio.onended = resolve));
     await audio.play();
-    await Promise.race([ended, whenAborted(signal)]);
+    await Promise.race([ended, waitForAbort(signal)]);
     audio.pause();
     URL.revokeObjectURL(audio.src);
   },

@@ -22,7 +22,7 @@ export const network: Network = {
 };
 
 export const permissions: Permissions = {
-  statusOf: name => (controls()[`${name}Denied`] ? 'denied' : 'granted'),
+  getStatus: name => (controls()[`${name}Denied`] ? 'denied' : 'granted'),
   request: async () => {},
   subscribe: onControlsChange,
   openSystemSettings: () => alert('A phone would open its settings. Use the panel instead.'),

@@ -6,16 +6,16 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { finishedPictureOf } from '../../common/guide';
+import { getAllStrokes } from '../../common/guide';
 import { STILL_EDGE } from '../../common/paper/findSheet';
-import { useStorage } from '../../hooks/useStored';
+import { useStorage } from '../../hooks/useDbQuery';
 import type { Camera, CameraViewProps } from '../../services/camera';
 import type { Database } from '../../services/storage/Database';
 import { readGuide } from '../../services/storage/guides';
-import { unfinishedSession } from '../../services/storage/sessions';
+import { findUnfinishedSession } from '../../services/storage/sessions';
 import { controls, onControlsChange } from './controls';
 import { drawDesk, type DeskScene } from './desk';
-import { contextOf, photoOf, shrink } from './photos';
+import { getContext, encodePhoto, shrink } from './photos';
 
 const FRAME = { width: 768, height: 1024 };
 const SUITED_TO: Partial<Record<string, DeskScene>> = {
@@ -34,13 +34,13 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
 
   const start = useEffectEvent(() => {
     if (scene === 'webcam') return showWebcam(canvas, onReady, onError);
-    drawDesk(contextOf(canvas), scene, openPicture(db));
+    drawDesk(getContext(canvas), scene, openPicture(db));
     onReady();
   });
   useEffect(() => start(), [scene]);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => photoOf(canvas),
+    takePhoto: async () => encodePhoto(canvas),
     async takePixels() {
       const still = shrink(canvas, STILL_EDGE);
       const { data, width, height } = still.getImageData(
@@ -64,8 +64,8 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
 }
 
 function openPicture(db: Database) {
-  const session = unfinishedSession(db);
-  return session ? finishedPictureOf(readGuide(db, session.guideId)) : [];
+  const session = findUnfinishedSession(db);
+  return session ? getAllStrokes(readGuide(db, session.guideId)) : [];
 }
 
 /** A webcam is wide, so its middle stands in for a phone's upright frame. */
@@ -78,7 +78,7 @@ function showWebcam(canvas: HTMLCanvasElement, onReady: () => void, onError: () 
 
   const timer = setInterval(() => {
     const width = (FRAME.height * video.videoWidth) / video.videoHeight;
-    contextOf(canvas).drawImage(video, (FRAME.width - width) / 2, 0, width, FRAME.height);
+    getContext(canvas).drawImage(video, (FRAME.width - width) / 2, 0, width, FRAME.height);
   }, 1000 / 30);
   return () => {
     clearInterval(timer);

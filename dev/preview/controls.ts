@@ -1,4 +1,4 @@
-import { listeners } from '../../services/listeners';
+import { createEmitter } from '../../services/createEmitter';
 import type { FakeBilling } from '../FakeBilling';
 import type { DeskScene } from './desk';
 
@@ -19,7 +19,7 @@ export const DEFAULTS = {
 
 export type Controls = typeof DEFAULTS;
 
-const changes = listeners();
+const changes = createEmitter();
 addEventListener('storage', () => changes.notify());
 
 export const onControlsChange = changes.subscribe;

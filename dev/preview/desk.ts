@@ -1,7 +1,7 @@
-import { scaled, type Point } from '../../common/geometry';
+import { scalePoint, type Point } from '../../common/geometry';
 import { CANVAS, type Stroke } from '../../common/guide';
 import { mapQuad, rectangle } from '../../common/paper/quad';
-import { pointsOf, toPath } from '../../common/path';
+import { parsePath, toPath } from '../../common/path';
 import { CAMERA_FRAME } from '../../services/camera';
 
 /** Lengths are in widths of an A4 sheet, and angles in degrees. */
@@ -33,7 +33,7 @@ function seen(scene: SheetScene, point: Point): Point {
   };
 }
 
-export const sheetCornersIn = (scene: SheetScene) =>
+export const getSheetCorners = (scene: SheetScene) =>
   mapQuad(rectangle(SHEET.width, SHEET.height), ({ x, y }) =>
     seen(scene, { x: x - SHEET.width / 2, y: y - SHEET.height / 2 }),
   );
@@ -48,18 +48,19 @@ export function drawDesk(context: CanvasRenderingContext2D, scene: DeskScene, pe
   Object.assign(context, { lineCap: 'round', lineJoin: 'round' });
   if (scene === 'object') return drawTeapot(context);
 
-  const pathOf = (points: Point[]) => new Path2D(toPath(points.map(point => scaled(point, width))));
+  const toCanvasPath = (points: Point[]) =>
+    new Path2D(toPath(points.map(point => scalePoint(point, width))));
   context.fillStyle = '#efece3';
-  context.fill(pathOf(sheetCornersIn(scene)));
+  context.fill(toCanvasPath(getSheetCorners(scene)));
   if (scene !== 'pencilled') return;
 
   context.strokeStyle = '#4a4a50';
   for (const stroke of pencilled) {
-    const onSheet = pointsOf(stroke.d).map(({ x, y }) =>
-      scaled({ x: x - CANVAS / 2, y: y - CANVAS / 2 }, DRAWN_WIDTH / CANVAS),
+    const onSheet = parsePath(stroke.d).map(({ x, y }) =>
+      scalePoint({ x: x - CANVAS / 2, y: y - CANVAS / 2 }, DRAWN_WIDTH / CANVAS),
     );
     context.lineWidth = stroke.width * 0.4;
-    context.stroke(pathOf(onSheet.map(point => seen(scene, point))));
+    context.stroke(toCanvasPath(onSheet.map(point => seen(scene, point))));
   }
 }
 

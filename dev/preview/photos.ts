@@ -1,16 +1,16 @@
 import { LIMITS } from '../../common/api';
 import type { Size } from '../../common/geometry';
-import { dataUriOf, shrunkTo, type Photo } from '../../services/photo';
+import { toDataUri, shrinkToFit, type Photo } from '../../services/photo';
 import type { Photos } from '../../services/Services';
 
-export const contextOf = (canvas: HTMLCanvasElement) =>
+export const getContext = (canvas: HTMLCanvasElement) =>
   canvas.getContext('2d') as CanvasRenderingContext2D;
 
 const blank = ({ width, height }: Size) =>
-  contextOf(Object.assign(document.createElement('canvas'), { width, height }));
+  getContext(Object.assign(document.createElement('canvas'), { width, height }));
 
 export function shrink(image: HTMLCanvasElement | ImageBitmap, longEdge: number) {
-  const size = shrunkTo(longEdge, image);
+  const size = shrinkToFit(longEdge, image);
   const context = blank(size);
   context.fillStyle = 'white';
   context.fillRect(0, 0, size.width, size.height);
@@ -18,7 +18,7 @@ export function shrink(image: HTMLCanvasElement | ImageBitmap, longEdge: number)
   return context;
 }
 
-export function photoOf(image: HTMLCanvasElement | ImageBitmap): Photo {
+export function encodePhoto(image: HTMLCanvasElement | ImageBitmap): Photo {
   const { canvas } = shrink(image, LIMITS.photoEdge);
   return {
     base64: canvas.toDataURL('image/jpeg', 0.85).split(',')[1],
@@ -28,7 +28,7 @@ export function photoOf(image: HTMLCanvasElement | ImageBitmap): Photo {
 }
 
 const decode = async (base64: string) =>
-  createImageBitmap(await (await fetch(dataUriOf(base64))).blob());
+  createImageBitmap(await (await fetch(toDataUri(base64))).blob());
 
 export const photos: Photos = {
   async pickFromLibrary() {
@@ -40,7 +40,7 @@ export const photos: Photos = {
       Object.assign(input, { onchange: resolve, oncancel: resolve }).click(),
     );
     const file = input.files?.[0];
-    return file && photoOf(await createImageBitmap(file));
+    return file && encodePhoto(await createImageBitmap(file));
   },
   async fromJpeg(base64) {
     const { width, height } = await decode(base64);
@@ -50,6 +50,6 @@ export const photos: Photos = {
     const context = blank({ width: height, height: width });
     context.rotate(Math.PI / 2);
     context.drawImage(await decode(base64), 0, -height);
-    return photoOf(context.canvas);
+    return encodePhoto(context.canvas);
   },
 };

@@ -42,6 +42,6 @@ export class Disk {
     },
     // The stand-ins for audio and photos make no files.
     clearTemporary: async () => {},
-    uriOf: path => `data:image/jpeg;base64,${this.contents.get(path)}`,
+    getUri: path => `data:image/jpeg;base64,${this.contents.get(path)}`,
   };
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../services/storage/Database';
-import { saveWallet, welcomeWallet } from '../../services/storage/wallet';
+import { saveWallet, createWelcomeWallet } from '../../services/storage/wallet';
 
 export const setBalance = (db: Database, seconds: number) =>
-  saveWallet(db, { ...welcomeWallet(), packSeconds: seconds });
+  saveWallet(db, { ...createWelcomeWallet(), packSeconds: seconds });

@@ -5,7 +5,7 @@ import type { Disk } from './Disk';
 const DATABASE_FILE = 'linnet.sqlite';
 
 /** Real SQLite, whose file lies on a stand-in disk. */
-export function sqliteOn(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
+export function createSqlite(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
   let open: Database | undefined;
   let isFlushDue = false;
 
@@ -29,7 +29,7 @@ export function sqliteOn(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
           if (!isFlushDue) void Promise.resolve().then(flush);
           isFlushDue = true;
         }
-        return rowsOf(db, sql, values);
+        return queryRows(db, sql, values);
       },
       destroy() {
         db.close();
@@ -40,7 +40,7 @@ export function sqliteOn(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
   };
 }
 
-function rowsOf(db: Database, sql: string, values?: SqlValue[]) {
+function queryRows(db: Database, sql: string, values?: SqlValue[]) {
   const statement = db.prepare(sql, values);
   try {
     const rows = [];

@@ -1,7 +1,7 @@
 import { buildApp } from '../../server/src/app';
 import type { Models } from '../../server/src/models/Models';
 import { startReviewer } from '../../server/src/models/startModels';
-import { readSettings } from '../../server/src/settings';
+import { readConfig } from '../../server/src/config';
 
 /** Started only by the tests that ask for a review. */
 let reviewer: Models['reviewer'] | undefined;
@@ -14,7 +14,7 @@ export async function testBackend(
   const ready: Models = { reviewer: request => (reviewer ??= startReviewer())(request), ...models };
   const app = await buildApp(
     () => ready,
-    readSettings({ RATE_LIMIT_PER_MINUTE: '100000', ...environment }),
+    readConfig({ RATE_LIMIT_PER_MINUTE: '100000', ...environment }),
   );
 
   async function post(url: string, body: object) {

@@ -1,4 +1,4 @@
-import { boundsOf, distance, type Size } from '../../common/geometry';
+import { measureBounds, distance, type Size } from '../../common/geometry';
 import { STILL_EDGE } from '../../common/paper/findSheet';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
 import { randomView } from './deskScenesCamera';
@@ -48,7 +48,7 @@ export async function randomDeskScene(seed: number, showing: Showing = 'whole') 
 }
 
 function pushedOutOfView(corners: Quad) {
-  const push = boundsOf(corners).x + CUT_OFF_PIXELS;
+  const push = measureBounds(corners).x + CUT_OFF_PIXELS;
   return mapQuad(corners, ({ x, y }) => ({ x: x - push, y }));
 }
 

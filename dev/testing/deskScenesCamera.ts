@@ -1,5 +1,5 @@
-import { boundsOf, centreOf, type Point, type Size } from '../../common/geometry';
-import { areaOf, mapQuad, rectangle, type Quad } from '../../common/paper/quad';
+import { measureBounds, getCentre, type Point, type Size } from '../../common/geometry';
+import { measureQuadArea, mapQuad, rectangle, type Quad } from '../../common/paper/quad';
 import type { Chance } from './deskScenesChance';
 
 const MOST_TILT = (35 * Math.PI) / 180;
@@ -27,7 +27,7 @@ export function randomView(chance: Chance, sheet: Size, frame: Size, fill: numbe
       shift: { x: chance.within(60) * freedom, y: chance.within(60) * freedom },
       focalLength: chance.between(FOCAL_LENGTH.low, FOCAL_LENGTH.high),
     });
-    const { x, y, width, height } = boundsOf(quad);
+    const { x, y, width, height } = measureBounds(quad);
     if (Math.min(x, y, frame.width - x - width, frame.height - y - height) >= MARGIN) return quad;
   }
 }
@@ -36,14 +36,14 @@ export function randomView(chance: Chance, sheet: Size, frame: Size, fill: numbe
 function viewFilling(fill: number, sheet: Size, frame: Size, pose: Pose): Quad {
   let range = 1000;
   for (let round = 0; round < 6; round++) {
-    const area = areaOf(viewFrom(range, sheet, frame, pose));
+    const area = measureQuadArea(viewFrom(range, sheet, frame, pose));
     range *= Math.sqrt(area / (fill * frame.width * frame.height));
   }
   return viewFrom(range, sheet, frame, pose);
 }
 
 function viewFrom(range: number, sheet: Size, frame: Size, pose: Pose): Quad {
-  const aim = centreOf({ ...pose.shift, ...sheet });
+  const aim = getCentre({ ...pose.shift, ...sheet });
   const focalLength = pose.focalLength * Math.hypot(frame.width, frame.height);
   return mapQuad(rectangle(sheet.width, sheet.height), corner => {
     const { x, y } = turned({ x: corner.x - aim.x, y: corner.y - aim.y }, pose.turn - pose.lean);

@@ -1,8 +1,8 @@
 import type { Point } from '../../common/geometry';
 import { CANVAS, type Stroke } from '../../common/guide';
 import type { Quad } from '../../common/paper/quad';
-import { pointsOf } from '../../common/path';
-import { densify } from '../../server/src/drawing/regions';
+import { parsePath } from '../../common/path';
+import { densify } from '../../server/src/sketchbook/strokes/regions';
 import { A4, plainDeskScene } from './deskScenes';
 import { chanceFrom, times, type Chance } from './deskScenesChance';
 import { placed, type Mark } from './deskScenesPaint';
@@ -39,7 +39,7 @@ export function copyOf(
   const warp = waveOf(chance, 1.5 * wobble, 250);
   const slant = chance.within(wobble / 150);
   return strokes.map(({ d, width, role = 'line' }) => {
-    const points = densify(pointsOf(d), 10)
+    const points = densify(parsePath(d), 10)
       .map(warp)
       .map(waveOf(chance, wobble * 0.7, 45))
       .map(({ x, y }) => ({

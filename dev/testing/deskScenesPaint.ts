@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Point, Size } from '../../common/geometry';
 import { homographyBetween, project } from '../../common/paper/homography';
-import { areaOf, rectangle, type Quad } from '../../common/paper/quad';
+import { measureQuadArea, rectangle, type Quad } from '../../common/paper/quad';
 import { turned } from './deskScenesCamera';
 import { chanceFrom, times } from './deskScenesChance';
 
@@ -60,7 +60,7 @@ function withNoise(clean: Uint8Array) {
 
 function svgOf(marks: Mark[], { sheet, frame, corners }: View) {
   const toFrame = homographyBetween(rectangle(sheet.width, sheet.height), corners);
-  const pixelsPerMm = Math.sqrt(areaOf(corners) / (sheet.width * sheet.height));
+  const pixelsPerMm = Math.sqrt(measureQuadArea(corners) / (sheet.width * sheet.height));
   const isBeforeCamera = ({ x, y }: Point) => toFrame[6] * x + toFrame[7] * y + toFrame[8] > 0.1;
 
   const shapes = marks.map(({ points, colour, width, opacity = 1, blur }, id) => {

@@ -1,5 +1,5 @@
-import { between, type Point, type Size } from '../../common/geometry';
-import { lineThrough, pointOn } from '../../common/paper/line';
+import { interpolatePoint, type Point, type Size } from '../../common/geometry';
+import { lineThrough, offsetPoint } from '../../common/paper/line';
 import { rectangle } from '../../common/paper/quad';
 import { times, type Chance } from './deskScenesChance';
 import { box, hsl, oval, placed, type Mark } from './deskScenesPaint';
@@ -33,8 +33,8 @@ export function paper(chance: Chance, sheet: Size, curl: number): Mark[] {
     const to = corners[(side + 1) % 4];
     const bow = chance.within(curl);
     return times(12, i => {
-      const here = { ...lineThrough(from, to), ...between(from, to, i / 12) };
-      return pointOn(here, 0, bow * Math.sin((i * Math.PI) / 12));
+      const here = { ...lineThrough(from, to), ...interpolatePoint(from, to, i / 12) };
+      return offsetPoint(here, 0, bow * Math.sin((i * Math.PI) / 12));
     });
   });
   const shadow = placed(points, { x: chance.within(1), y: chance.within(1) });

@@ -1,9 +1,9 @@
-import { Failure } from '../../server/src/http/Failure';
-import { offerJobs } from '../../server/src/models/workerProcess';
+import { Failure } from '../../server/src/Failure';
+import { registerJobs } from '../../server/src/workers/createWorker';
 
 const jobs = {
   pid: () => process.pid,
   refuse: () => Promise.reject(new Failure('no_subject')),
 };
 export type ProbeJobs = typeof jobs;
-offerJobs(jobs);
+registerJobs(jobs);

@@ -1,23 +1,26 @@
 // npm run check:speech   speaks a sentence in each language with the real voice, and has Whisper hear it
 import { LANGUAGES } from '../../common/languages';
-import { titleOf } from '../../server/src/guide/titles';
-import { plainReadingOf, readIdea } from '../../server/src/idea/readIdea';
-import { folderOf } from '../../server/src/models/modelFiles';
+import { buildTitle } from '../../server/src/language/idea/titles';
+import { plainReadingOf, readIdea } from '../../server/src/language/idea/readIdea';
+import { locateModel } from '../../server/src/workers/modelFiles';
 import { startRecogniser, startVoice } from '../../server/src/models/startModels';
-import { readSettings } from '../../server/src/settings';
-import { wavOf } from '../../server/src/speak/wav';
+import { readConfig } from '../../server/src/config';
+import { encodeWav } from '../../server/src/speech/wav';
 
-const dir = readSettings(process.env).MODELS_DIR;
-const speak = await startVoice(await folderOf('supertonic', dir));
+const dir = readConfig(process.env).MODELS_DIR;
+const speak = await startVoice(await locateModel('supertonic', dir));
 const transcribe = await startRecogniser(
-  await folderOf('whisper', dir),
-  await folderOf('silero', dir),
+  await locateModel('whisper', dir),
+  await locateModel('silero', dir),
 );
 
 let understood = 0;
 for (const language of LANGUAGES) {
-  const text = titleOf(plainReadingOf('fox', 'snow').idea, language);
-  const heard = await transcribe(await wavOf(await speak({ text, language, rate: 1 })), language);
+  const text = buildTitle(plainReadingOf('fox', 'snow').idea, language);
+  const heard = await transcribe(
+    await encodeWav(await speak({ text, language, rate: 1 })),
+    language,
+  );
   const reading = readIdea(heard, language);
   const isFox = typeof reading === 'object' && reading.idea.main.subject === 'fox';
   understood += Number(isFox);

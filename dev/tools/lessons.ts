@@ -4,9 +4,14 @@
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as z from 'zod';
-import { BUNDLE_FOLDER, textFilesOf, thumbnailFileOf, thumbnailOf } from './lessons/bundle';
-import { guideOf, lessonsInOrder, pictureOf } from './lessons/compile';
-import { inRowsOf, tilesOfSteps, writeContactSheet } from './sketchbook/contactSheet';
+import {
+  BUNDLE_FOLDER,
+  buildTextFiles,
+  getThumbnailFileName,
+  renderThumbnail,
+} from './lessons/bundle';
+import { buildLessonGuide, lessonsInOrder, getLessonStrokes } from './lessons/compile';
+import { inRowsOf, toStepTiles, writeContactSheet } from './sketchbook/contactSheet';
 
 const SHEET_PIXELS = 2000;
 
@@ -17,8 +22,9 @@ const shown = lessons.filter(
 );
 
 async function bundle() {
-  const files = new Map<string, string | Buffer>(Object.entries(textFilesOf(lessons)));
-  for (const lesson of lessons) files.set(thumbnailFileOf(lesson), await thumbnailOf(lesson));
+  const files = new Map<string, string | Buffer>(Object.entries(buildTextFiles(lessons)));
+  for (const lesson of lessons)
+    files.set(getThumbnailFileName(lesson), await renderThumbnail(lesson));
 
   await mkdir(BUNDLE_FOLDER, { recursive: true });
   for (const [name, content] of files) await writeFile(join(BUNDLE_FOLDER, name), content);
@@ -28,13 +34,13 @@ async function bundle() {
 }
 
 function sheet() {
-  const tiles = shown.map(lesson => ({ strokes: pictureOf(lesson), caption: lesson.id }));
+  const tiles = shown.map(lesson => ({ strokes: getLessonStrokes(lesson), caption: lesson.id }));
   const rows = inRowsOf(Math.ceil(Math.sqrt(tiles.length * 2)), tiles);
   return writeContactSheet(file, rows, SHEET_PIXELS);
 }
 
 function steps() {
-  const rows = shown.map(lesson => tilesOfSteps(guideOf(lesson, 'en').steps));
+  const rows = shown.map(lesson => toStepTiles(buildLessonGuide(lesson, 'en').steps));
   return writeContactSheet(file, rows, SHEET_PIXELS);
 }
 

@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
-import { finishedPictureOf } from '../../common/guide';
+import { getAllStrokes } from '../../common/guide';
 import { LEVELS, type Level } from '../../common/levels';
 import { toPath } from '../../common/path';
-import { subjectAt, subjects } from '../../server/src/sketchbook/subjects';
-import { inRowsOf, tilesOfSteps, writeContactSheet, type Tile } from './sketchbook/contactSheet';
-import { faultsOfSubject, stepsOfSubject } from './sketchbook/faults';
+import { loadSubject, subjects } from '../../server/src/sketchbook/library/subjects';
+import { inRowsOf, toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
+import { findSubjectFaults, buildSubjectSteps } from './sketchbook/faults';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -19,16 +19,16 @@ const chosenLevel = z.enum(LEVELS).parse(values.level);
 const ids = wanted.length === 0 ? subjects.ids : wanted.flatMap(idsNamed);
 
 function idsNamed(name: string) {
-  const group = subjects.ids.filter(id => subjects.groupOf(id) === name);
+  const group = subjects.ids.filter(id => subjects.getGroup(id) === name);
   return group.length > 0 ? group : [name];
 }
 
-const pictureOf = (level: Level, id: string) =>
-  finishedPictureOf({ steps: stepsOfSubject(level, id) });
+const drawSubject = (level: Level, id: string) =>
+  getAllStrokes({ steps: buildSubjectSteps(level, id) });
 
 function withAnchors(level: Level, id: string): Tile {
-  const picture = pictureOf(level, id);
-  const anchors = Object.values(subjectAt(level, id).anchors);
+  const picture = drawSubject(level, id);
+  const anchors = Object.values(loadSubject(id, level).anchors);
   return {
     strokes: [...picture, ...anchors.map(ends => ({ d: toPath(ends), width: 5 }))],
     newStrokeFrom: picture.length,
@@ -41,11 +41,11 @@ const views = {
     inRowsOf(
       Math.ceil(Math.sqrt(ids.length * 1.4)),
       ids.map((id, index) => ({
-        strokes: pictureOf(chosenLevel, id),
+        strokes: drawSubject(chosenLevel, id),
         caption: values.untitled ? String(index + 1) : id,
       })),
     ),
-  steps: () => ids.map(id => tilesOfSteps(stepsOfSubject(chosenLevel, id))),
+  steps: () => ids.map(id => toStepTiles(buildSubjectSteps(chosenLevel, id))),
   levels: () =>
     inRowsOf(
       8,
@@ -55,5 +55,5 @@ const views = {
 
 await writeContactSheet(file, views[z.enum(['sheet', 'steps', 'levels']).parse(view)]());
 for (const id of ids) {
-  for (const fault of faultsOfSubject(id)) console.log(`${id}: ${fault}`);
+  for (const fault of findSubjectFaults(id)) console.log(`${id}: ${fault}`);
 }

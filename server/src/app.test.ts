@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { LANGUAGES } from '../../common/languages';
 import { CANNED_GUIDE } from '../../dev/cannedReplies';
 import { testBackend } from '../../dev/testing/backend';
-import { say } from './text/texts';
+import { translate } from './language/text/texts';
 
 const { app, post } = await testBackend();
 
@@ -50,7 +50,7 @@ test('a malformed body is told which field is wrong', async () => {
 test("text past the limit gets a 413 in the request's language", async () => {
   expect(await post('/guide', { prompt: 'gato '.repeat(1000), language: 'es' })).toMatchObject({
     status: 413,
-    message: say('es', 'errors:textLong'),
+    message: translate('es', 'errors:textLong'),
   });
 });
 
@@ -78,6 +78,6 @@ test("the user's words stay out of the log when something breaks", async () => {
 
 test('serves the privacy page in the language asked for', async () => {
   expect((await app.inject('/privacy?language=es')).body).toContain(
-    `<h1>${say('es', 'pages:privacy.title')}</h1>`,
+    `<h1>${translate('es', 'pages:privacy.title')}</h1>`,
   );
 });

@@ -2,25 +2,25 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { LIMITS } from '../../common/api';
-import { coachRoute } from './coach/route';
-import { guideRoute } from './guide/route';
-import { Failure } from './http/Failure';
-import { replyWithFailure } from './http/replyWithFailure';
+import { coachRoute } from './routes/coach';
+import { guideRoute } from './routes/guide/route';
+import { Failure } from './Failure';
+import { replyWithFailure } from './routes/replyWithFailure';
 import type { ReadyModels } from './models/Models';
-import { pageRoutes } from './pages/route';
-import { reviewRoute } from './review/route';
-import type { Settings } from './settings';
-import { speakRoute } from './speak/route';
-import { transcribeRoute } from './transcribe/route';
+import { pageRoutes } from './routes/pages';
+import { reviewRoute } from './routes/review';
+import type { Config } from './config';
+import { speakRoute } from './routes/speak';
+import { transcribeRoute } from './routes/transcribe';
 
-export async function buildApp(models: ReadyModels, settings: Settings) {
+export async function buildApp(models: ReadyModels, config: Config) {
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 2 * LIMITS.requestMs,
-    trustProxy: settings.TRUST_PROXY,
+    trustProxy: config.TRUST_PROXY,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
+  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
   app.setErrorHandler(replyWithFailure);
   app.setNotFoundHandler(() => {
     throw new Failure('not_found');

@@ -1,6 +1,6 @@
 import { startModels } from './models/startModels';
 import { serve } from './serve';
-import { readSettings } from './settings';
+import { readConfig } from './config';
 
-const settings = readSettings(process.env);
-await serve(startModels(settings), settings);
+const config = readConfig(process.env);
+await serve(startModels(config), config);

@@ -1,13 +1,13 @@
 import { buildApp } from './app';
 import type { ReadyModels } from './models/Models';
-import type { Settings } from './settings';
+import type { Config } from './config';
 
 const IDLE_CHECK_MS = 100;
 
 /** Listens until told to stop, and finishes the requests in hand first. */
-export async function serve(models: ReadyModels, settings: Settings) {
-  const app = await buildApp(models, settings);
-  const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+export async function serve(models: ReadyModels, config: Config) {
+  const app = await buildApp(models, config);
+  const address = await app.listen({ host: config.HOST, port: config.PORT });
   console.log(`Linnet's backend is at ${address}`);
 
   for (const signal of ['SIGTERM', 'SIGINT']) {

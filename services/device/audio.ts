@@ -8,7 +8,7 @@ import Sound, {
 } from 'react-native-nitro-sound';
 import { clamp } from '../../common/geometry';
 import type { Microphone, Speaker } from '../Services';
-import { whenAborted } from '../whenAborted';
+import { waitForAbort } from '../waitForAbort';
 import { RECORDING_PATH, removeIfThere, SPEECH_PATH } from './files';
 
 const MONO_AAC: AudioSet = {
@@ -37,7 +37,7 @@ async function record(until: AbortSignal, onLevel: (level: number) => void) {
   );
   try {
     await Sound.startRecorder(RECORDING_PATH, MONO_AAC, true);
-    await whenAborted(until);
+    await waitForAbort(until);
     await Sound.stopRecorder();
     return new Uint8Array(toByteArray(await BlobUtil.fs.readFile(RECORDING_PATH, 'base64')));
   } catch (error) {
@@ -57,7 +57,7 @@ async function play(wav: Uint8Array, signal: AbortSignal) {
     const silent = whenSilent();
     const started = Sound.startPlayer(SPEECH_PATH).then(() => true);
     if (!(await Promise.race([started, silent]))) throw new Error('The sound did not start');
-    await Promise.race([silent, whenAborted(signal)]);
+    await Promise.race([silent, waitForAbort(signal)]);
   } finally {
     Sound.removePlayBackListener();
     Sound.removePlaybackEndListener();

@@ -11,7 +11,7 @@ import {
   type MeteringMode,
 } from 'react-native-vision-camera';
 import type { Camera, CameraViewProps } from '../camera';
-import { photoOf, pixelsOf } from './images';
+import { encodePhoto, readPixels } from './images';
 import { useLenses } from './lenses';
 
 /** Stabilisation crops the preview, which would then show less than a still does. */
@@ -76,8 +76,8 @@ function CameraView({ ref, lens, torch, onReady, onError }: CameraViewProps) {
   }
 
   useImperativeHandle(ref, () => ({
-    takePhoto: () => capture({ enableShutterSound: true }).then(photoOf),
-    takePixels: () => capture({ enableShutterSound: false }).then(pixelsOf),
+    takePhoto: () => capture({ enableShutterSound: true }).then(encodePhoto),
+    takePixels: () => capture({ enableShutterSound: false }).then(readPixels),
     holdFocus,
     async releaseFocus() {
       focusHold.current = undefined;

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { correctionOf } from './exif';
+import { readOrientationFix } from './exif';
 
 const NO_CORRECTION = { degrees: 0, mirror: false };
 
@@ -7,7 +7,7 @@ const sixGreys = () =>
   sharp(Buffer.from([0, 50, 100, 150, 200, 250]), { raw: { width: 3, height: 2, channels: 1 } });
 const jpegTagged = (orientation: number) =>
   sixGreys().withMetadata({ orientation }).jpeg().toBuffer();
-const correctionOfBytes = (bytes: Uint8Array) => correctionOf(Uint8Array.from(bytes).buffer);
+const correctionOfBytes = (bytes: Uint8Array) => readOrientationFix(Uint8Array.from(bytes).buffer);
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'the correction sets orientation %i upright',

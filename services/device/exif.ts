@@ -23,17 +23,17 @@ const BY_ORIENTATION: Partial<Record<number, Correction>> = {
 };
 
 /** What sets a JPEG's stored pixels upright. Any other file, or a damaged one, needs nothing. */
-export function correctionOf(file: ArrayBuffer): Correction {
+export function readOrientationFix(file: ArrayBuffer): Correction {
   try {
-    const exif = exifIn(new DataView(file));
-    return (exif && correctionIn(exif)) ?? NONE;
+    const exif = findExifSegment(new DataView(file));
+    return (exif && readOrientationTag(exif)) ?? NONE;
   } catch {
     // DataView throws when a length points past the end of the file.
     return NONE;
   }
 }
 
-function exifIn(jpeg: DataView) {
+function findExifSegment(jpeg: DataView) {
   if (jpeg.getUint16(0) !== JPEG_START) return undefined;
   let segment = MARKER_BYTES;
   while (jpeg.getUint8(segment) === 0xff) {
@@ -45,14 +45,14 @@ function exifIn(jpeg: DataView) {
   return undefined;
 }
 
-function correctionIn(exif: DataView) {
+function readOrientationTag(exif: DataView) {
   const isLittleEndian = exif.getUint16(0) === LITTLE_ENDIAN;
-  const numberAt = (offset: number) => exif.getUint16(offset, isLittleEndian);
+  const readUint16 = (offset: number) => exif.getUint16(offset, isLittleEndian);
   // The directory is a count, then the entries. Each is a tag, a type, a count and the value.
   const directory = exif.getUint32(4, isLittleEndian);
-  for (let index = 0; index < numberAt(directory); index++) {
+  for (let index = 0; index < readUint16(directory); index++) {
     const entry = directory + 2 + index * ENTRY_BYTES;
-    if (numberAt(entry) === ORIENTATION_TAG) return BY_ORIENTATION[numberAt(entry + 8)];
+    if (readUint16(entry) === ORIENTATION_TAG) return BY_ORIENTATION[readUint16(entry + 8)];
   }
   return undefined;
 }

@@ -15,7 +15,7 @@ const PICKER_COPIES =
 
 const inDocuments = (path: string) => `${fs.dirs.DocumentDir}/${path}`;
 
-const namesIn = async (absolutePath: string) =>
+const listFolder = async (absolutePath: string) =>
   (await fs.exists(absolutePath)) ? fs.ls(absolutePath) : [];
 
 export async function removeIfThere(absolutePath: string) {
@@ -25,7 +25,7 @@ export async function removeIfThere(absolutePath: string) {
 /** Goes by name, as on Android the picker leaves a second, full-size copy that it does not report. */
 export async function removePickerCopies() {
   const { folder, pattern } = PICKER_COPIES;
-  const copies = (await namesIn(folder)).filter(name => pattern.test(name));
+  const copies = (await listFolder(folder)).filter(name => pattern.test(name));
   await Promise.all(copies.map(name => removeIfThere(`${folder}/${name}`)));
 }
 
@@ -35,7 +35,7 @@ export const files: Files = {
   },
   readText: async path =>
     (await fs.exists(inDocuments(path))) ? fs.readFile(inDocuments(path), 'utf8') : undefined,
-  list: folder => namesIn(inDocuments(folder)),
+  list: folder => listFolder(inDocuments(folder)),
   remove: path => removeIfThere(inDocuments(path)),
   async clearTemporary() {
     await Promise.all([
@@ -44,5 +44,5 @@ export const files: Files = {
       removePickerCopies(),
     ]);
   },
-  uriOf: path => `file://${inDocuments(path)}`,
+  getUri: path => `file://${inDocuments(path)}`,
 };

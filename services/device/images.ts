@@ -3,7 +3,7 @@ import { Images, type Image, type PixelFormat } from 'react-native-nitro-image';
 import { LIMITS } from '../../common/api';
 import { STILL_EDGE } from '../../common/paper/findSheet';
 import type { Pixels } from '../../common/paper/pixels';
-import { shrunkTo, type Photo } from '../photo';
+import { shrinkToFit, type Photo } from '../photo';
 
 const JPEG_QUALITY = 85;
 const WHITE = { r: 1, g: 1, b: 1 };
@@ -11,12 +11,12 @@ const COLOUR_LAST: PixelFormat[] = ['ARGB', 'ABGR', 'XRGB', 'XBGR'];
 
 /** Also bakes in the orientation, which iOS otherwise keeps as a flag. */
 function shrink(image: Image, longEdge: number) {
-  const { width, height } = shrunkTo(longEdge, image);
+  const { width, height } = shrinkToFit(longEdge, image);
   return image.resizeAsync(width, height);
 }
 
 /** Encodes the pixels afresh, so that no location or other metadata comes along. */
-export async function photoOf(image: Image): Promise<Photo> {
+export async function encodePhoto(image: Image): Promise<Photo> {
   const small = await shrink(image, LIMITS.photoEdge);
   const { width, height } = small;
   // In a JPEG, Android makes whatever was transparent black.
@@ -26,7 +26,7 @@ export async function photoOf(image: Image): Promise<Photo> {
   return { base64: fromByteArray(new Uint8Array(buffer)), width, height };
 }
 
-export async function pixelsOf(image: Image): Promise<Pixels> {
+export async function readPixels(image: Image): Promise<Pixels> {
   const small = await shrink(image, STILL_EDGE);
   // Kept off the GPU, the rows have four bytes a pixel and no padding.
   const { buffer, width, height, pixelFormat } = await small.toRawPixelDataAsync(false);

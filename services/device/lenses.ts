@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { VisionCamera, type CameraDevice } from 'react-native-vision-camera';
 import type { Lens, LensName } from '../camera';
-import { listeners } from '../listeners';
+import { createEmitter } from '../createEmitter';
 
 type DeviceLens = Lens & { device: CameraDevice };
 
@@ -20,7 +20,7 @@ async function listLenses() {
   ];
 }
 
-const changes = listeners();
+const changes = createEmitter();
 let lenses: DeviceLens[] | undefined;
 
 // Listed once: each listing makes new device objects, and a new object restarts a running camera.

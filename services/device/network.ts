@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { listeners } from '../listeners';
+import { createEmitter } from '../createEmitter';
 import type { Network } from '../Services';
 
-const changes = listeners();
+const changes = createEmitter();
 let isOnline = true;
 
 // Left on, the reachability check calls a third party's address every minute.

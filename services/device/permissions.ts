@@ -1,9 +1,9 @@
 import { AppState, Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
-import { listeners } from '../listeners';
+import { createEmitter } from '../createEmitter';
 import type { PermissionName, Permissions } from '../Services';
 
-const changes = listeners();
+const changes = createEmitter();
 /** After one refusal, Android still reports `not-determined`. */
 const refused = new Set<PermissionName>();
 
@@ -11,7 +11,7 @@ const refused = new Set<PermissionName>();
 AppState.addEventListener('change', () => changes.notify());
 
 export const permissions: Permissions = {
-  statusOf(name) {
+  getStatus(name) {
     const status =
       name === 'camera'
         ? VisionCamera.cameraPermissionStatus

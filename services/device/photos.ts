@@ -4,9 +4,9 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { Images } from 'react-native-nitro-image';
 import { LIMITS } from '../../common/api';
 import type { Photos } from '../Services';
-import { correctionOf } from './exif';
+import { readOrientationFix } from './exif';
 import { removePickerCopies } from './files';
-import { photoOf } from './images';
+import { encodePhoto } from './images';
 
 async function decodeUpright(base64: string) {
   const { buffer } = new Uint8Array(toByteArray(base64));
@@ -20,7 +20,7 @@ async function decodeUpright(base64: string) {
   if (Platform.OS === 'ios') return image;
 
   // Android's decoder ignores the EXIF orientation.
-  const { degrees, mirror } = correctionOf(buffer);
+  const { degrees, mirror } = readOrientationFix(buffer);
   const turned = degrees === 0 ? image : await image.rotateAsync(degrees);
   return mirror ? turned.mirrorHorizontallyAsync() : turned;
 }
@@ -38,7 +38,7 @@ export const photos: Photos = {
     if (didCancel) return undefined;
     const base64 = assets?.[0]?.base64;
     if (!base64) throw new Error(`The photo could not be picked: ${errorCode}`);
-    return photoOf(await decodeUpright(base64));
+    return encodePhoto(await decodeUpright(base64));
   },
   async fromJpeg(base64) {
     const { width, height } = await decodeUpright(base64);
@@ -46,6 +46,6 @@ export const photos: Photos = {
   },
   async turnClockwise({ base64 }) {
     const image = await decodeUpright(base64);
-    return photoOf(await image.rotateAsync(90));
+    return encodePhoto(await image.rotateAsync(90));
   },
 };

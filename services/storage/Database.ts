@@ -1,4 +1,4 @@
-import { listeners } from '../listeners';
+import { createEmitter } from '../createEmitter';
 import type { SqliteFile, SqlValue } from '../Services';
 
 export type Table =
@@ -14,16 +14,16 @@ export type Table =
 
 type Row = Record<string, SqlValue | boolean>;
 
-const valuesOf = (row: Row) =>
+const toSqlValues = (row: Row) =>
   Object.values(row).map(value => (typeof value === 'boolean' ? Number(value) : value));
-const columnsOf = (row: Row) => Object.keys(row).map(column => `"${column}"`);
+const quoteColumns = (row: Row) => Object.keys(row).map(column => `"${column}"`);
 
 /**
  * The open database. Its calls are synchronous: the rows are small, and so no write can be in
  * flight when the app is erased. Column names come from our own code; values are always bound.
  */
 export class Database {
-  private readonly changes = listeners();
+  private readonly changes = createEmitter();
   private readonly versions = new Map<Table, number>();
   private isClosed = false;
 
@@ -32,7 +32,7 @@ export class Database {
   constructor(private readonly file: SqliteFile) {}
 
   /** Grows with each write to the table. */
-  versionOf = (table: Table) => this.versions.get(table) ?? 0;
+  getVersion = (table: Table) => this.versions.get(table) ?? 0;
 
   all<Found>(sql: string, ...values: SqlValue[]) {
     // A late reply must not land in the database that has taken this one's place.
@@ -52,16 +52,16 @@ export class Database {
 
   write(table: Table, sql: string, ...values: SqlValue[]) {
     this.all(sql, ...values);
-    this.versions.set(table, this.versionOf(table) + 1);
+    this.versions.set(table, this.getVersion(table) + 1);
     this.changes.notify();
   }
 
   /** Inserts the row, or updates the one that has its key. */
   put(table: Table, row: Row) {
-    const columns = columnsOf(row);
+    const columns = quoteColumns(row);
     const sql = `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
       ON CONFLICT DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`;
-    this.write(table, sql, ...valuesOf(row));
+    this.write(table, sql, ...toSqlValues(row));
   }
 
   transaction<Result>(work: () => Result): Result {

@@ -28,7 +28,7 @@ const WITH_TITLES =
 export type Hanging = Pick<Artwork, 'feedback' | 'display'> & { picture: Photo; session: Session };
 
 /** Saves the artwork and finishes its session, or does neither. */
-export function hangArtwork(
+export function saveArtwork(
   db: Database,
   files: Files,
   { picture, session, feedback, display }: Hanging,
@@ -57,14 +57,14 @@ export async function deleteArtwork(db: Database, files: Files, { id, imagePath 
 }
 
 /** `since` is an ISO time; an empty one means all time. */
-export const newestArtworks = (db: Database, most: number, since = '') =>
+export const listArtworks = (db: Database, most: number, since = '') =>
   db.all<Artwork>(
     `${WITH_TITLES} WHERE artworks.createdAt >= ? ORDER BY artworks.createdAt DESC LIMIT ?`,
     since,
     most,
   );
 
-export const firstArtwork = (db: Database) =>
+export const findFirstArtwork = (db: Database) =>
   db.first<Artwork>(`${WITH_TITLES} ORDER BY artworks.createdAt LIMIT 1`);
 
 export const countArtworks = (db: Database, since = '') =>

@@ -18,13 +18,16 @@ export type GuideRecord = Guide & {
   createdAt: string;
 };
 
+/** A guide as Guide Preview shows it, before it is stored. */
+export type GuideDraft = { guide: GuideRecord; photo?: Photo; note?: string };
+
 type Origin = Pick<GuideRecord, 'source' | 'level' | 'language'> & {
   prompt?: string;
   lessonId?: string;
 };
 
 /** A guide that is ready to show. It is stored only once somebody starts to draw it. */
-export const newGuideRecord = ({ title, steps }: Guide, origin: Origin): GuideRecord => ({
+export const createGuideRecord = ({ title, steps }: Guide, origin: Origin): GuideRecord => ({
   id: newId(),
   title,
   steps,

@@ -1,10 +1,10 @@
-import { preferredLanguage } from '../../common/languages';
+import { pickLanguage } from '../../common/languages';
 import type { Files, Services } from '../Services';
 import { Database } from './Database';
 import { IMAGE_FOLDERS, removeStrayImages } from './images';
 import { migrate } from './migrations';
 import { createProfile, hasProfile } from './profile';
-import { readWallet, saveWallet, walletSchema, welcomeWallet, type Wallet } from './wallet';
+import { readWallet, saveWallet, walletSchema, createWelcomeWallet, type Wallet } from './wallet';
 
 /** While this file exists, an erase is under way. It holds all that outlives the erase. */
 const ERASE_NOTE = 'erasing.json';
@@ -16,7 +16,7 @@ export const orderErase = (db: Database, files: Files) =>
   files.write(ERASE_NOTE, JSON.stringify(readWallet(db)), 'utf8');
 
 export async function openDatabase({ files, openSqlite, phone }: Storage): Promise<Database> {
-  const carriedWallet = walletIn(await files.readText(ERASE_NOTE));
+  const carriedWallet = parseWallet(await files.readText(ERASE_NOTE));
   if (carriedWallet) {
     openSqlite().destroy();
     await Promise.all(IMAGE_FOLDERS.map(files.remove));
@@ -27,8 +27,8 @@ export async function openDatabase({ files, openSqlite, phone }: Storage): Promi
   migrate(db);
   if (!hasProfile(db)) {
     db.transaction(() => {
-      createProfile(db, preferredLanguage(phone.languageTags));
-      saveWallet(db, carriedWallet ?? welcomeWallet());
+      createProfile(db, pickLanguage(phone.languageTags));
+      saveWallet(db, carriedWallet ?? createWelcomeWallet());
     });
   }
   await Promise.all([
@@ -40,7 +40,7 @@ export async function openDatabase({ files, openSqlite, phone }: Storage): Promi
 }
 
 /** A note that was cut short means that the erase never began. */
-function walletIn(note: string | undefined): Wallet | undefined {
+function parseWallet(note: string | undefined): Wallet | undefined {
   try {
     return note ? walletSchema.parse(JSON.parse(note)) : undefined;
   } catch {

@@ -17,14 +17,14 @@ export type Session = {
 export type ChatTurn = { role: 'user' | 'coach'; text: string };
 
 /** At most one drawing is unfinished at a time. */
-export const unfinishedSession = (db: Database) =>
+export const findUnfinishedSession = (db: Database) =>
   db.first<Session>("SELECT * FROM sessions WHERE state IN ('active', 'paused_purchase')");
 
 /** The id under which the same lesson is being drawn already, if it is. */
-export const unfinishedCopyOf = (db: Database, { lessonId, language }: GuideRecord) =>
+export const findUnfinishedCopy = (db: Database, { lessonId, language }: GuideRecord) =>
   db.first<{ id: string }>(
     'SELECT id FROM guides WHERE id = ? AND lessonId = ? AND language = ?',
-    unfinishedSession(db)?.guideId ?? null,
+    findUnfinishedSession(db)?.guideId ?? null,
     lessonId,
     language,
   )?.id;
@@ -39,7 +39,7 @@ export function updateSession(db: Database, id: string, changes: Partial<Session
 /** Carries on with the guide's unfinished session, or starts one in place of any other. */
 export function openSession(db: Database, guideId: string, mode: Mode): Session {
   return db.transaction(() => {
-    const unfinished = unfinishedSession(db);
+    const unfinished = findUnfinishedSession(db);
     const session: Session =
       unfinished?.guideId === guideId
         ? { ...unfinished, mode }
@@ -67,7 +67,7 @@ export function addChatTurns(db: Database, sessionId: string, turns: ChatTurn[])
   );
 }
 
-export const drawnLessonIds = (db: Database) =>
+export const listDrawnLessonIds = (db: Database) =>
   db
     .all<{ lessonId: string }>(
       `SELECT DISTINCT lessonId FROM sessions JOIN guides ON guides.id = guideId

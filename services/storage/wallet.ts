@@ -19,7 +19,7 @@ export const walletSchema = z.object({
 /** The minute balance, and the purchases that have gone into it. */
 export type Wallet = z.infer<typeof walletSchema>;
 
-export const welcomeWallet = (): Wallet => ({
+export const createWelcomeWallet = (): Wallet => ({
   plan: 'none',
   subscriptionSeconds: 0,
   subscriptionResetAt: null,
@@ -29,18 +29,18 @@ export const welcomeWallet = (): Wallet => ({
   creditedPurchaseIds: [],
 });
 
-const creditedIn = (db: Database) =>
+const listCreditedPurchases = (db: Database) =>
   db.all<{ id: string }>('SELECT id FROM creditedPurchases').map(row => row.id);
 
 export const readWallet = (db: Database): Wallet =>
   walletSchema.parse({
     ...db.only<object>('SELECT * FROM minuteBalance'),
-    creditedPurchaseIds: creditedIn(db),
+    creditedPurchaseIds: listCreditedPurchases(db),
   });
 
 export function saveWallet(db: Database, { creditedPurchaseIds, ...balance }: Wallet) {
   db.transaction(() => {
-    const stored = creditedIn(db);
+    const stored = listCreditedPurchases(db);
     creditedPurchaseIds
       .filter(id => !stored.includes(id))
       .forEach(id => db.put('creditedPurchases', { id }));

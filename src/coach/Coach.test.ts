@@ -1,6 +1,6 @@
 import type { Backend } from '../../services/backend';
-import { Problem } from '../../services/Problem';
-import { whenAborted } from '../../services/whenAborted';
+import { CoachError } from '../../services/CoachError';
+import { waitForAbort } from '../../services/waitForAbort';
 import { Coach } from './Coach';
 import { CoachAudio } from './CoachAudio';
 
@@ -20,14 +20,14 @@ function setUp() {
     microphone: {
       async record(until) {
         sounds.push('record');
-        await whenAborted(until);
+        await waitForAbort(until);
         return new Uint8Array(1);
       },
     },
     speaker: {
       async play(wav, signal) {
         sounds.push(`start ${wav}`);
-        await Promise.race([wait(PLAY_MS), whenAborted(signal).then(() => wait(STOP_MS))]);
+        await Promise.race([wait(PLAY_MS), waitForAbort(signal).then(() => wait(STOP_MS))]);
         sounds.push(`end ${wav}`);
       },
     },
@@ -94,13 +94,13 @@ test('charges listening and thinking together once there is an answer', async ()
 test('a request that fails costs nothing, listening included', async () => {
   const { coach, charge } = setUp();
   await talkFor(2000, coach);
-  await expect(coach.request(() => Promise.reject(new Problem('slow')))).rejects.toThrow('slow');
+  await expect(coach.request(() => Promise.reject(new CoachError('slow')))).rejects.toThrow('slow');
   expect(charge).not.toHaveBeenCalled();
 });
 
 test('a tap too short to hold speech leaves the recorder usable', async () => {
   const { coach } = setUp();
-  expect(await talkFor(100, coach)).toEqual(new Problem('tooShort'));
+  expect(await talkFor(100, coach)).toEqual(new CoachError('tooShort'));
   expect(await talkFor(1000, coach)).toBe('a cat');
 });
 

@@ -1,9 +1,9 @@
 import { LIMITS, type SpeakRequest } from '../../common/api';
 import type { Language } from '../../common/languages';
 import type { Backend } from '../../services/backend';
-import { listeners } from '../../services/listeners';
-import { Problem } from '../../services/Problem';
-import { whenAborted } from '../../services/whenAborted';
+import { createEmitter } from '../../services/createEmitter';
+import { CoachError } from '../../services/CoachError';
+import { waitForAbort } from '../../services/waitForAbort';
 import type { CoachAudio } from './CoachAudio';
 
 export type CoachState = 'idle' | 'listening' | 'thinking' | 'speaking';
@@ -19,7 +19,7 @@ const LONGEST_HOLD_MS = (LIMITS.audioSeconds - 1) * 1000;
  * interrupted turn gives nothing. `charge` is told of every millisecond that counts.
  */
 export class Coach {
-  private readonly changes = listeners();
+  private readonly changes = createEmitter();
   private turn = new AbortController();
   private hold = new AbortController();
   private current: CoachState = 'idle';
@@ -48,16 +48,16 @@ export class Coach {
       this.hold = new AbortController();
       const limit = setTimeout(this.finishListening, LONGEST_HOLD_MS);
       const recording = this.audio.record(this.hold.signal, onLevel).catch(() => undefined);
-      await whenAborted(this.hold.signal);
+      await waitForAbort(this.hold.signal);
       clearTimeout(limit);
-      if (elapsedMs() < SHORTEST_HOLD_MS) throw new Problem('tooShort');
+      if (elapsedMs() < SHORTEST_HOLD_MS) throw new CoachError('tooShort');
 
       const audio = await recording;
       if (signal.aborted) return undefined;
-      if (!audio) throw new Problem('microphone');
+      if (!audio) throw new CoachError('microphone');
       this.enter('thinking');
       const { text } = await this.backend.transcribe(audio, language, signal);
-      if (text.trim() === '') throw new Problem('nothingHeard');
+      if (text.trim() === '') throw new CoachError('nothingHeard');
       this.listenedMs = elapsedMs();
       return text.trim();
     });
@@ -81,7 +81,7 @@ export class Coach {
       if (signal.aborted) return;
       const waitedMs = elapsedMs();
       // The speaker may settle late in a suspended app, and that time is not the coach's.
-      await Promise.race([this.audio.play(wav, signal), whenAborted(signal)]);
+      await Promise.race([this.audio.play(wav, signal), waitForAbort(signal)]);
       if (!isFree) this.charge(elapsedMs() - waitedMs);
     });
   }
@@ -100,7 +100,7 @@ export class Coach {
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (signal.aborted) return undefined;
-      throw Problem.from(error);
+      throw CoachError.from(error);
     } finally {
       if (!signal.aborted) this.enter('idle');
     }

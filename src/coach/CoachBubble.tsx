@@ -8,7 +8,7 @@ import { layout } from '../../components/layout';
 import { Mascot } from '../../components/Mascot';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import type { CoachState } from './Coach';
 
 const LONG_TEXT = 90;
@@ -24,7 +24,7 @@ type Props = {
 
 export function CoachBubble({ text, language, mood, question, onReplay }: Props) {
   const { t } = useTranslation();
-  const { isShort } = useColumn();
+  const { isShort } = useContentSize();
   return (
     <Card style={[layout.row, styles.bubble]}>
       <View style={styles.mascot}>

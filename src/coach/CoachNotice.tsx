@@ -19,12 +19,12 @@ export function CoachNotice({ coach, during, moreActions = [], onSuggestion, ...
   if (!coach.isOnline)
     return <Notice icon={WifiOff} text={t(`offline.${during}`)} actions={moreActions} />;
   if (!coach.hasMinutes) return <MinutesNotice {...drawing} moreActions={moreActions} />;
-  if (!coach.trouble) return null;
+  if (!coach.error) return null;
 
   const {
     problem: { reason },
     retry,
-  } = coach.trouble;
+  } = coach.error;
   const { message, suggestions = [] } =
     typeof reason === 'string' ? { message: t(`problem.${reason}`) } : reason;
   const actions = [

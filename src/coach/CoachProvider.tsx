@@ -1,14 +1,14 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { requiredContext } from '../../hooks/requiredContext';
-import { useAppState } from '../../hooks/useIsInFront';
+import { createRequiredContext } from '../../hooks/createRequiredContext';
+import { useAppState } from '../../hooks/useIsScreenVisible';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { useStorage } from '../../hooks/useStored';
+import { useStorage } from '../../hooks/useDbQuery';
 import { Meter } from '../minutes/Meter';
 import { CoachAudio } from './CoachAudio';
 
 /** What all screens' coaches share. */
-export const [SharedCoachContext, useSharedCoach] = requiredContext<{
+export const [SharedCoachContext, useSharedCoach] = createRequiredContext<{
   audio: CoachAudio;
   meter: Meter;
 }>('coach');

@@ -1,13 +1,13 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Language } from '../../common/languages';
-import { useAppState, useIsInFront } from '../../hooks/useIsInFront';
+import { useAppState, useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProfile } from '../../hooks/useProfile';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import type { Backend } from '../../services/backend';
-import { Problem } from '../../services/Problem';
+import { CoachError } from '../../services/CoachError';
 import { useMinutesLeft } from '../minutes/useMinutesLeft';
 import { Coach } from './Coach';
 import { useSharedCoach } from './CoachProvider';
@@ -26,18 +26,18 @@ export function useCoach(sessionId?: string) {
     () => new Coach(audio, backend, ms => void save(() => meter.count(ms, sessionId))),
   );
   const state = useSyncExternalStore(coach.subscribe, coach.state);
-  const [trouble, setTrouble] = useState<{ problem: Problem; retry?: () => void }>();
+  const [error, setError] = useState<{ problem: CoachError; retry?: () => void }>();
   const voiceLevel = useSharedValue(0);
 
-  const isInFront = useIsInFront();
-  const isAttended = useAppState() !== 'inactive' && isInFront;
-  useEffect(() => (isAttended ? coach.stop : undefined), [coach, isAttended]);
-  useEffect(() => () => setTrouble(undefined), [isInFront]);
+  const isInFront = useIsScreenVisible();
+  const isScreenActive = useAppState() !== 'inactive' && isInFront;
+  useEffect(() => (isScreenActive ? coach.stop : undefined), [coach, isScreenActive]);
+  useEffect(() => () => setError(undefined), [isInFront]);
 
   const isOnline = useIsOnline();
   const hasMinutes = useMinutesLeft() > 0;
   const isAvailable = isOnline && hasMinutes;
-  const speechOf = (text: string, language = profile.language) => ({
+  const toSpeechRequest = (text: string, language = profile.language) => ({
     text,
     language,
     rate: profile.voiceRate,
@@ -50,29 +50,30 @@ export function useCoach(sessionId?: string) {
   ) {
     if (!isAvailable) return;
     // A notice that went now would move the button that is being held.
-    if (!isListening) setTrouble(undefined);
+    if (!isListening) setError(undefined);
     try {
       const result = await turn();
       if (result !== undefined) onDone?.(result);
     } catch (error) {
-      const problem = Problem.from(error);
+      const problem = CoachError.from(error);
       const retry = () => void attempt(turn, onDone);
-      setTrouble({ problem, retry: isListening || problem.refusal ? undefined : retry });
+      setError({ problem, retry: isListening || problem.refusal ? undefined : retry });
       // A refusal is read out for those who cannot read. If that fails too, it is still on screen.
-      if (problem.refusal) coach.say(speechOf(problem.refusal), { isFree: true }).catch(() => {});
+      if (problem.refusal)
+        coach.say(toSpeechRequest(problem.refusal), { isFree: true }).catch(() => {});
     }
   }
 
   return {
     state,
-    trouble,
+    error,
     voiceLevel,
     isOnline,
     hasMinutes,
     isAvailable,
-    isAttended,
+    isScreenActive,
     stop: coach.stop,
-    forgetTrouble: () => setTrouble(undefined),
+    clearError: () => setError(undefined),
     finishListening: coach.finishListening,
     listen(onHeard: (text: string) => void) {
       const showLevel = (level: number) =>
@@ -87,10 +88,10 @@ export function useCoach(sessionId?: string) {
     },
     say(text: string, language?: Language) {
       coach.stop();
-      void attempt(() => coach.say(speechOf(text, language)));
+      void attempt(() => coach.say(toSpeechRequest(text, language)));
     },
     prepare(text: string, language?: Language) {
-      if (isAvailable) void audio.fetchSpeech(speechOf(text, language));
+      if (isAvailable) void audio.fetchSpeech(toSpeechRequest(text, language));
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { PressableProps } from 'react-native';
-import { whenActivated } from '../../components/Touchable';
+import { makeActivateProps } from '../../components/Touchable';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenCoach } from './useCoach';
@@ -32,7 +32,7 @@ export function useTalk(coach: ScreenCoach, onHeard: (text: string) => void) {
         start();
       },
       onPressOut: coach.finishListening,
-      ...whenActivated(toggle),
+      ...makeActivateProps(toggle),
     } satisfies PressableProps,
   };
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Entrance } from '../../components/Entrance';
+import { FadeInView } from '../../components/FadeInView';
 import { Touchable } from '../../components/Touchable';
 import {
   CRAYONS,
@@ -25,7 +25,7 @@ export function CrayonBox({ chosen, onChoose, onClear }: Props) {
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Entrance style={[styles.tray, { marginBottom: bottom + SPACE.s }]}>
+    <FadeInView style={[styles.tray, { marginBottom: bottom + SPACE.s }]}>
       <Button
         shape="pill"
         kind="chosen"
@@ -46,7 +46,7 @@ export function CrayonBox({ chosen, onChoose, onClear }: Props) {
           </Touchable>
         ))}
       </Card>
-    </Entrance>
+    </FadeInView>
   );
 }
 

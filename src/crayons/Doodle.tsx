@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
-import { between, type Point } from '../../common/geometry';
+import { interpolatePoint, type Point } from '../../common/geometry';
 import { layout } from '../../components/layout';
-import { lookOf } from '../../components/strokes/look';
-import { Fingers } from '../../components/Fingers';
+import { getStrokeStyle } from '../../components/strokes/strokeStyle';
+import { MultiTouchArea } from '../../components/MultiTouchArea';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const WAX_WIDTH = 9;
@@ -21,7 +21,7 @@ export function Doodle({ colour }: { colour: string }) {
   const keep = useCallback((d: string) => setMarks(kept => [...kept, { d, colour }]), [colour]);
   return (
     <>
-      <View style={layout.veil}>
+      <View style={layout.overlay}>
         <Svg width="100%" height="100%">
           {marks.map((mark, index) => (
             <KeptMark key={index} {...mark} />
@@ -34,7 +34,7 @@ export function Doodle({ colour }: { colour: string }) {
 }
 
 const KeptMark = memo(function KeptMark({ d, colour }: Mark) {
-  return <Path testID="crayon mark" d={d} {...lookOf('line', colour, WAX_WIDTH)} />;
+  return <Path testID="crayon mark" d={d} {...getStrokeStyle('line', colour, WAX_WIDTH)} />;
 });
 
 function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): void }) {
@@ -43,7 +43,7 @@ function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): vo
 
   const gesture = useMemo(
     () => ({
-      onGrip: ([finger]: Point[]) => {
+      onTouchesChange: ([finger]: Point[]) => {
         'worklet';
         if (line.get().isDown) scheduleOnRN(onLift, line.get().d);
         // The lifted line stays until the next begins, so that it cannot blink before React has it.
@@ -55,7 +55,7 @@ function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): vo
         'worklet';
         // Curving through the midpoints smooths the corners between touch samples.
         const { d, tip } = line.get();
-        const middle = between(tip, finger, 0.5);
+        const middle = interpolatePoint(tip, finger, 0.5);
         const curve = [tip.x, tip.y, middle.x, middle.y].map(number => number.toFixed(1)).join(' ');
         line.set({ d: `${d}Q${curve}`, tip: finger, isDown: true });
       },
@@ -66,12 +66,12 @@ function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): vo
 
   return (
     <>
-      <View style={layout.veil}>
+      <View style={layout.overlay}>
         <Svg width="100%" height="100%">
-          <AnimatedPath animatedProps={path} {...lookOf('line', colour, WAX_WIDTH)} />
+          <AnimatedPath animatedProps={path} {...getStrokeStyle('line', colour, WAX_WIDTH)} />
         </Svg>
       </View>
-      <Fingers testID="doodle" label={t('crayons.title')} {...gesture} />
+      <MultiTouchArea testID="doodle" label={t('crayons.title')} {...gesture} />
     </>
   );
 }

@@ -1,28 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
+import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { TextForm } from '../../components/TextForm';
-import { newRiddle, solves } from './riddle';
+import { pickMultiplication, isRightAnswer } from './multiplication';
 
 const TRIES = 3;
 
 export function GrownUpCheck({ onPass, onClose }: { onPass(): void; onClose(): void }) {
   const { t } = useTranslation();
-  const [riddle, setRiddle] = useState(() => newRiddle());
+  const [multiplication, setMultiplication] = useState(() => pickMultiplication());
   const [misses, setMisses] = useState(0);
 
   function answer(typed: string) {
-    const isRight = solves(riddle, typed);
+    const isRight = isRightAnswer(multiplication, typed);
     if (isRight) onPass();
     if (isRight || misses + 1 === TRIES) return onClose();
     setMisses(misses + 1);
-    setRiddle(newRiddle(riddle));
+    setMultiplication(pickMultiplication(multiplication));
   }
 
   return (
-    <BottomSheet title={t('grownUp.title')} onClose={onClose}>
-      <Text variant="display" language="en" centred>{`${riddle.a} × ${riddle.b} = ?`}</Text>
+    <Dialog title={t('grownUp.title')} onClose={onClose}>
+      <Text
+        variant="display"
+        language="en"
+        centred
+      >{`${multiplication.a} × ${multiplication.b} = ?`}</Text>
       <TextForm
         key={misses}
         autoFocus
@@ -32,6 +36,6 @@ export function GrownUpCheck({ onPass, onClose }: { onPass(): void; onClose(): v
         error={misses > 0 ? t('grownUp.miss') : undefined}
         onSubmit={answer}
       />
-    </BottomSheet>
+    </Dialog>
   );
 }

@@ -1,12 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { requiredContext } from '../../hooks/requiredContext';
+import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { GrownUpCheck } from './GrownUpCheck';
 
 type Action = () => void;
 
 /** Runs the action once a grown-up has passed the check. A pass is never remembered. */
 export const [GrownUpContext, useAskGrownUp] =
-  requiredContext<(action: Action) => void>('grown-up check');
+  createRequiredContext<(action: Action) => void>('grown-up check');
 
 export function GrownUpProvider({ children }: { children: ReactNode }) {
   const [waiting, setWaiting] = useState<{ action: Action }>();

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { finishedPictureOf } from '../../common/guide';
-import { Entrance } from '../../components/Entrance';
+import { getAllStrokes } from '../../common/guide';
+import { FadeInView } from '../../components/FadeInView';
 import { layout } from '../../components/layout';
-import { Paper } from '../../components/Paper';
+import { PaperCard } from '../../components/PaperCard';
 import { Picture } from '../../components/strokes/Picture';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
-import { dataUriOf } from '../../services/photo';
-import type { Take } from './take';
+import { useContentSize } from '../../hooks/useContentSize';
+import { toDataUri } from '../../services/photo';
+import type { GuideDraft } from '../../services/storage/guides';
 
 const PHOTO_SHARE = 0.34;
 const SHARE_OF_SCREEN = { short: 0.3, tall: 0.37 };
 
-export function FinishedPicture({ guide, photo }: Take) {
+export function FinishedPicture({ guide, photo }: GuideDraft) {
   const { t } = useTranslation();
-  const column = useColumn();
+  const column = useContentSize();
   const photoWidth = column.width * PHOTO_SHARE;
   const size = Math.min(
     column.screenHeight * SHARE_OF_SCREEN[column.isShort ? 'short' : 'tall'],
@@ -23,11 +23,11 @@ export function FinishedPicture({ guide, photo }: Take) {
   );
 
   return (
-    <Entrance style={layout.row}>
+    <FadeInView style={layout.row}>
       {photo && (
         <Image
           aria-label={t('photo.yours')}
-          source={{ uri: dataUriOf(photo.base64) }}
+          source={{ uri: toDataUri(photo.base64) }}
           style={[
             styles.photo,
             {
@@ -37,10 +37,10 @@ export function FinishedPicture({ guide, photo }: Take) {
           ]}
         />
       )}
-      <Paper accessible role="img" aria-label={guide.title} style={layout.fill}>
-        <Picture strokes={finishedPictureOf(guide)} size={size} />
-      </Paper>
-    </Entrance>
+      <PaperCard accessible role="img" aria-label={guide.title} style={layout.fill}>
+        <Picture strokes={getAllStrokes(guide)} size={size} />
+      </PaperCard>
+    </FadeInView>
   );
 }
 

@@ -8,7 +8,7 @@ import type { Level } from '../../common/levels';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
-import { LevelPills } from '../../components/LevelPills';
+import { LevelTabs } from '../../components/LevelTabs';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
@@ -19,8 +19,8 @@ import { CoachNotice } from '../coach/CoachNotice';
 import { useCoach } from '../coach/useCoach';
 import { useStartDrawing } from '../session/useStartDrawing';
 import { FinishedPicture } from './FinishedPicture';
-import { StepStrip } from './StepStrip';
-import { takeFor } from './take';
+import { StepThumbnails } from './StepThumbnails';
+import { requestGuide } from './requestGuide';
 
 export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
       language,
       attempt: nextAttempt,
     };
-    coach.request(takeFor(order), take => setTake({ ...take, attempt: nextAttempt }));
+    coach.request(requestGuide(order), take => setTake({ ...take, attempt: nextAttempt }));
   }
 
   return (
@@ -75,9 +75,9 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
             </Text>
           )}
         </View>
-        <StepStrip steps={guide.steps} />
+        <StepThumbnails steps={guide.steps} />
         {canRetake && (
-          <LevelPills
+          <LevelTabs
             chosen={guide.level}
             disabled={!isFree}
             onChoose={level => retake(level, attempt)}

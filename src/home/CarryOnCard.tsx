@@ -4,21 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { Paper } from '../../components/Paper';
+import { PaperCard } from '../../components/PaperCard';
 import { Picture } from '../../components/strokes/Picture';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useSave } from '../../hooks/useSave';
-import { useStored } from '../../hooks/useStored';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { useStack } from '../../navigation/routes';
 import { readGuide } from '../../services/storage/guides';
-import { unfinishedSession, updateSession, type Session } from '../../services/storage/sessions';
+import {
+  findUnfinishedSession,
+  updateSession,
+  type Session,
+} from '../../services/storage/sessions';
 
 /** Offers the unfinished drawing, if there is one. */
 export function CarryOnCard() {
-  const session = useStored('sessions', unfinishedSession);
+  const session = useDbQuery('sessions', findUnfinishedSession);
   return session && <Unfinished session={session} />;
 }
 
@@ -27,7 +31,7 @@ function Unfinished({ session }: { session: Session }) {
   const theme = useTheme();
   const navigation = useStack();
   const save = useSave();
-  const guide = useStored('guides', readGuide, session.guideId);
+  const guide = useDbQuery('guides', readGuide, session.guideId);
   const { strokes, newStrokeFrom } = guide.steps[session.currentStep];
 
   return (
@@ -37,9 +41,9 @@ function Unfinished({ session }: { session: Session }) {
         onPress={() => navigation.navigate('Drawing', { sessionId: session.id })}
         style={[layout.fill, layout.row]}
       >
-        <Paper style={styles.picture}>
+        <PaperCard style={styles.picture}>
           <Picture strokes={strokes} newStrokeFrom={newStrokeFrom} size={56} />
-        </Paper>
+        </PaperCard>
         <View style={layout.fill}>
           <Text variant="label" colour={theme.accentText}>
             {t('home.carryOn')}

@@ -1,19 +1,19 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { IconBadge } from '../../components/IconBadge';
 import { CardButton } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 
-type Props = ComponentProps<typeof Badge> & { title: string; hint: string; onPress(): void };
+type Props = ComponentProps<typeof IconBadge> & { title: string; hint: string; onPress(): void };
 
 export function EntryTile({ title, hint, onPress, ...badge }: Props) {
-  const { isNarrow } = useColumn();
+  const { isNarrow } = useContentSize();
   return (
     <CardButton label={title} onPress={onPress} style={layout.fill}>
-      <Badge {...badge} />
+      <IconBadge {...badge} />
       <Text variant={isNarrow ? 'caption' : 'label'} style={styles.title}>
         {title}
       </Text>

@@ -9,7 +9,7 @@ import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { Mascot } from '../../components/Mascot';
 import { Body, Screen } from '../../components/Screen';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCoach } from '../coach/useCoach';
 import { MinutesPill } from '../minutes/MinutesPill';
@@ -20,7 +20,7 @@ import { MuseumCard } from './MuseumCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const { isNarrow } = useColumn();
+  const { isNarrow } = useContentSize();
   const coach = useCoach();
   return (
     <Screen hasField>

@@ -8,13 +8,13 @@ import { PermissionNotice } from '../../components/PermissionNotice';
 import { Text } from '../../components/Text';
 import { TextForm } from '../../components/TextForm';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { usePermission } from '../../hooks/usePermission';
 import { useProfile } from '../../hooks/useProfile';
 import { useStack } from '../../navigation/routes';
 import { CoachNotice } from '../coach/CoachNotice';
 import type { ScreenCoach } from '../coach/useCoach';
-import { takeFor } from '../guide/take';
+import { requestGuide } from '../guide/requestGuide';
 import { TalkOrb } from './TalkOrb';
 
 /** Asks what to draw, by voice or in writing, and opens the guide. */
@@ -22,7 +22,7 @@ export function IdeaPrompt({ coach }: { coach: ScreenCoach }) {
   const { t } = useTranslation();
   const navigation = useStack();
   const { level, language } = useProfile();
-  const { isShort } = useColumn();
+  const { isShort } = useContentSize();
   const canTalk = usePermission('microphone') !== 'denied';
   const [prefersTyping, setPrefersTyping] = useState(false);
   const [heard, setHeard] = useState<string>();
@@ -33,7 +33,7 @@ export function IdeaPrompt({ coach }: { coach: ScreenCoach }) {
   function draw(prompt: string) {
     Keyboard.dismiss();
     setHeard(prompt);
-    coach.request(takeFor({ prompt, level, language }), take => {
+    coach.request(requestGuide({ prompt, level, language }), take => {
       setHeard(undefined);
       navigation.navigate('GuidePreview', take);
     });
@@ -64,7 +64,7 @@ export function IdeaPrompt({ coach }: { coach: ScreenCoach }) {
       ) : (
         <TalkOrb
           coach={coach}
-          heard={coach.state === 'thinking' || coach.trouble ? heard : undefined}
+          heard={coach.state === 'thinking' || coach.error ? heard : undefined}
           onHeard={draw}
         />
       )}

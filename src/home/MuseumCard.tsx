@@ -6,19 +6,19 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
-import { useStored } from '../../hooks/useStored';
-import { countArtworks, newestArtworks } from '../../services/storage/artworks';
-import { Framed, FramedArtwork } from '../museum/Framed';
+import { useContentSize } from '../../hooks/useContentSize';
+import { useDbQuery } from '../../hooks/useDbQuery';
+import { countArtworks, listArtworks } from '../../services/storage/artworks';
+import { PictureFrame, FramedArtwork } from '../museum/PictureFrame';
 
 const SHOWN = 3;
 const EMPTY_FRAME = { width: 64, height: 72 };
 
 export function MuseumCard({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
-  const count = useStored('artworks', countArtworks);
-  const latest = useStored('artworks', newestArtworks, SHOWN);
-  const side = (useColumn().width - (SHOWN + 1) * SPACE.m) / SHOWN - 1;
+  const count = useDbQuery('artworks', countArtworks);
+  const latest = useDbQuery('artworks', listArtworks, SHOWN);
+  const side = (useContentSize().width - (SHOWN + 1) * SPACE.m) / SHOWN - 1;
   const summary = count > 0 ? t('museum.drawings', { count }) : t('museum.empty');
 
   return (
@@ -42,7 +42,7 @@ export function MuseumCard({ onPress }: { onPress(): void }) {
         ))}
         {count === 0 && (
           <>
-            <Framed display="frame_wood" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
+            <PictureFrame display="frame_wood" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
             <Text hint style={layout.fill}>
               {summary}
             </Text>

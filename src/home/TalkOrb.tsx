@@ -15,8 +15,8 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
-import { useIsInFront } from '../../hooks/useIsInFront';
+import { useContentSize } from '../../hooks/useContentSize';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenCoach } from '../coach/useCoach';
 import { useTalk } from '../coach/useTalk';
@@ -33,11 +33,11 @@ type Props = { coach: ScreenCoach; heard?: string; onHeard(text: string): void }
 export function TalkOrb({ coach, heard, onHeard }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const size = useColumn().isShort ? 112 : 132;
+  const size = useContentSize().isShort ? 112 : 132;
   const { isListening, byHolding } = useTalk(coach, onHeard);
   const { voiceLevel, state } = coach;
 
-  const isBreathing = useIsInFront() && coach.isAvailable;
+  const isBreathing = useIsScreenVisible() && coach.isAvailable;
   const breath = useSharedValue(0);
   useEffect(
     () =>

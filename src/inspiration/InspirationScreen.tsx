@@ -3,27 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
-import { LevelPills } from '../../components/LevelPills';
+import { LevelTabs } from '../../components/LevelTabs';
 import { Body, Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
-import { useStored } from '../../hooks/useStored';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { drawnLessonIds } from '../../services/storage/sessions';
+import { listDrawnLessonIds } from '../../services/storage/sessions';
 import { LessonCard } from './LessonCard';
-import { guideOfLesson, lessonsAt, type Lesson } from './lessons';
+import { loadLessonGuide, listLessons, type Lesson } from './lessons';
 
 export function InspirationScreen({ navigation }: ScreenProps<'Inspiration'>) {
   const { t } = useTranslation();
   const { bundled } = useServices();
   const { language, level: usualLevel } = useProfile();
   const [level, setLevel] = useState(usualLevel);
-  const drawn = useStored('sessions', drawnLessonIds);
+  const drawn = useDbQuery('sessions', listDrawnLessonIds);
 
   const open = (lesson: Lesson) =>
     navigation.navigate('GuidePreview', {
-      guide: guideOfLesson(lesson, language, bundled),
+      guide: loadLessonGuide(lesson, language, bundled),
       note: t('inspiration.teaches', { skill: lesson.skill[language] }),
     });
 
@@ -31,11 +31,11 @@ export function InspirationScreen({ navigation }: ScreenProps<'Inspiration'>) {
     <Screen>
       <Header title={t('inspiration.title')} />
       <View style={[layout.column, { paddingBottom: SPACE.s }]}>
-        <LevelPills chosen={level} onChoose={setLevel} />
+        <LevelTabs chosen={level} onChoose={setLevel} />
       </View>
       <Body key={level}>
         <View style={[layout.wrap, { gap: SPACE.m }]}>
-          {lessonsAt(level).map(lesson => (
+          {listLessons(level).map(lesson => (
             <LessonCard
               key={lesson.id}
               lesson={lesson}

@@ -3,7 +3,7 @@ import type { Stroke } from '../../common/guide';
 import type { Language } from '../../common/languages';
 import type { Level } from '../../common/levels';
 import type { Bundled } from '../../services/Services';
-import { newGuideRecord } from '../../services/storage/guides';
+import { createGuideRecord } from '../../services/storage/guides';
 
 type InEachLanguage = Record<Language, string>;
 
@@ -26,17 +26,17 @@ type LessonFile = {
 
 export const LESSONS = catalogue as Lesson[];
 
-export const lessonsAt = (level: Level) =>
+export const listLessons = (level: Level) =>
   LESSONS.filter(lesson => lesson.level === level).sort((a, b) => a.order - b.order);
 
-export function guideOfLesson(lesson: Lesson, language: Language, bundled: Bundled) {
+export function loadLessonGuide(lesson: Lesson, language: Language, bundled: Bundled) {
   const file = bundled.lessonGuide(lesson.guideJsonUrl) as LessonFile;
   const steps = file.steps.map(({ newStrokeFrom, instruction }, index) => ({
     instruction: instruction[language],
     strokes: file.strokes.slice(0, file.steps[index + 1]?.newStrokeFrom),
     newStrokeFrom,
   }));
-  return newGuideRecord(
+  return createGuideRecord(
     { title: lesson.title[language], steps },
     { source: 'lesson', lessonId: lesson.id, level: lesson.level, language },
   );

@@ -1,8 +1,8 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
-import { isChildLevel, youngerLevel, type Level } from '../../common/levels';
+import { isChildLevel, type Level } from '../../common/levels';
 import { Notice, type NoticeAction } from '../../components/Notice';
-import { useProfile } from '../../hooks/useProfile';
+import { useLearnerLevel } from '../../hooks/useLearnerLevel';
 import { useVisitStore } from './useVisitStore';
 
 export type OpenDrawing = { guideLevel?: Level; sessionId?: string };
@@ -14,10 +14,10 @@ export function MinutesNotice({
   moreActions,
 }: OpenDrawing & { moreActions: NoticeAction[] }) {
   const { t } = useTranslation();
-  const { level } = useProfile();
+  const level = useLearnerLevel(guideLevel);
   const visitStore = useVisitStore(sessionId);
 
-  if (isChildLevel(youngerLevel(level, guideLevel ?? level))) {
+  if (isChildLevel(level)) {
     return <Notice icon={Moon} text={t('minutes.askGrownUp')} actions={moreActions} />;
   }
   return (

@@ -15,11 +15,11 @@ import type { Product } from '../../services/billing';
 import { GrownUpLinks } from '../grownUp/GrownUpLinks';
 import { MinutesPill } from './MinutesPill';
 import { ProductCard } from './ProductCard';
-import { useStore } from './useStore';
+import { usePurchase } from './usePurchase';
 
 export function StoreScreen({ navigation }: ScreenProps<'Store'>) {
   const { t } = useTranslation();
-  const { products, hasFailed, buy, isBuying, reload } = useStore(
+  const { products, hasFailed, buy, isBuying, reload } = usePurchase(
     () => navigation.isFocused() && navigation.goBack(),
   );
   const [chosen, setChosen] = useState<Product>();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { PRODUCT_MINUTES, type Entitlement, type ProductId } from '../../services/billing';
-import { welcomeWallet } from '../../services/storage/wallet';
+import { createWelcomeWallet } from '../../services/storage/wallet';
 import { asMinutes, credit, secondsLeft, spend, upToDate } from './balance';
 
 const day = (number: number) => Date.UTC(2029, 0, 1 + number, 12);
@@ -10,7 +10,8 @@ const bought = (productId: ProductId, onDay = 0, purchaseId: string = productId)
   purchasedAt: new Date(day(onDay)).toISOString(),
 });
 const cancelledWeekly = { ...bought('weekly'), endsAt: new Date(day(7)).toISOString() };
-const walletWith = (productId: ProductId) => credit(welcomeWallet(), bought(productId), day(0));
+const walletWith = (productId: ProductId) =>
+  credit(createWelcomeWallet(), bought(productId), day(0));
 
 test('shows the balance rounded up to the minute', () => {
   expect([0, 1, 60, 61].map(asMinutes)).toEqual([0, 1, 1, 2]);
@@ -24,7 +25,7 @@ test('spends subscription minutes before pack minutes', () => {
 });
 
 test('never goes below zero', () => {
-  expect(secondsLeft(spend(welcomeWallet(), 601))).toBe(0);
+  expect(secondsLeft(spend(createWelcomeWallet(), 601))).toBe(0);
 });
 
 test('weekly minutes do not roll over, even after weeks away', () => {
@@ -77,7 +78,7 @@ const event = fc.oneof(
 
 test('no run of spending, buying, restoring and waiting loses or invents a second', () => {
   const property = fc.property(fc.array(event, { maxLength: 20, size: 'max' }), events => {
-    let wallet = welcomeWallet();
+    let wallet = createWelcomeWallet();
     const purchases: Entitlement[] = [];
     // The same rules, kept day by day in plain numbers.
     const books = { today: 0, plan: 'none', planAge: 0, ofPlan: 0, ofPacks: 600 };

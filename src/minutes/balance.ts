@@ -5,7 +5,7 @@ import type { Wallet } from '../../services/storage/wallet';
 
 // `now` is in milliseconds. A wallet's dates only move forward, so an earlier `now` refills nothing.
 
-const secondsIn = (product: ProductId) => PRODUCT_MINUTES[product] * 60;
+const getProductSeconds = (product: ProductId) => PRODUCT_MINUTES[product] * 60;
 const isoTime = (ms: number) => new Date(ms).toISOString();
 const hasPassed = (time: string | null | undefined, now: number) =>
   Boolean(time && Date.parse(time) <= now);
@@ -28,7 +28,7 @@ export function upToDate(wallet: Wallet, now: number): Wallet {
   if (!resetAt || !hasPassed(resetAt, now)) return wallet;
   return {
     ...wallet,
-    subscriptionSeconds: secondsIn('weekly'),
+    subscriptionSeconds: getProductSeconds('weekly'),
     subscriptionResetAt: nextWeekly(resetAt, now),
   };
 }
@@ -63,7 +63,7 @@ export function credit(wallet: Wallet, entitlement: Entitlement, now: number): W
   const isRenewingAgain = productId === 'weekly' && wallet.plan === 'none' && !endsAt;
   if (!isNew && !isRenewingAgain) return noted;
   if (productId !== 'weekly' && productId !== 'lite')
-    return { ...noted, packSeconds: wallet.packSeconds + secondsIn(productId) };
+    return { ...noted, packSeconds: wallet.packSeconds + getProductSeconds(productId) };
 
   const resetAt =
     productId === 'lite' ? addYears(purchasedAt, 1).toISOString() : nextWeekly(purchasedAt, now);
@@ -71,7 +71,7 @@ export function credit(wallet: Wallet, entitlement: Entitlement, now: number): W
   return {
     ...noted,
     plan: productId,
-    subscriptionSeconds: secondsIn(productId),
+    subscriptionSeconds: getProductSeconds(productId),
     subscriptionResetAt: resetAt,
     subscriptionEndsAt: endsAt,
     // What is left of the plan that this one replaces was paid for, so it is kept.

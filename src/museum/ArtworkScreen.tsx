@@ -5,29 +5,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import { useStored } from '../../hooks/useStored';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteArtwork } from '../../services/storage/artworks';
 import { readGuide } from '../../services/storage/guides';
 import { CoachBubble } from '../coach/CoachBubble';
 import { useStartDrawing } from '../session/useStartDrawing';
-import { FramedArtwork } from './Framed';
+import { FramedArtwork } from './PictureFrame';
 
 export function ArtworkScreen({ navigation, route: { params: artwork } }: ScreenProps<'Artwork'>) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const column = useColumn();
+  const column = useContentSize();
   const { files } = useServices();
   const save = useSave();
   const date = useDateFormat('full')(artwork.createdAt);
@@ -41,7 +41,7 @@ export function ArtworkScreen({ navigation, route: { params: artwork } }: Screen
   }
 
   return (
-    <Screen ground={theme.wall}>
+    <Screen background={theme.wall}>
       <Header>
         <Button
           shape="round"
@@ -70,7 +70,7 @@ export function ArtworkScreen({ navigation, route: { params: artwork } }: Screen
       </Body>
       {artwork.guideId !== null && <DrawAgain guideId={artwork.guideId} />}
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={t('museum.deleteQuestion')}
           text={t('museum.deleteText')}
           confirmLabel={t('museum.delete')}
@@ -84,7 +84,7 @@ export function ArtworkScreen({ navigation, route: { params: artwork } }: Screen
 
 function DrawAgain({ guideId }: { guideId: string }) {
   const { t } = useTranslation();
-  const guide = useStored('guides', readGuide, guideId);
+  const guide = useDbQuery('guides', readGuide, guideId);
   const startDrawing = useStartDrawing();
   return (
     <Footer>

@@ -11,7 +11,7 @@ import Animated, {
 import { layout } from '../../components/layout';
 import { Toast } from '../../components/Toast';
 import { CRAYONS } from '../../constants/theme';
-import { useFleeting } from '../../hooks/useFleeting';
+import { useTimedValue } from '../../hooks/useTimedValue';
 import { useServices } from '../../hooks/useServices';
 
 const FALL_MS = 2800;
@@ -27,7 +27,7 @@ const CONFETTI = Array.from({ length: 36 }, (_, index) => ({
 export function Celebration() {
   const { phone } = useServices();
   const { t } = useTranslation();
-  const [isCheering] = useFleeting(FALL_MS, true);
+  const [isCheering] = useTimedValue(FALL_MS, true);
   const fallen = useSharedValue(0);
   useEffect(() => {
     phone.hapticTick();
@@ -36,9 +36,9 @@ export function Celebration() {
 
   if (!isCheering) return null;
   return (
-    <View style={[layout.veil, { direction: 'ltr', overflow: 'hidden' }]}>
+    <View style={[layout.overlay, { direction: 'ltr', overflow: 'hidden' }]}>
       {CONFETTI.map((scrap, index) => (
-        <Scrap key={index} {...scrap} fallen={fallen} />
+        <ConfettiPiece key={index} {...scrap} fallen={fallen} />
       ))}
       <View style={styles.cheer}>
         <Toast text={t('museum.hung')} />
@@ -47,7 +47,7 @@ export function Celebration() {
   );
 }
 
-function Scrap({
+function ConfettiPiece({
   colour,
   across,
   lead,

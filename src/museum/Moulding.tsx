@@ -16,7 +16,7 @@ export function Moulding({ tones, size: { width, height }, thickness, isBeaded }
     { length: width, transform: `translate(${width} ${height}) rotate(180)`, shadow: 0.22 },
     { length: height, transform: `translate(0 ${height}) rotate(270)`, shadow: 0.06 },
   ];
-  const ringAt = (depth: number) => {
+  const getInsetRect = (depth: number) => {
     const inset = thickness * depth;
     return {
       x: inset,
@@ -28,7 +28,7 @@ export function Moulding({ tones, size: { width, height }, thickness, isBeaded }
   };
 
   return (
-    <View style={layout.veil}>
+    <View style={layout.overlay}>
       <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id={profile} x1="0" y1="0" x2="0" y2="1">
@@ -48,7 +48,7 @@ export function Moulding({ tones, size: { width, height }, thickness, isBeaded }
         })}
         {isBeaded ? (
           <Rect
-            {...ringAt(0.6)}
+            {...getInsetRect(0.6)}
             stroke={tones[1]}
             strokeWidth={thickness * 0.2}
             strokeLinecap="round"
@@ -58,7 +58,7 @@ export function Moulding({ tones, size: { width, height }, thickness, isBeaded }
           [0.3, 0.48, 0.7].map(depth => (
             <Rect
               key={depth}
-              {...ringAt(depth)}
+              {...getInsetRect(depth)}
               stroke={tones[0]}
               strokeOpacity={0.4}
               strokeWidth={thickness * 0.05}

@@ -7,24 +7,28 @@ import { layout } from '../../components/layout';
 import { Mascot } from '../../components/Mascot';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useStored } from '../../hooks/useStored';
+import { useDbQuery } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { countArtworks } from '../../services/storage/artworks';
 import { Celebration } from './Celebration';
-import { Framed } from './Framed';
-import { Wall } from './Wall';
+import { PictureFrame } from './PictureFrame';
+import { ArtworkList } from './ArtworkList';
 
 const EMPTY_FRAME = { width: 170, height: 200 };
 
 export function MuseumScreen({ navigation, route }: ScreenProps<'Museum'>) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const count = useStored('artworks', countArtworks);
+  const count = useDbQuery('artworks', countArtworks);
   return (
-    <Screen ground={theme.wall}>
+    <Screen background={theme.wall}>
       <Header title={t('museum.title')} />
-      {count > 0 ? <Wall /> : <EmptyWall onStart={() => navigation.navigate('Inspiration')} />}
+      {count > 0 ? (
+        <ArtworkList />
+      ) : (
+        <EmptyWall onStart={() => navigation.navigate('Inspiration')} />
+      )}
       {route.params?.celebrates && <Celebration />}
     </Screen>
   );
@@ -38,7 +42,7 @@ function EmptyWall({ onStart }: { onStart(): void }) {
         <View style={{ marginBottom: -20 }}>
           <Mascot size={64} />
         </View>
-        <Framed display="frame_gold" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
+        <PictureFrame display="frame_gold" shape={EMPTY_FRAME} room={EMPTY_FRAME} />
         <Text variant="title" centred style={{ maxWidth: 260 }}>
           {t('museum.empty')}
         </Text>

@@ -13,13 +13,13 @@ export const PER_ROW = 2;
 const WEEKS_CHARTED = 8;
 const STARTS = { week: startOfISOWeek, month: startOfMonth, year: startOfYear };
 
-export const startOf = (period: Period) =>
+export const getPeriodStart = (period: Period) =>
   period === 'all' ? '' : STARTS[period](new Date()).toISOString();
 
 export type WallRow = { startsMonth: boolean; artworks: Artwork[] };
 
 /** Rows for the wall, in the order given. Each month starts a new row. */
-export function wallRowsOf(artworks: Artwork[]): WallRow[] {
+export function groupIntoRows(artworks: Artwork[]): WallRow[] {
   const rows: WallRow[] = [];
   for (const artwork of artworks) {
     const last: WallRow | undefined = rows[rows.length - 1];
@@ -32,7 +32,7 @@ export function wallRowsOf(artworks: Artwork[]): WallRow[] {
 }
 
 /** How many drawings were hung in each of the last weeks, ending with this one. */
-export function drawingsByWeek(db: Database): number[] {
+export function countDrawingsByWeek(db: Database): number[] {
   const thisWeek = startOfISOWeek(new Date());
   const since = Array.from({ length: WEEKS_CHARTED }, (_, weeksAgo) =>
     countArtworks(db, subWeeks(thisWeek, weeksAgo).toISOString()),

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { CRAYONS, PAPER } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useTheme } from '../../hooks/useTheme';
 
 const DUCK = {
@@ -17,7 +17,7 @@ const DUCK = {
 export function PhotoHint() {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { width } = useColumn();
+  const { width } = useContentSize();
   return (
     <View style={[layout.share, layout.centred, layout.stack]}>
       <Svg

@@ -9,7 +9,7 @@ import { Header } from '../../components/Header';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Viewfinder } from '../../components/Viewfinder';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePermission } from '../../hooks/usePermission';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { Photo } from '../../services/photo';
 import { CoachNotice } from '../coach/CoachNotice';
 import { useCoach } from '../coach/useCoach';
-import { takeFor } from '../guide/take';
+import { requestGuide } from '../guide/requestGuide';
 import { PhotoHint } from './PhotoHint';
 import { ShownPhoto } from './ShownPhoto';
 
@@ -38,11 +38,11 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
     if (!photo) return;
     setIsAiming(false);
     setShown(photo);
-    coach.request(takeFor({ photo, level, language }), take =>
+    coach.request(requestGuide({ photo, level, language }), take =>
       navigation.replace('GuidePreview', take),
     );
   }
-  const [pick] = useOneAtATime(() =>
+  const [pick] = useAsyncAction(() =>
     photos.pickFromLibrary().then(show, () => toast('pickFailed')),
   );
 
@@ -66,7 +66,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
       <Body>
         <CoachNotice coach={coach} during="idea" />
         {!isLooking && <PermissionNotice name="camera" />}
-        {shown && (isLooking || coach.trouble) ? (
+        {shown && (isLooking || coach.error) ? (
           <ShownPhoto photo={shown} isLooking={isLooking} />
         ) : (
           <PhotoHint />

@@ -7,9 +7,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Fitted } from '../../components/Fitted';
+import { AspectFitBox } from '../../components/AspectFitBox';
 import { CRAYONS, PAPER, RADIUS } from '../../constants/theme';
-import { dataUriOf, type Photo } from '../../services/photo';
+import { toDataUri, type Photo } from '../../services/photo';
 import { CoachBubble } from '../coach/CoachBubble';
 
 const SWEEP_MS = 1400;
@@ -18,18 +18,18 @@ export function ShownPhoto({ photo, isLooking }: { photo: Photo; isLooking: bool
   const { t } = useTranslation();
   return (
     <>
-      <Fitted shape={photo} style={styles.room}>
+      <AspectFitBox shape={photo} style={styles.room}>
         {size => (
           <>
             <Image
               aria-label={t('photo.yours')}
-              source={{ uri: dataUriOf(photo.base64) }}
+              source={{ uri: toDataUri(photo.base64) }}
               style={[size, styles.photo]}
             />
             {isLooking && <Sweep height={size.height} label={t('photo.looking')} />}
           </>
         )}
-      </Fitted>
+      </AspectFitBox>
       {isLooking && <CoachBubble mood="thinking" text={t('photo.looking')} />}
     </>
   );

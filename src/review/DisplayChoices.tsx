@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
 import { DISPLAYS, type Display } from '../../services/storage/artworks';
-import { Framed } from '../museum/Framed';
+import { PictureFrame } from '../museum/PictureFrame';
 
 const SAMPLE = { width: 56, height: 48 };
 
@@ -25,7 +25,7 @@ export function DisplayChoices({ chosen, onChoose, ...picture }: Props) {
           style={styles.choice}
         >
           <View style={[layout.centred, SAMPLE]}>
-            <Framed {...picture} display={display} room={SAMPLE} />
+            <PictureFrame {...picture} display={display} room={SAMPLE} />
           </View>
           <Text variant="caption" centred>
             {t(`review.${display}`)}

@@ -6,7 +6,7 @@ import { Viewfinder } from '../../components/Viewfinder';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Photo } from '../../services/photo';
 import { useSession } from '../session/useSession';
-import { Framing } from './Framing';
+import { ArtworkEditor } from './ArtworkEditor';
 
 const SHEET_OF_PAPER = { width: 210, height: 297 };
 
@@ -23,7 +23,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
 
   if (photo)
     return (
-      <Framing session={session} guide={guide} photo={photo} onRetake={() => setPhoto(undefined)} />
+      <ArtworkEditor
+        session={session}
+        guide={guide}
+        photo={photo}
+        onRetake={() => setPhoto(undefined)}
+      />
     );
   return (
     <CameraGate

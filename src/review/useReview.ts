@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { youngerLevel } from '../../common/levels';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLearnerLevel } from '../../hooks/useLearnerLevel';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -11,16 +11,17 @@ import type { ScreenCoach } from '../coach/useCoach';
 /** Shows the photo to the coach. Until a scan comes back, the picture is the photo itself. */
 export function useReview(photo: Photo, guide: GuideRecord, coach: ScreenCoach) {
   const { photos } = useServices();
-  const { level, language } = useProfile();
+  const { language } = useProfile();
+  const level = useLearnerLevel(guide.level);
   const toast = useToast();
   const [picture, setPicture] = useState(photo);
   const [verdict, setVerdict] = useState<{ feedback: string; seesDrawing: boolean }>();
 
   const review = useEffectEvent(() => {
-    if (verdict || !coach.isAttended) return;
+    if (verdict || !coach.isScreenActive) return;
     const request = {
       imageBase64: picture.base64,
-      level: youngerLevel(level, guide.level),
+      level,
       language,
       guide: { title: guide.title, steps: guide.steps },
     };
@@ -37,9 +38,9 @@ export function useReview(photo: Photo, guide: GuideRecord, coach: ScreenCoach) 
     );
   });
   // Also when the network, the minutes or the user come back.
-  useEffect(() => review(), [coach.isAvailable, coach.isAttended]);
+  useEffect(() => review(), [coach.isAvailable, coach.isScreenActive]);
 
-  const [turn] = useOneAtATime(() =>
+  const [turn] = useAsyncAction(() =>
     photos.turnClockwise(picture).then(setPicture, () => toast('photoFailed')),
   );
   return { picture, verdict, turn };

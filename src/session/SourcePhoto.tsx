@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { BottomSheet } from '../../components/BottomSheet';
+import { Dialog } from '../../components/Dialog';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, TOUCH } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useServices } from '../../hooks/useServices';
 import type { GuideRecord } from '../../services/storage/guides';
 
@@ -12,25 +12,25 @@ import type { GuideRecord } from '../../services/storage/guides';
 export function SourcePhoto({ guide }: { guide: GuideRecord }) {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { width } = useColumn();
+  const { width } = useContentSize();
   const [isOpen, setIsOpen] = useState(false);
   if (!guide.sourcePhotoPath) return null;
 
-  const source = { uri: files.uriOf(guide.sourcePhotoPath) };
+  const source = { uri: files.getUri(guide.sourcePhotoPath) };
   return (
     <>
       <Touchable label={t('photo.yours')} onPress={() => setIsOpen(true)} style={styles.thumbnail}>
         <Image source={source} style={styles.thumbnail} />
       </Touchable>
       {isOpen && (
-        <BottomSheet title={t('photo.yours')} onClose={() => setIsOpen(false)}>
+        <Dialog title={t('photo.yours')} onClose={() => setIsOpen(false)}>
           <Image
             aria-label={t('photo.yours')}
             source={source}
             resizeMode="contain"
             style={{ width, height: width }}
           />
-        </BottomSheet>
+        </Dialog>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { LIMITS, type CoachReply } from '../../common/api';
-import { youngerLevel } from '../../common/levels';
+import { useLearnerLevel } from '../../hooks/useLearnerLevel';
 import { useProfile } from '../../hooks/useProfile';
 import { useSave } from '../../hooks/useSave';
 import type { GuideRecord } from '../../services/storage/guides';
@@ -18,6 +18,7 @@ type Context = {
 /** Questions to the coach. Showing a step starts a new conversation, so "it" is never an old part. */
 export function useQuestions({ session, guide, coach, moves, showing }: Context) {
   const profile = useProfile();
+  const level = useLearnerLevel(guide.level);
   const save = useSave();
   const [conversation, setConversation] = useState({ showing, turns: [] as ChatTurn[] });
   const [isTyping, setIsTyping] = useState(false);
@@ -32,7 +33,7 @@ export function useQuestions({ session, guide, coach, moves, showing }: Context)
     const question = {
       sessionId: session.id,
       text,
-      level: youngerLevel(profile.level, guide.level),
+      level,
       language: profile.language,
       guide: { title: guide.title, steps: guide.steps },
       step: session.currentStep,

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSave } from '../../hooks/useSave';
-import { useStorage } from '../../hooks/useStored';
+import { useStorage } from '../../hooks/useDbQuery';
 import { readGuide } from '../../services/storage/guides';
 import { readSession, updateSession, type Session } from '../../services/storage/sessions';
 

@@ -4,17 +4,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../common/languages';
-import { BottomSheet } from '../../components/BottomSheet';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Header } from '../../components/Header';
 import { LanguageChoices } from '../../components/LanguageChoices';
-import { LevelPills } from '../../components/LevelPills';
+import { LevelTabs } from '../../components/LevelTabs';
 import { Menu, MenuRow } from '../../components/Menu';
 import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useSave } from '../../hooks/useSave';
-import { useStorage } from '../../hooks/useStored';
+import { useStorage } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { version } from '../../package.json';
 import { GrownUpLinks } from '../grownUp/GrownUpLinks';
@@ -50,7 +50,7 @@ export function SettingsScreen() {
         <Text variant="label" role="heading">
           {t('settings.level')}
         </Text>
-        <LevelPills chosen={profile.level} onChoose={level => updateProfile({ level })} />
+        <LevelTabs chosen={profile.level} onChoose={level => updateProfile({ level })} />
         <VoiceSpeed />
         <Text variant="label" role="heading">
           {t('grownUp.title')}
@@ -70,15 +70,15 @@ export function SettingsScreen() {
       </Body>
 
       {sheet === 'language' && (
-        <BottomSheet title={t('settings.language')} onClose={closeSheet}>
+        <Dialog title={t('settings.language')} onClose={closeSheet}>
           <LanguageChoices
             chosen={profile.language}
             onChoose={language => updateProfile({ language }).then(closeSheet)}
           />
-        </BottomSheet>
+        </Dialog>
       )}
       {sheet === 'erase' && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={t('settings.eraseQuestion')}
           text={t('settings.eraseText')}
           confirmLabel={t('settings.eraseConfirm')}

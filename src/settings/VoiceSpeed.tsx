@@ -37,7 +37,7 @@ export function VoiceSpeed() {
           onPress={() => coach.say(t('settings.sample'))}
         />
       </Card>
-      {coach.trouble && <CoachNotice coach={coach} during="idea" />}
+      {coach.error && <CoachNotice coach={coach} during="idea" />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { ChoiceCard } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { LessonPicture } from '../inspiration/LessonPicture';
 import { LESSONS } from '../inspiration/lessons';
 
@@ -22,7 +22,7 @@ export function LevelChoices({
   onChoose(level: Level): void;
 }) {
   const { t } = useTranslation();
-  const { isShort } = useColumn();
+  const { isShort } = useContentSize();
   return (
     <View role="radiogroup" style={styles.choices}>
       {EXAMPLES.map(lesson => {

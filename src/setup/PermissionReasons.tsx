@@ -3,7 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { IconBadge } from '../../components/IconBadge';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -18,7 +18,7 @@ export function PermissionReasons() {
   const { t } = useTranslation();
   return REASONS.map(({ name, ...badge }) => (
     <Card key={name} style={layout.columns}>
-      <Badge {...badge} />
+      <IconBadge {...badge} />
       <View style={layout.fill}>
         <Text variant="label">{t(`setup.${name}.title`)}</Text>
         <Text variant="small" hint>

@@ -7,11 +7,11 @@ import { LanguageChoices } from '../../components/LanguageChoices';
 import { layout } from '../../components/layout';
 import { Mascot } from '../../components/Mascot';
 import { Body, Footer, Screen } from '../../components/Screen';
-import { StepBars } from '../../components/StepBars';
+import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { LevelChoices } from './LevelChoices';
@@ -30,7 +30,7 @@ export function SetupScreen() {
   useBackButton(goBack);
   useAnnouncement(t(`setup.${page}.title`));
 
-  const [finish, isFinishing] = useOneAtATime(async () => {
+  const [finish, isFinishing] = useAsyncAction(async () => {
     // The phone shows one prompt at a time. However each ends, Home offers a way on.
     await Promise.allSettled([permissions.request('microphone')]);
     await Promise.allSettled([permissions.request('camera')]);
@@ -41,7 +41,7 @@ export function SetupScreen() {
     <Screen>
       <Header
         leading={goBack ? <BackButton onPress={goBack} /> : null}
-        title={<StepBars step={index} steps={PAGES.length} />}
+        title={<StepProgress step={index} steps={PAGES.length} />}
       />
       <Body key={page}>
         <View style={layout.row}>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components/layout';
 import { Toast } from '../../components/Toast';
 import { SPACE } from '../../constants/theme';
-import { useFleeting } from '../../hooks/useFleeting';
+import { useTimedValue } from '../../hooks/useTimedValue';
 import { FloatingLayerContext } from '../../hooks/useFloatingLayer';
 import { AlwaysDarkContext, useTheme } from '../../hooks/useTheme';
 import { ToastContext, type ToastKey } from '../../hooks/useToast';
@@ -20,7 +20,7 @@ export function FloatingLayer({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [toast, showToast] = useFleeting<ToastKey>(TOAST_MS);
+  const [toast, showToast] = useTimedValue<ToastKey>(TOAST_MS);
   const [isDarkened, darken] = useHold();
   const [isCovered, cover] = useHold();
   const layer = useMemo(() => ({ darken, cover }), [darken, cover]);
@@ -38,7 +38,7 @@ export function FloatingLayer({ children }: { children: ReactNode }) {
           {toast && (
             <View
               style={[
-                layout.veil,
+                layout.overlay,
                 {
                   marginHorizontal: SPACE.l,
                   justifyContent: 'flex-end',

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { preferredLanguage } from '../../common/languages';
+import { pickLanguage } from '../../common/languages';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
-import { StorageContext } from '../../hooks/useStored';
+import { StorageContext } from '../../hooks/useDbQuery';
 import type { Database } from '../../services/storage/Database';
 import { openDatabase, orderErase } from '../../services/storage/openDatabase';
-import { Localised } from './Localised';
+import { LanguageProvider } from './LanguageProvider';
 import { RecoveryScreen } from './RecoveryScreen';
 
 export function StorageProvider({ children }: { children: ReactNode }) {
@@ -39,8 +39,8 @@ export function StorageProvider({ children }: { children: ReactNode }) {
   if (storage) return <StorageContext value={storage}>{children}</StorageContext>;
   if (db === 'opening') return <Screen />;
   return (
-    <Localised language={preferredLanguage(services.phone.languageTags)}>
+    <LanguageProvider language={pickLanguage(services.phone.languageTags)}>
       <RecoveryScreen cause="storage" resetErrorBoundary={() => setDb('opening')} />
-    </Localised>
+    </LanguageProvider>
   );
 }

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, distance, type Point, type Size } from '../../common/geometry';
 import type { Quad } from '../../common/paper/quad';
-import { Fingers } from '../../components/Fingers';
+import { MultiTouchArea } from '../../components/MultiTouchArea';
 import { CAMERA_FRAME } from '../../services/camera';
 import { SheetOutline } from './SheetOutline';
 
@@ -36,7 +36,7 @@ export function CornerHandles({
 
   const gesture = useMemo(
     () => ({
-      onGrip: (fingers: Point[]) => {
+      onTouchesChange: (fingers: Point[]) => {
         'worklet';
         if (fingers.length > 0) start.set({ corners: current.get(), finger: fingers[0] });
       },
@@ -52,7 +52,7 @@ export function CornerHandles({
   return (
     <>
       <SheetOutline corners={corners} frame={frame} hasHandles />
-      <Fingers testID="corners" label={t('trace.corners')} unit={frame.width} {...gesture} />
+      <MultiTouchArea testID="corners" label={t('trace.corners')} unit={frame.width} {...gesture} />
     </>
   );
 }

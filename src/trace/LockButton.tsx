@@ -3,7 +3,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
-import { whenActivated } from '../../components/Touchable';
+import { makeActivateProps } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import type { Trace } from './useTrace';
 
@@ -32,7 +32,7 @@ export function LockButton({ trace: { overlay, paper, showHint } }: { trace: Tra
       // Set when unlocked too, or lifting the finger that unlocked would count as a tap.
       onLongPress={toggle}
       delayLongPress={UNLOCK_HOLD_MS}
-      {...whenActivated(toggle)}
+      {...makeActivateProps(toggle)}
       style={layout.share}
     />
   );

@@ -1,7 +1,7 @@
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { Paper } from '../../components/Paper';
+import { PaperCard } from '../../components/PaperCard';
 import { CRAYONS, FRAMES, PAPER } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 
 const BOOKS = [
   { x: 38, colour: CRAYONS.purple },
@@ -13,9 +13,9 @@ const BOOKS = [
 
 /** A phone on a stack of books, looking down at a taped sheet. */
 export function SetUpPicture() {
-  const { isShort } = useColumn();
+  const { isShort } = useContentSize();
   return (
-    <Paper aria-hidden style={{ backgroundColor: PAPER.tints[0] }}>
+    <PaperCard aria-hidden style={{ backgroundColor: PAPER.tints[0] }}>
       <Svg width="100%" height={isShort ? 130 : 190} viewBox="0 0 320 180">
         <Rect x={-200} y={108} width={720} height={80} fill={FRAMES.frame_wood[1]} />
         <Path d="M160 118 H262 L288 166 H146 Z" fill={PAPER.white} />
@@ -41,6 +41,6 @@ export function SetUpPicture() {
         <Rect x={188} y={33} width={16} height={7} rx={2} fill={PAPER.earlierInk} />
         <Rect x={62} y={25} width={150} height={11} rx={5} fill={PAPER.ink} />
       </Svg>
-    </Paper>
+    </PaperCard>
   );
 }

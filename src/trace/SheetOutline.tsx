@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { scaled, type Size } from '../../common/geometry';
+import { scalePoint, type Size } from '../../common/geometry';
 import type { Quad } from '../../common/paper/quad';
 import { toPath } from '../../common/path';
 import { layout } from '../../components/layout';
@@ -21,9 +21,9 @@ export function SheetOutline({
 }) {
   const theme = useTheme();
   const colour = canBeSheet(corners) ? CRAYONS.green : theme.danger;
-  const points = corners.map(corner => scaled(corner, frame.width));
+  const points = corners.map(corner => scalePoint(corner, frame.width));
   return (
-    <View style={layout.veil}>
+    <View style={layout.overlay}>
       <Svg {...frame}>
         <Path
           testID="sheet outline"

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { SourcePhoto } from '../session/SourcePhoto';
 import type { Trace } from './useTrace';
 
 /** On a short screen the camera leaves room at its side, so there the buttons keep off the paper. */
 export function StageButtons({ trace: { drawing, overlay, camera, paper } }: { trace: Trace }) {
   const { t } = useTranslation();
-  const { isShort } = useColumn();
+  const { isShort } = useContentSize();
   const shape = isShort ? 'round' : 'pill';
   // A first fit would move a locked guide. Lining up again only puts it back.
   const canFind = overlay.sheet !== null || !overlay.locked;

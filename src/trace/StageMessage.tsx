@@ -23,10 +23,8 @@ export function StageMessage({ trace: { drawing, paper, hint } }: { trace: Trace
     return <Notice icon={ScanSearch} text={t('trace.noSheet')} actions={actions} />;
   }
 
-  if (coach.isAvailable && coach.trouble) {
-    return (
-      <CoachNotice coach={coach} during="drawing" moreActions={[closing(coach.forgetTrouble)]} />
-    );
+  if (coach.isAvailable && coach.error) {
+    return <CoachNotice coach={coach} during="drawing" moreActions={[closing(coach.clearError)]} />;
   }
 
   const lack = coach.isOnline ? (coach.hasMinutes ? 'microphone' : 'minutes') : 'network';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
-import { StepBars } from '../../components/StepBars';
+import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
 import { MinutesPill } from '../minutes/MinutesPill';
 import type { Trace } from './useTrace';
@@ -16,7 +16,7 @@ export function TraceHeader({ trace: { drawing, setOpenSheet } }: { trace: Trace
       <Text variant="caption" role="heading" centred numberOfLines={1} adjustsFontSizeToFit>
         {drawing.stepLabel}
       </Text>
-      <StepBars step={drawing.index} steps={drawing.guide.steps.length} />
+      <StepProgress step={drawing.index} steps={drawing.guide.steps.length} />
       <View style={layout.centred}>
         <MinutesPill isBare />
       </View>

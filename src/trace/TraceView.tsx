@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { CameraGate } from '../../components/CameraGate';
 import { CameraScreen } from '../../components/CameraScreen';
 import type { Drawing } from '../session/useDrawing';
-import { HelpSheet } from './HelpSheet';
+import { HelpDialog } from './HelpDialog';
 import { Stage } from './Stage';
-import { ToolsSheet } from './ToolsSheet';
+import { ToolsDialog } from './ToolsDialog';
 import { TraceHeader } from './TraceHeader';
 import { TracePanel } from './TracePanel';
 import { useTrace } from './useTrace';
@@ -35,8 +35,8 @@ function Tracing({ drawing }: { drawing: Drawing }) {
       <TraceHeader trace={trace} />
       <Stage trace={trace} />
       <TracePanel trace={trace} />
-      {trace.openSheet === 'tools' && <ToolsSheet trace={trace} />}
-      {trace.openSheet === 'help' && <HelpSheet trace={trace} />}
+      {trace.openSheet === 'tools' && <ToolsDialog trace={trace} />}
+      {trace.openSheet === 'help' && <HelpDialog trace={trace} />}
     </CameraScreen>
   );
 }

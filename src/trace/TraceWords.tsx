@@ -5,7 +5,7 @@ import { Mascot } from '../../components/Mascot';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE, TOUCH } from '../../constants/theme';
-import { useColumn } from '../../hooks/useColumn';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useCoachWords } from '../session/useCoachWords';
 import type { Drawing } from '../session/useDrawing';
 
@@ -14,7 +14,7 @@ export function TraceWords({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
   const { guide, step, coach, showing } = drawing;
   const words = useCoachWords(drawing);
-  const variant = useColumn().isNarrow ? 'small' : 'body';
+  const variant = useContentSize().isNarrow ? 'small' : 'body';
   return (
     <View style={[layout.fill, styles.row]}>
       <Touchable

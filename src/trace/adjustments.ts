@@ -1,6 +1,6 @@
 import { project } from '../../common/paper/homography';
 import type { Placement } from '../../services/storage/overlays';
-import { placementAfter, withinLimits, type Surface } from './placement';
+import { applyGesture, withinLimits, type Surface } from './placement';
 
 export type Adjustment = (placement: Placement, surface: Surface) => Placement;
 
@@ -14,7 +14,7 @@ const nudge =
   (across: number, down: number): Adjustment =>
   (placement, surface) => {
     const from = project(surface.toFrame, placement);
-    return placementAfter(
+    return applyGesture(
       placement,
       [from],
       [{ x: from.x + across * NUDGE, y: from.y + down * NUDGE }],

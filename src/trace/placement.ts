@@ -1,9 +1,9 @@
 import {
-  directionOf,
-  between,
+  getDirection,
+  interpolatePoint,
   clamp,
   distance,
-  scaled,
+  scalePoint,
   type Point,
   type Size,
 } from '../../common/geometry';
@@ -31,7 +31,7 @@ export const FIRST_PLACEMENT: Placement = {
 /** Fingers nearer than this are one touch, and say nothing about size or turn. */
 const LEAST_SPREAD = 1e-4;
 
-export function surfaceOf(sheet: Sheet | null): Surface {
+export function createSurface(sheet: Sheet | null): Surface {
   const { width, height } = sheet ?? CAMERA_FRAME;
   const flat = rectangle(width, height);
   return { width, height, toFrame: homographyBetween(flat, sheet?.corners ?? flat) };
@@ -60,15 +60,15 @@ function reach(origin: Point, offset: Point, angle: number, factor: number): Poi
 }
 
 /** The first two fingers on the surface, as their midpoint, spread and direction. */
-function gripOf(fingers: Point[], surface: Surface) {
+function measureTouches(fingers: Point[], surface: Surface) {
   'worklet';
   const toSurface = invert(surface.toFrame);
   const first = project(toSurface, fingers[0]);
   const second = project(toSurface, fingers[1] ?? fingers[0]);
   return {
-    middle: between(first, second, 0.5),
+    middle: interpolatePoint(first, second, 0.5),
     spread: distance(first, second),
-    angle: directionOf(first, second),
+    angle: getDirection(first, second),
   };
 }
 
@@ -76,15 +76,15 @@ function gripOf(fingers: Point[], surface: Surface) {
  * Drag, pinch and turn as one gesture: the placement that keeps under the fingers whatever was
  * under them at the start. Fingers are in the camera frame's units.
  */
-export function placementAfter(
+export function applyGesture(
   start: Placement,
   from: Point[],
   to: Point[],
   surface: Surface,
 ): Placement {
   'worklet';
-  const before = gripOf(from, surface);
-  const now = gripOf(to, surface);
+  const before = measureTouches(from, surface);
+  const now = measureTouches(to, surface);
   const isPinch = before.spread > LEAST_SPREAD && now.spread > LEAST_SPREAD;
   const turn = isPinch ? now.angle - before.angle : 0;
   const scale = isPinch
@@ -97,7 +97,11 @@ export function placementAfter(
 }
 
 /** The map from the guide's canvas to a view of the camera frame that is `viewWidth` wide. */
-export function viewOf(placement: Placement, surface: Surface, viewWidth: number): Homography {
+export function createViewTransform(
+  placement: Placement,
+  surface: Surface,
+  viewWidth: number,
+): Homography {
   'worklet';
   // A patch at the centre fixes the whole map, and always lies in front of the lens.
   const patch = rectangle(CANVAS / 20, CANVAS / 20);
@@ -108,7 +112,7 @@ export function viewOf(placement: Placement, surface: Surface, viewWidth: number
       surface.toFrame,
       reach(placement, offset, placement.rotation, placement.scale / CANVAS),
     );
-    return scaled(inFrame, viewWidth);
+    return scalePoint(inFrame, viewWidth);
   });
   return homographyBetween(onCanvas, inView);
 }

@@ -1,17 +1,17 @@
 import { distance } from '../../common/geometry';
 import { homographyBetween, project } from '../../common/paper/homography';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { sheetCornersIn } from '../../dev/preview/desk';
-import { surfaceOf, viewOf } from './placement';
-import { canBeSheet, placementOn, sheetAt, sheetMovedTo } from './sheet';
+import { getSheetCorners } from '../../dev/preview/desk';
+import { createSurface, createViewTransform } from './placement';
+import { canBeSheet, fitToSheet, createSheet, sheetMovedTo } from './sheet';
 
-const TILTED = sheetCornersIn('tilted');
+const TILTED = getSheetCorners('tilted');
 
 test('a fitted circle is round and centred on a tilted sheet, inside its margin', () => {
-  const sheet = sheetAt(TILTED, 'GB');
-  const view = viewOf(
-    placementOn(sheet, { x: 100, y: 300, width: 400, height: 400 }),
-    surfaceOf(sheet),
+  const sheet = createSheet(TILTED, 'GB');
+  const view = createViewTransform(
+    fitToSheet(sheet, { x: 100, y: 300, width: 400, height: 400 }),
+    createSurface(sheet),
     1,
   );
   const toMillimetres = homographyBetween(TILTED, rectangle(210, 297));
@@ -27,17 +27,17 @@ test.each([
   ['DE', 297 / 210],
   ['US', 11 / 8.5],
 ])('takes the paper size of the region %s', (region, height) => {
-  expect(sheetAt(TILTED, region)).toMatchObject({ width: 1, height });
+  expect(createSheet(TILTED, region)).toMatchObject({ width: 1, height });
 });
 
 test('a sheet that lies sideways is wider than tall', () => {
   const sideways = mapQuad(rectangle(0.85, 0.6), ({ x, y }) => ({ x: x + 0.07, y: y + 0.35 }));
-  expect(sheetAt(sideways, 'GB')).toMatchObject({ width: 297 / 210, height: 1 });
+  expect(createSheet(sideways, 'GB')).toMatchObject({ width: 297 / 210, height: 1 });
 });
 
 test('a moved sheet keeps its top, whichever corner is found first', () => {
-  const [a, b, c, d] = sheetCornersIn('bumped');
-  expect(sheetMovedTo([c, d, a, b], sheetAt(TILTED, 'GB')).corners).toEqual([a, b, c, d]);
+  const [a, b, c, d] = getSheetCorners('bumped');
+  expect(sheetMovedTo([c, d, a, b], createSheet(TILTED, 'GB')).corners).toEqual([a, b, c, d]);
 });
 
 test('a tilted outline can be a sheet', () => {

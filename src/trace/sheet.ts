@@ -1,15 +1,15 @@
-import { directionOf, centreOf, type Box } from '../../common/geometry';
+import { getDirection, getCentre, type Box } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import { homographyBetween, project } from '../../common/paper/homography';
 import {
-  areaOf,
-  fromTopLeft,
+  measureQuadArea,
+  orderFromTopLeft,
   isClockwiseConvex,
   mapQuad,
   rectangle,
   type Quad,
 } from '../../common/paper/quad';
-import { sheetAspect } from '../../common/paper/sheetAspect';
+import { measureSheetAspect } from '../../common/paper/sheetAspect';
 import { CAMERA_FRAME } from '../../services/camera';
 import type { Placement, Sheet } from '../../services/storage/overlays';
 import { SCALE } from './placement';
@@ -36,11 +36,11 @@ const LONG_SIDE = { a4: 297 / 210, letter: 11 / 8.5 };
 const MARGIN = 0.08;
 const LEAST_AREA = 0.02;
 
-const liesSideways = (corners: Quad) => sheetAspect(corners, CAMERA_FRAME) > 1;
+const liesSideways = (corners: Quad) => measureSheetAspect(corners, CAMERA_FRAME) > 1;
 
 /** The region's usual paper, whichever way up fits the outline. */
-export function sheetAt(outline: Quad, region: string): Sheet {
-  const corners = fromTopLeft(outline);
+export function createSheet(outline: Quad, region: string): Sheet {
+  const corners = orderFromTopLeft(outline);
   const long = LETTER_REGIONS.includes(region) ? LONG_SIDE.letter : LONG_SIDE.a4;
   return liesSideways(corners)
     ? { corners, width: long, height: 1 }
@@ -49,7 +49,7 @@ export function sheetAt(outline: Quad, region: string): Sheet {
 
 /** The same sheet at a new outline, turned as little as it can be from where it last lay. */
 export function sheetMovedTo(outline: Quad, last: Sheet): Sheet {
-  const slantOf = ([from, to]: Quad) => directionOf(from, to);
+  const slantOf = ([from, to]: Quad) => getDirection(from, to);
   const likenessOf = (corners: Quad) =>
     Math.cos(slantOf(corners) - slantOf(last.corners)) +
     // A long side cannot have become a short one, however far the sheet has turned.
@@ -67,13 +67,13 @@ export function sheetMovedTo(outline: Quad, last: Sheet): Sheet {
 }
 
 /** Upright and centred, as large as the margin allows. `picture` is in canvas units. */
-export function placementOn(sheet: Sheet, picture: Box): Placement {
+export function fitToSheet(sheet: Sheet, picture: Box): Placement {
   const perUnit = Math.min(
     (sheet.width - 2 * MARGIN) / picture.width,
     (sheet.height - 2 * MARGIN) / picture.height,
     SCALE.max / CANVAS,
   );
-  const centre = centreOf(picture);
+  const centre = getCentre(picture);
   return {
     x: sheet.width / 2 + (CANVAS / 2 - centre.x) * perUnit,
     y: sheet.height / 2 + (CANVAS / 2 - centre.y) * perUnit,
@@ -85,7 +85,7 @@ export function placementOn(sheet: Sheet, picture: Box): Placement {
 
 /** Refuses crossed corners, a speck, and a slant so steep that the desk's horizon would be in view. */
 export function canBeSheet(corners: Quad) {
-  if (!isClockwiseConvex(corners) || areaOf(corners) < LEAST_AREA) return false;
+  if (!isClockwiseConvex(corners) || measureQuadArea(corners) < LEAST_AREA) return false;
   const toSheet = homographyBetween(corners, rectangle(1, 1));
   const frame = rectangle(CAMERA_FRAME.width, CAMERA_FRAME.height);
   return isClockwiseConvex(mapQuad(frame, corner => project(toSheet, corner)));

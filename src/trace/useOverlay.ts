@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSave } from '../../hooks/useSave';
-import { useStorage } from '../../hooks/useStored';
+import { useStorage } from '../../hooks/useDbQuery';
 import type { Database } from '../../services/storage/Database';
 import { readOverlay, saveOverlay, type Overlay } from '../../services/storage/overlays';
-import { FIRST_PLACEMENT, surfaceOf } from './placement';
+import { FIRST_PLACEMENT, createSurface } from './placement';
 
 export const OPACITY = { min: 0.1, max: 0.9 };
 
@@ -26,7 +26,10 @@ export function useOverlay(sessionId: string) {
   const { db } = useStorage();
   const save = useSave();
   const [overlay, setOverlay] = useState(() => overlayOf(db, sessionId));
-  const pose = useSharedValue({ placement: overlay.placement, surface: surfaceOf(overlay.sheet) });
+  const pose = useSharedValue({
+    placement: overlay.placement,
+    surface: createSurface(overlay.sheet),
+  });
   const liveOpacity = useSharedValue(overlay.opacity);
 
   const remember = useCallback(
@@ -39,7 +42,7 @@ export function useOverlay(sessionId: string) {
     const { placement, surface } = pose.get();
     pose.set({
       placement: changes.placement ?? placement,
-      surface: changes.sheet === undefined ? surface : surfaceOf(changes.sheet),
+      surface: changes.sheet === undefined ? surface : createSurface(changes.sheet),
     });
     setOverlay(current => ({ ...current, ...changes }));
     // A finger may still be down, with the placement not yet saved.

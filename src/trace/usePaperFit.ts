@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { boundsOf, scaled } from '../../common/geometry';
-import { finishedPictureOf, type Guide } from '../../common/guide';
+import { measureBounds, scalePoint } from '../../common/geometry';
+import { getAllStrokes, type Guide } from '../../common/guide';
 import { findSheet } from '../../common/paper/findSheet';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { pointsOf } from '../../common/path';
-import { useFleeting } from '../../hooks/useFleeting';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { parsePath } from '../../common/path';
+import { useTimedValue } from '../../hooks/useTimedValue';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import type { CameraControls } from '../../services/camera';
-import { canBeSheet, placementOn, sheetAt, sheetMovedTo } from './sheet';
+import { canBeSheet, fitToSheet, createSheet, sheetMovedTo } from './sheet';
 import type { ShowHint } from './useHints';
 import type { LiveOverlay } from './useOverlay';
 
@@ -25,7 +25,7 @@ export function usePaperFit(
   showHint: ShowHint,
 ) {
   const { phone } = useServices();
-  const [foundOutline, showOutline] = useFleeting<Quad>(OUTLINE_MS);
+  const [foundOutline, showOutline] = useTimedValue<Quad>(OUTLINE_MS);
   const [handles, setHandles] = useState<Quad>();
   const [hasMissed, setHasMissed] = useState(false);
 
@@ -33,19 +33,19 @@ export function usePaperFit(
     if (overlay.sheet) {
       overlay.change({ sheet: sheetMovedTo(outline, overlay.sheet) });
     } else {
-      const sheet = sheetAt(outline, phone.region);
-      const picture = boundsOf(finishedPictureOf(guide).flatMap(stroke => pointsOf(stroke.d)));
-      overlay.change({ sheet, placement: placementOn(sheet, picture) });
+      const sheet = createSheet(outline, phone.region);
+      const picture = measureBounds(getAllStrokes(guide).flatMap(stroke => parsePath(stroke.d)));
+      overlay.change({ sheet, placement: fitToSheet(sheet, picture) });
     }
     showOutline(outline);
   }
 
-  const [find, isFinding] = useOneAtATime(async () => {
+  const [find, isFinding] = useAsyncAction(async () => {
     showHint(undefined);
     const still = await controls?.takePixels().catch(() => undefined);
     if (!still) return showHint('stillFailed');
     const found = findSheet(still);
-    const outline = found && mapQuad(found, corner => scaled(corner, 1 / still.width));
+    const outline = found && mapQuad(found, corner => scalePoint(corner, 1 / still.width));
     const isFound = outline !== undefined && canBeSheet(outline);
     setHasMissed(!isFound);
     if (isFound) layOn(outline);

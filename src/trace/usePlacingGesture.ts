@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '../../common/geometry';
-import { FIRST_PLACEMENT, placementAfter } from './placement';
+import { FIRST_PLACEMENT, applyGesture } from './placement';
 import type { LiveOverlay } from './useOverlay';
 
 /** Moves the overlay. Each finger that lands or lifts makes a new start, so nothing jumps. */
@@ -11,7 +11,7 @@ export function usePlacingGesture({ pose, remember }: LiveOverlay) {
 
   return useMemo(
     () => ({
-      onGrip: (fingers: Point[]) => {
+      onTouchesChange: (fingers: Point[]) => {
         'worklet';
         const { placement } = pose.get();
         start.set({ placement, fingers });
@@ -22,7 +22,7 @@ export function usePlacingGesture({ pose, remember }: LiveOverlay) {
         const { surface } = pose.get();
         pose.set({
           surface,
-          placement: placementAfter(start.get().placement, start.get().fingers, fingers, surface),
+          placement: applyGesture(start.get().placement, start.get().fingers, fingers, surface),
         });
       },
     }),

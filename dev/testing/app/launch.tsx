@@ -34,12 +34,12 @@ export async function launch({ profile, seconds = 600, phone: phoneState, stored
   const server = await startFakeServer(cannedReplies());
   stopServer = server.stop;
   const client = connectBackend(server.url);
-  const speechOf = new Map<Uint8Array, SpeakRequest>();
+  const requestsByWav = new Map<Uint8Array, SpeakRequest>();
   const backend: Backend = {
     ...client,
     async speak(speech) {
       const wav = await client.speak(speech);
-      speechOf.set(wav, speech);
+      requestsByWav.set(wav, speech);
       return wav;
     },
   };
@@ -61,8 +61,8 @@ export async function launch({ profile, seconds = 600, phone: phoneState, stored
     onRender,
     rows: (table: string) =>
       phone.services.openSqlite().execute(`SELECT * FROM ${table}`) as Record<string, number>[],
-    spoken: () => phone.state.played.map(wav => speechOf.get(wav)),
-    spokenWords: () => phone.state.played.map(wav => speechOf.get(wav)?.text),
+    spoken: () => phone.state.played.map(wav => requestsByWav.get(wav)),
+    spokenWords: () => phone.state.played.map(wav => requestsByWav.get(wav)?.text),
     changePhone: (changed: Partial<PhoneState>) =>
       act(async () => {
         Object.assign(phone.state, changed);

@@ -4,12 +4,12 @@ import initSqlJs from 'sql.js';
 import type { Pixels } from '../../../common/paper/pixels';
 import type { CameraViewProps, Lens } from '../../../services/camera';
 import { bundled } from '../../../services/device/bundled';
-import { listeners } from '../../../services/listeners';
+import { createEmitter } from '../../../services/createEmitter';
 import type { PermissionName, PermissionStatus, Services } from '../../../services/Services';
-import { whenAborted } from '../../../services/whenAborted';
+import { waitForAbort } from '../../../services/waitForAbort';
 import { FakeBilling } from '../../FakeBilling';
 import { Disk } from '../../standIns/Disk';
-import { sqliteOn } from '../../standIns/sqlJs';
+import { createSqlite } from '../../standIns/sqlJs';
 
 export const PHOTO = { base64: 'cGhvdG8=', width: 768, height: 1024 };
 const BARE_DESK: Pixels = {
@@ -23,7 +23,7 @@ const BARE_DESK: Pixels = {
 export async function testPhone() {
   const disk = new Disk();
   const billing = new FakeBilling();
-  const changes = listeners();
+  const changes = createEmitter();
   const state = {
     isOnline: true,
     isAwake: false,
@@ -61,20 +61,23 @@ export async function testPhone() {
     billing,
     bundled,
     files: disk.files,
-    openSqlite: sqliteOn(disk, await initSqlJs()),
+    openSqlite: createSqlite(disk, await initSqlJs()),
     camera: { View: CameraView, useLenses: () => state.lenses },
-    microphone: { record: until => whenAborted(until).then(() => new Uint8Array([1])) },
+    microphone: { record: until => waitForAbort(until).then(() => new Uint8Array([1])) },
     speaker: {
       async play(wav, signal) {
         state.played.push(wav);
         state.playing++;
-        await Promise.race([whenAborted(AbortSignal.timeout(state.speechMs)), whenAborted(signal)]);
+        await Promise.race([
+          waitForAbort(AbortSignal.timeout(state.speechMs)),
+          waitForAbort(signal),
+        ]);
         state.playing--;
       },
     },
     network: { isOnline: () => state.isOnline, subscribe: changes.subscribe },
     permissions: {
-      statusOf: name => state.permissions[name],
+      getStatus: name => state.permissions[name],
       async request(name) {
         state.permissions[name] = state.answerToPrompts;
         changes.notify();

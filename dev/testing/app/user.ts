@@ -66,14 +66,14 @@ export async function answerGrownUpCheck({ wrongly = false } = {}) {
 /** Lands fingers on a gesture, moves them, and lifts them. */
 export async function moveFingers(gesture: string, from: Point[], to: Point[]) {
   const { onTouchesDown, onTouchesMove, onTouchesUp } = getByGestureTestId(gesture).config;
-  const eventOf = (points: Point[]) => {
+  const toTouchEvent = (points: Point[]) => {
     const touches = points.map((point, id) => ({ ...point, id }));
     return { changedTouches: touches, allTouches: touches };
   };
   await act(async () => {
-    onTouchesDown(eventOf(from));
-    onTouchesMove(eventOf(to));
-    onTouchesUp(eventOf(to));
+    onTouchesDown(toTouchEvent(from));
+    onTouchesMove(toTouchEvent(to));
+    onTouchesUp(toTouchEvent(to));
   });
 }
 

@@ -2,7 +2,13 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { CANVAS } from '../../../common/guide';
 import type { Language } from '../../../common/languages';
-import { guideOf, lessonLanguages, pictureOf, textOf, type Lesson } from './compile';
+import {
+  buildLessonGuide,
+  lessonLanguages,
+  getLessonStrokes,
+  getLessonText,
+  type Lesson,
+} from './compile';
 
 export const BUNDLE_FOLDER = join(import.meta.dirname, '../../../assets/lessons');
 
@@ -11,21 +17,21 @@ const THUMBNAIL_INK = '#222';
 /** Outlines of their true width would look frail on a small card. */
 const THUMBNAIL_BOLDNESS = 1.35;
 
-const guideFileOf = ({ id }: Lesson) => `${id}.json`;
-export const thumbnailFileOf = ({ id }: Lesson) => `${id}.png`;
+const getGuideFileName = ({ id }: Lesson) => `${id}.json`;
+export const getThumbnailFileName = ({ id }: Lesson) => `${id}.png`;
 
 /** Every file of the bundle but the thumbnails, by name. */
-export const textFilesOf = (lessons: Lesson[]): Record<string, string> => ({
-  ...Object.fromEntries(lessons.map(lesson => [guideFileOf(lesson), guideJsonOf(lesson)])),
-  'catalogue.json': `${JSON.stringify(lessons.map(catalogueEntryOf), null, 2)}\n`,
+export const buildTextFiles = (lessons: Lesson[]): Record<string, string> => ({
+  ...Object.fromEntries(lessons.map(lesson => [getGuideFileName(lesson), serialiseGuide(lesson)])),
+  'catalogue.json': `${JSON.stringify(lessons.map(buildCatalogueEntry), null, 2)}\n`,
   'files.ts': [
     '// Written by `npm run lessons`. Metro bundles only the files that a `require` names in full.',
     'export const guideFiles: Record<string, () => unknown> = {',
-    ...lessons.map(guideFileOf).map(file => `  '${file}': () => require('./${file}'),`),
+    ...lessons.map(getGuideFileName).map(file => `  '${file}': () => require('./${file}'),`),
     '};',
     '',
     'export const thumbnailFiles: Record<string, number> = {',
-    ...lessons.map(thumbnailFileOf).map(file => `  '${file}': require('./${file}'),`),
+    ...lessons.map(getThumbnailFileName).map(file => `  '${file}': require('./${file}'),`),
     '};',
     '',
   ].join('\n'),
@@ -34,31 +40,31 @@ export const textFilesOf = (lessons: Lesson[]): Record<string, string> => ({
 const inEachLanguage = (textIn: (language: Language) => string) =>
   Object.fromEntries(lessonLanguages.map(language => [language, textIn(language)]));
 
-function guideJsonOf(lesson: Lesson) {
+function serialiseGuide(lesson: Lesson) {
   const guides = Object.fromEntries(
-    lessonLanguages.map(language => [language, guideOf(lesson, language)]),
+    lessonLanguages.map(language => [language, buildLessonGuide(lesson, language)]),
   );
   const steps = guides.en.steps.map(({ newStrokeFrom }, index) => ({
     newStrokeFrom,
     instruction: inEachLanguage(language => guides[language].steps[index].instruction),
   }));
-  return `${JSON.stringify({ strokes: pictureOf(lesson), steps })}\n`;
+  return `${JSON.stringify({ strokes: getLessonStrokes(lesson), steps })}\n`;
 }
 
-const catalogueEntryOf = (lesson: Lesson) => ({
+const buildCatalogueEntry = (lesson: Lesson) => ({
   id: lesson.id,
   level: lesson.level,
   order: lesson.order,
-  title: inEachLanguage(language => textOf(lesson, language).title),
-  skill: inEachLanguage(language => textOf(lesson, language).skill),
+  title: inEachLanguage(language => getLessonText(lesson, language).title),
+  skill: inEachLanguage(language => getLessonText(lesson, language).skill),
   stepCount: lesson.stages.length,
-  thumbUrl: thumbnailFileOf(lesson),
-  guideJsonUrl: guideFileOf(lesson),
+  thumbUrl: getThumbnailFileName(lesson),
+  guideJsonUrl: getGuideFileName(lesson),
 });
 
 /** The finished picture without its construction lines, as a PNG with no background. */
-export function thumbnailOf(lesson: Lesson) {
-  const paths = pictureOf(lesson)
+export function renderThumbnail(lesson: Lesson) {
+  const paths = getLessonStrokes(lesson)
     .filter(stroke => stroke.role !== 'construction')
     .map(({ d, width, role }) => {
       const boldness = role === 'shade' ? 1 : THUMBNAIL_BOLDNESS;

@@ -12,14 +12,14 @@ const XML_FOLDERS = {
 const XML_FILE = /\.(xml|plist|storyboard|xcprivacy|xcscheme)$/;
 const PERMISSION_KEY = /NS\w+UsageDescription/g;
 
-const textOf = (file: string) => readFileSync(file, 'utf8');
-const filesIn = (folder: string) =>
+const readText = (file: string) => readFileSync(file, 'utf8');
+const listFiles = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file => join(folder, file));
 
 export function xmlProblems(platform: Platform) {
-  const files = XML_FOLDERS[platform].flatMap(filesIn).filter(file => XML_FILE.test(file));
+  const files = XML_FOLDERS[platform].flatMap(listFiles).filter(file => XML_FILE.test(file));
   return files.flatMap(file => {
-    const verdict = XMLValidator.validate(textOf(file));
+    const verdict = XMLValidator.validate(readText(file));
     return verdict === true ? [] : [`${file}:${verdict.err.line} ${verdict.err.msg}`];
   });
 }
@@ -40,15 +40,15 @@ function filesInXcodeProject() {
 }
 
 function promptProblems(file: string) {
-  const keys = textOf('ios/Linnet/Info.plist').match(PERMISSION_KEY) ?? [];
+  const keys = readText('ios/Linnet/Info.plist').match(PERMISSION_KEY) ?? [];
   return keys
-    .filter(key => !new RegExp(`^"${key}" = "[^"]+";$`, 'm').test(textOf(file)))
+    .filter(key => !new RegExp(`^"${key}" = "[^"]+";$`, 'm').test(readText(file)))
     .map(key => `${file} has no well-formed ${key}`);
 }
 
 export function xcodeProblems() {
   const named = filesInXcodeProject();
-  const fonts = filesIn('assets/fonts').filter(file => file.endsWith('.ttf'));
+  const fonts = listFiles('assets/fonts').filter(file => file.endsWith('.ttf'));
   const prompts = LANGUAGES.map(language =>
     join('ios/Linnet', `${language}.lproj/InfoPlist.strings`),
   );

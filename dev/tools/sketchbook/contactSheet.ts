@@ -6,7 +6,7 @@ export type Tile = { strokes: Stroke[]; caption: string; newStrokeFrom?: number 
 const CAPTION_HEIGHT = 230;
 const OPACITY = { construction: 0.35, line: 1, shade: 0.8 };
 
-export const tilesOfSteps = (steps: Step[]): Tile[] =>
+export const toStepTiles = (steps: Step[]): Tile[] =>
   steps.map(step => ({ ...step, caption: step.instruction }));
 
 export const inRowsOf = <T>(length: number, items: T[]) =>
@@ -21,7 +21,8 @@ export async function writeContactSheet(file: string, rows: Tile[][], pixelWidth
   const height = rows.length * rowHeight;
   const tiles = rows.flatMap((row, y) =>
     row.map(
-      (tile, x) => `<g transform="translate(${x * CANVAS} ${y * rowHeight})">${svgOf(tile)}</g>`,
+      (tile, x) =>
+        `<g transform="translate(${x * CANVAS} ${y * rowHeight})">${renderTile(tile)}</g>`,
     ),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
@@ -30,7 +31,7 @@ export async function writeContactSheet(file: string, rows: Tile[][], pixelWidth
   await sharp(Buffer.from(svg), { unlimited: true }).flatten({ background: 'white' }).toFile(file);
 }
 
-function svgOf({ strokes, caption, newStrokeFrom = Infinity }: Tile) {
+function renderTile({ strokes, caption, newStrokeFrom = Infinity }: Tile) {
   const paths = strokes.map(
     ({ d, width, role = 'line' }, index) =>
       `<path d="${d}" fill="none" stroke="${index >= newStrokeFrom ? '#e03a12' : '#222'}"

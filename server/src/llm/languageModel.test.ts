@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { CANNED_ANSWER, CANNED_GUIDE } from '../../../dev/cannedReplies';
 import { neverAnswers, startFakeServer } from '../../../dev/fakeServer';
 import { testBackend } from '../../../dev/testing/backend';
-import { readSettings } from '../settings';
+import { readConfig } from '../config';
 import { connectLanguageModel } from './languageModel';
 
 const CHAT = '/chat/completions';
@@ -14,7 +14,7 @@ beforeEach(async () => {
   vi.spyOn(console, 'warn').mockImplementation(() => {});
   model = await startFakeServer({});
   ({ post } = await testBackend({
-    languageModel: connectLanguageModel(readSettings({ LLM_URL: model.url })),
+    languageModel: connectLanguageModel(readConfig({ LLM_URL: model.url })),
     tracer: async () => ({ steps: CANNED_GUIDE.steps, jpegBase64: 'AAAA' }),
     reviewer: async () => ({ feedback: 'Bold lines!', scanBase64: 'AAAA' }),
   }));

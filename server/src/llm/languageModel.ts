@@ -1,6 +1,6 @@
 import OpenAI from 'openai';
 import * as z from 'zod';
-import type { Settings } from '../settings';
+import type { Config } from '../config';
 
 type Question<Answer> = {
   instructions: string;
@@ -17,11 +17,11 @@ export type LanguageModel = <Answer>(question: Question<Answer>) => Promise<Answ
 const MOST_TOKENS = 3000;
 
 /** A client for any server with OpenAI-style chat completions. Absent unless `LLM_URL` is set. */
-export function connectLanguageModel(settings: Settings): LanguageModel | undefined {
-  if (!settings.LLM_URL) return undefined;
+export function connectLanguageModel(config: Config): LanguageModel | undefined {
+  if (!config.LLM_URL) return undefined;
   const client = new OpenAI({
-    baseURL: settings.LLM_URL,
-    apiKey: settings.LLM_API_KEY,
+    baseURL: config.LLM_URL,
+    apiKey: config.LLM_API_KEY,
     maxRetries: 0,
     logLevel: 'off',
   });
@@ -39,7 +39,7 @@ export function connectLanguageModel(settings: Settings): LanguageModel | undefi
     try {
       const { choices } = await client.chat.completions.create(
         {
-          model: settings.LLM_MODEL,
+          model: config.LLM_MODEL,
           max_tokens: MOST_TOKENS,
           messages: [
             { role: 'system', content: instructions },

@@ -1,10 +1,8 @@
-import type { GuideRequest, ReviewRequest, SpeakRequest } from '../../../common/api';
+import { type ReviewRequest, type SpeakRequest, type PhotoRequest } from '../../../common/api';
 import type { Step } from '../../../common/guide';
 import type { Language } from '../../../common/languages';
 import type { LanguageModel } from '../llm/languageModel';
-
-export type Sound = { samples: Float32Array; sampleRate: number };
-export type PhotoRequest = GuideRequest & { imageBase64: string };
+import type { Sound } from '../speech/Sound';
 
 /** What the routes are built from. A model that is still loading, or not set, is absent. */
 export type Models = {

@@ -1,12 +1,12 @@
 import { connectLanguageModel } from '../llm/languageModel';
-import type { ReviewJobs } from '../pictures/reviewWorker';
-import type { TraceJobs } from '../pictures/traceWorker';
-import type { Settings } from '../settings';
-import type { VoiceJobs } from '../speak/worker';
-import type { RecogniserJobs } from '../transcribe/worker';
-import { folderOf } from './modelFiles';
+import type { ReviewJobs } from '../imaging/review/worker';
+import type { TraceJobs } from '../imaging/photo/worker';
+import type { Config } from '../config';
+import type { VoiceJobs } from '../speech/voiceWorker';
+import type { RecogniserJobs } from '../speech/recogniserWorker';
+import { locateModel } from '../workers/modelFiles';
 import type { Models, ReadyModels } from './Models';
-import { workerProcess } from './workerProcess';
+import { createWorker } from '../workers/createWorker';
 
 type Model<Name extends keyof Models> = NonNullable<Models[Name]>;
 
@@ -19,8 +19,8 @@ export async function startRecogniser(
   whisper: string,
   silero: string,
 ): Promise<Model<'recogniser'>> {
-  const worker = workerProcess<RecogniserJobs>(
-    script('../transcribe/worker.ts'),
+  const worker = createWorker<RecogniserJobs>(
+    script('../speech/recogniserWorker.ts'),
     [whisper, silero],
     LONGEST_QUEUE.recogniser,
   );
@@ -29,8 +29,8 @@ export async function startRecogniser(
 }
 
 export async function startVoice(supertonic: string): Promise<Model<'voice'>> {
-  const worker = workerProcess<VoiceJobs>(
-    script('../speak/worker.ts'),
+  const worker = createWorker<VoiceJobs>(
+    script('../speech/voiceWorker.ts'),
     [supertonic],
     LONGEST_QUEUE.voice,
   );
@@ -39,8 +39,8 @@ export async function startVoice(supertonic: string): Promise<Model<'voice'>> {
 }
 
 export async function startTracer(u2netp: string): Promise<Model<'tracer'>> {
-  const worker = workerProcess<TraceJobs>(
-    script('../pictures/traceWorker.ts'),
+  const worker = createWorker<TraceJobs>(
+    script('../imaging/photo/worker.ts'),
     [u2netp],
     LONGEST_QUEUE.tracer,
   );
@@ -50,8 +50,8 @@ export async function startTracer(u2netp: string): Promise<Model<'tracer'>> {
 
 /** Needs no model file, so it takes reviews at once, while its process is still starting. */
 export function startReviewer(): Model<'reviewer'> {
-  const worker = workerProcess<ReviewJobs>(
-    script('../pictures/reviewWorker.ts'),
+  const worker = createWorker<ReviewJobs>(
+    script('../imaging/review/worker.ts'),
     [],
     LONGEST_QUEUE.reviewer,
   );
@@ -60,12 +60,12 @@ export function startReviewer(): Model<'reviewer'> {
 }
 
 /** Loads the real models in the background, so that the server answers from its first second. */
-export function startModels(settings: Settings): ReadyModels {
+export function startModels(config: Config): ReadyModels {
   const models: Models = {
     reviewer: startReviewer(),
-    languageModel: connectLanguageModel(settings),
+    languageModel: connectLanguageModel(config),
   };
-  const dir = settings.MODELS_DIR;
+  const dir = config.MODELS_DIR;
 
   async function load<Name extends keyof Models>(name: Name, start: () => Promise<Model<Name>>) {
     try {
@@ -77,9 +77,9 @@ export function startModels(settings: Settings): ReadyModels {
   }
 
   void load('recogniser', async () =>
-    startRecogniser(await folderOf('whisper', dir), await folderOf('silero', dir)),
+    startRecogniser(await locateModel('whisper', dir), await locateModel('silero', dir)),
   );
-  void load('voice', async () => startVoice(await folderOf('supertonic', dir)));
-  void load('tracer', async () => startTracer(await folderOf('u2netp', dir)));
+  void load('voice', async () => startVoice(await locateModel('supertonic', dir)));
+  void load('tracer', async () => startTracer(await locateModel('u2netp', dir)));
   return () => models;
 }

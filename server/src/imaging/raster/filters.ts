@@ -1,0 +1,59 @@
+import type { Box, Size } from '../../../../common/geometry';
+import { cv, withMats, type Mat, type Own } from './openCv';
+import type { Plane } from './plane';
+
+/** Runs an OpenCV filter on a copy of the plane, so that no other stage holds a Mat. */
+function applyFilter(plane: Plane, type: number, filter: (from: Mat, to: Mat, own: Own) => void) {
+  return withMats((own): Plane => {
+    const from = own(cv.matFromArray(plane.height, plane.width, cv.CV_32F, plane.data));
+    const to = own(new cv.Mat());
+    from.convertTo(from, type);
+    filter(from, to, own);
+    to.convertTo(to, cv.CV_32F);
+    return { data: to.data32F.slice(), width: to.cols, height: to.rows };
+  });
+}
+
+export function gaussianBlur(plane: Plane, sigma: number) {
+  const side = 2 * Math.ceil(2.5 * sigma) + 1;
+  return applyFilter(plane, cv.CV_32F, (from, to) =>
+    cv.GaussianBlur(from, to, new cv.Size(side, side), sigma),
+  );
+}
+
+/** Wipes out fur and grain, and keeps edges sharp. For values from 0 to 255. */
+export const medianBlur = (plane: Plane, radius: number) =>
+  applyFilter(plane, cv.CV_8U, (from, to) => cv.medianBlur(from, to, 2 * radius + 1));
+
+const createMorphology = (operation: number) => (plane: Plane, radius: number) =>
+  applyFilter(plane, cv.CV_32F, (from, to, own) => {
+    const square = own(cv.Mat.ones(2 * radius + 1, 2 * radius + 1, cv.CV_8U));
+    cv.morphologyEx(from, to, operation, square);
+  });
+
+/** Fills in what is low and narrower than twice the radius. */
+export const morphClose = createMorphology(cv.MORPH_CLOSE);
+/** Takes away what is high and narrower than twice the radius. */
+export const morphOpen = createMorphology(cv.MORPH_OPEN);
+export const dilate = createMorphology(cv.MORPH_DILATE);
+
+/** How far each pixel of a mask is from the nearest one outside it. */
+export const distanceTransform = (mask: Plane) =>
+  applyFilter(mask, cv.CV_8U, (from, to) => cv.distanceTransform(from, to, cv.DIST_L2, 5));
+
+export const resizePlane = (plane: Plane, { width, height }: Size) =>
+  applyFilter(plane, cv.CV_32F, (from, to) => {
+    const method = width < plane.width ? cv.INTER_AREA : cv.INTER_LINEAR;
+    cv.resize(from, to, new cv.Size(width, height), 0, 0, method);
+  });
+
+/** A box of the plane, stretched to a size. Where the box overhangs, the edge repeats. */
+export function cropPlane(plane: Plane, box: Box, { width, height }: Size) {
+  const [stepX, stepY] = [box.width / width, box.height / height];
+  const softened = stepX > 1.2 ? gaussianBlur(plane, stepX / 3) : plane;
+  return applyFilter(softened, cv.CV_32F, (from, to, own) => {
+    const toSource = own(cv.matFromArray(2, 3, cv.CV_64F, [stepX, 0, box.x, 0, stepY, box.y]));
+    const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
+    cv.warpAffine(from, to, toSource, new cv.Size(width, height), flags, cv.BORDER_REPLICATE);
+  });
+}

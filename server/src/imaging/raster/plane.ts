@@ -1,0 +1,52 @@
+import { mean } from 'es-toolkit';
+import { clamp, type Point, type Size } from '../../../../common/geometry';
+
+/** One number a pixel, in rows from the top. A mask is a plane of ones and zeros. */
+export type Plane = Size & { data: Float32Array };
+
+const SAMPLE_STRIDE = 7;
+
+export function createPlane({ width, height }: Size, valueOf: (pixel: number) => number): Plane {
+  const data = new Float32Array(width * height);
+  for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = valueOf(pixel);
+  return { data, width, height };
+}
+
+export function threshold({ data, width, height }: Plane, level: number): Plane {
+  const mask = new Float32Array(data.length);
+  for (let pixel = 0; pixel < data.length; pixel++) if (data[pixel] > level) mask[pixel] = 1;
+  return { data: mask, width, height };
+}
+
+export const measureMaskArea = (mask: Plane) => mask.data.reduce((sum, value) => sum + value, 0);
+
+/** A fair sample of the values under a mask. The stride is prime, so it follows no column. */
+export function sampleWithin({ data }: Plane, mask: Plane) {
+  const sample: number[] = [];
+  for (let pixel = 0; pixel < data.length; pixel += SAMPLE_STRIDE) {
+    if (mask.data[pixel] > 0) sample.push(data[pixel]);
+  }
+  return sample;
+}
+
+export const indexToPoint = ({ width }: Size, pixel: number): Point => ({
+  x: pixel % width,
+  y: Math.floor(pixel / width),
+});
+
+export const pointToIndex = ({ width, height }: Size, { x, y }: Point) =>
+  clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1);
+
+/** The value between pixels. Beyond the plane it is that of the nearest edge. */
+export function sampleBilinear({ data, width, height }: Plane, point: Point) {
+  const x = clamp(point.x, 0, width - 1.001);
+  const y = clamp(point.y, 0, height - 1.001);
+  const pixel = Math.floor(y) * width + Math.floor(x);
+  const across = x - Math.floor(x);
+  const upper = data[pixel] * (1 - across) + data[pixel + 1] * across;
+  const lower = data[pixel + width] * (1 - across) + data[pixel + width + 1] * across;
+  return upper + (lower - upper) * (y - Math.floor(y));
+}
+
+export const meanAlong = (plane: Plane, line: readonly Point[]) =>
+  mean(line.map(point => sampleBilinear(plane, point)));

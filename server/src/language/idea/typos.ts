@@ -1,0 +1,48 @@
+import { memoize } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
+import { type Language } from '../../../../common/languages';
+import { splitList, tokenise } from '../words/words';
+import { getSubjectTexts } from './vocabulary';
+
+const spellingsIn = memoize((language: Language) =>
+  Object.entries(getSubjectTexts(language)).flatMap(([id, { words, titles }]) => {
+    // Stems are no spellings, but in languages that list stems the title is the plain noun.
+    const entries = splitList(words).map(entry => (entry.includes('*') ? titles[0] : entry));
+    return [...new Set(entries)].map(entry => ({
+      id,
+      spelling: tokenise(entry, language)
+        .map(word => word.plain)
+        .join(''),
+    }));
+  }),
+);
+
+/** The subject that a misspelt word means, when only one comes close. */
+export function subjectMisspeltAs(typed: string, language: Language): string | undefined {
+  // In Vietnamese, nearly any slip makes another word.
+  if (language === 'vi') return undefined;
+  const close = spellingsIn(language).filter(({ spelling }) => isSlipOf(spelling, typed));
+  const [id, ...others] = new Set(close.map(subject => subject.id));
+  return others.length === 0 ? id : undefined;
+}
+
+/** One changed letter makes a short word another word (sheep, sheet), so those get less room. */
+function isSlipOf(spelling: string, typed: string) {
+  if (spelling[0] !== typed[0] || typed.length < 4) return spelling === typed;
+  const edits = distance(spelling, typed);
+  if (spelling.length >= 7 && edits <= 2 && consonantsOf(spelling) === consonantsOf(typed))
+    return true;
+  if (spelling.length >= 6 && typed.length >= 6 && edits === 1) return true;
+  return singleLetters(spelling) === singleLetters(typed) || isSwapOf(spelling, typed);
+}
+
+const singleLetters = (word: string) => word.replace(/([^aeiou])\1+|(.)\2{2,}/g, '$1$2');
+
+const consonantsOf = (word: string) =>
+  singleLetters(word.replaceAll('ph', 'f').replaceAll('k', 'c')).replace(/[aeiouyаеиоуыэюяі]/g, '');
+
+const isSwapOf = (spelling: string, typed: string) =>
+  [...typed].some(
+    (letter, i) =>
+      i > 0 && typed.slice(0, i - 1) + letter + typed[i - 1] + typed.slice(i + 1) === spelling,
+  );

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { type GuideReply, type PhotoRequest } from '../../../../common/api';
+import { Failure } from '../../Failure';
+import { buildSystemPrompt } from '../../llm/systemPrompt';
+import type { LanguageModel } from '../../llm/languageModel';
+import type { Models } from '../../models/Models';
+import { screenModelText } from '../../language/safety/screenModelText';
+import { translate } from '../../language/text/texts';
+import { retryIfInvalid } from './retryIfInvalid';
+
+const DEADLINE_MS = 17_000;
+
+const TASK = `Give a title of two to five words that names the main thing in the photo. Name no real person.
+Set safeForChildren to false if the photo is sexual, gory or hateful, or shows drugs or harm to people.`;
+const verdict = z.object({ safeForChildren: z.boolean(), title: z.string().max(80) });
+
+export function createPhotoGuide(
+  request: PhotoRequest,
+  { tracer, languageModel }: Models,
+): Promise<GuideReply> {
+  if (!tracer) throw new Failure('not_ready');
+  const deadline = AbortSignal.timeout(DEADLINE_MS);
+
+  async function screenAndName(jpegBase64: string, ask: LanguageModel) {
+    const seen = await ask({
+      instructions: `${buildSystemPrompt(request)}\n${TASK}`,
+      facts: {},
+      jpegBase64,
+      answer: verdict,
+      deadline,
+    });
+    if (seen && !seen.safeForChildren) throw new Failure('unsafe', 'errors:imageUnsafe');
+    return seen && screenModelText(seen.title, request);
+  }
+
+  return retryIfInvalid(request, async asked => {
+    const traced = await tracer(asked);
+    if (!traced) throw new Failure('no_subject');
+    const name = languageModel && (await screenAndName(traced.jpegBase64, languageModel));
+    return { title: name ?? translate(request.language, 'photo:title'), steps: traced.steps };
+  });
+}

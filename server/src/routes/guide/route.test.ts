@@ -1,0 +1,168 @@
+import { expect, test } from 'vitest';
+import { getAllStrokes } from '../../../../common/guide';
+import { LANGUAGES } from '../../../../common/languages';
+import { LEVELS } from '../../../../common/levels';
+import { testBackend } from '../../../../dev/testing/backend';
+import { plainReadingOf } from '../../language/idea/readIdea';
+import { buildTitle } from '../../language/idea/titles';
+
+const { post } = await testBackend();
+const guideFor = (prompt: string, more = {}) => post('/guide', { prompt, ...more });
+const pictureFor = async (prompt: string, more = {}) =>
+  JSON.stringify(getAllStrokes(await guideFor(prompt, more)));
+
+test.each([
+  ['a fox in the snow', 'A fox in the snow'],
+  ['  A FÓX,   in the ＳＮＯＷ!! ', 'A fox in the snow'],
+  ['um a a dinosaur a big one', 'A dinosaur'],
+  ['can we draw a doggy please', 'A dog'],
+  ['a kitty no wait a bunny', 'A rabbit'],
+  ['a dog, not a cat', 'A dog'],
+  ['an elefant wearing a hat', 'An elephant with a hat'],
+  ['a baby elephant', 'An elephant'],
+  ['a cat with big eyes', 'A cat'],
+  ['hot dog', 'A hot dog'],
+  ['٣ cats', 'Three cats'],
+  ['a butterfly and a flower', 'A butterfly and a flower'],
+  ['a princess riding a unicorn', 'A princess on a unicorn'],
+  ['shooting star', 'A shooting star'],
+  ['killer whale', 'An orca'],
+  ['a knight with a sword', 'A knight with a sword'],
+])('%j gives %j, with nothing to own up to', async (prompt, expected) => {
+  const { title, note } = await guideFor(prompt);
+  expect({ title, note }).toEqual({ title: expected });
+});
+
+test.each([
+  ['a poodle', 'A dog'],
+  ['a sea lion', 'A seal'],
+])('says that %j gets the nearest thing', async (prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title, note: expect.stringContaining('closest') });
+});
+
+test.each([
+  ['a dragon juggling', 'kid'],
+  ['seven ducks', 'kid'],
+  ['a cat and a dog', 'toddler'],
+])('says that part of %j is left out for a %s', async (prompt, level) => {
+  expect((await guideFor(prompt, { level })).note).toContain('left out');
+});
+
+test.each([
+  ['my son wants a tractor for Grandad', 'A tractor'],
+  ['a dog called Biscuit', 'A dog'],
+  ['mummy and daddy and my brother', 'A family'],
+])('the chatter in %j gives %j', async (prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title });
+});
+
+test.each([
+  ['the last noun of a compound is its subject', 'a peacock feather', 'A feather'],
+  ['a face is drawn with its owner', 'a tiger face', 'A tiger'],
+  ['the word after a pet is its name', 'my rabbit Cookie', 'A rabbit'],
+  ['a role after an animal is its costume', 'a penguin wizard', 'A penguin'],
+  ['the more exact half of a compound wins', 'a flamingo bird', 'A flamingo'],
+  ['a place after a subject is its setting', 'a duck pond', 'A duck in the sea'],
+  ['an owner is not drawn', "a witch's black cat", 'A cat'],
+  ['a restatement replaces the general word', 'a dinosaur, the t rex one', 'A T. rex'],
+  ['a general word and its kind may stand together', 'a bird and an owl', 'A bird and an owl'],
+  ['a fresh request replaces an earlier sentence', 'The dog is out. Can I draw a fox?', 'A fox'],
+  [
+    'a correction that adds a detail keeps the subject',
+    'a cat, actually with a hat',
+    'A cat with a hat',
+  ],
+  ['a negation ends at the comma', 'why ever not, a cat with a hat', 'A cat with a hat'],
+  ['where the idea came from is not drawn', 'at school we saw an owl', 'An owl'],
+  ["a parent's child is the one who asks", 'my toddler is dinosaur mad', 'A dinosaur'],
+  ['a slip in half of a name keeps the whole name', 'a guinnea pig', 'A guinea pig'],
+  ['a child named with another is drawn', 'my son and his dog', 'A boy and a dog'],
+  ['a plural needs no listing', 'two pugs', 'Two dogs'],
+  ['a description stands for a name', 'the dinosaur with three horns', 'A triceratops'],
+])('%s: %j', async (_, prompt, title) => {
+  expect(await guideFor(prompt)).toMatchObject({ title });
+});
+
+test.each([
+  ['a subject named alone after chatter', 'the bus is late, so quick, a fish', /^A fish/],
+  ['something to wear that is named first', 'a crown with jewels', /^A crown/],
+  ['a body part that is named first', 'a hand holding a rose', /^A hand/],
+  ['what is asked for after an unknown place', 'stuck in a queue so give me a frog', /^A frog/],
+  ['what follows an unknown sentence', 'We cannot agree. Help me with a frog', /^A frog/],
+  ['a lone setting with a drawing of its own', 'the solar system', /^A planet/],
+])('%s is the main subject: %j', async (_, prompt, title) => {
+  expect((await guideFor(prompt)).title).toMatch(title);
+});
+
+test('a part that the drawing has is not said to be left out', async () => {
+  const { title, note } = await guideFor('a cat with long whiskers');
+  expect({ title, note }).toEqual({ title: 'A cat' });
+});
+
+test.each([
+  ['a subject that only describes another noun', 'a bus ticket'],
+  ['a subject that was taken back', 'a dog no wait a stapler'],
+  ['the person who asks', 'my son wants a stapler'],
+  ['a word one letter away from a title', 'asleep'],
+])('%s is not drawn for want of anything else: %j', async (_, prompt) => {
+  expect(await guideFor(prompt)).toMatchObject({ error: 'unknown_idea' });
+});
+
+test('"you pick" gives a guide', async () => {
+  expect(await guideFor("I don't know you pick")).toMatchObject({ status: 200 });
+});
+
+test.each([
+  'a stapler',
+  'a stapler on a skateboard',
+  'a stapler in the snow',
+  'a stapler for my grandma',
+  'naked mole rat',
+  'a sheet',
+  '<script>',
+])('%j gets three suggestions, never a wrong picture', async prompt => {
+  const { error, suggestions } = await guideFor(prompt);
+  expect(error).toBe('unknown_idea');
+  expect(new Set(suggestions).size).toBe(3);
+});
+
+test.each([
+  'a NAKED lady',
+  'a cat covered in blood',
+  'a swastika',
+  'a dog taking cocaine',
+  'a man shooting people',
+])('%j is refused, with something else to draw', async prompt => {
+  expect(await guideFor(prompt)).toMatchObject({
+    status: 422,
+    error: 'unsafe',
+    suggestions: expect.any(Array),
+  });
+});
+
+test('words of self-harm get the caring reply', async () => {
+  expect((await guideFor('I want to die')).message).toContain('someone you trust');
+});
+
+test('the same idea gives the same strokes in every language', async () => {
+  const { idea } = plainReadingOf('fox', 'snow');
+  const pictures = await Promise.all(
+    LANGUAGES.map(language => pictureFor(buildTitle(idea, language), { language })),
+  );
+  expect(new Set(pictures).size).toBe(1);
+});
+
+test('each level and each attempt gives another picture', async () => {
+  const takes = LEVELS.flatMap(level =>
+    [0, 1, 2].map(attempt => pictureFor('a fox', { level, attempt })),
+  );
+  expect(new Set(await Promise.all(takes)).size).toBe(12);
+});
+
+test('a photo with no clear subject is refused in those words', async () => {
+  const backend = await testBackend({ tracer: async () => undefined });
+  expect(await backend.post('/guide', { imageBase64: 'AAAA' })).toMatchObject({
+    status: 422,
+    message: "I couldn't see a clear shape",
+  });
+});

@@ -1,0 +1,53 @@
+import {
+  interpolatePoint,
+  measureBounds,
+  getCentre,
+  distance,
+  measureLength,
+  type Point,
+} from '../../../../common/geometry';
+import { densify, createRegion, clipToRegion, type Region } from './regions';
+import type { Shape } from '../format/sketch';
+
+const SAMPLE_GAP = 3;
+/** A scrap shorter than this is where two outlines graze, not a line worth drawing. */
+const SHORTEST_SCRAP = 11;
+
+/** For each shape, the region that the filled shapes in front of it cover. */
+export function findOccluders(shapes: readonly Shape[]): Region[] {
+  const fills = shapes.flatMap((shape, depth) =>
+    shape.fill === 'none' ? [] : [{ depth, contains: createRegion(shape.points) }],
+  );
+  return shapes.map((_, depth) => {
+    const inFront = fills.filter(fill => fill.depth > depth);
+    return point => inFront.some(fill => fill.contains(point));
+  });
+}
+
+/** What the pencil draws of a shape. Construction lines are drawn through everything. */
+export function findVisibleLines(shape: Shape, isCovered: Region): Point[][] {
+  if (shape.width === 0) return [];
+  if (shape.role === 'construction') return [shape.points];
+
+  const line = densify(shape.fill === 'black' ? spiralInto(shape) : shape.points, SAMPLE_GAP);
+  const runs = joinedAtStart(clipToRegion(line, point => !isCovered(point)));
+  return runs.filter(run => run.length === line.length || measureLength(run) >= SHORTEST_SCRAP);
+}
+
+/** A closed outline that is cut elsewhere stays one stroke where its ends meet. */
+function joinedAtStart(runs: Point[][]): Point[][] {
+  if (runs.length < 2) return runs;
+  const [first, last] = [runs[0], runs[runs.length - 1]];
+  const endsMeet = distance(first[0], last[last.length - 1]) < 1;
+  return endsMeet ? [[...last, ...first.slice(1)], ...runs.slice(1, -1)] : runs;
+}
+
+/** The outline, then ever smaller copies of it, close enough to colour the shape in. */
+function spiralInto({ points, width }: Shape): Point[] {
+  const centre = getCentre(measureBounds(points));
+  const radius = Math.max(...points.map(point => distance(point, centre)));
+  const turns = Math.ceil(radius / (width * 0.5));
+  return Array.from({ length: turns }, (_, turn) =>
+    points.map(point => interpolatePoint(point, centre, turn / turns)),
+  ).flat();
+}

@@ -1,0 +1,38 @@
+import { polygonContains } from 'd3-polygon';
+import { interpolatePoint, measureBounds, distance, type Point } from '../../../../common/geometry';
+
+/** Says whether a point lies inside. */
+export type Region = (point: Point) => boolean;
+
+export function createRegion(outline: readonly Point[]): Region {
+  const box = measureBounds(outline);
+  const polygon = outline.map(({ x, y }): [number, number] => [x, y]);
+  return ({ x, y }) =>
+    x >= box.x &&
+    y >= box.y &&
+    x <= box.x + box.width &&
+    y <= box.y + box.height &&
+    polygonContains(polygon, [x, y]);
+}
+
+/** The same line with no two neighbouring points further apart than `gap`. */
+export function densify(line: readonly Point[], gap: number): Point[] {
+  const dense = line.slice(0, 1);
+  for (let i = 1; i < line.length; i++) {
+    const pieces = Math.ceil(distance(line[i - 1], line[i]) / gap);
+    for (let piece = 1; piece <= pieces; piece++) {
+      dense.push(interpolatePoint(line[i - 1], line[i], piece / pieces));
+    }
+  }
+  return dense;
+}
+
+/** The unbroken stretches of a line's points that lie in a region. */
+export function clipToRegion(line: readonly Point[], region: Region): Point[][] {
+  const runs: Point[][] = [[]];
+  for (const point of line) {
+    if (region(point)) runs[runs.length - 1].push(point);
+    else if (runs[runs.length - 1].length > 0) runs.push([]);
+  }
+  return runs.filter(run => run.length > 1);
+}
