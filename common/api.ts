@@ -51,7 +51,24 @@ export const guideRequest = z
     body => (body.prompt === undefined) !== (body.imageBase64 === undefined),
     'Send either prompt or imageBase64',
   );
-export const guideReply = guideSchema.extend({ note: coachText.optional() });
+/** A subject of the sketchbook. Its title is fit to send back as a prompt, and its id names its picture. */
+const subjectChoice = z.object({ id: z.string(), title: userText });
+
+export const guideReply = guideSchema.extend({
+  note: coachText.optional(),
+  /** Set when the idea is one of the app's lessons. */
+  lessonId: z.string().optional(),
+  /** For a child's photo, the sketchbook's own drawing of the same thing. */
+  alternative: subjectChoice.optional(),
+});
+
+export const subjectsQuery = z.object({ language: language.default('en') });
+export const subjectsReply = z.object({
+  themes: z.array(
+    z.object({ id: z.string(), title: z.string(), subjects: z.array(subjectChoice) }),
+  ),
+});
+export const pictureQuery = z.object({ level: level.default('kid') });
 
 export const transcribeQuery = z.object({ language: language.default('en') });
 export const transcribeReply = z.object({ text: z.string() });
@@ -63,14 +80,25 @@ export const coachRequest = z.object({
   language,
   guide: guideSchema.optional(),
   step: z.int().min(0).optional(),
+  /** The cue of that step which is being drawn. */
+  cue: z.int().min(0).optional(),
   turns: z
     .array(z.object({ role: z.enum(['user', 'coach']), text: coachText }))
     .max(LIMITS.chatTurns)
     .default([]),
 });
+/** Only an `answer` costs minutes. */
+const replyKind = z.enum(['answer', 'unsure', 'caring', 'refusal']);
+
 export const coachReply = z.object({
   reply: coachText,
-  action: z.enum(['next', 'back', 'repeat']).optional(),
+  kind: replyKind,
+  /** The app asks before it carries out `restart` or `easier`. */
+  action: z
+    .enum(['next', 'back', 'repeat', 'pause', 'resume', 'slower', 'faster', 'restart', 'easier'])
+    .optional(),
+  /** The keys of the parts that the reply speaks of. */
+  parts: z.array(z.string()).optional(),
 });
 
 export const speakRequest = z.object({
@@ -79,13 +107,24 @@ export const speakRequest = z.object({
   rate: z.number().min(VOICE_RATE.min).max(VOICE_RATE.max),
 });
 
+const share = z.number().min(0).max(1);
+
 export const reviewRequest = z.object({
   imageBase64,
   level: level.default('kid'),
   language: language.default('en'),
   guide: guideSchema.optional(),
+  /** The outline that the user lined the paper up with, in shares of the photo's width and height. */
+  outline: z.object({ x: share, y: share, width: share, height: share }).optional(),
+  /** What was said of the last drawing, so that this one gets other words. */
+  lastFeedback: coachText.optional(),
 });
-export const reviewReply = z.object({ feedback: coachText, scanBase64: z.base64().optional() });
+export const reviewReply = z.object({
+  feedback: coachText,
+  scanBase64: z.base64().optional(),
+  /** When the drawing matches its guide, the SVG matrix that lays the guide's canvas on the scan's pixels. */
+  guideTransform: z.array(z.number()).length(6).optional(),
+});
 
 export const FAILURE_STATUS = {
   malformed: 400,
@@ -108,6 +147,10 @@ export const failureReply = z.object({
   message: coachText,
   /** Ideas that the sketchbook can draw, each fit to send back as a prompt. */
   suggestions: z.array(userText).optional(),
+  /** The id of each suggestion's picture. */
+  suggestionIds: z.array(z.string()).optional(),
+  /** Set when the message replies to what was said, as `/coach` would. */
+  kind: replyKind.optional(),
   /** For developers: the fields that were refused. */
   details: z.array(z.string()).optional(),
 });
@@ -115,6 +158,9 @@ export const failureReply = z.object({
 export type GuideRequest = z.infer<typeof guideRequest>;
 export type PhotoRequest = GuideRequest & { imageBase64: string };
 export type GuideReply = z.infer<typeof guideReply>;
+export type SubjectChoice = z.infer<typeof subjectChoice>;
+export type SubjectsReply = z.infer<typeof subjectsReply>;
+export type ReplyKind = z.infer<typeof replyKind>;
 export type CoachRequest = z.infer<typeof coachRequest>;
 export type CoachReply = z.infer<typeof coachReply>;
 export type SpeakRequest = z.infer<typeof speakRequest>;

@@ -22,7 +22,7 @@ export const CANNED_FEEDBACK = 'Your lines are bold and strong!';
 export const cannedReplies = (): Replies => ({
   '/guide': { body: CANNED_GUIDE },
   '/transcribe': { body: { text: 'a fox in the snow' } },
-  '/coach': { body: { reply: CANNED_ANSWER } },
+  '/coach': { body: { reply: CANNED_ANSWER, kind: 'answer' } },
   '/speak': { body: Buffer.from('RIFF') },
   '/review': { body: { feedback: CANNED_FEEDBACK, scanBase64: 'c2Nhbg==' } },
 });

@@ -4,6 +4,7 @@ import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Unsubscribe } from './createEmitter';
+import type { LogError } from './logError';
 import type { Photo } from './photo';
 
 export type Microphone = {
@@ -83,6 +84,7 @@ export type Services = {
   bundled: Bundled;
   camera: Camera;
   files: Files;
+  logError: LogError;
   microphone: Microphone;
   network: Network;
   /** Gives the same connection until that one is destroyed. */

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { logToConsole } from '../../services/logError';
 import type { Services } from '../../services/Services';
 import { openDatabase } from '../../services/storage/openDatabase';
 import { FakeBilling } from '../FakeBilling';
@@ -21,6 +22,7 @@ const services: Services = {
   bundled,
   camera,
   files,
+  logError: logToConsole,
   microphone,
   network,
   openSqlite,

@@ -1,13 +1,20 @@
-import type { FailureCode } from '../../common/api';
+import type { FailureCode, ReplyKind, SubjectChoice } from '../../common/api';
 import type { TextKey } from './language/text/TextKey';
 
-/** A refusal with a cause that the user can be told. The error handler words it in their language. */
+type Details = { suggestions?: SubjectChoice[]; kind?: ReplyKind; cause?: unknown };
+
+/** A refusal with a reason that the user can be told. The error handler words it in their language. */
 export class Failure extends Error {
+  readonly suggestions?: SubjectChoice[];
+  readonly kind?: ReplyKind;
+
   constructor(
     readonly code: FailureCode,
     readonly textKey: TextKey = `errors:${code}`,
-    readonly suggestions?: string[],
+    { suggestions, kind, cause }: Details = {},
   ) {
-    super(code);
+    super(code, { cause });
+    this.suggestions = suggestions;
+    this.kind = kind;
   }
 }

@@ -1,3 +1,4 @@
+import { logToConsole } from '../logError';
 import type { Services } from '../Services';
 import { microphone, speaker } from './audio';
 import { bundled } from './bundled';
@@ -13,6 +14,7 @@ export const deviceServices: Omit<Services, 'backend' | 'billing'> = {
   bundled,
   camera,
   files,
+  logError: logToConsole,
   microphone,
   network,
   openSqlite,

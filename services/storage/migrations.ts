@@ -1,4 +1,6 @@
 import type { Database } from './Database';
+import { OVERLAY_CHANGES } from './overlayMigration';
+import { WALLET_CHANGES } from './walletMigration';
 
 /** Migration N takes a database to `user_version` N. A released migration is never edited. */
 const MIGRATIONS: Record<number, string[]> = {
@@ -84,6 +86,7 @@ const MIGRATIONS: Record<number, string[]> = {
       sheet TEXT
     )`,
   ],
+  2: [...WALLET_CHANGES, ...OVERLAY_CHANGES],
 };
 
 export function migrate(db: Database) {

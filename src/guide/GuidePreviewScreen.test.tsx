@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { neverAnswers } from '../../dev/fakeServer';
 import { launch } from '../../dev/testing/app/launch';
-import { PHOTO } from '../../dev/testing/app/testPhone';
+import { PHOTO } from '../../dev/testing/app/testCamera';
 import { askForGuide, button, expectText, tap } from '../../dev/testing/app/user';
 
 test('"Try again" asks for the next attempt at the same idea', async () => {

@@ -1,8 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
 import initSqlJs from 'sql.js';
-import type { Pixels } from '../../../common/paper/pixels';
-import type { CameraViewProps, Lens } from '../../../services/camera';
 import { bundled } from '../../../services/device/bundled';
 import { createEmitter } from '../../../services/createEmitter';
 import type { PermissionName, PermissionStatus, Services } from '../../../services/Services';
@@ -10,14 +6,7 @@ import { waitForAbort } from '../../../services/waitForAbort';
 import { FakeBilling } from '../../FakeBilling';
 import { Disk } from '../../standIns/Disk';
 import { createSqlite } from '../../standIns/sqlJs';
-
-export const PHOTO = { base64: 'cGhvdG8=', width: 768, height: 1024 };
-const BARE_DESK: Pixels = {
-  data: new Uint8Array(480 * 640 * 3).fill(120),
-  width: 480,
-  height: 640,
-  channels: 3,
-};
+import { createCameraState, createTestCamera, PHOTO } from './testCamera';
 
 /** An in-memory phone. Tests read and set `state`, and call `changes.notify()` where the app listens. */
 export async function testPhone() {
@@ -32,37 +21,21 @@ export async function testPhone() {
       PermissionStatus
     >,
     answerToPrompts: 'granted' as PermissionStatus,
-    lenses: [{ name: 'main', hasTorch: true }] as Lens[],
-    cameraStarts: true,
-    cameraRuns: 0,
-    focusHolds: 0,
+    ...createCameraState(),
     speechMs: 10,
     played: [] as Uint8Array[],
     playing: 0,
     openedLinks: [] as string[],
+    loggedErrors: [] as { action: string; error: unknown }[],
   };
-
-  function CameraView({ ref, onReady, onError, ...settings }: CameraViewProps) {
-    useImperativeHandle(ref, () => ({
-      takePhoto: async () => PHOTO,
-      takePixels: async () => BARE_DESK,
-      holdFocus: async () => void state.focusHolds++,
-      releaseFocus: async () => {},
-    }));
-    const start = useEffectEvent(() => (state.cameraStarts ? onReady() : onError()));
-    useEffect(() => {
-      state.cameraRuns++;
-      start();
-    }, []);
-    return <View testID="camera" {...settings} />;
-  }
 
   const services: Omit<Services, 'backend'> = {
     billing,
     bundled,
     files: disk.files,
+    logError: (action, error) => state.loggedErrors.push({ action, error }),
     openSqlite: createSqlite(disk, await initSqlJs()),
-    camera: { View: CameraView, useLenses: () => state.lenses },
+    camera: createTestCamera(state),
     microphone: { record: until => waitForAbort(until).then(() => new Uint8Array([1])) },
     speaker: {
       async play(wav, signal) {

@@ -12,12 +12,15 @@ export function coachRoute(app: FastifyInstance, models: ReadyModels) {
   app.post('/coach', { bodyLimit: LIMITS.questionBytes }, async ({ body }): Promise<CoachReply> => {
     const request = coachRequest.parse(body);
     const fixed = fixedReplyTo(request);
-    if (fixed) return { reply: fixed };
+    if (fixed) return { reply: fixed, kind: 'refusal' };
 
-    const measured = measuredAnswer(request);
+    const measured = { ...measuredAnswer(request), kind: 'answer' as const };
     const { languageModel } = models();
     if (measured.action || !languageModel) return measured;
-    return { reply: (await modelAnswer(request, measured.reply, languageModel)) ?? measured.reply };
+    return {
+      ...measured,
+      reply: (await modelAnswer(request, measured.reply, languageModel)) ?? measured.reply,
+    };
   });
 }
 
@@ -25,6 +28,7 @@ export function coachRoute(app: FastifyInstance, models: ReadyModels) {
 function fixedReplyTo({ text, level, language }: CoachRequest) {
   const { atRisk, unsafe, buying } = findConcerns(text, language);
   if (atRisk) return translate(language, 'safety:caring');
-  if (unsafe) return translate(language, 'safety:notThat', { idea: listSuggestions(language)[0] });
+  if (unsafe)
+    return translate(language, 'safety:notThat', { idea: listSuggestions(language)[0].title });
   return buying && isChildLevel(level) ? translate(language, 'safety:forGrownUps') : undefined;
 }

@@ -12,14 +12,16 @@ export function replyWithFailure(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const { code, textKey, suggestions } = toFailure(error);
+  const { code, textKey, suggestions, kind } = toFailure(error);
   const hasClientLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
   if (code === 'internal' && !hasClientLeft) logWithoutMessage(error, request);
 
   const failure: FailureReply = {
     error: code,
     message: translate(getRequestLanguage(request), textKey),
-    suggestions,
+    suggestions: suggestions?.map(({ title }) => title),
+    suggestionIds: suggestions?.map(({ id }) => id),
+    kind,
     details:
       error instanceof z.ZodError
         ? error.issues

@@ -16,7 +16,7 @@ export function atStep(request: CoachRequest): AtStep | undefined {
 }
 
 /** The answer that needs no model: measured from the guide's strokes, or honestly not known. */
-export function measuredAnswer(request: CoachRequest): CoachReply {
+export function measuredAnswer(request: CoachRequest): Omit<CoachReply, 'kind'> {
   const { language, level } = request;
   const question = readQuestion(request.text, language);
   const { topic } = question;

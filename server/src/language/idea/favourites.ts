@@ -23,4 +23,6 @@ export const favourite = (turn: number) =>
   FAVOURITES[(Math.floor(Date.now() / DAY_MS) + turn) % FAVOURITES.length];
 
 export const listSuggestions = (language: Language) =>
-  [0, 1, 2].map(turn => buildTitle(plainReadingOf(favourite(turn)).idea, language));
+  [0, 1, 2]
+    .map(favourite)
+    .map(id => ({ id, title: buildTitle(plainReadingOf(id).idea, language) }));

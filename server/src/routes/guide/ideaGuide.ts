@@ -19,14 +19,17 @@ export async function createIdeaGuide(
   const { language } = request;
   const { atRisk, unsafe } = findConcerns(prompt, language);
   if (atRisk) throw new Failure('unsafe', 'safety:caring');
-  if (unsafe) throw new Failure('unsafe', 'errors:unsafe', listSuggestions(language));
+  if (unsafe)
+    throw new Failure('unsafe', 'errors:unsafe', { suggestions: listSuggestions(language) });
 
   const read = readIdea(prompt, language);
   const reading = read === 'anything' ? plainReadingOf(favourite(request.attempt)) : read;
   if (reading) return retryIfInvalid(request, asked => createSketchbookGuide(reading, asked));
 
   if (!languageModel)
-    throw new Failure('unknown_idea', 'errors:unknown_idea', listSuggestions(language));
+    throw new Failure('unknown_idea', 'errors:unknown_idea', {
+      suggestions: listSuggestions(language),
+    });
   const deadline = AbortSignal.timeout(MODEL_DEADLINE_MS);
   return retryIfInvalid(request, asked => createModelGuide(prompt, asked, languageModel, deadline));
 }

@@ -46,7 +46,7 @@ export async function createModelGuide(
   });
   if (!planned) return undefined;
   if (!planned.safeForChildren)
-    throw new Failure('unsafe', 'errors:unsafe', listSuggestions(language));
+    throw new Failure('unsafe', 'errors:unsafe', { suggestions: listSuggestions(language) });
 
   if (planned.subject !== NONE) {
     const setting = planned.setting === NONE ? undefined : planned.setting;
