@@ -1,6 +1,6 @@
 import type { Language } from '../../../../common/languages';
 import { orderHeadFirst } from '../words/grammar';
-import { clauseOf, introducedBy } from './clauses';
+import { getClause, listIntroduced } from './clauses';
 import { isKindOf } from './kinds';
 import {
   is,
@@ -8,18 +8,18 @@ import {
   isSubject,
   isThing,
   isUnknown,
-  subjectIn,
+  getSubjectId,
   type IdeaMention,
 } from './vocabulary';
 
 const DETAILS = [is('setting'), is('accessory'), is('two', 'three', 'many')];
 
 /** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
-export function afterCorrections(mentions: IdeaMention[], language: Language): IdeaMention[] {
+export function applyCorrections(mentions: IdeaMention[], language: Language): IdeaMention[] {
   function replaces(correction: IdeaMention, mention: IdeaMention) {
     const later = mentions.slice(mentions.indexOf(correction) + 1);
     return (
-      (isThing(mention) && introducedBy(correction, mentions, language).some(isThing)) ||
+      (isThing(mention) && listIntroduced(correction, mentions, language).some(isThing)) ||
       DETAILS.some(isKind => isKind(mention) && later.some(isKind))
     );
   }
@@ -30,9 +30,9 @@ export function afterCorrections(mentions: IdeaMention[], language: Language): I
 }
 
 /** "A bird, a flamingo" says one thing twice. "A bird and a flamingo" are two. */
-export function afterRestatements(mentions: IdeaMention[]): IdeaMention[] {
+export function dropRestated(mentions: IdeaMention[]): IdeaMention[] {
   const unlinked = mentions.filter(mention => {
-    const clause = clauseOf(mention, mentions);
+    const clause = getClause(mention, mentions);
     return !clause.slice(0, clause.indexOf(mention)).some(is('and', 'on', 'with'));
   });
   return mentions.filter(
@@ -42,9 +42,9 @@ export function afterRestatements(mentions: IdeaMention[]): IdeaMention[] {
 }
 
 /** Drops the cat from "a dog, not a cat", and the biscuit from "a dog called Biscuit". */
-export function withoutNegated(mentions: IdeaMention[], language: Language): IdeaMention[] {
+export function dropNegated(mentions: IdeaMention[], language: Language): IdeaMention[] {
   const negated = mentions.filter(is('negation', 'named')).flatMap(cue => {
-    const clause = orderHeadFirst(clauseOf(cue, mentions), language);
+    const clause = orderHeadFirst(getClause(cue, mentions), language);
     return (
       clause.slice(clause.indexOf(cue) + 1).find(next => isDrawable(next) || isUnknown(next)) ?? []
     );
@@ -52,7 +52,8 @@ export function withoutNegated(mentions: IdeaMention[], language: Language): Ide
   const kept = mentions.filter(
     mention =>
       !negated.some(
-        other => other === mention || (isSubject(other) && subjectIn(other) === subjectIn(mention)),
+        other =>
+          other === mention || (isSubject(other) && getSubjectId(other) === getSubjectId(mention)),
       ),
   );
   return kept.some(isDrawable) || kept.some(is('undrawable', 'surprise')) ? kept : mentions;

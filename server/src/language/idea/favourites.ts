@@ -1,5 +1,5 @@
 import type { Language } from '../../../../common/languages';
-import { plainReadingOf } from './readIdea';
+import { createPlainReading } from './readIdea';
 import { buildTitle } from './titles';
 
 const FAVOURITES = [
@@ -19,10 +19,10 @@ const FAVOURITES = [
 const DAY_MS = 86_400_000;
 
 /** A well-loved subject. The list moves on each day, so "you pick" is not always the same. */
-export const favourite = (turn: number) =>
+export const pickFavourite = (turn: number) =>
   FAVOURITES[(Math.floor(Date.now() / DAY_MS) + turn) % FAVOURITES.length];
 
 export const listSuggestions = (language: Language) =>
   [0, 1, 2]
-    .map(favourite)
-    .map(id => ({ id, title: buildTitle(plainReadingOf(id).idea, language) }));
+    .map(pickFavourite)
+    .map(id => ({ id, title: buildTitle(createPlainReading(id).idea, language) }));

@@ -1,5 +1,5 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
-import { subjectIn, type IdeaMention } from './vocabulary';
+import { getSubjectId, type IdeaMention } from './vocabulary';
 
 /** Subjects whose name is also the everyday word for other subjects. */
 const KINDS_OF: Record<string, string[] | undefined> = {
@@ -35,10 +35,10 @@ const KINDS_OF: Record<string, string[] | undefined> = {
 };
 
 export const isKindOf = (general: IdeaMention, particular: IdeaMention) =>
-  isOneOf(KINDS_OF[subjectIn(general) ?? ''] ?? [])(particular);
+  isOneOf(KINDS_OF[getSubjectId(general) ?? ''] ?? [])(particular);
 
 export const isOneOf = (subjects: string[]) => (mention: IdeaMention) =>
-  subjects.includes(subjectIn(mention) ?? '');
+  subjects.includes(getSubjectId(mention) ?? '');
 
 /** A girl can wear and hold things. A house cannot. */
 export function isCharacter(subject: string) {

@@ -1,11 +1,11 @@
 import type { Language } from '../../../../common/languages';
 import { getGrammar, orderHeadFirst } from '../words/grammar';
-import { clauseOf } from './clauses';
+import { getClause } from './clauses';
 import { isRelative } from './relatives';
 import { is, isDrawable, isFigure, isSubject, isUnknown, type IdeaMention } from './vocabulary';
 
 /** The horse in "a cat on a horse". */
-export function carrierIn(mentions: IdeaMention[], language: Language) {
+export function findCarrier(mentions: IdeaMention[], language: Language) {
   const ordered = orderHeadFirst(mentions, language);
   return ordered
     .flatMap((mention, at) =>
@@ -16,7 +16,7 @@ export function carrierIn(mentions: IdeaMention[], language: Language) {
     .find(isSubject);
 }
 
-export function mainIn(
+export function findMainSubject(
   mentions: IdeaMention[],
   carrier: IdeaMention | undefined,
   language: Language,
@@ -52,7 +52,7 @@ function leads(subject: IdeaMention, mentions: IdeaMention[], language: Language
 
 /** "Ten minutes until the bus, so quick, a fish" chatters first, then names its subject alone. */
 function followsChatter(figure: IdeaMention, mentions: IdeaMention[]) {
-  const clause = clauseOf(figure, mentions);
+  const clause = getClause(figure, mentions);
   // With no "a" or "the" before it, it may be a name: "my dog, Biscuit".
   const standsAlone =
     clause[0] !== figure && clause.every(each => each === figure || isSmallWord(each));
@@ -69,10 +69,10 @@ export function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], lan
   const ordered = orderHeadFirst(mentions, language);
   const before = ordered.slice(0, ordered.indexOf(main));
   const link = before.findLastIndex(is('on', 'with'));
-  if (link < 1 || !clauseOf(main, mentions).includes(before[link])) return false;
+  if (link < 1 || !getClause(main, mentions).includes(before[link])) return false;
   // The asking starts afresh in "stuck in traffic so give me a frog".
   if (before.slice(link + 1).some(is('wants'))) return false;
-  const leadingClause = clauseOf(before[link - 1], mentions);
+  const leadingClause = getClause(before[link - 1], mentions);
   return before
     .slice(0, link)
     .some(mention => isUnknown(mention) && leadingClause.includes(mention));

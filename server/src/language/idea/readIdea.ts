@@ -2,21 +2,22 @@ import type { Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { getUsualSubject } from '../../sketchbook/library/props';
 import { getGrammar, orderHeadFirst } from '../words/grammar';
-import { withoutDrawnParts } from './drawnParts';
+import { dropDrawnParts } from './drawnParts';
 import { isCharacter } from './kinds';
-import { belongsToUnknown, carrierIn, mainIn } from './mainSubject';
-import { mentionsIn } from './tidyMentions';
+import { belongsToUnknown, findCarrier, findMainSubject } from './mainSubject';
+import { readMentions } from './tidyMentions';
 import {
-  idOf,
+  getId,
   is,
   isDrawable,
   isSubject,
   isUnknown,
-  subjectIn,
+  getSubjectId,
   type IdeaMention,
 } from './vocabulary';
 
-export type Reading = {
+export type SceneReading = {
+  kind: 'scene';
   idea: Idea;
   /** A relative is drawn in place of what was asked for. */
   hasStandIn: boolean;
@@ -24,58 +25,65 @@ export type Reading = {
   isPartial: boolean;
 };
 
+/** `surprise` is "you pick". `unknown` means that the main thing is not in the sketchbook. */
+export type Reading = SceneReading | { kind: 'surprise' } | { kind: 'unknown' };
+
 const isMany = (mention: IdeaMention) => is('many')(mention) || Number(mention.words[0].plain) > 3;
 
-export const plainReadingOf = (subject: string, setting?: string): Reading => ({
+export const createPlainReading = (subject: string, setting?: string): SceneReading => ({
+  kind: 'scene',
   idea: { main: { subject, count: 1, accessories: [] }, setting },
   hasStandIn: false,
   isPartial: false,
 });
 
-/** Gives `anything` for "you pick", and nothing when the main thing is not in the sketchbook. */
-export function readIdea(text: string, language: Language): Reading | 'anything' | undefined {
-  const mentions = mentionsIn(text, language);
-  const carrier = carrierIn(mentions, language);
-  const main = mainIn(mentions, carrier, language);
+export const plainReadingOf = createPlainReading;
+
+export function readIdea(text: string, language: Language): Reading {
+  const mentions = readMentions(text, language);
+  const carrier = findCarrier(mentions, language);
+  const main = findMainSubject(mentions, carrier, language);
   if (main)
     return belongsToUnknown(main, mentions, language)
-      ? undefined
-      : sceneAround(main, carrier, mentions, language);
+      ? { kind: 'unknown' }
+      : readScene(main, carrier, mentions, language);
 
-  const setting = idOf(mentions.find(is('setting')), 'setting');
+  const setting = getId(mentions.find(is('setting')), 'setting');
   const surprise = mentions.find(is('surprise'));
   const isClear = !mentions.some(isUnknown);
-  if (setting && isClear) return plainReadingOf(getUsualSubject(setting), setting);
+  if (setting && isClear) return createPlainReading(getUsualSubject(setting), setting);
   // "Something" alone leaves the choice to us. "Something spooky" does not.
-  return surprise && (isClear || surprise.words.length > 1) ? 'anything' : undefined;
+  const leavesChoice = surprise && (isClear || surprise.words.length > 1);
+  return { kind: leavesChoice ? 'surprise' : 'unknown' };
 }
 
-function sceneAround(
+function readScene(
   main: IdeaMention,
   carrier: IdeaMention | undefined,
   mentions: IdeaMention[],
   language: Language,
-): Reading {
-  const figureOf = (mention: IdeaMention): Figure => ({
-    subject: subjectIn(mention) ?? '',
-    count: countOf(mention, mentions, language),
+): SceneReading {
+  const readFigure = (mention: IdeaMention): Figure => ({
+    subject: getSubjectId(mention) ?? '',
+    count: readCount(mention, mentions, language),
     accessories: [],
   });
-  const idea: Idea = { main: figureOf(main) };
-  const reading = {
+  const idea: Idea = { main: readFigure(main) };
+  const reading: SceneReading = {
+    kind: 'scene',
     idea,
     hasStandIn: !is('subject')(main),
     isPartial:
       mentions.some(isMany) ||
-      withoutDrawnParts(mentions, idea.main.subject, language).some(isUnknown),
+      dropDrawnParts(mentions, idea.main.subject, language).some(isUnknown),
   };
 
   const isPlainList = mentions.some(is('and')) && !mentions.some(is('with'));
   let wearer = idea.main;
   for (const mention of orderHeadFirst(mentions, language).filter(isDrawable)) {
-    const accessory = idOf(mention, 'accessory');
-    const setting = idOf(mention, 'setting');
-    if (subjectIn(mention) === idea.main.subject) {
+    const accessory = getId(mention, 'accessory');
+    const setting = getId(mention, 'setting');
+    if (getSubjectId(mention) === idea.main.subject) {
       wearer = idea.main;
     } else if (
       accessory &&
@@ -85,7 +93,7 @@ function sceneAround(
     } else if (setting && (idea.setting ?? setting) === setting) {
       idea.setting = setting;
     } else if (isSubject(mention) && !idea.other) {
-      idea.other = { ...figureOf(mention), carries: mention === carrier };
+      idea.other = { ...readFigure(mention), carries: mention === carrier };
       wearer = idea.other;
       reading.hasStandIn ||= !is('subject')(mention);
     } else {
@@ -95,7 +103,7 @@ function sceneAround(
   return reading;
 }
 
-function countOf(
+function readCount(
   subject: IdeaMention,
   mentions: IdeaMention[],
   language: Language,

@@ -1,14 +1,14 @@
 import type { Language } from '../../../../common/languages';
 import { orderHeadFirst } from '../words/grammar';
-import { introducedBy } from './clauses';
+import { listIntroduced } from './clauses';
 import { isOneOf } from './kinds';
 import {
   is,
   isDrawable,
   isThing,
   isUnknown,
-  meaning,
-  subjectIn,
+  markAs,
+  getSubjectId,
   type IdeaMention,
 } from './vocabulary';
 
@@ -19,7 +19,7 @@ export const isRelative = isOneOf(RELATIVES);
 const isIdea = (mention: IdeaMention) => isDrawable(mention) || isUnknown(mention);
 
 /** In "my son wants a tractor for Grandad", only the tractor is to be drawn. */
-export function withoutOnlookers(mentions: IdeaMention[], language: Language): IdeaMention[] {
+export function dropOnlookers(mentions: IdeaMention[], language: Language): IdeaMention[] {
   const wish = mentions.findLastIndex(mention => opensWish(mention, mentions, language));
   const askers = mentions.slice(0, wish + 1);
 
@@ -35,15 +35,16 @@ export function withoutOnlookers(mentions: IdeaMention[], language: Language): I
 
 function opensWish(cue: IdeaMention, mentions: IdeaMention[], language: Language) {
   if (!is('wants')(cue)) return false;
-  const wished = introducedBy(cue, mentions, language);
+  const wished = listIntroduced(cue, mentions, language);
   // "My son" is a cue by itself in "my son is tractor mad", but not in "my son and his dog".
   return isRelative(cue) ? wished.some(isThing) && !is('and')(wished[0]) : wished.some(isIdea);
 }
 
 /** More people than a scene can hold make the family drawing. */
-export function withFamily(mentions: IdeaMention[]): IdeaMention[] {
-  if (new Set(mentions.filter(isRelative).map(subjectIn)).size < SMALLEST_FAMILY) return mentions;
+export function groupFamily(mentions: IdeaMention[]): IdeaMention[] {
+  if (new Set(mentions.filter(isRelative).map(getSubjectId)).size < SMALLEST_FAMILY)
+    return mentions;
   return mentions.map(mention =>
-    isRelative(mention) ? meaning('subject', 'family', mention) : mention,
+    isRelative(mention) ? markAs('subject', 'family', mention) : mention,
   );
 }

@@ -4,7 +4,13 @@ import { type Language } from '../../../../common/languages';
 import { splitList, tokenise } from '../words/words';
 import { getSubjectTexts } from './vocabulary';
 
-const spellingsIn = memoize((language: Language) =>
+/** In letters. One changed letter makes a short word another word (sheep, sheet). */
+const SHORTEST_WITH_A_SWAP = 4;
+const SHORTEST_WITH_ONE_EDIT = 6;
+const SHORTEST_WITH_WRONG_VOWELS = 7;
+const MOST_WRONG_VOWELS = 2;
+
+const listSpellings = memoize((language: Language) =>
   Object.entries(getSubjectTexts(language)).flatMap(([id, { words, titles }]) => {
     // Stems are no spellings, but in languages that list stems the title is the plain noun.
     const entries = splitList(words).map(entry => (entry.includes('*') ? titles[0] : entry));
@@ -18,28 +24,34 @@ const spellingsIn = memoize((language: Language) =>
 );
 
 /** The subject that a misspelt word means, when only one comes close. */
-export function subjectMisspeltAs(typed: string, language: Language): string | undefined {
+export function findMisspeltSubject(typed: string, language: Language): string | undefined {
   // In Vietnamese, nearly any slip makes another word.
   if (language === 'vi') return undefined;
-  const close = spellingsIn(language).filter(({ spelling }) => isSlipOf(spelling, typed));
+  const close = listSpellings(language).filter(({ spelling }) => isSlipOf(spelling, typed));
   const [id, ...others] = new Set(close.map(subject => subject.id));
   return others.length === 0 ? id : undefined;
 }
 
-/** One changed letter makes a short word another word (sheep, sheet), so those get less room. */
 function isSlipOf(spelling: string, typed: string) {
-  if (spelling[0] !== typed[0] || typed.length < 4) return spelling === typed;
+  if (spelling[0] !== typed[0] || typed.length < SHORTEST_WITH_A_SWAP) return spelling === typed;
   const edits = distance(spelling, typed);
-  if (spelling.length >= 7 && edits <= 2 && consonantsOf(spelling) === consonantsOf(typed))
+  if (
+    spelling.length >= SHORTEST_WITH_WRONG_VOWELS &&
+    edits <= MOST_WRONG_VOWELS &&
+    keepConsonants(spelling) === keepConsonants(typed)
+  )
     return true;
-  if (spelling.length >= 6 && typed.length >= 6 && edits === 1) return true;
-  return singleLetters(spelling) === singleLetters(typed) || isSwapOf(spelling, typed);
+  if (Math.min(spelling.length, typed.length) >= SHORTEST_WITH_ONE_EDIT && edits === 1) return true;
+  return dropDoubledLetters(spelling) === dropDoubledLetters(typed) || isSwapOf(spelling, typed);
 }
 
-const singleLetters = (word: string) => word.replace(/([^aeiou])\1+|(.)\2{2,}/g, '$1$2');
+const dropDoubledLetters = (word: string) => word.replace(/([^aeiou])\1+|(.)\2{2,}/g, '$1$2');
 
-const consonantsOf = (word: string) =>
-  singleLetters(word.replaceAll('ph', 'f').replaceAll('k', 'c')).replace(/[aeiouyаеиоуыэюяі]/g, '');
+const keepConsonants = (word: string) =>
+  dropDoubledLetters(word.replaceAll('ph', 'f').replaceAll('k', 'c')).replace(
+    /[aeiouyаеиоуыэюяі]/g,
+    '',
+  );
 
 const isSwapOf = (spelling: string, typed: string) =>
   [...typed].some(

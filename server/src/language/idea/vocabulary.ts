@@ -35,7 +35,7 @@ export type IdeaMention = Mention<Meaning>;
 export const getSubjectTexts = (language: Language): SubjectTexts =>
   loadTexts(language, 'subjects');
 
-export const ideaBookFor = memoize((language: Language) => {
+export const getIdeaMatcher = memoize((language: Language) => {
   const { settings, accessories } = loadTexts(language, 'scenes');
   const subjects = Object.entries(getSubjectTexts(language));
   const listed = (kind: Kind, id: string, list?: string): [string | undefined, Meaning] => [
@@ -58,24 +58,24 @@ export const ideaBookFor = memoize((language: Language) => {
 });
 
 /** What a mention names, as the first of these kinds that it can be. */
-export const idOf = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
+export const getId = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
   kinds.flatMap(kind => mention?.meanings.filter(each => each.kind === kind) ?? []).at(0)?.id;
 
 export const is =
   (...kinds: Kind[]) =>
   (mention?: IdeaMention) =>
-    idOf(mention, ...kinds) !== undefined;
+    getId(mention, ...kinds) !== undefined;
 
 /** The same words, taken to mean just this. */
-export const meaning = (kind: Kind, id: string, mention: IdeaMention): IdeaMention => ({
+export const markAs = (kind: Kind, id: string, mention: IdeaMention): IdeaMention => ({
   ...mention,
   meanings: [{ kind, id }],
 });
 
-export const asFiller = (mention: IdeaMention) => meaning('fillers', 'fillers', mention);
+export const markAsFiller = (mention: IdeaMention) => markAs('fillers', 'fillers', mention);
 
 export const isSubject = is('subject', 'near');
-export const subjectIn = (mention: IdeaMention) => idOf(mention, 'subject', 'near');
+export const getSubjectId = (mention: IdeaMention) => getId(mention, 'subject', 'near');
 /** A subject that cannot also be worn or be the setting. */
 export const isFigure = (mention: IdeaMention) =>
   isSubject(mention) && !is('accessory', 'setting')(mention);

@@ -1,16 +1,21 @@
+import { maxBy, range, sumBy, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { listWordForms } from './grammar';
 import { splitList, tokenise, type Word } from './words';
 
 /** A listed word that ends in `*` is a stem, and takes an ending of up to this many letters. */
 const LONGEST_ENDING = 4;
-/** In shorter words an accent tells words apart: Vietnamese "cho" is not "chó". */
+/** In letters. In shorter words an accent tells words apart: Vietnamese "cho" is not "chó". */
 const SHORTEST_WITH_LOOSE_ACCENTS = 5;
-/** Shorter Japanese words turn up by chance inside longer ones. */
+/** In letters. Shorter Japanese words turn up by chance inside longer ones. */
 const SHORTEST_INSIDE_A_WORD = 3;
+/** In letters. Under one, so that the right accents only decide between phrases of equal length. */
+const EXACT_SPELLING_BONUS = 0.5;
 
 type ListedWord = Word & { isStem: boolean };
 type Phrase<Meaning> = { words: ListedWord[]; letters: number; meaning: Meaning };
+/** A word as it was said, followed by its forms without a prefix or a suffix. */
+type WordForms = Word[];
 
 /** A stretch of what was said. A word that is in no list has no meanings. */
 export type Mention<Meaning> = { words: Word[]; meanings: Meaning[]; hasAffix: boolean };
@@ -20,28 +25,31 @@ export function createPhraseMatcher<Meaning>(
   language: Language,
   lists: [list: string | undefined, meaning: Meaning][],
 ) {
-  const byFirstLetter = new Map<string, Phrase<Meaning>[]>();
-  for (const [list, meaning] of lists) {
-    for (const entry of splitList(list)) {
-      const words = parseEntry(entry, language);
-      const letters = words.reduce((sum, word) => sum + word.plain.length, 0);
-      const phrases = byFirstLetter.get(words[0].plain[0]) ?? [];
-      phrases.push({ words, letters, meaning });
-      byFirstLetter.set(words[0].plain[0], phrases);
-    }
+  const phrases = lists.flatMap(([list, meaning]) =>
+    splitList(list).map(entry => parsePhrase(entry, meaning, language)),
+  );
+  const positionsByFirstWord = new Map<string, number[]>();
+  for (const [at, { words }] of phrases.entries()) {
+    const firstWord = words[0].plain;
+    positionsByFirstWord.set(firstWord, [...(positionsByFirstWord.get(firstWord) ?? []), at]);
   }
 
-  function matchFirstMention(said: Word[][], usesAccents: boolean): Mention<Meaning> {
-    const matches = [...new Set(said[0].map(form => form.plain[0]))]
-      .flatMap(letter => byFirstLetter.get(letter) ?? [])
-      .flatMap(phrase => match(phrase, said, usesAccents) ?? [])
-      .sort((a, b) => b.rank - a.rank);
-    const best = matches.at(0);
+  /** In the order of the lists, which decides between two meanings of one phrase. */
+  function listPhrasesStartingWith(forms: WordForms) {
+    return uniq(forms.flatMap(listPossibleStems))
+      .flatMap(stem => positionsByFirstWord.get(stem) ?? [])
+      .sort((a, b) => a - b)
+      .map(at => phrases[at]);
+  }
+
+  function matchFirstMention(said: WordForms[], usesAccents: boolean): Mention<Meaning> {
+    const matches = listPhrasesStartingWith(said[0]).flatMap(
+      phrase => matchPhrase(phrase, said, usesAccents) ?? [],
+    );
+    const best = maxBy(matches, match => match.rank);
     return {
       words: said.slice(0, best?.length ?? 1).map(([word]) => word),
-      meanings: [
-        ...new Set(matches.filter(({ rank }) => rank === best?.rank).map(({ meaning }) => meaning)),
-      ],
+      meanings: uniq(matches.filter(({ rank }) => rank === best?.rank).map(match => match.meaning)),
       hasAffix: best?.hasAffix ?? false,
     };
   }
@@ -49,31 +57,38 @@ export function createPhraseMatcher<Meaning>(
   return (text: string): Mention<Meaning>[] => {
     const words = tokenise(text, language);
     const usesAccents = words.some(word => /[a-z]\p{M}/u.test(word.exact.normalize('NFD')));
-    const said = words.map(word => listWordForms(word, language));
+    let unread = words.map(word => listWordForms(word, language));
     const mentions: Mention<Meaning>[] = [];
-    for (let at = 0; at < said.length; at += mentions[mentions.length - 1].words.length) {
-      mentions.push(matchFirstMention(said.slice(at), usesAccents));
+    while (unread.length > 0) {
+      const mention = matchFirstMention(unread, usesAccents);
+      mentions.push(mention);
+      unread = unread.slice(mention.words.length);
     }
     return mentions;
   };
 }
 
-const parseEntry = (entry: string, language: Language): ListedWord[] =>
-  entry.split(/(?<=\*)/).flatMap(piece =>
-    tokenise(piece, language).map((word, index, words) => ({
+function parsePhrase<Meaning>(entry: string, meaning: Meaning, language: Language) {
+  const words = entry.split(/(?<=\*)/).flatMap(piece =>
+    tokenise(piece, language).map((word, at, all) => ({
       ...word,
-      isStem: piece.endsWith('*') && index === words.length - 1,
+      isStem: piece.endsWith('*') && at === all.length - 1,
     })),
   );
+  return { words, letters: sumBy(words, word => word.plain.length), meaning };
+}
 
-/** `said` holds the forms of each word, as `formsOf` gives them. */
-function match<Meaning>(
+/** The whole word, then the word without each ending that a stem may take. */
+const listPossibleStems = ({ plain }: Word) =>
+  range(Math.min(LONGEST_ENDING + 1, plain.length)).map(cut => plain.slice(0, plain.length - cut));
+
+function matchPhrase<Meaning>(
   { words, letters, meaning }: Phrase<Meaning>,
-  said: Word[][],
+  said: WordForms[],
   usesAccents: boolean,
 ) {
   const fitsBy = (spelling: 'plain' | 'exact') =>
-    words.every((listed, i) => said[i]?.some(form => isSameWord(listed, form, spelling)));
+    words.every((listed, at) => said[at]?.some(form => isSameWord(listed, form, spelling)));
   if (!fitsBy('plain')) return undefined;
 
   const isExact = fitsBy('exact');
@@ -83,13 +98,14 @@ function match<Meaning>(
   if (!isWhole && letters < SHORTEST_INSIDE_A_WORD) return undefined;
 
   // In Japanese, a comma between two characters means that they are not one word.
-  if (
-    said.slice(1, words.length).some(([word]) => word.afterPunctuation && word.plain.length === 1)
-  )
-    return undefined;
+  const isSplitByComma = said
+    .slice(1, words.length)
+    .some(([word]) => word.afterPunctuation && word.plain.length === 1);
+  if (isSplitByComma) return undefined;
 
-  const hasAffix = !words.every((listed, i) => isSameWord(listed, said[i][0], 'plain'));
-  return { meaning, hasAffix, length: words.length, rank: letters * 2 + Number(isExact) };
+  const hasAffix = !words.every((listed, at) => isSameWord(listed, said[at][0], 'plain'));
+  const rank = letters + (isExact ? EXACT_SPELLING_BONUS : 0);
+  return { meaning, hasAffix, length: words.length, rank };
 }
 
 function isSameWord(listed: ListedWord, said: Word, spelling: 'plain' | 'exact') {
@@ -99,7 +115,9 @@ function isSameWord(listed: ListedWord, said: Word, spelling: 'plain' | 'exact')
   );
 }
 
+/** Three letters, one Han or katakana character, or two Hangul syllables. */
+const LONG_ENOUGH_TO_MEAN_SOMETHING = /^\D{3}|\p{sc=Han}|\p{sc=Katakana}|\p{sc=Hangul}{2}/u;
+
 /** An unlisted word that probably carries meaning, unlike "a", "de" or "の". */
 export const isUnknownWord = ({ meanings, words }: Mention<unknown>) =>
-  meanings.length === 0 &&
-  /^\D{3}|\p{sc=Han}|\p{sc=Katakana}|\p{sc=Hangul}{2}/u.test(words[0].exact);
+  meanings.length === 0 && LONG_ENOUGH_TO_MEAN_SOMETHING.test(words[0].exact);

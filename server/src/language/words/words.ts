@@ -43,13 +43,13 @@ export function tokenise(text: string, language: Language): Word[] {
 
   return [...tidy.matchAll(WORD)].map(({ 0: exact, index }) => ({
     exact,
-    plain: exact.replace(/[^a-z]/g, plainLetter),
+    plain: exact.replace(/[^a-z]/g, simplifyLetter),
     afterPunctuation: /[,.;!?、。،]\s*$/.test(tidy.slice(0, index)),
     startsWord: (segments?.containing(index)?.index ?? index) === index,
   }));
 }
 
-function plainLetter(letter: string) {
+function simplifyLetter(letter: string) {
   if (/[ァ-ヶ]/.test(letter))
     return String.fromCharCode(letter.charCodeAt(0) + KATAKANA_TO_HIRAGANA);
   const takesAccents = /[\p{sc=Latin}\p{sc=Arabic}ё]/u.test(letter);

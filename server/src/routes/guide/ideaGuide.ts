@@ -1,9 +1,9 @@
 import type { GuideReply, GuideRequest } from '../../../../common/api';
 import { Failure } from '../../Failure';
-import { plainReadingOf, readIdea } from '../../language/idea/readIdea';
+import { createPlainReading, readIdea } from '../../language/idea/readIdea';
 import type { Models } from '../../models/Models';
 import { findConcerns } from '../../language/safety/concerns';
-import { favourite, listSuggestions } from '../../language/idea/favourites';
+import { pickFavourite, listSuggestions } from '../../language/idea/favourites';
 import { createModelGuide } from './modelGuide';
 import { createSketchbookGuide } from './sketchbookGuide';
 import { retryIfInvalid } from './retryIfInvalid';
@@ -23,8 +23,10 @@ export async function createIdeaGuide(
     throw new Failure('unsafe', 'errors:unsafe', { suggestions: listSuggestions(language) });
 
   const read = readIdea(prompt, language);
-  const reading = read === 'anything' ? plainReadingOf(favourite(request.attempt)) : read;
-  if (reading) return retryIfInvalid(request, asked => createSketchbookGuide(reading, asked));
+  const reading =
+    read.kind === 'surprise' ? createPlainReading(pickFavourite(request.attempt)) : read;
+  if (reading.kind === 'scene')
+    return retryIfInvalid(request, asked => createSketchbookGuide(reading, asked));
 
   if (!languageModel)
     throw new Failure('unknown_idea', 'errors:unknown_idea', {

@@ -3,7 +3,7 @@ import { getAllStrokes } from '../../../../common/guide';
 import { LANGUAGES } from '../../../../common/languages';
 import { LEVELS } from '../../../../common/levels';
 import { testBackend } from '../../../../dev/testing/backend';
-import { plainReadingOf } from '../../language/idea/readIdea';
+import { createPlainReading } from '../../language/idea/readIdea';
 import { buildTitle } from '../../language/idea/titles';
 
 const { post } = await testBackend();
@@ -145,7 +145,7 @@ test('words of self-harm get the caring reply', async () => {
 });
 
 test('the same idea gives the same strokes in every language', async () => {
-  const { idea } = plainReadingOf('fox', 'snow');
+  const { idea } = createPlainReading('fox', 'snow');
   const pictures = await Promise.all(
     LANGUAGES.map(language => pictureFor(buildTitle(idea, language), { language })),
   );

@@ -1,13 +1,13 @@
 import type { GuideReply, GuideRequest } from '../../../../common/api';
 import { buildSteps } from '../../sketchbook/steps/buildSteps';
-import type { Reading } from '../../language/idea/readIdea';
+import { createPlainReading, type SceneReading } from '../../language/idea/readIdea';
 import { composeScene } from '../../sketchbook/scene/composeScene';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { translate, translateStep } from '../../language/text/texts';
 import { buildTitle } from '../../language/idea/titles';
 
 export function createSketchbookGuide(
-  reading: Reading,
+  reading: SceneReading,
   { level, language, attempt }: GuideRequest,
 ): GuideReply {
   const { sketch, drawn } = composeScene(reading.idea, level, attempt);
@@ -20,6 +20,17 @@ export function createSketchbookGuide(
     steps: buildSteps(sketch, { level, getSentence: key => translateStep(language, key) }),
     note: notes.filter(Boolean).join(' ') || undefined,
   };
+}
+
+/** The guide for a subject that was chosen as the closest to an idea, with a note that says so. */
+export function createStandInGuide(
+  { subject, setting }: { subject: string; setting?: string },
+  request: GuideRequest,
+): GuideReply {
+  return createSketchbookGuide(
+    { ...createPlainReading(subject, setting), hasStandIn: true },
+    request,
+  );
 }
 
 function showsAllOf(asked: Idea, drawn: Idea) {
