@@ -11,7 +11,7 @@ export function toPathData(element: string, attributes: Attributes): string {
     case 'ellipse':
       return ellipsePath(number('cx'), number('cy'), number('rx'), number('ry'));
     case 'rect':
-      return rectPath(number('x'), number('y'), number('width'), number('height'), number('rx'));
+      return toRectPath(number('x'), number('y'), number('width'), number('height'), number('rx'));
     case 'line':
       return `M${number('x1')} ${number('y1')} L${number('x2')} ${number('y2')}`;
     case 'polyline':
@@ -27,7 +27,7 @@ export function toPathData(element: string, attributes: Attributes): string {
 export const ellipsePath = (x: number, y: number, rx: number, ry: number) =>
   `M${x} ${y - ry} A${rx} ${ry} 0 0 0 ${x} ${y + ry} A${rx} ${ry} 0 0 0 ${x} ${y - ry} Z`;
 
-function rectPath(x: number, y: number, width: number, height: number, radius: number) {
+function toRectPath(x: number, y: number, width: number, height: number, radius: number) {
   const r = Math.min(radius, width / 2, height / 2);
   const corner = (dx: number, dy: number) => (r > 0 ? `a${r} ${r} 0 0 1 ${dx} ${dy}` : '');
   return `M${x + r} ${y} H${x + width - r} ${corner(r, r)} V${y + height - r} ${corner(-r, r)}

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
+import { memoize } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import { readSketch } from '../format/readSketch';
 
@@ -12,7 +13,7 @@ export function openSketchFolder(folder: string) {
   const paths = new Map(
     files.filter(file => file.endsWith('.svg')).map(file => [basename(file, '.svg'), file]),
   );
-  const opened = new Map<string, ReturnType<typeof readSketch>>();
+  const readOnce = memoize((path: string) => readSketch(readFileSync(join(root, path), 'utf8')));
 
   function getFilePath(name: string) {
     const path = paths.get(name);
@@ -26,10 +27,7 @@ export function openSketchFolder(folder: string) {
     /** The full drawing, or for a toddler its simpler twin if it has one. */
     open(id: string, level?: Level) {
       const hasSimpler = level === 'toddler' && paths.has(id + TODDLER_SUFFIX);
-      const path = getFilePath(hasSimpler ? id + TODDLER_SUFFIX : id);
-      const sketch = opened.get(path) ?? readSketch(readFileSync(join(root, path), 'utf8'));
-      opened.set(path, sketch);
-      return sketch;
+      return readOnce(getFilePath(hasSimpler ? id + TODDLER_SUFFIX : id));
     },
   };
 }

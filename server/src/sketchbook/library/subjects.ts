@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { measureBounds } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
@@ -21,6 +22,17 @@ export const COLOURS = [
   'white',
 ] as const;
 
+// Lengths are in canvas units.
+const FOOT_HEIGHT = 45;
+const SHADOW = {
+  insetShare: 0.05,
+  leastReach: 60,
+  reachPerHeight: 0.16,
+  margin: 10,
+  lift: 6,
+  halfDepth: 36,
+};
+
 const subjectAttributes = z
   .object({
     'data-lives': z.enum(['land', 'air', 'water', 'surface', 'space', 'alone']),
@@ -39,31 +51,31 @@ export type Subject = Sketch & { id: string } & z.infer<typeof subjectAttributes
 
 export const subjects = openSketchFolder('subjects');
 
-const built = new Map<string, Subject>();
+// One request asks for the same subject several times, so each is built once.
+const loadFullSubject = memoize((id: string) => buildSubject(id));
+const loadToddlerSubject = memoize((id: string) => buildSubject(id, 'toddler'));
 
-/** One request asks for the same subject several times, so each is built once. */
-export function loadSubject(id: string, level?: Level): Subject {
-  const key = `${level} ${id}`;
-  const subject = built.get(key) ?? buildSubject(id, level);
-  built.set(key, subject);
-  return subject;
-}
+export const loadSubject = (id: string, level?: Level): Subject =>
+  level === 'toddler' ? loadToddlerSubject(id) : loadFullSubject(id);
 
 function buildSubject(id: string, level?: Level): Subject {
   const facts = subjectAttributes.parse(subjects.open(id).attributes);
   const { shapes, steps, anchors } = subjects.open(id, level);
-  const shadow = facts.lives === 'land' ? [castShadowUnder(shapes)] : [];
+  const shadow = facts.lives === 'land' ? [createCastShadow(shapes)] : [];
   return { id, ...facts, steps, anchors, shapes: [...shadow, ...shapes] };
 }
 
 /** A flat pool that starts under the feet and falls away from the light. */
-function castShadowUnder(shapes: Shape[]): Shape {
+function createCastShadow(shapes: Shape[]): Shape {
   const extent = measureExtent({ shapes });
   const ground = extent.y + extent.height;
   const lines = shapes.filter(shape => shape.role === 'line').flatMap(shape => shape.points);
-  const feet = measureBounds(lines.filter(point => point.y > ground - 45));
-  const left = feet.x + feet.width * 0.05;
-  const right = Math.min(CANVAS - 10, feet.x + feet.width + 60 + extent.height * 0.16);
-  const [points] = flattenPath(ellipsePath((left + right) / 2, ground - 6, (right - left) / 2, 36));
+  const feet = measureBounds(lines.filter(point => point.y > ground - FOOT_HEIGHT));
+  const left = feet.x + feet.width * SHADOW.insetShare;
+  const reach = SHADOW.leastReach + extent.height * SHADOW.reachPerHeight;
+  const right = Math.min(CANVAS - SHADOW.margin, feet.x + feet.width + reach);
+  const [points] = flattenPath(
+    ellipsePath((left + right) / 2, ground - SHADOW.lift, (right - left) / 2, SHADOW.halfDepth),
+  );
   return { points, width: 0, fill: 'none', role: 'shade', step: 'castShadow', shade: 'cast' };
 }

@@ -17,27 +17,28 @@ type StepOptions = {
 /** The steps in which a level learns a sketch: construction, then lines, then shading. */
 export function buildSteps(sketch: Sketch, { level, getSentence, getTone }: StepOptions): Step[] {
   const ink = drawStrokes(sketch, level, getTone);
-  const opening = level === 'adult' ? adultOpening(sketch, ink) : createStages(ink, ['construct']);
-  const closing = level === 'adult' ? adultClosing(ink) : createStages(ink, ['shade']);
+  const opening =
+    level === 'adult' ? planAdultOpening(sketch, ink) : createStages(ink, ['construct']);
+  const closing = level === 'adult' ? planAdultClosing(ink) : createStages(ink, ['shade']);
   const room = MAX_STEPS[level] - opening.length - closing.length;
   const lines = mergeDownTo(room, splitUpTo(MIN_STEPS, createStages(ink, sketch.steps)));
   return wordStages([...opening, ...lines, ...closing], getSentence);
 }
 
-function adultOpening(sketch: Sketch, ink: StrokesByStep): Stage[] {
+function planAdultOpening(sketch: Sketch, ink: StrokesByStep): Stage[] {
   return [
-    { keys: ['placeIt'], strokes: cornerMarksAround(sketch) },
+    { keys: ['placeIt'], strokes: drawCornerMarks(sketch) },
     ...createStages(ink, ['construct']).map(stage => ({ ...stage, keys: ['constructAndCheck'] })),
   ];
 }
 
-function adultClosing(ink: StrokesByStep): Stage[] {
+function planAdultClosing(ink: StrokesByStep): Stage[] {
   const strokes = createStages(ink, ['deepenShade', 'castShadow']).flatMap(stage => stage.strokes);
   const key = ink.has('castShadow') ? 'deepenAndCast' : 'deepenShade';
   return [...createStages(ink, ['shade']), ...createStages(new Map([[key, strokes]]), [key])];
 }
 
-function cornerMarksAround(sketch: Sketch) {
+function drawCornerMarks(sketch: Sketch) {
   const box = measureExtent(sketch);
   const corner = (x: number, y: number, inwardX: number, inwardY: number) =>
     toStroke(

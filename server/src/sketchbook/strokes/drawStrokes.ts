@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 import { measureLength, type Point } from '../../../../common/geometry';
 import type { Stroke } from '../../../../common/guide';
@@ -13,6 +14,8 @@ const CONSTRUCTION_WIDTH = 3;
 const HATCH_WIDTH = 2.5;
 /** Older learners draw with a sharper pencil, so that outlines do not drown the hatching. */
 const FINE_PENCIL = 0.65;
+/** A step's main shape is its first with this share of the longest one's length. */
+const MAIN_SHAPE_SHARE = 0.75;
 
 /** The pencil strokes of each step, by the step's key. */
 export type StrokesByStep = Map<string, Stroke[]>;
@@ -47,7 +50,7 @@ export function drawStrokes(
 
   const ink: StrokesByStep = new Map();
   for (const step of new Set(marks.map(mark => mark.step))) {
-    const strokes = biggestFirst(marks.filter(mark => mark.step === step)).flatMap(mark =>
+    const strokes = putMainShapeFirst(marks.filter(mark => mark.step === step)).flatMap(mark =>
       mark.lines.map(line => toStroke(line, mark)),
     );
     if (strokes.length > 0) ink.set(step, strokes);
@@ -65,11 +68,9 @@ export function toStroke(line: Point[], { width, role, part }: Pencil): Stroke {
 }
 
 /** A step opens on its main shape. The others keep the file's order, which keeps rows in order. */
-function biggestFirst(marks: Mark[]): Mark[] {
-  const lengths = marks.map(({ lines }) =>
-    lines.reduce((sum, line) => sum + measureLength(line), 0),
-  );
+function putMainShapeFirst(marks: Mark[]): Mark[] {
+  const lengths = marks.map(({ lines }) => sumBy(lines, measureLength));
   const longest = Math.max(...lengths);
-  const main = marks[lengths.findIndex(length => length >= longest * 0.75)];
+  const main = marks[lengths.findIndex(length => length >= longest * MAIN_SHAPE_SHARE)];
   return [main, ...marks.filter(mark => mark !== main)];
 }

@@ -9,7 +9,11 @@ import {
 import { densify, createRegion, clipToRegion, type Region } from './regions';
 import type { Shape } from '../format/sketch';
 
+// Lengths are in canvas units.
 const SAMPLE_GAP = 3;
+const MEETING_GAP = 1;
+/** The gap between the turns of a spiral, in pencil widths. */
+const SPIRAL_PITCH = 0.5;
 /** A scrap shorter than this is where two outlines graze, not a line worth drawing. */
 const SHORTEST_SCRAP = 11;
 
@@ -30,15 +34,15 @@ export function findVisibleLines(shape: Shape, isCovered: Region): Point[][] {
   if (shape.role === 'construction') return [shape.points];
 
   const line = densify(shape.fill === 'black' ? spiralInto(shape) : shape.points, SAMPLE_GAP);
-  const runs = joinedAtStart(clipToRegion(line, point => !isCovered(point)));
+  const runs = joinAtStart(clipToRegion(line, point => !isCovered(point)));
   return runs.filter(run => run.length === line.length || measureLength(run) >= SHORTEST_SCRAP);
 }
 
 /** A closed outline that is cut elsewhere stays one stroke where its ends meet. */
-function joinedAtStart(runs: Point[][]): Point[][] {
+function joinAtStart(runs: Point[][]): Point[][] {
   if (runs.length < 2) return runs;
   const [first, last] = [runs[0], runs[runs.length - 1]];
-  const endsMeet = distance(first[0], last[last.length - 1]) < 1;
+  const endsMeet = distance(first[0], last[last.length - 1]) < MEETING_GAP;
   return endsMeet ? [[...last, ...first.slice(1)], ...runs.slice(1, -1)] : runs;
 }
 
@@ -46,7 +50,7 @@ function joinedAtStart(runs: Point[][]): Point[][] {
 function spiralInto({ points, width }: Shape): Point[] {
   const centre = getCentre(measureBounds(points));
   const radius = Math.max(...points.map(point => distance(point, centre)));
-  const turns = Math.ceil(radius / (width * 0.5));
+  const turns = Math.ceil(radius / (width * SPIRAL_PITCH));
   return Array.from({ length: turns }, (_, turn) =>
     points.map(point => interpolatePoint(point, centre, turn / turns)),
   ).flat();

@@ -1,9 +1,15 @@
 import { measureBounds, clamp, type Point } from '../../../../common/geometry';
 import { createRegion } from './regions';
 
+/** Grid cells along the outline's longer side. */
 const CELLS = 44;
+/** With this over-relaxation, a grid of that size settles within this many sweeps. */
 const SWEEPS = 70;
 const OVER_RELAXATION = 1.8;
+/** Keeps the normal from having no length outside the outline. */
+const LEAST_HEIGHT = 1e-6;
+/** In cells. Keeps a sample off the last row and column, which have no next one to blend with. */
+const EDGE_INSET = 0.001;
 /** From the top left, a little in front of the paper. */
 const LIGHT = { x: -0.62, y: -0.5, z: 0.6 };
 
@@ -25,7 +31,7 @@ export function inflate(outline: readonly Point[]): Form {
     getTone({ x, y }) {
       const nx = (sampleGrid(x - cell, y) - sampleGrid(x + cell, y)) / (4 * cell);
       const ny = (sampleGrid(x, y - cell) - sampleGrid(x, y + cell)) / (4 * cell);
-      const nz = getHeight({ x, y }) + 1e-6;
+      const nz = getHeight({ x, y }) + LEAST_HEIGHT;
       return 1 - (nx * LIGHT.x + ny * LIGHT.y + nz * LIGHT.z) / Math.hypot(nx, ny, nz);
     },
   };
@@ -49,8 +55,8 @@ function solveSquaredHeight(outline: readonly Point[]) {
   }
 
   function sampleGrid(x: number, y: number) {
-    const column = clamp((x - left) / cell, 0, side - 1.001);
-    const row = clamp((y - top) / cell, 0, side - 1.001);
+    const column = clamp((x - left) / cell, 0, side - 1 - EDGE_INSET);
+    const row = clamp((y - top) / cell, 0, side - 1 - EDGE_INSET);
     const i = Math.floor(row) * side + Math.floor(column);
     const upper = grid[i] + (grid[i + 1] - grid[i]) * (column % 1);
     const lower = grid[i + side] + (grid[i + side + 1] - grid[i + side]) * (column % 1);
