@@ -1,11 +1,25 @@
 import { measureBounds, type Point } from '../../../../common/geometry';
 import type { StrokeRole } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
+import type { Facts, HeldPart } from './facts';
+import type { Movement } from './movements';
+import type { Paint } from './palette';
 
 export const SHADES = ['round', 'flat', 'dark', 'cast'] as const;
 export const ANCHORS = ['hat', 'eyes', 'neck', 'back', 'hand', 'seat'] as const;
 export type AnchorName = (typeof ANCHORS)[number];
 export type Anchor = [left: Point, right: Point];
+
+export const LABELS = ['one', 'inside', 'all'] as const;
+
+/** A stretch of an outline that is drawn in one go. It ends where the next one starts. */
+export type Piece = {
+  /** Where it starts, as a share of the outline's length, so that moving the shape keeps it true. */
+  from: number;
+  movement: Movement;
+  /** Set when it draws another part than its shape's. It has no figure number. */
+  partName?: string;
+};
 
 /** One unbroken outline. docs/sketchbook.md explains the fields. */
 export type Shape = {
@@ -18,6 +32,18 @@ export type Shape = {
   part?: string;
   level?: Level;
   shade?: (typeof SHADES)[number];
+  /** The subject whose figure it belongs to. Scenery has none. */
+  subject?: string;
+  /** With no width and no fill, the shape is only a patch of this colour. */
+  colour?: Paint;
+  /** Of the whole part, and the same on each of its shapes. */
+  facts?: Facts;
+  holds?: HeldPart[];
+  /** In order along the outline. Without them, the line's geometry decides how it is taught. */
+  pieces?: Piece[];
+  label?: (typeof LABELS)[number];
+  /** Within a step, lower turns are drawn first. */
+  turn?: number;
 };
 
 /** Whole shapes from back to front, and the order in which their steps are taught. */

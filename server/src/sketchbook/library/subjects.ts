@@ -3,24 +3,13 @@ import * as z from 'zod';
 import { measureBounds } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
+import { COLOURS } from '../format/palette';
 import { flattenPath, wordList } from '../format/readSketch';
 import { measureExtent, type Shape, type Sketch } from '../format/sketch';
 import { ellipsePath } from '../format/svgShapes';
 import { openSketchFolder } from './sketchFolder';
 
-export const COLOURS = [
-  'red',
-  'orange',
-  'yellow',
-  'green',
-  'blue',
-  'purple',
-  'pink',
-  'brown',
-  'grey',
-  'black',
-  'white',
-] as const;
+export { COLOURS };
 
 // Lengths are in canvas units.
 const FOOT_HEIGHT = 45;
@@ -62,7 +51,8 @@ function buildSubject(id: string, level?: Level): Subject {
   const facts = subjectAttributes.parse(subjects.open(id).attributes);
   const { shapes, steps, anchors } = subjects.open(id, level);
   const shadow = facts.lives === 'land' ? [createCastShadow(shapes)] : [];
-  return { id, ...facts, steps, anchors, shapes: [...shadow, ...shapes] };
+  const ownShapes = [...shadow, ...shapes].map(shape => ({ ...shape, subject: id }));
+  return { id, ...facts, steps, anchors, shapes: ownShapes };
 }
 
 /** A flat pool that starts under the feet and falls away from the light. */
