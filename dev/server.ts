@@ -16,9 +16,11 @@ const espeak = createWorker<VoiceJobs>(
   [],
   LONGEST_ESPEAK_QUEUE,
 );
-const standIns: Partial<Models> = { voice: request => espeak.run('speak', request) };
+const standIns: Partial<Models> = {
+  voice: (request, clientLeft) => espeak.run('speak', [request], clientLeft),
+};
 console.log('Until the real models load, eSpeak is the voice and a packaged copy cuts photos out');
 
 await serve(() => ({ ...standIns, ...realModels() }), config);
-await espeak.ready();
+await espeak.waitUntilReady();
 standIns.tracer = await startTracer(U2NETP_FOLDER);

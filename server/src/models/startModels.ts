@@ -13,50 +13,52 @@ type Model<Name extends keyof Models> = NonNullable<Models[Name]>;
 /** About as many jobs as a worker can finish inside the app's timeout. */
 const LONGEST_QUEUE = { recogniser: 8, voice: 24, tracer: 5, reviewer: 24 };
 
-const script = (path: string) => new URL(path, import.meta.url);
+const locateScript = (path: string) => new URL(path, import.meta.url);
 
 export async function startRecogniser(
   whisper: string,
   silero: string,
 ): Promise<Model<'recogniser'>> {
   const worker = createWorker<RecogniserJobs>(
-    script('../speech/recogniserWorker.ts'),
+    locateScript('../speech/recogniserWorker.ts'),
     [whisper, silero],
     LONGEST_QUEUE.recogniser,
   );
-  await worker.ready();
-  return (audio, language) => worker.run('transcribe', audio, language);
+  await worker.waitUntilReady();
+  return (audio, language, clientLeft) => worker.run('transcribe', [audio, language], clientLeft);
 }
 
 export async function startVoice(supertonic: string): Promise<Model<'voice'>> {
   const worker = createWorker<VoiceJobs>(
-    script('../speech/voiceWorker.ts'),
+    locateScript('../speech/voiceWorker.ts'),
     [supertonic],
     LONGEST_QUEUE.voice,
   );
-  await worker.ready();
-  return request => worker.run('speak', request);
+  await worker.waitUntilReady();
+  return (request, clientLeft) => worker.run('speak', [request], clientLeft);
 }
 
 export async function startTracer(u2netp: string): Promise<Model<'tracer'>> {
   const worker = createWorker<TraceJobs>(
-    script('../imaging/photo/worker.ts'),
+    locateScript('../imaging/photo/worker.ts'),
     [u2netp],
     LONGEST_QUEUE.tracer,
   );
-  await worker.ready();
-  return request => worker.run('trace', request);
+  await worker.waitUntilReady();
+  return (request, clientLeft) => worker.run('trace', [request], clientLeft);
 }
 
 /** Needs no model file, so it takes reviews at once, while its process is still starting. */
 export function startReviewer(): Model<'reviewer'> {
   const worker = createWorker<ReviewJobs>(
-    script('../imaging/review/worker.ts'),
+    locateScript('../imaging/review/worker.ts'),
     [],
     LONGEST_QUEUE.reviewer,
   );
-  worker.ready().catch(error => console.warn(`The reviewer could not be started: ${error}`));
-  return request => worker.run('review', request);
+  worker
+    .waitUntilReady()
+    .catch(error => console.warn(`The reviewer could not be started: ${error}`));
+  return (request, clientLeft) => worker.run('review', [request], clientLeft);
 }
 
 /** Loads the real models in the background, so that the server answers from its first second. */

@@ -4,6 +4,9 @@ import { FAILURE_STATUS, type FailureReply } from '../../../common/api';
 import { parseLanguage, type Language } from '../../../common/languages';
 import { translate } from '../language/text/texts';
 import { Failure } from '../Failure';
+import { wasDropped } from '../workers/createJobQueue';
+
+const MOST_DETAILS = 5;
 
 const withLanguage = z.object({ language: z.string() });
 
@@ -13,7 +16,7 @@ export function replyWithFailure(
   reply: FastifyReply,
 ) {
   const { code, textKey, suggestions, kind } = toFailure(error);
-  const hasClientLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  const hasClientLeft = wasDropped(error) || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
   if (code === 'internal' && !hasClientLeft) logWithoutMessage(error, request);
 
   const failure: FailureReply = {
@@ -25,7 +28,7 @@ export function replyWithFailure(
     details:
       error instanceof z.ZodError
         ? error.issues
-            .slice(0, 5)
+            .slice(0, MOST_DETAILS)
             .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`)
         : undefined,
   };

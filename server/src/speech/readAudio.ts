@@ -1,6 +1,7 @@
 import { decoder as mp4Decoder } from '@audio/decode-mp4';
 import { decoder as wavDecoder, type AudioData } from '@audio/decode-wav';
 import { decoder as webmDecoder } from '@audio/decode-webm';
+import { meanBy, sumBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 import sherpa from 'sherpa-onnx-node';
@@ -18,7 +19,9 @@ const CHUNK_BYTES = 32_768;
 /** A recording as mono samples at the rate that the speech models take. */
 export async function readAudio(bytes: Uint8Array): Promise<Float32Array> {
   const pieces = await decode(bytes).catch(error => {
-    throw error instanceof Failure ? error : new Failure('malformed', 'errors:audioCorrupt');
+    throw error instanceof Failure
+      ? error
+      : new Failure('malformed', 'errors:audioCorrupt', { cause: error });
   });
   if (measureSeconds(pieces) < SHORTEST_SECONDS)
     throw new Failure('malformed', 'errors:audioShort');
@@ -37,7 +40,9 @@ async function decode(bytes: Uint8Array): Promise<AudioData[]> {
   const decoder = await createDecoder(bytes);
   try {
     const pieces: AudioData[] = [];
-    const keep = (piece: AudioData) => piece.channelData[0]?.length && pieces.push(piece);
+    function keep(piece: AudioData) {
+      if (piece.channelData[0]?.length > 0) pieces.push(piece);
+    }
     for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
       keep(await decoder.decode(bytes.subarray(start, start + CHUNK_BYTES)));
       refuseIfLong(measureSeconds(pieces));
@@ -77,10 +82,7 @@ function refuseIfLong(seconds: number) {
 }
 
 const measureSeconds = (pieces: AudioData[]) =>
-  pieces.reduce((sum, piece) => sum + piece.channelData[0].length / piece.sampleRate, 0);
+  sumBy(pieces, piece => piece.channelData[0].length / piece.sampleRate);
 
 const mixToMono = ({ channelData }: AudioData) =>
-  Array.from(
-    channelData[0],
-    (_, i) => channelData.reduce((sum, channel) => sum + channel[i], 0) / channelData.length,
-  );
+  Array.from(channelData[0], (_, i) => meanBy(channelData, channel => channel[i]));

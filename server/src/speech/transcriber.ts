@@ -5,22 +5,25 @@ import { readAudio, SAMPLE_RATE } from './readAudio';
 
 export type Recognise = (samples: Float32Array, language: Language) => string;
 
-const WINDOW = 512;
+const WINDOW_SAMPLES = 512;
+const LEAST_SPEECH_PROBABILITY = 0.5;
+/** Short enough for a word such as "cat". */
+const SHORTEST_SPEECH_SECONDS = 0.1;
 
 /** Whisper invents words on silence, so Silero first checks that somebody speaks. */
 export function createTranscriber(sileroPath: string, recognise: Recognise) {
   const sileroVad = {
     model: sileroPath,
-    threshold: 0.5,
-    minSpeechDuration: 0.1,
-    windowSize: WINDOW,
+    threshold: LEAST_SPEECH_PROBABILITY,
+    minSpeechDuration: SHORTEST_SPEECH_SECONDS,
+    windowSize: WINDOW_SAMPLES,
   };
   const detector = new sherpa.Vad({ sileroVad, sampleRate: SAMPLE_RATE }, LIMITS.audioSeconds + 1);
 
   function hasSpeech(samples: Float32Array) {
     detector.reset();
-    for (let start = 0; start + WINDOW <= samples.length; start += WINDOW) {
-      detector.acceptWaveform(samples.subarray(start, start + WINDOW));
+    for (let start = 0; start + WINDOW_SAMPLES <= samples.length; start += WINDOW_SAMPLES) {
+      detector.acceptWaveform(samples.subarray(start, start + WINDOW_SAMPLES));
       if (detector.isDetected()) return true;
     }
     return false;

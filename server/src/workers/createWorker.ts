@@ -3,14 +3,16 @@ import { fileURLToPath } from 'node:url';
 import workerpool from 'workerpool';
 import { LIMITS } from '../../../common/api';
 import { Failure } from '../Failure';
+import { createJobQueue } from './createJobQueue';
 
 type Jobs = Record<string, (...args: never[]) => unknown>;
 
-const BELOW_THE_ROUTES = 10;
+/** A Unix nice value. It lets the routes' process go first on a busy machine. */
+const WORKER_PRIORITY = 10;
 
 /** Called by a worker script, once its models are loaded. */
 export function registerJobs(jobs: Jobs) {
-  setPriority(BELOW_THE_ROUTES);
+  setPriority(WORKER_PRIORITY);
   workerpool.worker({ ...jobs, ready: () => true });
 }
 
@@ -23,6 +25,7 @@ export function createWorker<Offered extends Jobs>(
   args: string[],
   longestQueue: number,
 ) {
+  const enqueue = createJobQueue(longestQueue);
   const pool = workerpool.pool(fileURLToPath(script), {
     workerType: 'process',
     maxWorkers: 1,
@@ -30,29 +33,39 @@ export function createWorker<Offered extends Jobs>(
     forkOpts: { execArgv: ['--import', 'tsx'], serialization: 'advanced' },
   });
 
-  async function run<Name extends keyof Offered & string>(
-    name: Name,
-    ...jobArgs: Parameters<Offered[Name]>
-  ): Promise<Awaited<ReturnType<Offered[Name]>>> {
-    if (pool.stats().pendingTasks >= longestQueue) throw new Failure('busy');
+  async function execute(name: string, jobArgs: unknown[]) {
     const attempt = () => pool.exec(name, jobArgs).timeout(LIMITS.requestMs);
     try {
       // The pool only finds that its process has died when a job fails. The next starts a new one.
       return await attempt().catch(error => (hasDied(error) ? attempt() : Promise.reject(error)));
     } catch (error) {
-      throw asFailure(error);
+      throw restoreFailure(error);
     }
   }
 
-  return { run, ready: async () => void (await pool.exec('ready')) };
+  function run<Name extends keyof Offered & string>(
+    name: Name,
+    jobArgs: Parameters<Offered[Name]>,
+    clientLeft?: AbortSignal,
+  ): Promise<Awaited<ReturnType<Offered[Name]>>> {
+    return enqueue(() => execute(name, jobArgs), clientLeft);
+  }
+
+  async function waitUntilReady() {
+    await pool.exec('ready');
+  }
+
+  return { run, waitUntilReady };
 }
 
 const hasDied = (error: unknown) => error instanceof workerpool.TerminateError;
 
 /** An error keeps its fields between processes, but loses its class. */
-function asFailure(error: unknown) {
-  if (hasDied(error) || error instanceof workerpool.Promise.TimeoutError)
-    return new Failure('busy');
-  const { code, textKey } = error as Partial<Failure>;
-  return code && textKey ? new Failure(code, textKey) : error;
+const wasFailure = (error: unknown): error is Pick<Failure, 'code' | 'textKey'> =>
+  error instanceof Error && 'code' in error && 'textKey' in error;
+
+function restoreFailure(cause: unknown) {
+  if (hasDied(cause) || cause instanceof workerpool.Promise.TimeoutError)
+    return new Failure('busy', 'errors:busy', { cause });
+  return wasFailure(cause) ? new Failure(cause.code, cause.textKey, { cause }) : cause;
 }

@@ -30,3 +30,22 @@ test.each([
 ])('names the cause %s', async (textKey, bytes) => {
   await expect(read(bytes())).rejects.toMatchObject({ textKey });
 });
+
+test.each([
+  ['too wide', 'errors:imagePixels', 13_000, 500],
+  ['too tall', 'errors:imagePixels', 500, 13_000],
+  ['too thin', 'errors:imageTiny', 4000, 40],
+])('refuses a picture that is %s from its header alone', async (_, textKey, width, height) => {
+  const header = picture(width, height)
+    .png()
+    .toBuffer()
+    .then(png => png.subarray(0, 200));
+  await expect(read(header)).rejects.toMatchObject({ textKey });
+});
+
+test('refuses an SVG without parsing it', async () => {
+  const brokenSvg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"><g></svg>');
+  await expect(readImage(brokenSvg.toString('base64'))).rejects.toMatchObject({
+    textKey: 'errors:imageFormat',
+  });
+});
