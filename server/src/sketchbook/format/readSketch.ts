@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { pointsOnPath } from 'points-on-path';
 import svgpath from 'svgpath';
 import { parseSync, type INode } from 'svgson';
@@ -5,9 +6,14 @@ import * as z from 'zod';
 import type { Point } from '../../../../common/geometry';
 import { STROKE_ROLES } from '../../../../common/guide';
 import { LEVELS } from '../../../../common/levels';
-import { ANCHORS, SHADES, type Sketch } from './sketch';
+import { attachFacts } from './attachFacts';
+import { parseFacts } from './facts';
+import { isPaint, type Paint } from './palette';
+import { readPieces } from './readPieces';
+import { ANCHORS, LABELS, SHADES, type Shape, type Sketch } from './sketch';
 import { toPathData, type Attributes } from './svgShapes';
 
+/** How far a flattened curve may stray, in canvas units. */
 const CURVE_TOLERANCE = 0.5;
 
 const shapeAttributes = z.object({
@@ -20,26 +26,27 @@ const shapeAttributes = z.object({
   'data-level': z.enum(LEVELS).optional(),
   'data-shade': z.enum(SHADES).optional(),
   'data-anchor': z.enum(ANCHORS).optional(),
+  'data-colour': z.custom<Paint>(word => isPaint(String(word)), 'Not in the palette').optional(),
+  'data-move': z.string().default(''),
+  'data-label': z.enum(LABELS).optional(),
+  'data-turn': z.coerce.number().optional(),
 });
 
 /** Reads a file in the sketchbook's format. `attributes` are those of its `<svg>` element. */
 export function readSketch(svg: string): Sketch & { attributes: Attributes } {
   const root = parseSync(svg);
-  const sketch: Sketch = {
-    shapes: [],
-    anchors: {},
-    steps: splitOnSpaces(root.attributes['data-steps']),
-  };
+  const shapes: Shape[] = [];
+  const anchors: Sketch['anchors'] = {};
 
-  for (const leaf of listShapeElements(root, {})) {
-    const given = shapeAttributes.parse(leaf.attributes);
-    const lines = flattenPath(toPathData(leaf.name, leaf.attributes), leaf.attributes.transform);
+  for (const { attributes, lines } of listShapeElements(root)) {
+    const given = shapeAttributes.parse(attributes);
     if (given['data-anchor']) {
-      sketch.anchors[given['data-anchor']] = [lines[0][0], lines[0][1]];
+      anchors[given['data-anchor']] = [lines[0][0], lines[0][1]];
       continue;
     }
-    for (const points of lines) {
-      sketch.shapes.push({
+    const pieces = readPieces(given['data-move'], lines);
+    for (const [index, points] of lines.entries()) {
+      shapes.push({
         points,
         width: given.stroke === 'none' ? 0 : given['stroke-width'],
         fill: given.fill,
@@ -48,10 +55,19 @@ export function readSketch(svg: string): Sketch & { attributes: Attributes } {
         part: given['data-part'],
         level: given['data-level'],
         shade: given['data-shade'],
+        colour: given['data-colour'],
+        pieces: pieces[index],
+        label: given['data-label'],
+        turn: given['data-turn'],
       });
     }
   }
-  return { ...sketch, attributes: root.attributes };
+  return {
+    shapes: attachFacts(shapes, parseFacts(root.attributes['data-facts'])),
+    anchors,
+    steps: splitOnSpaces(root.attributes['data-steps']),
+    attributes: root.attributes,
+  };
 }
 
 const splitOnSpaces = (list = '') => list.split(/\s+/).filter(Boolean);
@@ -65,14 +81,19 @@ export function flattenPath(pathData: string, transform = ''): Point[][] {
   return pointsOnPath(plain, CURVE_TOLERANCE).map(line => line.map(([x, y]) => ({ x, y })));
 }
 
-/** The shape elements, each with the attributes that it inherits from its groups. */
-function listShapeElements(
-  node: INode,
-  inherited: Attributes,
-): { name: string; attributes: Attributes }[] {
+type ShapeElement = { node: INode; attributes: Attributes; lines: Point[][] };
+
+/** The shape elements in the file's order, each with the attributes that it inherits from its groups. */
+export function listShapeElements(node: INode, inherited: Attributes = {}): ShapeElement[] {
   const transform = `${inherited.transform ?? ''} ${node.attributes.transform ?? ''}`;
-  const attributes = { ...inherited, ...node.attributes, transform };
-  return node.name === 'svg' || node.name === 'g'
-    ? node.children.flatMap(child => listShapeElements(child, attributes))
-    : [{ name: node.name, attributes }];
+  const attributes: Attributes = { ...inherited, ...node.attributes, transform };
+  if (node.name === 'svg' || node.name === 'g') {
+    return node.children.flatMap(child => listShapeElements(child, attributes));
+  }
+  const lines = flattenPath(toPathData(node.name, attributes), transform);
+  // A group's colour is for its white shapes, and not for the lines drawn on them.
+  const takesColour = attributes.fill === 'white' || 'data-colour' in node.attributes;
+  return [
+    { node, lines, attributes: takesColour ? attributes : omit(attributes, ['data-colour']) },
+  ];
 }

@@ -6,7 +6,23 @@ import type { Movement } from './movements';
 import type { Paint } from './palette';
 
 export const SHADES = ['round', 'flat', 'dark', 'cast'] as const;
-export const ANCHORS = ['hat', 'eyes', 'neck', 'back', 'hand', 'seat'] as const;
+export const ANCHORS = [
+  'hat',
+  'eyes',
+  'neck',
+  'back',
+  'hand',
+  'seat',
+  'mouth',
+  'jaws',
+  'face',
+  'waist',
+  'grip',
+  'rim',
+  'window',
+  'perch',
+  'under',
+] as const;
 export type AnchorName = (typeof ANCHORS)[number];
 export type Anchor = [left: Point, right: Point];
 

@@ -4,30 +4,50 @@ import { memoize } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import { readSketch } from '../format/readSketch';
 
-const TODDLER_SUFFIX = '.toddler';
+export const SKETCHBOOK_PATH = join(import.meta.dirname, '../../../sketchbook');
 
-/** The sketches in one folder of `server/sketchbook`. Each is read when first opened. */
+/**
+ * The sketches in one folder of `server/sketchbook`, each read when first opened. A file's name
+ * is an id and any suffixes, without the extension: `cat`, `cat.run` or `cat.run.toddler`.
+ */
 export function openSketchFolder(folder: string) {
-  const root = join(import.meta.dirname, '../../../sketchbook', folder);
-  const files = readdirSync(root, { recursive: true, encoding: 'utf8' }).sort();
+  const root = join(SKETCHBOOK_PATH, folder);
+  const entries = readdirSync(root, { recursive: true, encoding: 'utf8' }).sort();
   const paths = new Map(
-    files.filter(file => file.endsWith('.svg')).map(file => [basename(file, '.svg'), file]),
+    entries
+      .filter(path => path.endsWith('.svg'))
+      .map(path => [basename(path, '.svg'), join(root, path)]),
   );
-  const readOnce = memoize((path: string) => readSketch(readFileSync(join(root, path), 'utf8')));
+  const files = [...paths.keys()];
 
-  function getFilePath(name: string) {
-    const path = paths.get(name);
-    if (!path) throw new Error(`The sketchbook has no ${folder}/${name}.svg`);
+  function getPath(file: string) {
+    const path = paths.get(file);
+    if (!path) throw new Error(`The sketchbook has no ${folder}/${file}.svg`);
     return path;
   }
 
+  /** The full drawing, or for a toddler its simpler twin if it has one. */
+  function pickFile(file: string, level?: Level) {
+    const twin = `${file}.toddler`;
+    return level === 'toddler' && paths.has(twin) ? twin : file;
+  }
+
+  const readOnce = memoize((file: string) => {
+    const svg = readFileSync(getPath(file), 'utf8');
+    try {
+      return readSketch(svg);
+    } catch (cause) {
+      throw new Error(`${folder}/${file}.svg is not in the sketchbook's format`, { cause });
+    }
+  });
+
   return {
-    ids: [...paths.keys()].filter(name => !name.endsWith(TODDLER_SUFFIX)),
-    getGroup: (id: string) => dirname(getFilePath(id)),
-    /** The full drawing, or for a toddler its simpler twin if it has one. */
-    open(id: string, level?: Level) {
-      const hasSimpler = level === 'toddler' && paths.has(id + TODDLER_SUFFIX);
-      return readOnce(getFilePath(hasSimpler ? id + TODDLER_SUFFIX : id));
-    },
+    files,
+    ids: files.filter(file => !file.includes('.')),
+    has: (file: string) => paths.has(file),
+    getPath,
+    getGroup: (file: string) => basename(dirname(getPath(file))),
+    pickFile,
+    open: (file: string, level?: Level) => readOnce(pickFile(file, level)),
   };
 }

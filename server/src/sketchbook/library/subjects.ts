@@ -40,16 +40,18 @@ export type Subject = Sketch & { id: string } & z.infer<typeof subjectAttributes
 
 export const subjects = openSketchFolder('subjects');
 
-// One request asks for the same subject several times, so each is built once.
-const loadFullSubject = memoize((id: string) => buildSubject(id));
-const loadToddlerSubject = memoize((id: string) => buildSubject(id, 'toddler'));
+// One request asks for the same subject several times, so each file is built once.
+const buildSubjectOnce = memoize(buildSubject);
 
-export const loadSubject = (id: string, level?: Level): Subject =>
-  level === 'toddler' ? loadToddlerSubject(id) : loadFullSubject(id);
+/** A variant, such as `run`, is another drawing of the subject in `<id>.<variant>.svg`. */
+export function loadSubject(id: string, level?: Level, variant?: string): Subject {
+  return buildSubjectOnce(subjects.pickFile(variant ? `${id}.${variant}` : id, level));
+}
 
-function buildSubject(id: string, level?: Level): Subject {
+function buildSubject(file: string): Subject {
+  const [id] = file.split('.');
   const facts = subjectAttributes.parse(subjects.open(id).attributes);
-  const { shapes, steps, anchors } = subjects.open(id, level);
+  const { shapes, steps, anchors } = subjects.open(file);
   const shadow = facts.lives === 'land' ? [createCastShadow(shapes)] : [];
   const ownShapes = [...shadow, ...shapes].map(shape => ({ ...shape, subject: id }));
   return { id, ...facts, steps, anchors, shapes: ownShapes };
