@@ -7,14 +7,14 @@ import { buildSteps } from '../steps/buildSteps';
 import { isValidGuide } from '../steps/validGuide';
 import { subjects } from '../library/subjects';
 import { loadTexts } from '../../language/text/texts';
-import { arranged } from './arrange';
-import { castOf, drawableOf } from './cast';
-import { composeScene } from './composeScene';
-import type { Idea } from './idea';
-import { isOutline } from './moves';
 import { accessories, loadSetting, settings } from '../library/props';
-import { sceneryAround } from './scenery';
-import { stageFor } from './stage';
+import { arrangeFigures } from './arrange';
+import { composeScene } from './composeScene';
+import { chooseFigureArea } from './figureArea';
+import { buildFigures, trimIdea } from './figures';
+import type { Idea } from './idea';
+import { isOutline } from './measure';
+import { fitScenery } from './scenery';
 
 const RUNS = { seed: 7, numRuns: 80 };
 const INK_CELL = 12;
@@ -47,10 +47,10 @@ function overlap(these: Shape[], those: Shape[]) {
   return reachesInto(these, those) || reachesInto(those, these);
 }
 
-function figuresOf(idea: Idea, settingId: string) {
-  const [cast, setting] = [castOf(drawableOf(idea, 'kid'), 'kid'), loadSetting(settingId)];
-  const stage = stageFor([...cast.main, ...cast.others], { size: 1, aside: 0 }, setting);
-  return arranged(cast, stage, setting);
+function arrangeKidFigures(idea: Idea, settingId: string) {
+  const [built, setting] = [buildFigures(trimIdea(idea, 'kid'), 'kid'), loadSetting(settingId)];
+  const area = chooseFigureArea([...built.main, ...built.others], { size: 1, aside: 0 }, setting);
+  return arrangeFigures(built, area, setting);
 }
 
 test('any scene gives a valid guide, with a sentence for every step', () => {
@@ -79,7 +79,7 @@ test('the same request gives the same picture', () => {
 test('figures never collide', () => {
   fc.assert(
     fc.property(anyIdea, anySetting, (idea, setting) => {
-      const figures = figuresOf(idea, setting);
+      const figures = arrangeKidFigures(idea, setting);
       for (const [index, { shapes }] of figures.entries()) {
         const earlier = figures.slice(0, index).flatMap(figure => figure.shapes);
         expect(overlap(shapes, earlier)).toBe(false);
@@ -92,8 +92,8 @@ test('figures never collide', () => {
 test('small scenery is never cut by a figure', () => {
   fc.assert(
     fc.property(anyIdea, anySetting, (idea, id) => {
-      const [figures, setting] = [figuresOf(idea, id), loadSetting(id)];
-      const { behind } = sceneryAround(figures, setting);
+      const [figures, setting] = [arrangeKidFigures(idea, id), loadSetting(id)];
+      const { behind } = fitScenery(figures, setting);
       const loose = behind.filter(({ part = '' }) => setting.looseParts.includes(part));
       expect(
         overlap(

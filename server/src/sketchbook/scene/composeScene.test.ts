@@ -3,7 +3,7 @@ import { measureBounds, getCentre } from '../../../../common/geometry';
 import { measureExtent, type Sketch } from '../format/sketch';
 import { composeScene } from './composeScene';
 import type { Figure, Idea } from './idea';
-import { getBottom } from './moves';
+import { getBottom } from './measure';
 
 const one = (subject: string, ...accessories: string[]): Figure => ({
   subject,
@@ -14,8 +14,8 @@ const beside = (subject: string) => ({ ...one(subject), carries: false });
 const on = (subject: string) => ({ ...one(subject), carries: true });
 
 const forKid = (idea: Idea, attempt = 0) => composeScene(idea, 'kid', attempt);
-const partsOf = ({ shapes }: Sketch) => shapes.map(shape => shape.part);
-const boxOf = (part: string, { shapes }: Sketch) =>
+const listParts = ({ shapes }: Sketch) => shapes.map(shape => shape.part);
+const measurePart = (part: string, { shapes }: Sketch) =>
   measureExtent({ shapes: shapes.filter(shape => shape.part === part) });
 
 describe('what is drawn', () => {
@@ -59,14 +59,16 @@ describe('what is drawn', () => {
 describe('the layout', () => {
   test('two subjects face each other', () => {
     const { sketch } = forKid({ main: one('horse'), other: beside('cow') });
-    const places = ['tail', 'head', 'head.2', 'tail.2'].map(part => boxOf(part, sketch).x);
+    const places = ['tail', 'head', 'head.2', 'tail.2'].map(part => measurePart(part, sketch).x);
     expect(places.every(Number.isFinite)).toBe(true);
     expect(places).toEqual(places.toSorted((a, b) => a - b));
   });
 
   test("a rider's feet hang below the back of the horse", () => {
     const { sketch } = forKid({ main: one('boy'), other: on('horse') });
-    expect(getBottom(boxOf('shoes', sketch))).toBeGreaterThan(boxOf('tail.2', sketch).y + 50);
+    expect(getBottom(measurePart('shoes', sketch))).toBeGreaterThan(
+      measurePart('tail.2', sketch).y + 50,
+    );
   });
 
   test('in the sea, a cat gets an island and a boat does not', () => {
@@ -77,7 +79,7 @@ describe('the layout', () => {
   });
 
   test('a fish in the sea is under water', () => {
-    expect(partsOf(forKid({ main: one('fish'), setting: 'sea' }).sketch)).toContain('seaweed');
+    expect(listParts(forKid({ main: one('fish'), setting: 'sea' }).sketch)).toContain('seaweed');
   });
 
   test('a picture of the sun gets no second sun', () => {
@@ -93,7 +95,9 @@ describe('the layout', () => {
     const shadow = sketch.shapes
       .filter(shape => shape.shade === 'cast')
       .flatMap(shape => shape.points);
-    expect(getCentre(measureBounds(shadow)).x).toBeGreaterThan(getCentre(boxOf('legs', sketch)).x);
+    expect(getCentre(measureBounds(shadow)).x).toBeGreaterThan(
+      getCentre(measurePart('legs', sketch)).x,
+    );
   });
 });
 
@@ -101,13 +105,13 @@ describe('parts and steps', () => {
   const threeCats: Idea = { main: { ...one('cat'), count: 3 } };
 
   test("each figure's parts have names of their own", () => {
-    expect(partsOf(forKid(threeCats).sketch)).toEqual(
+    expect(listParts(forKid(threeCats).sketch)).toEqual(
       expect.arrayContaining(['tail', 'tail.2', 'tail.3']),
     );
   });
 
   test('scenery does not take the name of a part of the subject', () => {
-    expect(partsOf(forKid({ main: one('cat', 'balloon'), setting: 'party' }).sketch)).toEqual(
+    expect(listParts(forKid({ main: one('cat', 'balloon'), setting: 'party' }).sketch)).toEqual(
       expect.arrayContaining(['balloon', 'balloon.2']),
     );
   });

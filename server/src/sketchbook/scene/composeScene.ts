@@ -3,21 +3,21 @@ import { CANVAS } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
 import { moveSketch, type Shape, type Sketch } from '../format/sketch';
 import type { Subject } from '../library/subjects';
-import { arranged } from './arrange';
-import { castOf, drawableOf, type Cast } from './cast';
-import { frameOf } from './extras';
-import type { Idea } from './idea';
-import { isPartOf, mirrored, placed, listShapes } from './moves';
 import { loadSetting, type Setting } from '../library/props';
-import { sceneryAround, type Scenery } from './scenery';
-import { stageFor } from './stage';
-import { lookOf, varied, type Look } from './vary';
+import { arrangeFigures } from './arrange';
+import { choosePresentation, varyIdea, type Presentation } from './attempts';
+import { chooseFigureArea, getAlignmentPoint } from './figureArea';
+import { buildFigures, trimIdea, type SceneFigures } from './figures';
+import { createFrame } from './generatedShapes';
+import type { Idea } from './idea';
+import { listShapes } from './measure';
+import { findPartShapes, PART_GROUPS } from './parts';
+import { fitScenery, type Scenery } from './scenery';
+import { mirrorSketch, placeSketch } from './transform';
 
-const STEP_BACK = 0.87;
-const MOST_STEPS_BACK = 3;
+const SHRINK_FOR_SCENERY = 0.87;
+const MOST_SHRINKS = 3;
 const EDGE = 5;
-/** Both a subject and a part of some settings. */
-const ONE_TO_A_SKY = ['sun', 'moon'];
 
 type Layout = { figures: Subject[]; scenery: Scenery };
 
@@ -30,21 +30,25 @@ export function composeScene(
   level: Level,
   attempt: number,
 ): { sketch: Sketch; drawn: Idea } {
-  const cast = castOf(varied(drawableOf(idea, level), level, attempt), level);
-  const { figures, scenery } = layOut(cast, lookOf(cast.drawn, attempt), settingOf(cast, level));
+  const built = buildFigures(varyIdea(trimIdea(idea, level), level, attempt), level);
+  const { figures, scenery } = layOut(
+    built,
+    choosePresentation(built.drawn, attempt),
+    chooseSetting(built, level),
+  );
 
   const figureShapes = listShapes(figures);
-  const named = namedApartFrom(figureShapes);
-  const figureSteps = [...cast.main, ...cast.others].flatMap(figure => figure.steps);
+  const named = createSceneryNumberer(figureShapes);
+  const figureSteps = [...built.main, ...built.others].flatMap(figure => figure.steps);
   const sketch = {
     shapes: [...scenery.behind.map(named), ...figureShapes, ...scenery.inFront.map(named)],
     steps: [...new Set([...figureSteps, ...scenery.steps])],
     anchors: {},
   };
-  return { sketch: keptOnCanvas(sketch), drawn: cast.drawn };
+  return { sketch: clampToCanvas(sketch), drawn: built.drawn };
 }
 
-function settingOf({ main: [first], drawn }: Cast, level: Level): Setting | undefined {
+function chooseSetting({ main: [first], drawn }: SceneFigures, level: Level): Setting | undefined {
   if (!drawn.setting) return undefined;
   // In the sea, a dolphin leaps over the waves and an octopus stays under them.
   const staysUnder = first.lives === 'water' && first.settings[0] === 'underwater';
@@ -53,24 +57,28 @@ function settingOf({ main: [first], drawn }: Cast, level: Level): Setting | unde
     level,
   );
 
-  const doubled = ONE_TO_A_SKY.filter(
+  const doubled = PART_GROUPS.onePerSky.filter(
     id => id === drawn.main.subject || id === drawn.other?.subject,
   );
-  const spareSteps = setting.shapes.filter(isPartOf(doubled)).map(shape => shape.step);
+  const spareSteps = findPartShapes(setting, doubled).map(shape => shape.step);
   return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
 }
 
-function layOut(cast: Cast, look: Look, setting?: Setting): Layout {
-  const facing = <S extends Sketch>(sketch: S) => (look.isMirrored ? mirrored(sketch) : sketch);
-  const stage = stageFor([...cast.main, ...cast.others], look, setting);
-  const figures = arranged(cast, stage, setting).map(facing);
+function layOut(built: SceneFigures, presentation: Presentation, setting?: Setting): Layout {
+  const facing = <S extends Sketch>(sketch: S) =>
+    presentation.isMirrored ? mirrorSketch(sketch) : sketch;
+  const area = chooseFigureArea([...built.main, ...built.others], presentation, setting);
+  const figures = arrangeFigures(built, area, setting).map(facing);
 
   if (!setting) {
-    const behind = look.frame ? [frameOf(look.frame)] : [];
+    const behind = presentation.frame ? [createFrame(presentation.frame)] : [];
     const steps = behind.map(shape => shape.step);
     return { figures, scenery: { behind, inFront: [], steps, isWhole: true } };
   }
-  return makeRoomFor(facing(setting), figures, { x: CANVAS / 2, y: stage.pinOf(stage).y });
+  return makeRoomFor(facing(setting), figures, {
+    x: CANVAS / 2,
+    y: getAlignmentPoint(area, area).y,
+  });
 }
 
 /** Figures that crowd out a step of their setting shrink towards `pin` until it fits. */
@@ -78,16 +86,16 @@ function makeRoomFor(
   setting: Setting,
   figures: Subject[],
   pin: Point,
-  triesLeft = MOST_STEPS_BACK,
+  triesLeft = MOST_SHRINKS,
 ): Layout {
-  const scenery = sceneryAround(figures, setting);
+  const scenery = fitScenery(figures, setting);
   if (scenery.isWhole || triesLeft === 0) return { figures, scenery };
-  const smaller = figures.map(figure => placed(figure, pin, pin, STEP_BACK));
+  const smaller = figures.map(figure => placeSketch(figure, pin, pin, SHRINK_FOR_SCENERY));
   return makeRoomFor(setting, smaller, pin, triesLeft - 1);
 }
 
 /** Gives a part of the scenery the first number that no figure's part of that name has. */
-function namedApartFrom(figureShapes: Shape[]) {
+function createSceneryNumberer(figureShapes: Shape[]) {
   const taken = new Set(figureShapes.map(shape => shape.part));
   return (shape: Shape): Shape => {
     let { part } = shape;
@@ -97,7 +105,7 @@ function namedApartFrom(figureShapes: Shape[]) {
 }
 
 /** The layout measures outlines only, so a construction line or a shadow may reach too far. */
-const keptOnCanvas = (sketch: Sketch) =>
+const clampToCanvas = (sketch: Sketch) =>
   moveSketch(sketch, ({ x, y }) => ({
     x: clamp(x, EDGE, CANVAS - EDGE),
     y: clamp(y, EDGE, CANVAS - EDGE),

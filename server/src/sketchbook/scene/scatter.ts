@@ -1,57 +1,61 @@
+import { range, sortBy } from 'es-toolkit';
 import type { Box, Point } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
 import { measureExtent, type Shape } from '../format/sketch';
-import { getBottom, getRight, shifted } from './moves';
-import { silhouetteOf, touches, type Silhouette } from './silhouette';
+import { getBottom, getRight } from './measure';
+import { isTouching, traceSilhouette, type Silhouette } from './silhouette';
+import { shiftShapes } from './transform';
 
-const MARGIN = 30;
-const STRIDE = 24;
-const MOST_STRIDES = 7;
+const PAGE_MARGIN = 30;
+/** Free spots are looked for on a grid of this spacing, out to this distance. */
+const SEARCH = { spacing: 24, reach: 168 };
 
-const strides = Array.from({ length: MOST_STRIDES * 2 + 1 }, (_, i) => (i - MOST_STRIDES) * STRIDE);
-const SHIFTS_NEAREST_FIRST: Point[] = strides
-  .flatMap(y => strides.map(x => ({ x, y })))
-  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+const offsets = range(-SEARCH.reach, SEARCH.reach + 1, SEARCH.spacing);
+const SHIFTS_NEAREST_FIRST: Point[] = sortBy(
+  offsets.flatMap(y => offsets.map(x => ({ x, y }))),
+  [({ x, y }) => Math.hypot(x, y)],
+);
 
 type Surroundings = { figures: Silhouette[]; backdrop: Silhouette[]; horizon: number };
 
-/** Shapes of one part that follow each other in the file and touch are one piece: a snowflake. */
-export function piecesOf(shapes: Shape[]): Shape[][] {
-  const pieces: Shape[][] = [];
+/** Shapes of one part that follow each other in the file and touch are one cluster: a snowflake. */
+export function groupIntoClusters(shapes: Shape[]): Shape[][] {
+  const clusters: Shape[][] = [];
   for (const shape of shapes) {
-    const piece = pieces.at(-1);
-    const belongs =
-      piece && piece[0].part === shape.part && touches(silhouetteOf([shape]), silhouetteOf(piece));
-    if (belongs) piece.push(shape);
-    else pieces.push([shape]);
+    const last = clusters.at(-1);
+    if (last && isContinuedBy(last, shape)) last.push(shape);
+    else clusters.push([shape]);
   }
-  return pieces;
+  return clusters;
 }
 
+const isContinuedBy = (cluster: Shape[], shape: Shape) =>
+  cluster[0].part === shape.part && isTouching(traceSilhouette([shape]), traceSilhouette(cluster));
+
 /**
- * Moves each piece to the nearest free spot, and drops one that finds none. What stands on the
+ * Moves each cluster to the nearest free spot, and drops one that finds none. What stands on the
  * ground stays on it and may hide the backdrop. What hangs in the air keeps clear of that too.
  */
-export function scattered(pieces: Shape[][], { figures, backdrop, horizon }: Surroundings) {
+export function moveToFreeSpots(clusters: Shape[][], { figures, backdrop, horizon }: Surroundings) {
   const taken = [...figures];
-  const settled: Shape[][] = [];
-  for (const shapes of pieces) {
-    const [box, silhouette] = [measureExtent({ shapes }), silhouetteOf(shapes)];
-    const standsAt = (shift: number) => getBottom(box) + shift > horizon;
-    const obstacles = standsAt(0) ? taken : [...taken, ...backdrop];
-    const freeShift = SHIFTS_NEAREST_FIRST.find(
-      shift =>
-        isOnPage({ ...box, x: box.x + shift.x, y: box.y + shift.y }) &&
-        standsAt(shift.y) === standsAt(0) &&
-        !obstacles.some(obstacle => touches(silhouette, obstacle, shift)),
-    );
+  const placed: Shape[][] = [];
+  for (const shapes of clusters) {
+    const [box, silhouette] = [measureExtent({ shapes }), traceSilhouette(shapes)];
+    const isOnGround = getBottom(box) > horizon;
+    const obstacles = isOnGround ? taken : [...taken, ...backdrop];
+    const freeShift = SHIFTS_NEAREST_FIRST.find(shift => {
+      const shiftedBox = { ...box, x: box.x + shift.x, y: box.y + shift.y };
+      const wouldBeOnGround = getBottom(box) + shift.y > horizon;
+      if (!isOnPage(shiftedBox) || wouldBeOnGround !== isOnGround) return false;
+      return !obstacles.some(obstacle => isTouching(silhouette, obstacle, shift));
+    });
     if (!freeShift) continue;
-    const piece = shifted(shapes, freeShift);
-    settled.push(piece);
-    taken.push(silhouetteOf(piece));
+    const cluster = shiftShapes(shapes, freeShift);
+    placed.push(cluster);
+    taken.push(traceSilhouette(cluster));
   }
-  return settled;
+  return placed;
 }
 
 const isOnPage = (box: Box) =>
-  Math.min(box.x, box.y, CANVAS - getRight(box), CANVAS - getBottom(box)) >= MARGIN;
+  Math.min(box.x, box.y, CANVAS - getRight(box), CANVAS - getBottom(box)) >= PAGE_MARGIN;

@@ -1,54 +1,59 @@
+import { partition, sumBy } from 'es-toolkit';
 import { measureBounds, measureLength } from '../../../../common/geometry';
-import { findOccluders, findVisibleLines } from '../strokes/hiddenLines';
 import { measureExtent, type Shape } from '../format/sketch';
-import type { Subject } from '../library/subjects';
-import { maskBetweenLegsOf, wavesUnder } from './extras';
-import { getBottom, extentOfAll, isOutline, isPartOf, listShapes, shifted } from './moves';
 import type { Setting } from '../library/props';
-import { piecesOf, scattered } from './scatter';
-import { silhouetteOf } from './silhouette';
-import { FEET, HORIZON, supportOf, type Support } from './stage';
+import type { Subject } from '../library/subjects';
+import { findOccluders, findVisibleLines } from '../strokes/hiddenLines';
+import { FEET_Y, HORIZON_Y } from './figureArea';
+import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
+import { getBottom, isOutline, listShapes, measureGroup } from './measure';
+import { isPartOf } from './parts';
+import { groupIntoClusters, moveToFreeSpots } from './scatter';
+import { traceSilhouette } from './silhouette';
+import { getSupport } from './support';
+import { shiftShapes } from './transform';
 
 /** How far below the horizon the furthest feet stand. */
-const FOOTHOLD = 35;
-const HIGH_SKY = 300;
-const SHORE = 25;
+const FEET_BELOW_HORIZON = 35;
+/** Scenery that ends above this is in the sky. */
+const SKY_Y = 300;
+/** How far an island reaches past those who stand on it. */
+const SHORE_WIDTH = 25;
 /** With less of its line in view, a part of the backdrop can no longer be recognised. */
 const LEAST_SHARE_IN_VIEW = 0.25;
+/** A sentence that says "snowflakes" is true of no fewer than this. */
+const LEAST_FOR_A_PLURAL = 2;
 
 /** `isWhole` is false when the figures left no room for one of the setting's steps. */
 export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWhole: boolean };
 
-/** The setting, fitted around figures that are already in place. */
-export function sceneryAround(figures: Subject[], setting: Setting): Scenery {
-  const heldBy = (support: Support) => figures.filter(one => supportOf(one, setting) === support);
-  const [standing, floating] = [heldBy('ground'), heldBy('water')];
+/** Fits the setting around figures that are already in place. */
+export function fitScenery(figures: Subject[], setting: Setting): Scenery {
+  const standing = figures.filter(figure => getSupport(figure, setting) === 'ground');
+  const floating = figures.filter(figure => getSupport(figure, setting) === 'water');
   const feet = [...standing, ...floating].map(figure => getBottom(measureExtent(figure)));
-  const horizon = Math.min(HORIZON, ...feet.map(y => y - FOOTHOLD));
+  const horizon = Math.min(HORIZON_Y, ...feet.map(y => y - FEET_BELOW_HORIZON));
 
-  const wanted = setting.shapes.flatMap(shape => {
-    if (shape.step !== setting.footingStep) return shape;
-    if (standing.length === 0) return [];
-    return floating.length === 0 ? shape : narrowedTo(standing, shape);
-  });
-  const isLoose = isPartOf(setting.looseParts);
-  const backdrop = wanted
-    .filter(shape => !isLoose(shape))
-    .flatMap(shape => raised([shape], horizon));
-  const pieces = piecesOf(wanted.filter(isLoose)).map(piece => raised(piece, horizon));
-  const waves = floating.map(wavesUnder);
-  const settled = scattered(pieces, {
-    figures: [...figures.map(figure => figure.shapes), ...waves].map(silhouetteOf),
-    backdrop: backdrop.map(shape => silhouetteOf([shape])),
+  const [loose, fixed] = partition(fitFooting(setting, standing, floating), shape =>
+    isPartOf(shape, setting.looseParts),
+  );
+  const backdrop = fixed.flatMap(shape => raiseWithHorizon([shape], horizon));
+  const clusters = groupIntoClusters(loose).map(cluster => raiseWithHorizon(cluster, horizon));
+  const waves = floating.map(createWavesUnder);
+  const placed = moveToFreeSpots(clusters, {
+    figures: [...figures.map(figure => figure.shapes), ...waves].map(traceSilhouette),
+    backdrop: backdrop.map(shape => traceSilhouette([shape])),
     horizon,
   });
 
-  const masks = standing.map(maskBetweenLegsOf);
-  const cover = [...masks, ...listShapes(figures)];
-  const lost = [...hiddenIn(backdrop, cover), ...crowdedOut(pieces, settled)];
+  const masks = standing.map(createMaskBetweenLegs);
+  const lost = [
+    ...findHiddenParts(backdrop, [...masks, ...listShapes(figures)]),
+    ...findCrowdedOutParts(clusters, placed),
+  ];
   // A sentence names all of its step's parts, so the step goes when one of them does.
-  const isTrue = (step: string) => !lost.some(shape => shape.step === step);
-  const shown = [...backdrop, ...settled.flat()].filter(shape => isTrue(shape.step));
+  const lostSteps = new Set(lost.map(shape => shape.step));
+  const shown = [...backdrop, ...placed.flat()].filter(shape => !lostSteps.has(shape.step));
   const steps = setting.steps.filter(step => shown.some(shape => shape.step === step));
   return {
     behind: [...shown, ...masks],
@@ -58,42 +63,49 @@ export function sceneryAround(figures: Subject[], setting: Setting): Scenery {
   };
 }
 
+/** The setting's shapes, with its island or cloud only where someone has to stand on it. */
+function fitFooting(setting: Setting, standing: Subject[], floating: Subject[]): Shape[] {
+  return setting.shapes.flatMap(shape => {
+    if (shape.step !== setting.footingStep) return shape;
+    if (standing.length === 0) return [];
+    return floating.length === 0 ? shape : narrowIsland(shape, standing);
+  });
+}
+
 /** An island only as wide as those who stand on it leaves open water for a boat. */
-function narrowedTo(standing: Subject[], island: Shape): Shape {
+function narrowIsland(island: Shape, standing: Subject[]): Shape {
   const from = measureBounds(island.points);
-  const to = extentOfAll(standing);
-  const scale = (to.width + 2 * SHORE) / from.width;
-  const points = island.points.map(({ x, y }) => ({ x: to.x - SHORE + (x - from.x) * scale, y }));
+  const to = measureGroup(standing);
+  const scale = (to.width + 2 * SHORE_WIDTH) / from.width;
+  const left = to.x - SHORE_WIDTH;
+  const points = island.points.map(({ x, y }) => ({ x: left + (x - from.x) * scale, y }));
   return { ...island, points };
 }
 
 /** Moves the middle distance up with the horizon. The sky and the foreground stay. */
-function raised(shapes: Shape[], horizon: number) {
+function raiseWithHorizon(shapes: Shape[], horizon: number) {
   const box = measureExtent({ shapes });
-  const isMiddleDistance = getBottom(box) > HIGH_SKY && box.y < FEET;
-  return isMiddleDistance ? shifted(shapes, { x: 0, y: horizon - HORIZON }) : shapes;
+  const isMiddleDistance = getBottom(box) > SKY_Y && box.y < FEET_Y;
+  return isMiddleDistance ? shiftShapes(shapes, { x: 0, y: horizon - HORIZON_Y }) : shapes;
 }
 
-/** The shapes of each part that is all but hidden. */
-function hiddenIn(backdrop: Shape[], cover: Shape[]): Shape[] {
-  const covers = findOccluders([...backdrop, ...cover]);
+/** The shapes of each part of the backdrop that is all but hidden. */
+function findHiddenParts(backdrop: Shape[], inFront: Shape[]): Shape[] {
+  const occluders = findOccluders([...backdrop, ...inFront]);
   const inView = backdrop.filter((shape, depth) => {
-    const seen = findVisibleLines(shape, covers[depth]).reduce(
-      (sum, line) => sum + measureLength(line),
-      0,
-    );
-    return seen >= measureLength(shape.points) * LEAST_SHARE_IN_VIEW;
+    const visibleLength = sumBy(findVisibleLines(shape, occluders[depth]), measureLength);
+    return visibleLength >= measureLength(shape.points) * LEAST_SHARE_IN_VIEW;
   });
-  return backdrop
-    .filter(isOutline)
-    .filter(({ part }) => !inView.some(shape => shape.part === part));
+  const partsInView = new Set(inView.map(shape => shape.part));
+  return backdrop.filter(shape => isOutline(shape) && !partsInView.has(shape.part));
 }
 
 /** The shapes of each loose part that is gone, or that was several and is now only one. */
-function crowdedOut(pieces: Shape[][], settled: Shape[][]): Shape[] {
-  const countIn = (all: Shape[][], part?: string) =>
-    all.filter(([shape]) => shape.part === part).length;
-  return pieces
-    .flat()
-    .filter(({ part }) => countIn(settled, part) < Math.min(2, countIn(pieces, part)));
+function findCrowdedOutParts(wanted: Shape[][], placed: Shape[][]): Shape[] {
+  const countPart = (clusters: Shape[][], part?: string) =>
+    clusters.filter(([shape]) => shape.part === part).length;
+  return wanted.flat().filter(({ part }) => {
+    const needed = Math.min(LEAST_FOR_A_PLURAL, countPart(wanted, part));
+    return countPart(placed, part) < needed;
+  });
 }

@@ -1,7 +1,7 @@
 import type { Point } from '../../../../common/geometry';
 import { densify } from '../strokes/regions';
 import type { Shape } from '../format/sketch';
-import { isOutline, ORIGIN } from './moves';
+import { isOutline, ORIGIN } from './measure';
 
 const ROW_HEIGHT = 8;
 const CLEAR_ROWS = 2;
@@ -10,7 +10,7 @@ const CLEARANCE = CLEAR_ROWS * ROW_HEIGHT;
 /** How far a drawing reaches to each side, row by row. Far quicker to compare than outlines. */
 export type Silhouette = Map<number, { left: number; right: number }>;
 
-export function silhouetteOf(shapes: Shape[]): Silhouette {
+export function traceSilhouette(shapes: Shape[]): Silhouette {
   const rows: Silhouette = new Map();
   for (const shape of shapes.filter(isOutline)) {
     for (const { x, y } of densify(shape.points, ROW_HEIGHT)) {
@@ -25,7 +25,7 @@ export function silhouetteOf(shapes: Shape[]): Silhouette {
 }
 
 /** Whether `moving`, shifted by `shift`, would touch `still` or come too near to look separate. */
-export function touches(moving: Silhouette, still: Silhouette, shift = ORIGIN) {
+export function isTouching(moving: Silhouette, still: Silhouette, shift = ORIGIN) {
   const rowsDown = Math.round(shift.y / ROW_HEIGHT);
   for (const [row, { left, right }] of moving) {
     for (let near = -CLEAR_ROWS; near <= CLEAR_ROWS; near++) {
@@ -39,7 +39,7 @@ export function touches(moving: Silhouette, still: Silhouette, shift = ORIGIN) {
 }
 
 /** The polygon around the rows from `top` down. */
-export function outlineBelow(top: number, silhouette: Silhouette): Point[] {
+export function traceOutlineBelow(top: number, silhouette: Silhouette): Point[] {
   const rows = [...silhouette]
     .map(([row, span]) => ({ ...span, y: row * ROW_HEIGHT }))
     .filter(({ y }) => y >= top)

@@ -2,8 +2,8 @@ import { getCentre, type Point } from '../../../../common/geometry';
 import { flattenPath } from '../format/readSketch';
 import { measureExtent, type Shape, type Sketch } from '../format/sketch';
 import { toPathData } from '../format/svgShapes';
-import { getBottom } from './moves';
-import { outlineBelow, silhouetteOf } from './silhouette';
+import { getBottom } from './measure';
+import { traceOutlineBelow, traceSilhouette } from './silhouette';
 
 // The few shapes of a scene that come from no file.
 
@@ -18,7 +18,7 @@ const FRAMES = {
 };
 export type Frame = keyof typeof FRAMES;
 
-const lineOf = (points: Point[], step: string, part: string): Shape => ({
+const createLine = (points: Point[], step: string, part: string): Shape => ({
   points,
   step,
   part,
@@ -27,7 +27,7 @@ const lineOf = (points: Point[], step: string, part: string): Shape => ({
   role: 'line',
 });
 
-const maskOf = (points: Point[], step: string): Shape => ({
+const createMask = (points: Point[], step: string): Shape => ({
   points,
   step,
   width: 0,
@@ -35,18 +35,18 @@ const maskOf = (points: Point[], step: string): Shape => ({
   role: 'line',
 });
 
-export const frameOf = (frame: Frame) =>
-  lineOf(flattenPath(FRAMES[frame])[0], 'pictureFrame', 'outline');
+export const createFrame = (frame: Frame) =>
+  createLine(flattenPath(FRAMES[frame])[0], 'pictureFrame', 'outline');
 
 /** Spares the learner the scraps of horizon that would show between legs or wheels. */
-export function maskBetweenLegsOf(figure: Sketch): Shape {
+export function createMaskBetweenLegs(figure: Sketch): Shape {
   const extent = measureExtent(figure);
   const hips = getBottom(extent) - extent.height * LEGS_SHARE_OF_HEIGHT;
-  return maskOf(outlineBelow(hips, silhouetteOf(figure.shapes)), figure.steps[0]);
+  return createMask(traceOutlineBelow(hips, traceSilhouette(figure.shapes)), figure.steps[0]);
 }
 
 /** A row of waves that laps over the bottom of a figure, so that it sits in the water. */
-export function wavesUnder(figure: Sketch): Shape[] {
+export function createWavesUnder(figure: Sketch): Shape[] {
   const extent = measureExtent(figure);
   const count = Math.ceil(extent.width / WAVE.length);
   const length = (extent.width + WAVE.depth) / count;
@@ -54,5 +54,5 @@ export function wavesUnder(figure: Sketch): Shape[] {
   const crests = getBottom(extent) - WAVE.depth - extent.height * SUNK_SHARE_OF_HEIGHT;
   const row = `M${left} ${crests}${` q${length / 2} ${WAVE.depth * 2} ${length} 0`.repeat(count)}`;
   const [water] = flattenPath(`${row} V${getBottom(extent) + 1} H${left} Z`);
-  return [maskOf(water, 'waves'), lineOf(flattenPath(row)[0], 'waves', 'waves')];
+  return [createMask(water, 'waves'), createLine(flattenPath(row)[0], 'waves', 'waves')];
 }

@@ -1,14 +1,14 @@
 import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadSubject, type Subject } from '../library/subjects';
-import type { Frame } from './extras';
-import type { Idea } from './idea';
-import { hasPart } from './moves';
 import { loadAccessory, loadSetting } from '../library/props';
-import type { Framing } from './stage';
+import type { Framing } from './figureArea';
+import type { Frame } from './generatedShapes';
+import type { Idea } from './idea';
+import { hasPart, PART_GROUPS } from './parts';
 
 /** How an attempt shows its figures. */
-export type Look = Framing & { isMirrored: boolean; frame?: Frame };
+export type Presentation = Framing & { isMirrored: boolean; frame?: Frame };
 
 const IN_A_SETTING: Framing[] = [
   { size: 1, aside: 0 },
@@ -23,27 +23,22 @@ const ON_A_BARE_PAGE: (Framing & { frame?: Frame })[] = [
 ];
 
 /** A subject's own parts that leave no room for a surprise on an anchor. */
-const TAKEN_BY: Partial<Record<AnchorName, string[]>> = {
-  hat: ['hat', 'helmet', 'crown', 'bow', 'horn', 'horns', 'antlers', 'feelers', 'comb', 'water'],
-  eyes: ['glasses', 'mask', 'helmet'],
-  neck: ['scarf', 'collar', 'bow', 'beard', 'helmet'],
-  back: ['wing', 'wings', 'cape', 'shell', 'spikes'],
-  hand: ['sword', 'wand', 'broom', 'stick', 'fins'],
-};
+const PARTS_COVERING_ANCHOR: Partial<Record<AnchorName, string[]>> = PART_GROUPS.coveringAnchor;
 
 const SUITS_ANY_SETTING = 'hat';
 
-const inTurn = <T>(choices: T[], turn: number): T => choices[turn % choices.length];
+const pickInTurn = <T>(choices: T[], turn: number): T => choices[turn % choices.length];
 
-export function lookOf({ setting }: Idea, attempt: number): Look {
-  const framing = inTurn(setting ? IN_A_SETTING : ON_A_BARE_PAGE, attempt);
+export function choosePresentation({ setting }: Idea, attempt: number): Presentation {
+  const framing = pickInTurn(setting ? IN_A_SETTING : ON_A_BARE_PAGE, attempt);
   return { ...framing, isMirrored: attempt % 2 === 1 };
 }
 
 /** What "Try again" adds where the idea left it open: a setting, and something to wear there. */
-export function varied(idea: Idea, level: Level, attempt: number): Idea {
+export function varyIdea(idea: Idea, level: Level, attempt: number): Idea {
   if (attempt === 0) return idea;
-  const setting = idea.setting ?? inTurn<string | undefined>(settingsFor(idea, level), attempt - 1);
+  const setting =
+    idea.setting ?? pickInTurn<string | undefined>(listSuitableSettings(idea, level), attempt - 1);
   if (!setting) return idea;
 
   // Something more to wear could cost a rider its place on the seat.
@@ -52,13 +47,17 @@ export function varied(idea: Idea, level: Level, attempt: number): Idea {
   if (isDressed || isChangeEnough) return { ...idea, setting };
   const wearer = loadSubject(idea.main.subject, level);
   const wardrobe = new Set([...loadSetting(setting, level).accessories, SUITS_ANY_SETTING]);
-  const suitable = [...wardrobe].filter(id => suits(wearer, id));
+  const suitable = [...wardrobe].filter(id => isSuitable(wearer, id));
   const outfits = [...suitable.map(id => [id]), []];
-  return { ...idea, setting, main: { ...idea.main, accessories: inTurn(outfits, attempt - 1) } };
+  return {
+    ...idea,
+    setting,
+    main: { ...idea.main, accessories: pickInTurn(outfits, attempt - 1) },
+  };
 }
 
 /** Those that suit both figures, or failing that the carrier or the main one. */
-function settingsFor({ main, other }: Idea, level: Level) {
+function listSuitableSettings({ main, other }: Idea, level: Level) {
   const [ofMain, ofOther] = [main, other ?? main].map(one => loadSubject(one.subject, level));
   if (ofMain.lives === 'alone') return [];
   const shared = ofMain.settings.filter(setting => ofOther.settings.includes(setting));
@@ -66,8 +65,10 @@ function settingsFor({ main, other }: Idea, level: Level) {
   return (other?.carries ? ofOther : ofMain).settings;
 }
 
-function suits(wearer: Subject, accessory: string) {
+function isSuitable(wearer: Subject, accessory: string) {
   const { wornOn } = loadAccessory(accessory);
-  const hasFace = hasPart(wearer, 'eye', 'eyes', 'face');
-  return hasFace && wornOn in wearer.anchors && !hasPart(wearer, ...(TAKEN_BY[wornOn] ?? []));
+  const hasFace = hasPart(wearer, ['eye', 'eyes', 'face']);
+  return (
+    hasFace && wornOn in wearer.anchors && !hasPart(wearer, PARTS_COVERING_ANCHOR[wornOn] ?? [])
+  );
 }

@@ -1,0 +1,45 @@
+import {
+  getCentre,
+  interpolatePoint,
+  measureBounds,
+  type Box,
+  type Point,
+} from '../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape, type Sketch } from '../format/sketch';
+import { createRegion, densify, type Region } from '../strokes/regions';
+
+// Lengths in this folder are in canvas units unless their names say otherwise.
+
+/** Lines this near the bottom of a figure count as its feet. */
+const FOOT_HEIGHT = 45;
+/** Near enough together to notice when one drawing overlaps another. */
+const SAMPLE_GAP = 12;
+
+export const ORIGIN: Point = { x: 0, y: 0 };
+
+export const getBottom = (box: Box) => box.y + box.height;
+export const getRight = (box: Box) => box.x + box.width;
+export const getBottomCentre = (box: Box): Point => ({ x: getCentre(box).x, y: getBottom(box) });
+export const getMidpoint = (anchor: Anchor) => interpolatePoint(...anchor, 0.5);
+
+export const listShapes = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);
+export const measureGroup = (figures: Sketch[]) => measureExtent({ shapes: listShapes(figures) });
+
+export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width > 0;
+
+export const sampleOutlines = (shapes: Shape[]) =>
+  shapes.filter(isOutline).flatMap(shape => densify(shape.points, SAMPLE_GAP));
+
+export function measureFeet(sketch: Sketch): Box {
+  const ankles = getBottom(measureExtent(sketch)) - FOOT_HEIGHT;
+  const points = sketch.shapes.filter(isOutline).flatMap(shape => shape.points);
+  return measureBounds(points.filter(point => point.y > ankles));
+}
+
+/** All that the filled ones among the shapes cover. */
+export function createFilledRegion(shapes: Shape[]): Region {
+  const fills = shapes
+    .filter(({ fill }) => fill !== 'none')
+    .map(({ points }) => createRegion(points));
+  return point => fills.some(contains => contains(point));
+}
