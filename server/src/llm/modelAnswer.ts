@@ -1,33 +1,35 @@
 import * as z from 'zod';
 import { LIMITS, type CoachRequest } from '../../../common/api';
-import { buildSystemPrompt } from './systemPrompt';
-import type { LanguageModel } from './languageModel';
+import { describePlace, describeSize } from '../language/coach/describeMeasures';
+import { readPicture, type Picture } from '../language/coach/picture';
 import { screenModelText } from '../language/safety/screenModelText';
-import { describePart, MEASURES } from '../language/coach/describePart';
-import { atStep } from '../language/coach/measuredAnswer';
-import { partsOf } from '../language/coach/parts';
+import { filterTurnsForModel } from '../language/safety/screenUserText';
+import type { LanguageModel } from './languageModel';
+import { buildSystemPrompt } from './systemPrompt';
 
-/** Longer than this, the measured answer serves a waiting child better. */
+/** Longer than this, the coach's own answer serves a waiting child better. */
 const DEADLINE_MS = 8_000;
 const MOST_PARTS = 20;
 
 const TASK = `Answer the question in at most three sentences. Speak only of drawing.
-The facts are measured from the guide: never contradict them, and say so when you do not know.`;
+You are a computer. You cannot see the learner's page or change the step.
+The facts come from the guide: never contradict them, and say so when you do not know.`;
 const answer = z.object({ reply: z.string().max(LIMITS.coachText) });
 
 /** Nothing when the model fails, is slow, or says nothing that is fit to pass on. */
-export async function modelAnswer(
+export async function askModelForAnswer(
   request: CoachRequest,
   measuredAnswer: string,
   ask: LanguageModel,
 ) {
+  const picture = readPicture(request);
   const said = await ask({
     instructions: `${buildSystemPrompt(request)}\n${TASK}`,
     facts: {
       question: request.text,
-      earlierTurns: request.turns,
+      earlierTurns: filterTurnsForModel(request),
       measuredAnswer,
-      guide: factsOfGuide(request),
+      guide: picture && listFacts(picture),
     },
     answer,
     deadline: AbortSignal.timeout(DEADLINE_MS),
@@ -35,19 +37,18 @@ export async function modelAnswer(
   return said && screenModelText(said.reply, request);
 }
 
-function factsOfGuide(request: CoachRequest) {
-  const drawing = atStep(request);
-  if (!drawing) return undefined;
-  const { guide, step } = drawing;
-  const parts = partsOf(guide).slice(0, MOST_PARTS);
+function listFacts(picture: Picture) {
+  const { guide, step, cue, parts } = picture;
   return {
     title: guide.title,
     steps: guide.steps.map(({ instruction }) => instruction),
     currentStep: step + 1,
-    parts: parts.map(part => ({
-      name: part.key,
-      step: part.steps[0] + 1,
-      measured: MEASURES.map(measure => describePart(measure, part, parts, request)).join(' '),
-    })),
+    currentLine: cue,
+    parts: parts.slice(0, MOST_PARTS).map(part => {
+      const { name, subject, shape, count, colour, within, lines } = part;
+      const measured =
+        lines.length > 0 ? [describeSize(part, picture), describePlace(part, picture)] : [];
+      return { name, subject, shape, count, colour, within, step: part.step + 1, measured };
+    }),
   };
 }

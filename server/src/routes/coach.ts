@@ -1,34 +1,23 @@
 import type { FastifyInstance } from 'fastify';
-import { coachRequest, LIMITS, type CoachReply, type CoachRequest } from '../../../common/api';
-import { isChildLevel } from '../../../common/levels';
-import { listSuggestions } from '../language/idea/favourites';
-import type { ReadyModels } from '../models/Models';
-import { findConcerns } from '../language/safety/concerns';
+import { coachRequest, LIMITS, type CoachReply } from '../../../common/api';
+import { answerRemark } from '../language/coach/answerRemark';
+import { screenUserText } from '../language/safety/screenUserText';
 import { translate } from '../language/text/texts';
-import { measuredAnswer } from '../language/coach/measuredAnswer';
-import { modelAnswer } from '../llm/modelAnswer';
+import { askModelForAnswer } from '../llm/modelAnswer';
+import type { ReadyModels } from '../models/Models';
 
 export function coachRoute(app: FastifyInstance, models: ReadyModels) {
   app.post('/coach', { bodyLimit: LIMITS.questionBytes }, async ({ body }): Promise<CoachReply> => {
     const request = coachRequest.parse(body);
-    const fixed = fixedReplyTo(request);
-    if (fixed) return { reply: fixed, kind: 'refusal' };
+    const verdict = screenUserText(request.text, request, 'remark');
+    if (verdict) return { reply: translate(request.language, verdict.textKey), kind: verdict.kind };
 
-    const measured = { ...measuredAnswer(request), kind: 'answer' as const };
+    const ownAnswer = answerRemark(request);
     const { languageModel } = models();
-    if (measured.action || !languageModel) return measured;
-    return {
-      ...measured,
-      reply: (await modelAnswer(request, measured.reply, languageModel)) ?? measured.reply,
-    };
-  });
-}
+    // Commands, like safety, are never left to a model.
+    if (ownAnswer.action || !languageModel) return ownAnswer;
 
-/** These are never left to a model. */
-function fixedReplyTo({ text, level, language }: CoachRequest) {
-  const { atRisk, unsafe, buying } = findConcerns(text, language);
-  if (atRisk) return translate(language, 'safety:caring');
-  if (unsafe)
-    return translate(language, 'safety:notThat', { idea: listSuggestions(language)[0].title });
-  return buying && isChildLevel(level) ? translate(language, 'safety:forGrownUps') : undefined;
+    const reply = await askModelForAnswer(request, ownAnswer.reply, languageModel);
+    return reply ? { ...ownAnswer, reply, kind: 'answer' } : ownAnswer;
+  });
 }

@@ -1,99 +1,108 @@
+import { polygonArea, polygonContains, polygonHull } from 'd3-polygon';
+import { maxBy, meanBy } from 'es-toolkit';
 import {
-  getCentre,
   distance,
-  measureLength,
+  getCentre,
+  measureBounds,
   type Box,
   type Point,
 } from '../../../../common/geometry';
-import { areaOf, encloses, largest, piecesOf, type Part } from './parts';
-import { shapeOf } from './shapeOf';
+import type { Part } from './picture';
 
-const RATIOS = {
-  tiny: 1 / 8,
-  quarter: 1 / 4,
-  third: 1 / 3,
-  half: 1 / 2,
-  threeQuarters: 3 / 4,
-  same: 1,
-  oneAndAHalf: 1.5,
-  twice: 2,
-  threeTimes: 3,
-  manyTimes: 4.5,
-};
-const USUAL_YARDSTICKS = ['head', 'body', 'mainShape'];
-const PAIRS = ['ears', 'horns', 'antlers', 'feelers', 'arms'];
-/** The widest gap between a whole shape's ends, as a share of its length. */
-const CLOSED = 0.06;
-const TOUCHING = 30;
+/** In canvas units. Lines nearer than this look joined. */
+const TOUCHING_DISTANCE = 30;
+/** The share of a part's points that must lie on another part for it to be inside that one. */
+const INSIDE_SHARE = 0.85;
+/** How far from a box's centre a point is clearly off it, as a share of the box's side. */
+const OFF_CENTRE_SHARE = 0.15;
 
-/** How a part's longer side compares with the same side of a part that is easy to see. */
-export function sizeOf(part: Part, others: Part[]) {
-  const yardstick =
-    USUAL_YARDSTICKS.flatMap(key => others.filter(other => other.key === key)).at(0) ??
-    others.at(0);
-  if (!yardstick) return undefined;
+export const SIDES = ['top', 'bottom', 'left', 'right'] as const;
+export type Side = (typeof SIDES)[number];
+export type Dimension = 'area' | 'height' | 'width' | 'length';
 
-  const { box } = largest(piecesOf(part)) ?? part;
-  const side = box.height >= box.width ? 'height' : 'width';
-  const measured = (box[side] + 1) / (yardstick.box[side] + 1);
-  const errorOf = (ratio: number) => Math.abs(Math.log(measured / ratio));
-  const [[ratio]] = Object.entries(RATIOS).sort(([, a], [, b]) => errorOf(a) - errorOf(b));
-  return { side, ratio, yardstick };
-}
+export const measureBox = (part: Part) => measureBounds(part.lines.flat());
 
-/** Where a part sits, from a part that is on the paper by then. */
-export function placeOf(part: Part, others: Part[]) {
-  const earlier = others.filter(
-    other =>
-      other.steps[0] < part.steps[0] ||
-      (other.steps[0] === part.steps[0] && areaOf(other.box) > areaOf(part.box)),
-  );
-  const holder = earlier.findLast(other =>
-    piecesOf(other).some(piece => encloses(piece.box, part.box)),
-  );
-  if (holder) return { place: 'inside', landmark: holder };
-
-  const landmark = largest(earlier.filter(other => touches(part, other))) ?? largest(earlier);
-  if (!landmark) return undefined;
-  if (encloses(part.box, landmark.box)) return { place: 'around', landmark };
-
-  const sides = new Set(piecesOf(part).map(piece => sideOf(getCentre(piece.box), landmark.box)));
-  const isOnBothSides = sides.size === 2 && sides.has('left') && sides.has('right');
+/** Of one ear, not of the pair. */
+export function measureSize(part: Part): Record<Dimension, number> {
+  const piece = findLargestPiece(part);
+  const { width, height } = measureBounds(piece);
+  // One is added so that a level line, which has no height, can still be divided by.
   return {
-    place: isOnBothSides ? 'bothSides' : sideOf(getCentre(part.box), landmark.box),
-    landmark,
+    area: measureArea(piece) + 1,
+    height: height + 1,
+    width: width + 1,
+    length: Math.max(width, height) + 1,
   };
 }
 
-/** Nothing where strokes are no guide to it: near legs, for one, are part of the body's outline. */
-export function countOf(part: Part) {
-  const pieces = piecesOf(part);
-  const areWhole = pieces.every(
-    ({ line }) =>
-      shapeOf(line) === 'dot' ||
-      distance(line[0], line[line.length - 1]) < measureLength(line) * CLOSED,
+export function measurePlace(part: Part, landmark: Part) {
+  const [centre, box] = [getCentre(measureBox(part)), measureBox(landmark)];
+  if (liesInside(part, landmark)) {
+    if (liesTowards('top', centre, box)) return 'insideTop';
+    return liesTowards('bottom', centre, box) ? 'insideBottom' : 'inside';
+  }
+  if (measureShareInside(landmark, part.lines.flat()) >= INSIDE_SHARE) return 'around';
+
+  const pieceSides = new Set(
+    splitIntoPieces(part).map(piece => findSide(getCentre(measureBounds(piece)), box)),
   );
-  const isPair = PAIRS.includes(part.name) && pieces.length === 2;
-  return part.name !== 'legs' && (areWhole || isPair) ? pieces.length : undefined;
+  const side = findSide(centre, box);
+  if (pieceSides.has('left') && pieceSides.has('right') && pieceSides.size === 2)
+    return 'bothSides';
+  return side === 'top' && touches(part, landmark) ? 'onTop' : side;
 }
 
-/** The side of its own first shape at which the pencil goes down. */
-export function startOf(part: Part) {
-  const [{ line, box }] = piecesOf(part);
-  return sideOf(line[0], box);
-}
+export const liesInside = (part: Part, other: Part) =>
+  measureShareInside(part, findLargestPiece(other)) >= INSIDE_SHARE;
 
-export function sideOf(point: Point, box: Box) {
-  const across = (point.x - getCentre(box).x) / (box.width + 1);
-  const down = (point.y - getCentre(box).y) / (box.height + 1);
-  if (Math.abs(across) > Math.abs(down)) return across < 0 ? 'left' : 'right';
-  return down < 0 ? 'top' : 'bottom';
+export const liesTowards = (side: Side, point: Point, box: Box) =>
+  measureOffsets(point, box)[side] > OFF_CENTRE_SHARE;
+
+/** The side of the box that the point is nearest to, or furthest beyond. */
+export function findSide(point: Point, box: Box): Side {
+  const offsets = measureOffsets(point, box);
+  return maxBy(SIDES, side => offsets[side]);
 }
 
 /** A part that is tucked behind another ends on that one's outline. */
-function touches(part: Part, other: Part) {
+export function touches(part: Part, other: Part) {
   const ends = part.lines.flatMap(line => [line[0], line[line.length - 1]]);
-  return other.lines.some(line =>
-    line.some(point => ends.some(end => distance(point, end) < TOUCHING)),
-  );
+  return other.lines.some(line => line.some(point => ends.some(end => areNear(point, end))));
+}
+
+const areNear = (a: Point, b: Point) => distance(a, b) < TOUCHING_DISTANCE;
+
+function measureOffsets(point: Point, box: Box): Record<Side, number> {
+  const right = (point.x - getCentre(box).x) / (box.width + 1);
+  const bottom = (point.y - getCentre(box).y) / (box.height + 1);
+  return { top: -bottom, bottom, left: -right, right };
+}
+
+/** The points of each ear, each leg. One outline may be taught as several lines, end to end. */
+function splitIntoPieces({ lines, count, name }: Part): Point[][] {
+  const isWholeFigure = name === undefined;
+  if (count === 1 || isWholeFigure) return [lines.flat()];
+
+  const pieces: Point[][] = [];
+  for (const line of lines) {
+    const last = pieces.at(-1);
+    if (last && areNear(last[last.length - 1], line[0])) last.push(...line);
+    else pieces.push([...line]);
+  }
+  // Petals also run end to end, but each is a piece.
+  return count && pieces.length < count && lines.length >= count ? lines : pieces;
+}
+
+const findLargestPiece = (part: Part) => maxBy(splitIntoPieces(part), measureArea) ?? [];
+
+const findHull = (points: Point[]) => polygonHull(points.map(({ x, y }) => [x, y]));
+
+function measureArea(points: Point[]) {
+  const hull = findHull(points);
+  return hull ? Math.abs(polygonArea(hull)) : 0;
+}
+
+function measureShareInside(part: Part, outline: Point[]) {
+  const hull = findHull(outline);
+  return hull ? meanBy(part.lines.flat(), ({ x, y }) => Number(polygonContains(hull, [x, y]))) : 0;
 }

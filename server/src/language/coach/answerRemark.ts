@@ -1,0 +1,49 @@
+import type { CoachReply, CoachRequest } from '../../../../common/api';
+import { capitalise } from '../../../../common/languages';
+import { isChildLevel } from '../../../../common/levels';
+import { loadTexts, translate } from '../text/texts';
+import { answerQuestion } from './answerQuestion';
+import { ACTIONS, isNegated, readWholeCommand, turnsPage, type Action } from './commands';
+import { listNamed } from './names';
+import { findEntry, readPicture } from './picture';
+import { readRemark } from './readRemark';
+import { createAnswer, createUnsureReply, pickWording } from './replies';
+
+/** The coach's reply, from its tables and the guide alone. The remark has been screened for safety. */
+export function answerRemark(request: CoachRequest): CoachReply {
+  const { text, language, level, turns } = request;
+  const { talk, terms } = loadTexts(language, 'remarks');
+  const age = isChildLevel(level) ? 'child' : 'older';
+  const remark = readRemark(text, language);
+
+  const action = ACTIONS.find(known => known === remark.intent);
+  if (action) return answerCommand(action, request);
+
+  const wordings = findEntry(talk, remark.intent)?.[age];
+  if (wordings) return createAnswer(pickWording(wordings, request));
+
+  const term = findEntry(terms, listNamed('term', remark.phrases).at(0));
+  if (term && remark.intent === 'term') return createAnswer(term.meaning);
+
+  const picture = readPicture(request);
+  const answer = picture && answerQuestion(remark, picture, turns);
+  if (answer) return { ...answer, reply: capitalise(answer.reply, language) };
+
+  if (term) return createAnswer(term.meaning);
+  return createUnsureReply(pickWording(loadTexts(language, 'coach').unsure[age], request), picture);
+}
+
+function answerCommand(action: Action, request: CoachRequest): CoachReply {
+  const { text, language, step } = request;
+  if (readWholeCommand(text, language) !== action) {
+    // A wrong turn of the page loses the learner's place, so it is never done on a guess.
+    if (turnsPage(action))
+      return { reply: translate(language, 'coach:notACommand'), kind: 'unsure' };
+    if (isNegated(action, text, language))
+      return createAnswer(translate(language, 'coach:noChange'));
+  }
+  if (action === 'back' && step === 0) return createAnswer(translate(language, 'coach:firstStep'));
+
+  const { replies } = loadTexts(language, 'remarks').commands[action];
+  return { reply: pickWording(replies, request), kind: 'answer', action };
+}
