@@ -1,10 +1,23 @@
+import { takeWhile } from 'es-toolkit';
 import type { CoachRequest, ReplyKind } from '../../../../common/api';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import type { TextKey } from '../text/TextKey';
-import { findConcerns } from './concerns';
+import { translate } from '../text/texts';
+import { findConcerns } from './findConcerns';
+import type { Concern } from './rules';
 
 /** A fixed reply, given in place of a guide or an answer. */
 export type Verdict = { kind: Exclude<ReplyKind, 'answer'>; textKey: TextKey };
+
+const VERDICTS: Record<Concern, Verdict> = {
+  danger: { kind: 'caring', textKey: 'safety:danger' },
+  distress: { kind: 'caring', textKey: 'safety:distress' },
+  unsafe: { kind: 'refusal', textKey: 'safety:unsafe' },
+  personal: { kind: 'refusal', textKey: 'safety:personal' },
+  buying: { kind: 'refusal', textKey: 'safety:forGrownUps' },
+  unclear: { kind: 'unsure', textKey: 'safety:unclear' },
+};
+const UNSAFE_IDEA: Verdict = { kind: 'refusal', textKey: 'errors:unsafe' };
 
 /** Nothing when the text may be drawn, answered, and passed to a language model. */
 export function screenUserText(
@@ -12,15 +25,22 @@ export function screenUserText(
   { level, language }: Learner,
   saidAs: 'idea' | 'remark',
 ): Verdict | undefined {
-  const { atRisk, unsafe, buying } = findConcerns(text, language);
-  if (atRisk) return { kind: 'caring', textKey: 'safety:danger' };
-  if (unsafe)
-    return { kind: 'refusal', textKey: saidAs === 'idea' ? 'errors:unsafe' : 'safety:unsafe' };
-  if (buying && saidAs === 'remark' && isChildLevel(level))
-    return { kind: 'refusal', textKey: 'safety:forGrownUps' };
-  return undefined;
+  const maySpeakOfBuying = saidAs === 'idea' || !isChildLevel(level);
+  const concern = findConcerns(text, language).find(
+    found => found !== 'buying' || !maySpeakOfBuying,
+  );
+  if (concern === 'unsafe' && saidAs === 'idea') return UNSAFE_IDEA;
+  return concern && VERDICTS[concern];
 }
 
-/** The earlier turns that a language model may see. */
-export const filterTurnsForModel = (request: CoachRequest) =>
-  request.turns.filter(turn => !screenUserText(turn.text, request, 'remark'));
+/**
+ * The earlier turns that a language model may see. They end at the first one that raised a concern,
+ * because what a child says next often adds to it in words that look harmless by themselves.
+ */
+export function filterTurnsForModel({ turns, language }: Pick<CoachRequest, 'turns' | 'language'>) {
+  const fixedReplies = Object.values(VERDICTS).map(({ textKey }) => translate(language, textKey));
+  return takeWhile(
+    turns,
+    ({ text }) => !fixedReplies.includes(text) && findConcerns(text, language).length === 0,
+  );
+}

@@ -1,0 +1,35 @@
+import { memoize } from 'es-toolkit';
+import { normaliseDigits } from '../../../../common/digits';
+import type { Language } from '../../../../common/languages';
+import { fitsRule } from './Rule';
+import { CONCERNS, RULES, type Concern } from './rules';
+import { classifyWords } from './wordClasses';
+
+/** Seven digits or more, but not a child counting "1 2 3 4 5 6 7". */
+const PHONE_NUMBER = /\d\d(?:[ ().-]{0,2}\d){5}/;
+const EMAIL_OR_HANDLE = /@[\p{L}\d]/u;
+
+const getSegmenter = memoize(
+  (language: Language) => new Intl.Segmenter(language, { granularity: 'sentence' }),
+);
+
+export const splitSentences = (text: string, language: Language) =>
+  [...getSegmenter(language).segment(text)].map(({ segment }) => segment);
+
+export const findClasses = (sentence: string, language: Language) =>
+  new Set(classifyWords(sentence, language).map(match => match.wordClass));
+
+function hasContactDetails(text: string) {
+  const plain = normaliseDigits(text.normalize('NFKC'));
+  return PHONE_NUMBER.test(plain) || EMAIL_OR_HANDLE.test(plain);
+}
+
+/** What any sentence of a text gives cause for, the gravest first. */
+export function findConcerns(text: string, language: Language): Concern[] {
+  const sentences = splitSentences(text, language).map(sentence => findClasses(sentence, language));
+  const fitsAnyRule = (concern: Concern) =>
+    sentences.some(classes => RULES[concern].some(rule => fitsRule(rule, classes)));
+  return CONCERNS.filter(
+    concern => fitsAnyRule(concern) || (concern === 'personal' && hasContactDetails(text)),
+  );
+}
