@@ -1,17 +1,26 @@
+import { attempt, sumBy } from 'es-toolkit';
 import * as z from 'zod';
-import { measureBounds, getCentre, type Point } from '../../../common/geometry';
+import { getCentre, measureBounds, measureLength, type Point } from '../../../common/geometry';
 import { CANVAS } from '../../../common/guide';
+import { loadTexts } from '../language/text/texts';
 import { flattenPath } from '../sketchbook/format/readSketch';
 import { measureExtent, moveSketch, type Shape, type Sketch } from '../sketchbook/format/sketch';
 import { ellipsePath } from '../sketchbook/format/svgShapes';
-import { loadTexts } from '../language/text/texts';
 
+// Sizes and lengths are in canvas units.
 const LINE_WIDTH = 9;
 const FITTED_SIZE = 840;
 const LARGEST_BLACK_FILL = 90;
 const CONSTRUCTION_SHAPES = 2;
-/** A number this far off the canvas would take very long to trace. */
-const WILD_NUMBER = /(?<![.\d])\d{5}|\de/i;
+
+// Hiding and shading lines takes time that grows with the square of these, and blocks the server.
+/** A curve takes six numbers, so this allows ten parts of about eight curves. */
+const MOST_NUMBERS = 500;
+const MOST_SHAPES = 30;
+const MOST_LINE_LENGTH = 15_000;
+
+const NUMBER = /\d*\.?\d+(?:e[+-]?\d+)?/gi;
+const LARGEST_NUMBER = 2 * CANVAS;
 
 export const modelPart = z.object({
   name: z.enum(Object.keys(loadTexts('en', 'parts'))),
@@ -22,37 +31,39 @@ export const modelPart = z.object({
 });
 type ModelPart = z.infer<typeof modelPart>;
 
-/** A model's parts as a sketch that fills the canvas, with a step for each. Nothing if one is broken. */
-export function sketchOfParts(parts: ModelPart[]): Sketch | undefined {
+/**
+ * A model's parts as a sketch that fills the canvas, with a step for each.
+ * Nothing if one is broken, or if together they are too much work.
+ */
+export function buildModelSketch(parts: ModelPart[]): Sketch | undefined {
+  if (parts.length === 0 || !hasModestNumbers(parts)) return undefined;
+
   const drawn = parts.map((part, index) => ({
     ...part,
     step: `part${index}`,
-    lines: linesOrNone(part.path),
+    lines: parseLines(part.path),
   }));
-  if (drawn.length === 0 || drawn.some(part => part.lines.length === 0)) return undefined;
+  if (drawn.some(part => part.lines.length === 0)) return undefined;
 
   const shapes = drawn
     .toSorted((a, b) => a.layer - b.layer)
-    .flatMap(part => part.lines.map(points => toShape(points, part)));
-  const construction = shapes
-    .filter(shape => shape.fill === 'white')
-    .sort((a, b) => measureLongSide(b.points) - measureLongSide(a.points))
-    .slice(0, CONSTRUCTION_SHAPES)
-    .map(ovalUnder);
-  return fitted({
-    shapes: [...shapes, ...construction],
-    steps: drawn.map(part => part.step),
-    anchors: {},
-  });
+    .flatMap(part => part.lines.map(points => buildShape(points, part)));
+  if (shapes.length > MOST_SHAPES) return undefined;
+
+  const sketch = fitToCanvas({ shapes, steps: drawn.map(part => part.step), anchors: {} });
+  if (sumBy(sketch.shapes, shape => measureLength(shape.points)) > MOST_LINE_LENGTH) return undefined;
+  return fitToCanvas({ ...sketch, shapes: [...sketch.shapes, ...buildConstruction(sketch.shapes)] });
 }
 
-function linesOrNone(path: string): Point[][] {
-  if (WILD_NUMBER.test(path)) return [];
-  try {
-    return flattenPath(path).filter(line => measureLongSide(line) > 0);
-  } catch {
-    return [];
-  }
+function hasModestNumbers(parts: ModelPart[]) {
+  const numbers = parts.flatMap(part => part.path.match(NUMBER) ?? []).map(Number);
+  return numbers.length <= MOST_NUMBERS && numbers.every(number => number <= LARGEST_NUMBER);
+}
+
+/** No lines for path data that cannot be parsed. The error is left, as it quotes the model's words. */
+function parseLines(path: string): Point[][] {
+  const [, lines] = attempt(() => flattenPath(path));
+  return (lines ?? []).filter(line => measureLongSide(line) > 0);
 }
 
 function measureLongSide(points: Point[]) {
@@ -60,21 +71,28 @@ function measureLongSide(points: Point[]) {
   return Math.max(width, height);
 }
 
-function toShape(points: Point[], { name, step, fill }: ModelPart & { step: string }): Shape {
+function buildShape(points: Point[], { name, step, fill }: ModelPart & { step: string }): Shape {
   const shape: Shape = { points, width: LINE_WIDTH, fill, role: 'line', step, part: name };
   if (fill === 'black' && measureLongSide(points) > LARGEST_BLACK_FILL)
     return { ...shape, fill: 'white', shade: 'dark' };
   return fill === 'white' ? { ...shape, shade: 'round' } : shape;
 }
 
-function ovalUnder(shape: Shape): Shape {
-  const box = measureBounds(shape.points);
-  const { x, y } = getCentre(box);
-  const [points] = flattenPath(ellipsePath(x, y, box.width / 2, box.height / 2));
-  return { points, width: 1, fill: 'none', role: 'construction', step: 'construct' };
+/** A light oval under each of the biggest shapes. */
+function buildConstruction(shapes: Shape[]): Shape[] {
+  return shapes
+    .filter(shape => shape.fill === 'white')
+    .sort((a, b) => measureLongSide(b.points) - measureLongSide(a.points))
+    .slice(0, CONSTRUCTION_SHAPES)
+    .map(shape => {
+      const box = measureBounds(shape.points);
+      const { x, y } = getCentre(box);
+      const [points] = flattenPath(ellipsePath(x, y, box.width / 2, box.height / 2));
+      return { points, width: 1, fill: 'none', role: 'construction', step: 'construct' };
+    });
 }
 
-function fitted(sketch: Sketch): Sketch {
+function fitToCanvas(sketch: Sketch): Sketch {
   const extent = measureExtent(sketch);
   const centre = getCentre(extent);
   const scale = FITTED_SIZE / Math.max(extent.width, extent.height);

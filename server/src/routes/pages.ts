@@ -1,22 +1,30 @@
 import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
 import { isRightToLeft, parseLanguage, type Language } from '../../../common/languages';
-import type english from '../../text/en/pages.json';
 import { loadTexts } from '../language/text/texts';
+import type { ReadyModels } from '../models/Models';
 
-type Pages = typeof english;
+type Page = { title: string; paragraphs: string[] };
 
-export function pageRoutes(app: FastifyInstance) {
-  for (const name of ['privacy', 'terms'] as const) {
-    app.get<{ Querystring: { language?: unknown } }>(`/${name}`, async (request, reply) => {
+export function pageRoutes(app: FastifyInstance, models: ReadyModels) {
+  function servePage(path: string, getPage: (language: Language) => Page) {
+    app.get<{ Querystring: { language?: unknown } }>(path, async (request, reply) => {
       const language = parseLanguage(String(request.query.language)) ?? 'en';
-      return reply.type('text/html; charset=utf-8').send(renderPage(name, language));
+      return reply.type('text/html; charset=utf-8').send(renderPage(getPage(language), language));
     });
   }
+
+  servePage('/privacy', language => buildPrivacyPage(language, Boolean(models().languageModel)));
+  servePage('/terms', language => loadTexts(language, 'pages').terms);
 }
 
-function renderPage(name: keyof Pages, language: Language) {
-  const { title, paragraphs } = loadTexts(language, 'pages')[name];
+function buildPrivacyPage(language: Language, hasLanguageModel: boolean): Page {
+  const { title, sections, languageModel } = loadTexts(language, 'pages').privacy;
+  const paragraphs = Object.values(sections);
+  return { title, paragraphs: hasLanguageModel ? [...paragraphs, languageModel] : paragraphs };
+}
+
+function renderPage({ title, paragraphs }: Page, language: Language) {
   return `<!doctype html>
 <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
 <meta name="viewport" content="width=device-width, initial-scale=1">

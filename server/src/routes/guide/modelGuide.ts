@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { GuideReply, GuideRequest } from '../../../../common/api';
-import { buildSteps } from '../../sketchbook/steps/buildSteps';
+import { buildDrawing } from '../../language/teaching/buildDrawing';
 import { Failure } from '../../Failure';
-import { plainReadingOf } from '../../language/idea/readIdea';
+import { createPlainReading } from '../../language/idea/readIdea';
 import { buildSystemPrompt } from '../../llm/systemPrompt';
 import type { LanguageModel } from '../../llm/languageModel';
 import { screenModelText } from '../../language/safety/screenModelText';
@@ -10,7 +10,7 @@ import { settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
 import { translate, translateStep } from '../../language/text/texts';
 import { listSuggestions } from '../../language/idea/favourites';
-import { modelPart, sketchOfParts } from '../../llm/modelSketch';
+import { modelPart, buildModelSketch } from '../../llm/modelSketch';
 import { createSketchbookGuide } from './sketchbookGuide';
 
 const NONE = 'none';
@@ -28,7 +28,7 @@ Set safeForChildren to false if it is sexual, gory or hateful, or is about drugs
 If one of these subjects shows it well, name it, with a setting if one fits, and give no parts.
 Subjects: ${subjects.ids.join(', ')}. Settings: ${settings.ids.join(', ')}.
 Otherwise set subject to "${NONE}", give a short title, and draw 4 to 10 parts on a 1000 by 1000 canvas, in the order to teach them, biggest first.
-Each part has SVG path data and one sentence that says how to draw it. Draw whole, overlapping shapes: a white fill hides parts on lower layers. Use a black fill only for eyes.`;
+Each part has SVG path data of at most 8 curves, and one sentence that says how to draw it. Draw whole, overlapping shapes: a white fill hides parts on lower layers. Use a black fill only for eyes.`;
 
 /** A guide for an idea that the sketchbook has no words for. Nothing if the model's plan is unusable. */
 export async function createModelGuide(
@@ -43,26 +43,25 @@ export async function createModelGuide(
     facts: { idea },
     answer: plan,
     deadline,
-  });
-  if (!planned) return undefined;
-  if (!planned.safeForChildren)
-    throw new Failure('unsafe', 'errors:unsafe', { suggestions: listSuggestions(language) });
+ refusal: new Failure('unsafe', 'errors:unsafe', { kind: 'refusal', suggestions: listSuggestions(language) }),
+});
+if (!planned) return undefined;
 
   if (planned.subject !== NONE) {
     const setting = planned.setting === NONE ? undefined : planned.setting;
     return createSketchbookGuide(
-      { ...plainReadingOf(planned.subject, setting), hasStandIn: true },
+      { ...createPlainReading(planned.subject, setting), hasStandIn: true },
       request,
     );
   }
 
   const title = screenModelText(planned.title, request);
-  const sketch = sketchOfParts(planned.parts);
+  const sketch = buildModelSketch(planned.parts);
   if (!title || !sketch) return undefined;
   const getSentence = (key: string) => {
     const part = planned.parts[sketch.steps.indexOf(key)];
     if (!part) return translateStep(language, key);
     return screenModelText(part.instruction, request) ?? translate(language, 'guide:newLines');
   };
-  return { title, steps: buildSteps(sketch, { level, getSentence }) };
+  return { title, ...buildDrawing(sketch, { level, language, getSentence }) };
 }

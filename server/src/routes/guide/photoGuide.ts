@@ -17,6 +17,7 @@ const verdict = z.object({ safeForChildren: z.boolean(), title: z.string().max(8
 export function createPhotoGuide(
   request: PhotoRequest,
   { tracer, languageModel }: Models,
+ clientLeft?: AbortSignal,
 ): Promise<GuideReply> {
   if (!tracer) throw new Failure('not_ready');
   const deadline = AbortSignal.timeout(DEADLINE_MS);
@@ -28,13 +29,13 @@ export function createPhotoGuide(
       jpegBase64,
       answer: verdict,
       deadline,
-    });
-    if (seen && !seen.safeForChildren) throw new Failure('unsafe', 'errors:imageUnsafe');
+ refusal: new Failure('unsafe', 'errors:imageUnsafe', { kind: 'refusal' }),
+});
     return seen && screenModelText(seen.title, request);
   }
 
   return retryIfInvalid(request, async asked => {
-    const traced = await tracer(asked);
+    const traced = await tracer(asked, clientLeft);
     if (!traced) throw new Failure('no_subject');
     const name = languageModel && (await screenAndName(traced.jpegBase64, languageModel));
     return { title: name ?? translate(request.language, 'photo:title'), steps: traced.steps };
