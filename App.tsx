@@ -1,4 +1,3 @@
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './hooks/useServices';
@@ -8,7 +7,8 @@ import { CoachProvider } from './src/coach/CoachProvider';
 import { GrownUpProvider } from './src/grownUp/GrownUpProvider';
 import { FloatingLayer } from './src/shell/FloatingLayer';
 import { ProfileLanguageProvider } from './src/shell/LanguageProvider';
-import { RecoveryScreen } from './src/shell/RecoveryScreen';
+import { RepairDialog } from './src/shell/RepairDialog';
+import { ScreenErrorBoundary } from './src/shell/ScreenErrorBoundary';
 import { StorageProvider } from './src/shell/StorageProvider';
 
 export function App({ services }: { services: Services }) {
@@ -18,15 +18,16 @@ export function App({ services }: { services: Services }) {
         <SafeAreaProvider>
           <StorageProvider>
             <ProfileLanguageProvider>
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <ScreenErrorBoundary>
                 <FloatingLayer>
                   <CoachProvider>
                     <GrownUpProvider>
                       <Navigator />
+                      <RepairDialog />
                     </GrownUpProvider>
                   </CoachProvider>
                 </FloatingLayer>
-              </ErrorBoundary>
+              </ScreenErrorBoundary>
             </ProfileLanguageProvider>
           </StorageProvider>
         </SafeAreaProvider>

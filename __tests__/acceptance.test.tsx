@@ -23,6 +23,7 @@ test('1. Setup in Spanish leads to a Spanish Home with an empty Museum', async (
     phone: { permissions: { camera: 'unasked', microphone: 'unasked' } },
   });
 
+  await tap('Continue');
   await tap('Español', 'radio');
   await tap(spanish.common.continue);
   await tap(new RegExp(`^${spanish.levels.kid},`), 'radio');
@@ -116,19 +117,20 @@ test('6. A kid with no minutes sees no price and no buy button', async () => {
   await expectOnlyTheNeutralLine();
 });
 
-test('7. Three wrong answers close the grown-up check, and nothing opens', async () => {
-  const app = await launch();
-  await tap('Settings');
+test.each([/^Minutes/, 'Privacy'])(
+  '7. Three wrong answers close the grown-up check, and %s does not open',
+  async gated => {
+    const app = await launch();
+    await tap('Settings');
 
-  for (const gated of [/^Minutes/, 'Privacy']) {
     await tap(gated);
     for (let miss = 0; miss < 3; miss++) await answerGrownUpCheck({ wrongly: true });
 
     expect(screen.queryByText(/×/)).toBeNull();
     await expectText('Default level');
-  }
-  expect(app.state.openedLinks).toEqual([]);
-});
+    expect(app.state.openedLinks).toEqual([]);
+  },
+);
 
 test('8. A scaled and locked overlay keeps its place and shows the next step', async () => {
   const app = await launch();
@@ -152,7 +154,7 @@ test('8. A scaled and locked overlay keeps its place and shows the next step', a
   expect(app.rows('arOverlays')).toMatchObject([{ scale: expect.closeTo(1), locked: 1 }]);
   // The ear, on a canvas that is now 300 points wide and centred in the frame.
   await waitFor(() =>
-    expect(screen.getByTestId('new lines').parent?.parent).toHaveAnimatedProps({
+    expect(screen.getByTestId('cue path').parent?.parent).toHaveAnimatedProps({
       d: 'M96 110L111 80 126 110',
     }),
   );
@@ -188,10 +190,11 @@ test('10. Erasing everything leads to Setup, with no artwork or chat left', asyn
     'Yes, erase everything',
   ])
     await tap(name);
+  await answerGrownUpCheck();
 
   await expectText("Hello! I'm Linnet.");
   expect([...app.rows('artworks'), ...app.rows('chatTurns')]).toEqual([]);
-  for (let page = 0; page < 3; page++) await tap('Continue');
+  for (let page = 0; page < 4; page++) await tap('Continue');
   await expectText('Your first drawing will hang here');
 });
 

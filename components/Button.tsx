@@ -11,6 +11,7 @@ const getButtonColours = (theme: Theme) => ({
   primary: { fill: theme.accent, edge: theme.accent, ink: theme.onAccent },
   secondary: { fill: theme.card, edge: theme.border, ink: theme.accentText },
   neutral: { fill: theme.control, edge: theme.border, ink: theme.text },
+  soft: { fill: theme.accentSoft, edge: theme.accentSoft, ink: theme.accentText },
   chosen: { fill: theme.text, edge: theme.text, ink: theme.page },
   danger: { fill: theme.danger, edge: theme.danger, ink: theme.onAccent },
   quiet: { fill: 'transparent', edge: 'transparent', ink: theme.accentText },

@@ -8,12 +8,20 @@ type Props = {
   title: string;
   text?: string;
   confirmLabel: string;
-  onConfirm(): Promise<unknown>;
+  cancelLabel?: string;
+  onConfirm(): unknown;
   onClose(): void;
 };
 
 /** Asks before something is destroyed. */
-export function ConfirmDialog({ title, text, confirmLabel, onConfirm, onClose }: Props) {
+export function ConfirmDialog({
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const [confirm, isBusy] = useAsyncAction(onConfirm);
   return (
@@ -23,7 +31,7 @@ export function ConfirmDialog({ title, text, confirmLabel, onConfirm, onClose }:
       actions={
         <>
           <Button kind="danger" label={confirmLabel} isBusy={isBusy} onPress={confirm} />
-          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         </>
       }
     >

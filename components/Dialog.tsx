@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, RADIUS, SPACE } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
@@ -13,6 +13,7 @@ import { FadeInView } from './FadeInView';
 import { layout } from './layout';
 import { Body, Footer } from './Screen';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type Props = {
   title: string;
@@ -23,7 +24,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Drawn in the app's one slot for sheets, since two native modals at once freeze Android. */
+/** Drawn in the app's one slot for dialogs, since two native modals at once freeze Android. */
 export function Dialog({ title, isClear, actions, onClose, children }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -41,21 +42,22 @@ export function Dialog({ title, isClear, actions, onClose, children }: Props) {
         behavior="padding"
         style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: top + HEADER_HEIGHT }]}
       >
-        <Pressable
+        <Touchable
           aria-hidden
-          tabIndex={-1}
+          accessible={false}
+          label={t('common.close')}
           onPress={onClose}
           style={[StyleSheet.absoluteFill, !isClear && { backgroundColor: theme.scrim }]}
         />
         <FadeInView
           style={[
-            styles.sheet,
+            styles.panel,
             isClear && styles.low,
             { backgroundColor: theme.card, paddingBottom: bottom },
           ]}
         >
           <View style={[layout.column, layout.row, styles.heading]}>
-            <Text variant="heading" role="heading" style={layout.fill}>
+            <Text variant="heading" role="heading" numberOfLines={3} style={layout.fill}>
               {title}
             </Text>
             <Button
@@ -76,7 +78,7 @@ export function Dialog({ title, isClear, actions, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', overflow: 'hidden' },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   low: { maxHeight: '52%' },
   heading: { paddingTop: SPACE.m, paddingBottom: SPACE.xs },
 });

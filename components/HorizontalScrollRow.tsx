@@ -1,4 +1,10 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type FlatListProps,
+  FlatList,
+} from 'react-native';
 import { SPACE } from '../constants/theme';
 
 /** A row that runs out to the screen's edges, and scrolls when it is longer. */
@@ -7,7 +13,22 @@ export function HorizontalScrollRow(props: ScrollViewProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+      {...props}
+    />
+  );
+}
+
+/** The same for a long row, of which only the items near the screen are mounted. */
+export function HorizontalList<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      style={styles.scroller}
       contentContainerStyle={styles.row}
       {...props}
     />
@@ -15,6 +36,6 @@ export function HorizontalScrollRow(props: ScrollViewProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.l },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.l },
   row: { flexGrow: 1, gap: SPACE.s, paddingHorizontal: SPACE.l },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { CRAYONS, RADIUS, type CrayonName } from '../constants/theme';
+import { CRAYONS, RADIUS, type CrayonName, TOUCH } from '../constants/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
 
@@ -15,4 +15,6 @@ export function IconBadge({ icon, crayon }: { icon: LucideIcon; crayon: CrayonNa
   );
 }
 
-const styles = StyleSheet.create({ badge: { width: 44, height: 44, borderRadius: RADIUS.inner } });
+const styles = StyleSheet.create({
+  badge: { width: TOUCH.drawing, height: TOUCH.drawing, borderRadius: RADIUS.pill },
+});

@@ -1,5 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
@@ -9,21 +12,38 @@ import { layout } from './layout';
 import { Text } from './Text';
 
 export type NoticeAction = { label: string; onPress(): void };
-
 type Props = { icon: LucideIcon; text: string; actions?: NoticeAction[] };
 
-/** Says what is in the way, and offers what can be done about it. */
+/** Gives any notice inside it a close button, which calls this. */
+export const CloseNoticeContext = createContext<(() => void) | undefined>(undefined);
+
+/** Says what is in the way, and offers what can be done about it. Short of room, its words scroll. */
 export function Notice({ icon, text, actions = [] }: Props) {
+  const { t } = useTranslation();
   const theme = useTheme();
+  const close = useContext(CloseNoticeContext);
   useAnnouncement(text);
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: theme.notice }]}>
-      <View style={layout.row}>
-        <Icon icon={icon} />
+    <View
+      role="alert"
+      style={[styles.notice, close && styles.closable, { backgroundColor: theme.notice }]}
+    >
+      <ScrollView contentContainerStyle={layout.row}>
+        {!close && <Icon icon={icon} />}
         <Text variant="small" style={layout.fill}>
           {text}
         </Text>
-      </View>
+        {close && (
+          <Button
+            shape="round"
+            kind="quiet"
+            icon={X}
+            label={t('common.close')}
+            onPress={close}
+            style={styles.close}
+          />
+        )}
+      </ScrollView>
       {actions.length > 0 && (
         <View style={layout.wrap}>
           {actions.map(action => (
@@ -43,5 +63,7 @@ export function Notice({ icon, text, actions = [] }: Props) {
 
 const styles = StyleSheet.create({
   notice: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.card },
+  closable: { flexShrink: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  close: { marginStart: -SPACE.m },
   action: { flexGrow: 1 },
 });

@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
-import { HorizontalScrollRow } from './HorizontalScrollRow';
 
 type Props<Option> = {
   options: readonly Option[];
@@ -19,7 +17,7 @@ export function PillTabs<Option extends string>({
   onChoose,
 }: Props<Option>) {
   return (
-    <HorizontalScrollRow role="tablist">
+    <View role="tablist" style={styles.tabs}>
       {options.map(option => (
         <Button
           key={option}
@@ -33,10 +31,11 @@ export function PillTabs<Option extends string>({
           style={styles.pill}
         />
       ))}
-    </HorizontalScrollRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { flexGrow: 1, paddingHorizontal: SPACE.m },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pill: { flexGrow: 1, paddingHorizontal: 6 },
 });

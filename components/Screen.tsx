@@ -12,12 +12,13 @@ import { SPACE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { layout } from './layout';
 
-const WASH_HEIGHT = 440;
+const GRADIENT_HEIGHT = 440;
 
 type Props = {
   children?: ReactNode;
-  /** A flat colour in place of the washed page. */ background?: string;
-  /** Makes room for the keyboard. A screen under a sheet's field should hold still. */
+  /** A flat colour in place of the gradient. */
+  background?: string;
+  /** Makes room for the keyboard. A screen under a dialog's field should hold still. */
   hasField?: boolean;
 };
 
@@ -65,7 +66,7 @@ function BackgroundGradient() {
   const id = useId();
   return (
     <View style={layout.overlay}>
-      <Svg width="100%" height={WASH_HEIGHT}>
+      <Svg width="100%" height={GRADIENT_HEIGHT}>
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={accent} stopOpacity={0.13} />

@@ -1,19 +1,39 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
+import { Button } from './Button';
 import { FadeInView } from './FadeInView';
+import { layout } from './layout';
 import { Text } from './Text';
 
 /** A passing line that needs no answer. */
-export function Toast({ text }: { text: string }) {
+export function Toast({ text, onUndo }: { text: string; onUndo?(): void }) {
+  const { t } = useTranslation();
   const theme = useTheme();
   useAnnouncement(text);
   return (
-    <FadeInView role="alert" style={[styles.toast, { backgroundColor: theme.text }]}>
-      <Text variant="caption" colour={theme.page} centred>
+    <FadeInView
+      role="alert"
+      style={[
+        styles.toast,
+        { backgroundColor: theme.text, pointerEvents: onUndo ? 'auto' : 'none' },
+      ]}
+    >
+      <Text variant="caption" colour={theme.page} centred style={layout.shrink}>
         {text}
       </Text>
+      {onUndo && (
+        <Button
+          shape="pill"
+          kind="secondary"
+          icon={Undo2}
+          label={t('common.undo')}
+          onPress={onUndo}
+        />
+      )}
     </FadeInView>
   );
 }
@@ -24,6 +44,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
     borderRadius: RADIUS.card,
-    pointerEvents: 'none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    maxWidth: '100%',
   },
 });

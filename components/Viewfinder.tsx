@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../common/geometry';
 import { PAPER, RADIUS, SPACE } from '../constants/theme';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useToast } from '../hooks/useToast';
+import { useReportError } from '../hooks/useReportError';
 import type { CameraControls } from '../services/camera';
 import type { Photo } from '../services/photo';
 import { Button } from './Button';
@@ -27,33 +27,33 @@ type Props = {
   outline: Size;
   /** A second action, beside the shutter. */
   aside: { label: string; onPress(): void };
+  /** Shown on the other side of the shutter. */
+  leading?: ReactNode;
   onPhoto(photo: Photo): void;
 };
 
+/** The size at which an outline of this shape shows in the middle of a frame. */
+export const fitOutline = (shape: Size, { width, height }: Size) =>
+  fitInside({ width: width * OUTLINE_SHARE, height: height * OUTLINE_SHARE }, shape);
+
 /** A whole screen for taking one photo. */
-export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
+export function Viewfinder({ title, hint, outline, aside, leading, onPhoto }: Props) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const reportError = useReportError();
   const [controls, setControls] = useState<CameraControls>();
   const [shoot, isShooting] = useAsyncAction(async () =>
-    controls?.takePhoto().then(onPhoto, () => toast('photoFailed')),
+    controls
+      ?.takePhoto()
+      .then(onPhoto, error => reportError('taking a photo', 'photoFailed', error)),
   );
 
   return (
     <CameraScreen>
       <Header title={title} />
       <LiveCamera onControls={setControls}>
-        {({ width, height }) => (
+        {frame => (
           <View style={[layout.overlay, layout.centred]}>
-            <View
-              style={[
-                styles.outline,
-                fitInside(
-                  { width: width * OUTLINE_SHARE, height: height * OUTLINE_SHARE },
-                  outline,
-                ),
-              ]}
-            />
+            <View style={[styles.outline, fitOutline(outline, frame)]} />
           </View>
         )}
       </LiveCamera>
@@ -62,7 +62,7 @@ export function Viewfinder({ title, hint, outline, aside, onPhoto }: Props) {
           {hint}
         </Text>
         <View style={layout.row}>
-          <View style={layout.fill} />
+          <View style={[layout.fill, layout.centred]}>{leading}</View>
           <Touchable
             label={t('camera.shutter')}
             disabled={!controls || isShooting}

@@ -58,7 +58,12 @@ export const PAPER = {
   ink: '#18181B',
   earlierInk: '#71717A',
   newInk: CRAYONS.blue,
-  startDot: CRAYONS.green,
+  upcomingInk: '#BDD4FD',
+  startRing: CRAYONS.green,
+  highlight: CRAYONS.yellow,
+  pencilWood: '#F5DDB5',
+  /** Behind the pencil drawings of the older levels. */
+  ivory: '#F7F4EE',
   tints: ['#E6EEFF', '#FFF4DB', '#E2F6EC', '#FFE9F2', '#FFEFE5', '#EEEAFF'],
 };
 

@@ -16,11 +16,26 @@ export const CANNED_GUIDE: Guide = {
     newStrokeFrom: index,
   })),
 };
+/** The same guide with cues, as every new guide has, and with colour. */
+export const CUED_GUIDE: Guide = {
+  ...CANNED_GUIDE,
+  steps: CANNED_GUIDE.steps.map((step, index) => ({
+    ...step,
+    cues: [{ text: `Line ${index + 1}.`, strokeCount: 1 }],
+  })),
+  fills: [{ d: STAGES[0][1].d, colour: '#FFA45C' }],
+};
+
 export const CANNED_ANSWER = 'About one and a half times as tall as the head.';
 export const CANNED_FEEDBACK = 'Your lines are bold and strong!';
 
 export const cannedReplies = (): Replies => ({
   '/guide': { body: CANNED_GUIDE },
+  '/subjects': {
+    body: {
+      themes: [{ id: 'wild', title: 'Wild animals', subjects: [{ id: 'fox', title: 'A fox' }] }],
+    },
+  },
   '/transcribe': { body: { text: 'a fox in the snow' } },
   '/coach': { body: { reply: CANNED_ANSWER, kind: 'answer' } },
   '/speak': { body: Buffer.from('RIFF') },

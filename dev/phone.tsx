@@ -4,13 +4,13 @@ import { App } from '../App';
 import { name } from '../app.json';
 import { connectBackend } from '../services/backend';
 import { deviceServices } from '../services/device';
-import { DATABASE_NAME } from '../services/device/sqlite';
+import { DATABASE_FILE } from '../services/Services';
 import { FakeBilling } from './FakeBilling';
 import { BACKEND_PORT } from './ports';
 
 try {
   // A reload starts the JavaScript afresh but leaves the database open, and `open` would throw.
-  NitroSQLite.native.close(DATABASE_NAME);
+  NitroSQLite.native.close(DATABASE_FILE);
 } catch {
   // It is not open on the first load.
 }

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { DOUBLE_TAP_MS } from '../components/DoubleTapGuard';
 import type { Controls } from '../dev/preview/controls';
 
 type Role = 'button' | 'radio' | 'tab' | 'switch';
@@ -6,10 +7,13 @@ type Role = 'button' | 'radio' | 'tab' | 'switch';
 export const control = (page: Page, name: string | RegExp, role: Role = 'button') =>
   page.getByRole(role, { name, exact: true });
 
-export const tap = (page: Page, name: string | RegExp, role?: Role) =>
-  control(page, name, role).click();
+/** Waits after each press, as a person does, so that the next one is no double tap. */
+export async function tap(page: Page, name: string | RegExp, role?: Role, holdMs = 0) {
+  await control(page, name, role).click({ delay: holdMs });
+  await page.waitForTimeout(DOUBLE_TAP_MS);
+}
 
-export const hold = (page: Page, name: string) => control(page, name).click({ delay: 900 });
+export const hold = (page: Page, name: string) => tap(page, name, 'button', 900);
 
 export const expectText = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -26,7 +30,12 @@ export const setPanel = (page: Page, changes: Partial<Controls>) =>
 
 export async function openHome(page: Page) {
   await page.goto('/phone.html');
-  for (const heading of ["Hello! I'm Linnet.", 'Who is drawing?', 'May I listen and look?']) {
+  for (const heading of [
+    "Hello! I'm Linnet.",
+    'Which language shall we speak?',
+    'Who is drawing?',
+    'May I listen and look?',
+  ]) {
     await page.getByText(heading).waitFor();
     await tap(page, 'Continue');
   }

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 
 /** Ignores calls while one is still running, so that a double tap acts once. */
-export function useAsyncAction<Args extends unknown[]>(
-  action: (...args: Args) => Promise<unknown>,
-) {
+export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => unknown) {
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
 

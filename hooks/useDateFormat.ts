@@ -5,6 +5,7 @@ import { useServices } from './useServices';
 
 const FORMATS = {
   day: { day: 'numeric', month: 'short' },
+  dayAndYear: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   full: { day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -16,7 +17,11 @@ export function useDateFormat(format: keyof typeof FORMATS) {
   const locale =
     useServices().phone.languageTags.find(tag => parseLanguage(tag) === language) ?? language;
   return useMemo(() => {
-    const formatter = new Intl.DateTimeFormat(locale, FORMATS[format]);
+    // Some Arabic regions have other digits than the rest of the app shows.
+    const formatter = new Intl.DateTimeFormat(locale, {
+      ...FORMATS[format],
+      numberingSystem: 'latn',
+    });
     return (time: string) => formatter.format(new Date(time));
   }, [format, locale]);
 }

@@ -1,8 +1,14 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import type { Database, Table } from '../services/storage/Database';
+import { Database, type Table } from '../services/storage/Database';
 import { createRequiredContext } from './createRequiredContext';
 
-type Storage = { db: Database; eraseEverything(): Promise<void> };
+type Storage = {
+  db: Database;
+  /** The last database was lost or damaged, and this one was rebuilt from the pictures. */
+  wasRepaired: boolean;
+  eraseEverything(): Promise<void>;
+  repairIfDamaged(error: unknown): void;
+};
 
 export const [StorageContext, useStorage] = createRequiredContext<Storage>('storage');
 
@@ -14,6 +20,7 @@ export function useDbQuery<Value, Args extends (string | number | undefined)[]>(
 ): Value {
   const { db } = useStorage();
   const version = useSyncExternalStore(db.subscribe, () => db.getVersion(table));
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the version stands for the table's rows
-  return useMemo(() => read(db, ...args), [db, read, version, ...args]);
+  // React needs a fixed list of dependencies, so the arguments travel in one string.
+  const query = JSON.stringify({ version, args });
+  return useMemo(() => read(db, ...JSON.parse(query).args), [db, read, query]);
 }

@@ -4,9 +4,9 @@ import { createRequiredContext } from './createRequiredContext';
 type Hold = () => () => void;
 
 type FloatingLayer = {
-  /** Darkens the status bar, sheets and crayon box, to match a live camera. */
+  /** Darkens the status bar, dialogs and crayon box, to match a live camera. */
   darken: Hold;
-  /** Hides the screens from screen readers while a sheet covers them. */
+  /** Hides the screens from screen readers while a dialog covers them. */
   cover: Hold;
 };
 

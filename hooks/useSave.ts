@@ -1,22 +1,26 @@
 import { useCallback } from 'react';
 import type { Database } from '../services/storage/Database';
 import { useStorage } from './useDbQuery';
+import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** Runs a write at once. If it fails, as on a full disk, the user is told and the result is false. */
 export function useSave() {
-  const { db } = useStorage();
+  const { db, repairIfDamaged } = useStorage();
+  const { logError } = useServices();
   const toast = useToast();
   return useCallback(
     async (write: (db: Database) => unknown) => {
       try {
         await write(db);
         return true;
-      } catch {
+      } catch (error) {
+        logError('saving', error);
+        repairIfDamaged(error);
         toast('saveFailed');
         return false;
       }
     },
-    [db, toast],
+    [db, logError, repairIfDamaged, toast],
   );
 }

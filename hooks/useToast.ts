@@ -3,4 +3,5 @@ import { createRequiredContext } from './createRequiredContext';
 
 export type ToastKey = keyof typeof english.toast;
 
-export const [ToastContext, useToast] = createRequiredContext<(key: ToastKey) => void>('toast');
+export const [ToastContext, useToast] =
+  createRequiredContext<(key: ToastKey, undo?: () => void) => void>('toast');

@@ -13,9 +13,10 @@ export type Routes = {
   Inspiration: undefined;
   GuidePreview: GuideDraft;
   Drawing: { sessionId: string };
-  Review: { sessionId: string };
-  Museum: { celebrates: boolean } | undefined;
-  Artwork: Artwork;
+  /** With no session, any drawing is hung. */
+  Review: { sessionId?: string };
+  Museum: { celebrates: boolean; unheardFeedback?: string } | undefined;
+  Artwork: { artworkId: string };
   Store: undefined;
   Settings: undefined;
 };

@@ -17,22 +17,28 @@ export type Speaker = {
   play(wav: Uint8Array<ArrayBuffer>, signal: AbortSignal): Promise<void>;
 };
 
+/** It lies in the documents folder. */
+export const DATABASE_FILE = 'linnet.sqlite';
+
 export type SqlValue = string | number | null;
 export type SqliteFile = {
   /** Runs one statement. */
   execute(sql: string, values?: SqlValue[]): unknown[];
-  /** Closes the database and deletes its file. */
-  destroy(): void;
+  close(): void;
 };
 
 /** Paths are relative to the documents folder, which iOS moves on an update. */
 export type Files = {
   write(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
-  readText(path: string): Promise<string | undefined>;
+  read(path: string, encoding: 'utf8' | 'base64'): Promise<string>;
+  exists(path: string): Promise<boolean>;
+  readModifiedTime(path: string): Promise<Date>;
+  /** Replaces any file that is at `to`. */
+  move(from: string, to: string): Promise<void>;
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
-  /** Removes recordings, speech and picked photos that a killed app left behind. */
+  /** Removes recordings, speech, and the copies made for picking and sharing. */
   clearTemporary(): Promise<void>;
   getUri(path: string): string;
 };
@@ -42,6 +48,8 @@ export type Photos = {
   pickFromLibrary(): Promise<Photo | undefined>;
   fromJpeg(base64: string): Promise<Photo>;
   turnClockwise(photo: Photo): Promise<Photo>;
+  /** Hands a copy of a stored image to the system's share dialog, which can also save it. */
+  share(path: string): Promise<void>;
 };
 
 export type PermissionName = 'camera' | 'microphone';
@@ -87,7 +95,7 @@ export type Services = {
   logError: LogError;
   microphone: Microphone;
   network: Network;
-  /** Gives the same connection until that one is destroyed. */
+  /** Gives the same connection until that one is closed. */
   openSqlite(): SqliteFile;
   permissions: Permissions;
   phone: Phone;

@@ -34,7 +34,7 @@ const services: Services = {
 
 const { newBalance } = controls();
 if (newBalance !== null) {
-  setBalance(await openDatabase(services), newBalance);
+  setBalance((await openDatabase(services)).db, newBalance);
   setControls({ newBalance: null });
 }
 

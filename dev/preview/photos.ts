@@ -2,6 +2,7 @@ import { LIMITS } from '../../common/api';
 import type { Size } from '../../common/geometry';
 import { toDataUri, shrinkToFit, type Photo } from '../../services/photo';
 import type { Photos } from '../../services/Services';
+import { files } from './storage';
 
 export const getContext = (canvas: HTMLCanvasElement) =>
   canvas.getContext('2d') as CanvasRenderingContext2D;
@@ -46,6 +47,13 @@ export const photos: Photos = {
     const { width, height } = await decode(base64);
     return { base64, width, height };
   },
+  async share(path) {
+    Object.assign(document.createElement('a'), {
+      href: files.getUri(path),
+      download: 'Linnet.jpg',
+    }).click();
+  },
+
   async turnClockwise({ base64, width, height }) {
     const context = blank({ width: height, height: width });
     context.rotate(Math.PI / 2);

@@ -15,13 +15,21 @@ export class Disk {
     if (this.isFull) throw new Error('The disk is full');
   }
 
+  get(path: string) {
+    const content = this.contents.get(path);
+    if (content === undefined) throw new Error(`No file at ${path}`);
+    return content;
+  }
+
   put(path: string, content: Content) {
     this.contents.set(path, content);
     this.onChange(path, content);
   }
 
+  /** Deleting a file makes room on a full disk. */
   delete(path: string) {
-    this.contents.delete(path);
+    if (!this.contents.delete(path)) return;
+    this.isFull = false;
     this.onChange(path);
   }
 
@@ -33,7 +41,14 @@ export class Disk {
       this.refuseIfFull();
       this.put(path, content);
     },
-    readText: async path => this.contents.get(path)?.toString(),
+    read: async path => this.get(path).toString(),
+    exists: async path => this.contents.has(path),
+    // This disk keeps no dates.
+    readModifiedTime: async () => new Date(),
+    move: async (from, to) => {
+      this.put(to, this.get(from));
+      this.delete(from);
+    },
     list: async folder => this.pathsIn(folder).map(path => path.slice(folder.length + 1)),
     remove: async path => {
       // As on a phone, the database writes made before this call land first.

@@ -1,8 +1,6 @@
 import type { Database, SqlJsStatic } from 'sql.js';
-import type { SqliteFile, SqlValue } from '../../services/Services';
+import { type SqliteFile, type SqlValue, DATABASE_FILE } from '../../services/Services';
 import type { Disk } from './Disk';
-
-const DATABASE_FILE = 'linnet.sqlite';
 
 /** Real SQLite, whose file lies on a stand-in disk. */
 export function createSqlite(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
@@ -24,17 +22,16 @@ export function createSqlite(disk: Disk, sqlJs: SqlJsStatic): () => SqliteFile {
     ));
     return {
       execute(sql, values) {
-        if (/^(INSERT|DELETE|CREATE)/.test(sql)) {
+        if (/^(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql)) {
           disk.refuseIfFull();
           if (!isFlushDue) void Promise.resolve().then(flush);
           isFlushDue = true;
         }
         return queryRows(db, sql, values);
       },
-      destroy() {
+      close() {
         db.close();
         open = undefined;
-        disk.delete(DATABASE_FILE);
       },
     };
   };

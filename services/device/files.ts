@@ -6,6 +6,7 @@ const { fs } = BlobUtil;
 
 export const RECORDING_PATH = `${fs.dirs.CacheDir}/recording.m4a`;
 export const SPEECH_PATH = `${fs.dirs.CacheDir}/speech.wav`;
+const SHARED_COPY_PATH = `${fs.dirs.CacheDir}/Linnet.jpg`;
 
 /** Where in the app's own folders image-picker copies a photo to, and what it calls the copy. */
 const PICKER_COPIES =
@@ -29,18 +30,31 @@ export async function removePickerCopies() {
   await Promise.all(copies.map(name => removeIfThere(`${folder}/${name}`)));
 }
 
+/** Android lets another app read a file only from the cache folder. */
+export async function copyForSharing(path: string) {
+  await removeIfThere(SHARED_COPY_PATH);
+  await fs.cp(inDocuments(path), SHARED_COPY_PATH);
+  return `file://${SHARED_COPY_PATH}`;
+}
+
 export const files: Files = {
   async write(path, content, encoding) {
     await fs.writeFile(inDocuments(path), content, encoding);
   },
-  readText: async path =>
-    (await fs.exists(inDocuments(path))) ? fs.readFile(inDocuments(path), 'utf8') : undefined,
+  read: (path, encoding) => fs.readFile(inDocuments(path), encoding),
+  exists: path => fs.exists(inDocuments(path)),
+  readModifiedTime: async path => new Date(Number((await fs.stat(inDocuments(path))).lastModified)),
+  async move(from, to) {
+    await removeIfThere(inDocuments(to));
+    await fs.mv(inDocuments(from), inDocuments(to));
+  },
   list: folder => listFolder(inDocuments(folder)),
   remove: path => removeIfThere(inDocuments(path)),
   async clearTemporary() {
     await Promise.all([
       removeIfThere(RECORDING_PATH),
       removeIfThere(SPEECH_PATH),
+      removeIfThere(SHARED_COPY_PATH),
       removePickerCopies(),
     ]);
   },

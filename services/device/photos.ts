@@ -2,10 +2,11 @@ import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { Images } from 'react-native-nitro-image';
+import Share from 'react-native-share';
 import { LIMITS } from '../../common/api';
 import type { Photos } from '../Services';
 import { readOrientationFix } from './exif';
-import { removePickerCopies } from './files';
+import { removePickerCopies, copyForSharing } from './files';
 import { encodePhoto } from './images';
 
 async function decodeUpright(base64: string) {
@@ -44,6 +45,10 @@ export const photos: Photos = {
     const { width, height } = await decodeUpright(base64);
     return { base64, width, height };
   },
+  async share(path) {
+    await Share.open({ url: await copyForSharing(path), type: 'image/jpeg', failOnCancel: false });
+  },
+
   async turnClockwise({ base64 }) {
     const image = await decodeUpright(base64);
     return encodePhoto(await image.rotateAsync(90));

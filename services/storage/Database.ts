@@ -12,10 +12,22 @@ export type Table =
   | 'creditedPurchases'
   | 'arOverlays';
 
-type Row = Record<string, SqlValue | boolean>;
+/** Objects and arrays are stored as JSON. */
+type Row = Record<string, SqlValue | boolean | object | undefined>;
 
-const toSqlValues = (row: Row) =>
-  Object.values(row).map(value => (typeof value === 'boolean' ? Number(value) : value));
+function toSqlValue(value: Row[string]): SqlValue {
+  if (value === undefined || value === null) return null;
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' ? JSON.stringify(value) : value;
+}
+
+export const parseJsonColumn = (json: string | null) =>
+  json === null ? undefined : JSON.parse(json);
+
+/** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. The library passes on no error code. */
+export const isDamageError = (error: unknown) =>
+  error instanceof Error && /malformed|not a database/.test(error.message);
+
 const quoteColumns = (row: Row) => Object.keys(row).map(column => `"${column}"`);
 
 /**
@@ -61,7 +73,7 @@ export class Database {
     const columns = quoteColumns(row);
     const sql = `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
       ON CONFLICT DO UPDATE SET ${columns.map(column => `${column} = excluded.${column}`)}`;
-    this.write(table, sql, ...toSqlValues(row));
+    this.write(table, sql, ...Object.values(row).map(toSqlValue));
   }
 
   transaction<Result>(work: () => Result): Result {
@@ -71,9 +83,18 @@ export class Database {
       this.all('RELEASE work');
       return result;
     } catch (error) {
+      this.rollBack(error);
+      throw error;
+    }
+  }
+
+  /** On a full disk SQLite may have rolled back already, and this failure must not hide the first. */
+  private rollBack(firstError: unknown) {
+    try {
       this.all('ROLLBACK TO work');
       this.all('RELEASE work');
-      throw error;
+    } catch (error) {
+      throw new Error(`${firstError}, and then no rollback`, { cause: error });
     }
   }
 

@@ -1,12 +1,15 @@
+import type { SubjectChoice } from '../../common/api';
 import type { Guide, Step } from '../../common/guide';
 import type { Language } from '../../common/languages';
 import type { Level } from '../../common/levels';
 import type { Photo } from '../photo';
 import type { Files } from '../Services';
-import type { Database } from './Database';
-import { withImageFile } from './images';
+import { type Database, parseJsonColumn } from './Database';
+import { writeWithImages } from './images';
 import { newId, timestamp } from './newRow';
+import { IS_UNFINISHED } from './sessions';
 
+/** A photo that is traced as it is has a record too, with no steps. */
 export type GuideRecord = Guide & {
   id: string;
   source: 'voice' | 'photo' | 'lesson';
@@ -19,18 +22,30 @@ export type GuideRecord = Guide & {
 };
 
 /** A guide as Guide Preview shows it, before it is stored. */
-export type GuideDraft = { guide: GuideRecord; photo?: Photo; note?: string };
+export type GuideDraft = {
+  guide: GuideRecord;
+  photo?: Photo;
+  note?: string;
+  alternative?: SubjectChoice;
+};
 
 type Origin = Pick<GuideRecord, 'source' | 'level' | 'language'> & {
   prompt?: string;
   lessonId?: string;
 };
 
-/** A guide that is ready to show. It is stored only once somebody starts to draw it. */
-export const createGuideRecord = ({ title, steps }: Guide, origin: Origin): GuideRecord => ({
-  id: newId(),
+/** Only the fields that the backend knows. */
+export const toGuide = ({ title, steps, fills, parts }: Guide): Guide => ({
   title,
   steps,
+  fills,
+  parts,
+});
+
+/** A guide that is ready to show. It is stored only once somebody starts to draw it. */
+export const createGuideRecord = (guide: Guide, origin: Origin): GuideRecord => ({
+  id: newId(),
+  ...toGuide(guide),
   ...origin,
   prompt: origin.prompt ?? null,
   lessonId: origin.lessonId ?? null,
@@ -41,7 +56,8 @@ export const createGuideRecord = ({ title, steps }: Guide, origin: Origin): Guid
 export async function saveGuide(db: Database, files: Files, guide: GuideRecord, photo?: Photo) {
   if (db.first('SELECT id FROM guides WHERE id = ?', guide.id)) return;
   if (!photo) return insertGuide(db, guide);
-  await withImageFile(files, 'photos', photo, sourcePhotoPath =>
+  const sourcePhotoPath = `photos/${guide.id}.jpg`;
+  await writeWithImages(files, { [sourcePhotoPath]: photo }, () =>
     insertGuide(db, { ...guide, sourcePhotoPath }),
   );
 }
@@ -55,19 +71,43 @@ function insertGuide(db: Database, { steps, ...guide }: GuideRecord) {
         id: newId(),
         guideId: guide.id,
         index,
-        strokes: JSON.stringify(step.strokes),
       }),
     );
   });
 }
 
+type GuideRow = Omit<GuideRecord, 'steps' | 'fills' | 'parts'> &
+  Record<'fills' | 'parts', string | null>;
+type StepRow = Omit<Step, 'strokes' | 'cues'> & { strokes: string; cues: string | null };
+
 export function readGuide(db: Database, id: string): GuideRecord {
-  const steps = db.all<Omit<Step, 'strokes'> & { strokes: string }>(
-    'SELECT instruction, strokes, newStrokeFrom FROM guideSteps WHERE guideId = ? ORDER BY "index"',
+  const row = db.only<GuideRow>('SELECT * FROM guides WHERE id = ?', id);
+  const steps = db.all<StepRow>(
+    'SELECT instruction, strokes, newStrokeFrom, cues FROM guideSteps WHERE guideId = ? ORDER BY "index"',
     id,
   );
   return {
-    ...db.only<Omit<GuideRecord, 'steps'>>('SELECT * FROM guides WHERE id = ?', id),
-    steps: steps.map(step => ({ ...step, strokes: JSON.parse(step.strokes) })),
+    ...row,
+    fills: parseJsonColumn(row.fills),
+    parts: parseJsonColumn(row.parts),
+    steps: steps.map(step => ({
+      ...step,
+      strokes: JSON.parse(step.strokes),
+      cues: parseJsonColumn(step.cues),
+    })),
   };
+}
+
+/** Deletes the source photos that no artwork and no unfinished drawing leads to. */
+export async function deleteUnreachablePhotos(db: Database, files: Files) {
+  const unreachable = db.all<{
+    id: string;
+    sourcePhotoPath: string;
+  }>(`SELECT id, sourcePhotoPath FROM guides WHERE sourcePhotoPath NOT NULL
+      AND id NOT IN (SELECT guideId FROM artworks WHERE guideId NOT NULL)
+      AND id NOT IN (SELECT guideId FROM sessions WHERE ${IS_UNFINISHED})`);
+  for (const { id, sourcePhotoPath } of unreachable) {
+    await files.remove(sourcePhotoPath);
+    db.write('guides', 'UPDATE guides SET sourcePhotoPath = NULL WHERE id = ?', id);
+  }
 }

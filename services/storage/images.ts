@@ -1,40 +1,21 @@
 import type { Photo } from '../photo';
 import type { Files } from '../Services';
-import type { Database } from './Database';
-import { newId } from './newRow';
 
-export const IMAGE_FOLDERS = ['artworks', 'photos'] as const;
+/** Photos of finished drawings, their tidied scans, and the photos that guides came from. */
+export const IMAGE_FOLDERS = ['artworks', 'scans', 'photos'];
 
-/** Writes the image, then its row. If either fails, neither stays. */
-export async function withImageFile(
+/** Writes the images to their paths, then their row. If either fails, none stays. */
+export async function writeWithImages(
   files: Files,
-  folder: (typeof IMAGE_FOLDERS)[number],
-  photo: Photo,
-  writeRow: (path: string) => void,
+  images: Record<string, Photo>,
+  writeRow: () => void,
 ) {
-  const path = `${folder}/${newId()}.jpg`;
   try {
-    await files.write(path, photo.base64, 'base64');
-    writeRow(path);
+    for (const [path, { base64 }] of Object.entries(images))
+      await files.write(path, base64, 'base64');
+    writeRow();
   } catch (error) {
-    await files.remove(path);
+    await Promise.all(Object.keys(images).map(files.remove));
     throw error;
   }
-}
-
-/** An app that is killed between an image and its row leaves a file that no row names. */
-export async function removeStrayImages(db: Database, files: Files) {
-  const listed = await Promise.all(
-    IMAGE_FOLDERS.map(async folder => (await files.list(folder)).map(name => `${folder}/${name}`)),
-  );
-  const rows = db.all<{ path: string }>(
-    'SELECT imagePath AS path FROM artworks UNION ALL SELECT sourcePhotoPath FROM guides WHERE sourcePhotoPath NOT NULL',
-  );
-  const named = new Set(rows.map(row => row.path));
-  await Promise.all(
-    listed
-      .flat()
-      .filter(path => !named.has(path))
-      .map(files.remove),
-  );
 }

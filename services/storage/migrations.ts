@@ -86,7 +86,20 @@ const MIGRATIONS: Record<number, string[]> = {
       sheet TEXT
     )`,
   ],
-  2: [...WALLET_CHANGES, ...OVERLAY_CHANGES],
+  2: [
+    'ALTER TABLE profile ADD COLUMN pace REAL NOT NULL DEFAULT 1',
+    'ALTER TABLE profile ADD COLUMN keepsGoing INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE profile ADD COLUMN hasSeenTraceGestures INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE guides ADD COLUMN fills TEXT',
+    'ALTER TABLE guides ADD COLUMN parts TEXT',
+    'ALTER TABLE guideSteps ADD COLUMN cues TEXT',
+    'ALTER TABLE artworks ADD COLUMN scan TEXT',
+    'ALTER TABLE artworks ADD COLUMN showsScan INTEGER NOT NULL DEFAULT 1',
+    'ALTER TABLE artworks ADD COLUMN feedbackLanguage TEXT',
+    'UPDATE artworks SET feedbackLanguage = (SELECT language FROM guides WHERE id = guideId)',
+    ...WALLET_CHANGES,
+    ...OVERLAY_CHANGES,
+  ],
 };
 
 export function migrate(db: Database) {

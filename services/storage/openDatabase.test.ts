@@ -1,36 +1,49 @@
 import initSqlJs from 'sql.js';
-import { CANNED_GUIDE } from '../../dev/cannedReplies';
+import { CUED_GUIDE } from '../../dev/cannedReplies';
 import { Disk, type Content } from '../../dev/standIns/Disk';
 import { createSqlite } from '../../dev/standIns/sqlJs';
-import { PHOTO, testPhone } from '../../dev/testing/app/testPhone';
-import { saveArtwork, listArtworks } from './artworks';
+import { PHOTO } from '../../dev/testing/app/testCamera';
+import { testPhone } from '../../dev/testing/app/testPhone';
+import { DATABASE_FILE } from '../Services';
+import { saveArtwork, listArtworks, deleteArtwork } from './artworks';
 import { createGuideRecord, readGuide, saveGuide } from './guides';
-import { openDatabase, orderErase } from './openDatabase';
+import { openDatabase, eraseDatabase } from './openDatabase';
 import { readProfile } from './profile';
-import { openSession, findUnfinishedSession } from './sessions';
+import { openSession, listUnfinishedSessions } from './sessions';
 import { readWallet, saveWallet } from './wallet';
+import { WALLET_COPY, writeWalletFile } from './walletFiles';
 
 /** `moments` holds the disk as it stood after each write: where a killed app would have left it. */
 async function openOnDisk(contents?: Map<string, Content>, languageTags = ['en']) {
   const moments: Map<string, Content>[] = [];
   const disk: Disk = new Disk(contents, () => moments.push(new Map(disk.contents)));
-  const phone = { ...(await testPhone()).services.phone, languageTags };
-  const storage = { files: disk.files, openSqlite: createSqlite(disk, await initSqlJs()), phone };
-  return { db: await openDatabase(storage), disk, storage, moments };
+  const { services } = await testPhone();
+  const storage = {
+    ...services,
+    files: disk.files,
+    openSqlite: createSqlite(disk, await initSqlJs()),
+    phone: { ...services.phone, languageTags },
+  };
+  return { ...(await openDatabase(storage)), disk, storage, moments };
 }
 
 async function startDrawing() {
   const app = await openOnDisk();
-  const guide = createGuideRecord(CANNED_GUIDE, {
+  const guide = createGuideRecord(CUED_GUIDE, {
     source: 'voice',
     prompt: "Robert'); DROP TABLE guides;--",
     level: 'kid',
     language: 'en',
   });
-  await saveGuide(app.db, app.disk.files, guide);
+  await saveGuide(app.db, app.disk.files, guide, PHOTO);
   const session = openSession(app.db, guide.id, 'paper');
   const hang = () =>
-    saveArtwork(app.db, app.disk.files, { picture: PHOTO, session, feedback: '', display: 'tape' });
+    saveArtwork(app.db, app.disk.files, {
+      photo: PHOTO,
+      session,
+      showsScan: true,
+      display: 'tape',
+    });
   return { ...app, guide, hang };
 }
 
@@ -41,7 +54,10 @@ test("a new profile takes the first of the phone's languages that we speak", asy
 
 test('a guide opens whole after a restart', async () => {
   const { disk, guide } = await startDrawing();
-  expect(readGuide((await openOnDisk(disk.contents)).db, guide.id)).toEqual(guide);
+  expect(readGuide((await openOnDisk(disk.contents)).db, guide.id)).toEqual({
+    ...guide,
+    sourcePhotoPath: `photos/${guide.id}.jpg`,
+  });
 });
 
 test('an artwork whose row cannot be written leaves no file', async () => {
@@ -51,7 +67,7 @@ test('an artwork whose row cannot be written leaves no file', async () => {
   expect(disk.pathsIn('artworks')).toEqual([]);
 });
 
-test('killed at any write of hanging, the drawing is either hung whole or still open', async () => {
+test('killed at any write of hanging, the drawing hangs after the restart', async () => {
   const { hang, moments } = await startDrawing();
   moments.length = 0;
   await hang();
@@ -61,7 +77,7 @@ test('killed at any write of hanging, the drawing is either hung whole or still 
     const { db, disk } = await openOnDisk(moment);
     const paths = listArtworks(db, 9).map(artwork => artwork.imagePath);
     expect(disk.pathsIn('artworks')).toEqual(paths);
-    expect(paths).toHaveLength(findUnfinishedSession(db) ? 0 : 1);
+    expect(paths).toHaveLength(1);
   }
 });
 
@@ -71,11 +87,11 @@ test('killed at any write of an erase, all is erased and the minutes are as they
   saveWallet(db, wallet);
   await hang();
   moments.length = 0;
-  await orderErase(db, disk.files);
-  await openDatabase(storage);
+  await eraseDatabase(storage, wallet);
 
   expect(moments.length).toBeGreaterThan(3);
-  for (const moment of moments) {
+  // Until the note is whole, the erase has not begun.
+  for (const moment of moments.slice(1)) {
     const restarted = await openOnDisk(moment);
     expect(readWallet(restarted.db)).toEqual(wallet);
     expect(restarted.db.all('SELECT id FROM guides')).toEqual([]);
@@ -86,5 +102,66 @@ test('killed at any write of an erase, all is erased and the minutes are as they
 test('an erase whose note was cut short erases nothing', async () => {
   const { disk } = await startDrawing();
   disk.put('erasing.json', '{"plan":"no');
-  expect(findUnfinishedSession((await openOnDisk(disk.contents)).db)).toBeDefined();
+  expect(listUnfinishedSessions((await openOnDisk(disk.contents)).db)).toHaveLength(1);
+});
+
+test('an erase works on a full disk, and keeps the minutes', async () => {
+  const { db, disk, storage } = await startDrawing();
+  const wallet = { ...readWallet(db), packSeconds: 1234 };
+  disk.isFull = true;
+  const erased = await eraseDatabase(storage, wallet);
+  expect(listUnfinishedSessions(erased.db)).toEqual([]);
+  expect(readWallet(erased.db)).toEqual(wallet);
+});
+
+describe.each<[string, (file: Uint8Array) => Uint8Array]>([
+  ['empty', () => new Uint8Array()],
+  ['overwritten', file => file.map(() => 7)],
+  ['cut short', file => file.slice(0, file.length / 2)],
+])('with a database that is %s', (_, damage) => {
+  async function reopenDamaged() {
+    const { db, disk, storage, hang } = await startDrawing();
+    await hang();
+    await writeWalletFile(storage, WALLET_COPY, { ...readWallet(db), packSeconds: 1234 });
+    disk.put(DATABASE_FILE, damage(disk.get(DATABASE_FILE) as Uint8Array));
+    return openOnDisk(disk.contents);
+  }
+
+  test('the pictures hang again', async () => {
+    const { db, disk } = await reopenDamaged();
+    expect(listArtworks(db, 9)).toMatchObject([{ imagePath: disk.pathsIn('artworks')[0] }]);
+  });
+
+  test('no source photo is deleted', async () => {
+    expect((await reopenDamaged()).disk.pathsIn('photos')).toHaveLength(1);
+  });
+
+  test('the minutes come back from their copy', async () => {
+    expect(readWallet((await reopenDamaged()).db).packSeconds).toBe(1234);
+  });
+
+  test('the repair is reported', async () => {
+    expect((await reopenDamaged()).wasRepaired).toBe(true);
+  });
+});
+
+test('a damaged file is set aside', async () => {
+  const damaged = new Uint8Array(4096).fill(7);
+  const { disk } = await openOnDisk(new Map([[DATABASE_FILE, damaged]]));
+  expect(disk.get('damaged.sqlite')).toEqual(damaged);
+});
+
+test('deleting an artwork deletes its source photo', async () => {
+  const { db, disk, hang } = await startDrawing();
+  await hang();
+  await deleteArtwork(db, disk.files, listArtworks(db, 1)[0]);
+  expect(disk.pathsIn('photos')).toEqual([]);
+});
+
+test('a source photo stays while its guide is being drawn again', async () => {
+  const { db, disk, guide, hang } = await startDrawing();
+  await hang();
+  openSession(db, guide.id, 'paper');
+  await deleteArtwork(db, disk.files, listArtworks(db, 1)[0]);
+  expect(disk.pathsIn('photos')).toHaveLength(1);
 });

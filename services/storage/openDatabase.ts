@@ -1,49 +1,85 @@
 import { pickLanguage } from '../../common/languages';
-import type { Files, Services } from '../Services';
-import { Database } from './Database';
-import { IMAGE_FOLDERS, removeStrayImages } from './images';
+import { DATABASE_FILE, type Services } from '../Services';
+import { Database, isDamageError } from './Database';
+import { deleteUnreachablePhotos } from './guides';
+import { IMAGE_FOLDERS } from './images';
 import { migrate } from './migrations';
 import { createProfile, hasProfile } from './profile';
-import { readWallet, saveWallet, walletSchema, createWelcomeWallet, type Wallet } from './wallet';
+import { restoreArtworks } from './restoreArtworks';
+import { type Wallet, createWelcomeWallet, readWallet, saveWallet } from './wallet';
+import { ERASE_NOTE, WALLET_COPY, readWalletFile, writeWalletFile } from './walletFiles';
 
-/** While this file exists, an erase is under way. It holds all that outlives the erase. */
-const ERASE_NOTE = 'erasing.json';
+export type StorageServices = Pick<
+  Services,
+  'files' | 'logError' | 'openSqlite' | 'phone' | 'photos'
+>;
+export type OpenDatabase = { db: Database; wasRepaired: boolean };
 
-type Storage = Pick<Services, 'files' | 'openSqlite' | 'phone'>;
+const DAMAGED_FILE = 'damaged.sqlite';
 
-/** Commits to erasing everything. The next `openDatabase` does it, even after a killed app. */
-export const orderErase = (db: Database, files: Files) =>
-  files.write(ERASE_NOTE, JSON.stringify(readWallet(db)), 'utf8');
-
-export async function openDatabase({ files, openSqlite, phone }: Storage): Promise<Database> {
-  const carriedWallet = parseWallet(await files.readText(ERASE_NOTE));
-  if (carriedWallet) {
-    openSqlite().destroy();
-    await Promise.all(IMAGE_FOLDERS.map(files.remove));
+/** Opens the database, first finishing any erase that a killed app left half done. */
+export async function openDatabase(services: StorageServices): Promise<OpenDatabase> {
+  const carriedWallet = await readWalletFile(services, ERASE_NOTE);
+  if (carriedWallet) return eraseDatabase(services, carriedWallet);
+  try {
+    return await prepareDatabase(services);
+  } catch (error) {
+    if (!isDamageError(error)) throw error;
+    services.logError('opening the database', error);
+    return repairDatabase(services);
   }
+}
 
+/** Deletes all but the minutes. It goes on when the note cannot be written, since deleting makes room. */
+export async function eraseDatabase(services: StorageServices, wallet: Wallet) {
+  await writeWalletFile(services, ERASE_NOTE, wallet);
+  services.openSqlite().close();
+  await Promise.all([DATABASE_FILE, DAMAGED_FILE, ...IMAGE_FOLDERS].map(services.files.remove));
+  return prepareDatabase(services, wallet);
+}
+
+/** Sets the damaged file aside and starts afresh, keeping the minutes and the pictures. */
+export async function repairDatabase(services: StorageServices): Promise<OpenDatabase> {
+  const wallet = salvageWallet(services);
+  services.openSqlite().close();
+  await services.files.move(DATABASE_FILE, DAMAGED_FILE);
+  const { db } = await prepareDatabase(services, wallet);
+  return { db, wasRepaired: true };
+}
+
+function salvageWallet({ openSqlite, logError }: StorageServices) {
+  try {
+    return readWallet(new Database(openSqlite()));
+  } catch (error) {
+    logError('reading the minutes from a damaged database', error);
+    return undefined;
+  }
+}
+
+async function prepareDatabase(
+  services: StorageServices,
+  carriedWallet?: Wallet,
+): Promise<OpenDatabase> {
+  const { files, logError, openSqlite, phone } = services;
   const db = new Database(openSqlite());
   db.all('PRAGMA foreign_keys = ON');
   migrate(db);
-  if (!hasProfile(db)) {
+
+  const isNew = !hasProfile(db);
+  if (isNew) {
+    const wallet =
+      carriedWallet ?? (await readWalletFile(services, WALLET_COPY)) ?? createWelcomeWallet();
     db.transaction(() => {
       createProfile(db, pickLanguage(phone.languageTags));
-      saveWallet(db, carriedWallet ?? createWelcomeWallet());
+      saveWallet(db, wallet);
     });
   }
-  await Promise.all([
-    files.remove(ERASE_NOTE),
-    files.clearTemporary(),
-    removeStrayImages(db, files),
-  ]);
-  return db;
-}
+  await files.remove(ERASE_NOTE);
 
-/** A note that was cut short means that the erase never began. */
-function parseWallet(note: string | undefined): Wallet | undefined {
-  try {
-    return note ? walletSchema.parse(JSON.parse(note)) : undefined;
-  } catch {
-    return undefined;
-  }
+  const [restoredCount] = await Promise.all([
+    restoreArtworks(db, services),
+    files.clearTemporary(),
+    deleteUnreachablePhotos(db, files).catch(error => logError('deleting old photos', error)),
+  ]);
+  return { db, wasRepaired: isNew && restoredCount > 0 };
 }

@@ -8,8 +8,13 @@ export type Profile = {
   language: Language;
   level: Level;
   voiceRate: number;
+  /** How fast the cues go, as a multiple of the usual speed. */
+  pace: number;
+  /** Whether a finished step leads to the next by itself. */
+  keepsGoing: boolean;
   setupDone: boolean;
   hasSeenTraceHelp: boolean;
+  hasSeenTraceGestures: boolean;
   createdAt: string;
 };
 
@@ -21,8 +26,11 @@ export function createProfile(db: Database, language: Language) {
     language,
     level: 'kid',
     voiceRate: 1,
+    pace: 1,
+    keepsGoing: false,
     setupDone: false,
     hasSeenTraceHelp: false,
+    hasSeenTraceGestures: false,
     createdAt: timestamp(),
   };
   db.put('profile', profile);
@@ -32,6 +40,8 @@ export function readProfile(db: Database): Profile {
   const row = db.only<Profile>('SELECT * FROM profile');
   return {
     ...row,
+    keepsGoing: Boolean(row.keepsGoing),
+    hasSeenTraceGestures: Boolean(row.hasSeenTraceGestures),
     setupDone: Boolean(row.setupDone),
     hasSeenTraceHelp: Boolean(row.hasSeenTraceHelp),
   };

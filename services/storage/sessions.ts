@@ -1,5 +1,5 @@
+import type { Language } from '../../common/languages';
 import type { Database } from './Database';
-import type { GuideRecord } from './guides';
 import { newId, timestamp } from './newRow';
 
 export type Mode = 'paper' | 'ar';
@@ -16,18 +16,20 @@ export type Session = {
 
 export type ChatTurn = { role: 'user' | 'coach'; text: string };
 
-/** At most one drawing is unfinished at a time. */
-export const findUnfinishedSession = (db: Database) =>
-  db.first<Session>("SELECT * FROM sessions WHERE state IN ('active', 'paused_purchase')");
+export const IS_UNFINISHED = "state IN ('active', 'paused_purchase')";
 
-/** The id under which the same lesson is being drawn already, if it is. */
-export const findUnfinishedCopy = (db: Database, { lessonId, language }: GuideRecord) =>
-  db.first<{ id: string }>(
-    'SELECT id FROM guides WHERE id = ? AND lessonId = ? AND language = ?',
-    findUnfinishedSession(db)?.guideId ?? null,
+/** Newest first. */
+export const listUnfinishedSessions = (db: Database) =>
+  db.all<Session>(`SELECT * FROM sessions WHERE ${IS_UNFINISHED} ORDER BY startedAt DESC`);
+
+/** The id of the guide under which a lesson is being drawn already, if it is. */
+export const findUnfinishedLesson = (db: Database, lessonId: string | null, language: Language) =>
+  db.first<Pick<Session, 'guideId'>>(
+    `SELECT guideId FROM sessions JOIN guides ON guides.id = guideId
+      WHERE ${IS_UNFINISHED} AND lessonId = ? AND language = ?`,
     lessonId,
     language,
-  )?.id;
+  )?.guideId;
 
 export const readSession = (db: Database, id: string) =>
   db.only<Session>('SELECT * FROM sessions WHERE id = ?', id);
@@ -36,27 +38,22 @@ export function updateSession(db: Database, id: string, changes: Partial<Session
   db.put('sessions', { ...readSession(db, id), ...changes });
 }
 
-/** Carries on with the guide's unfinished session, or starts one in place of any other. */
+/** Carries on with the guide's unfinished session, or starts one. Other drawings stay as they are. */
 export function openSession(db: Database, guideId: string, mode: Mode): Session {
-  return db.transaction(() => {
-    const unfinished = findUnfinishedSession(db);
-    const session: Session =
-      unfinished?.guideId === guideId
-        ? { ...unfinished, mode }
-        : {
-            id: newId(),
-            guideId,
-            mode,
-            currentStep: 0,
-            state: 'active',
-            startedAt: timestamp(),
-            secondsUsed: 0,
-          };
-    if (unfinished && unfinished.id !== session.id)
-      updateSession(db, unfinished.id, { state: 'abandoned' });
-    db.put('sessions', session);
-    return session;
-  });
+  const unfinished = listUnfinishedSessions(db).find(session => session.guideId === guideId);
+  const session: Session = unfinished
+    ? { ...unfinished, mode }
+    : {
+        id: newId(),
+        guideId,
+        mode,
+        currentStep: 0,
+        state: 'active',
+        startedAt: timestamp(),
+        secondsUsed: 0,
+      };
+  db.put('sessions', session);
+  return session;
 }
 
 export function addChatTurns(db: Database, sessionId: string, turns: ChatTurn[]) {
@@ -66,11 +63,3 @@ export function addChatTurns(db: Database, sessionId: string, turns: ChatTurn[])
     ),
   );
 }
-
-export const listDrawnLessonIds = (db: Database) =>
-  db
-    .all<{ lessonId: string }>(
-      `SELECT DISTINCT lessonId FROM sessions JOIN guides ON guides.id = guideId
-       WHERE state = 'finished' AND lessonId NOT NULL`,
-    )
-    .map(row => row.lessonId);

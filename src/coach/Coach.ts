@@ -1,18 +1,17 @@
 import { LIMITS, type SpeakRequest } from '../../common/api';
 import type { Language } from '../../common/languages';
 import type { Backend } from '../../services/backend';
-import { createEmitter } from '../../services/createEmitter';
+import { readMonotonicMs } from '../../services/clock';
 import { CoachError } from '../../services/CoachError';
+import { createEmitter } from '../../services/createEmitter';
 import { waitForAbort } from '../../services/waitForAbort';
 import type { CoachAudio } from './CoachAudio';
+import { createEndOfSpeechDetector } from './endOfSpeech';
 
 export type CoachState = 'idle' | 'listening' | 'thinking' | 'speaking';
+export type SendRequest<Reply> = (backend: Backend, signal: AbortSignal) => Promise<Reply>;
 
-/** React Native has it, though its types do not. Unlike `Date`, it ignores changes to the clock. */
-declare const performance: { now(): number };
-
-const SHORTEST_HOLD_MS = 450;
-const LONGEST_HOLD_MS = (LIMITS.audioSeconds - 1) * 1000;
+const LONGEST_RECORDING_MS = (LIMITS.audioSeconds - 1) * 1000;
 
 /**
  * One screen's coach. It does one thing at a time: each new turn interrupts the last, and an
@@ -21,13 +20,13 @@ const LONGEST_HOLD_MS = (LIMITS.audioSeconds - 1) * 1000;
 export class Coach {
   private readonly changes = createEmitter();
   private turn = new AbortController();
-  private hold = new AbortController();
-  private current: CoachState = 'idle';
+  private recording = new AbortController();
+  private state: CoachState = 'idle';
+  private stopsAtSilence = false;
   /** Listening is charged with the request that follows it, since a failed request is free. */
   private listenedMs = 0;
-
   readonly subscribe = this.changes.subscribe;
-  readonly state = () => this.current;
+  readonly getState = () => this.state;
 
   constructor(
     private readonly audio: CoachAudio,
@@ -37,24 +36,22 @@ export class Coach {
 
   stop = () => {
     this.turn.abort();
-    this.hold.abort();
+    this.recording.abort();
     this.listenedMs = 0;
     this.enter('idle');
   };
 
-  /** Records until `finishListening`, and gives the words that were heard. */
+  /** Records until it is told to finish, and gives the words heard. */
   listen(language: Language, onLevel: (level: number) => void) {
     return this.takeTurn('listening', async (signal, elapsedMs) => {
-      this.hold = new AbortController();
-      const limit = setTimeout(this.finishListening, LONGEST_HOLD_MS);
-      const recording = this.audio.record(this.hold.signal, onLevel).catch(() => undefined);
-      await waitForAbort(this.hold.signal);
-      clearTimeout(limit);
-      if (elapsedMs() < SHORTEST_HOLD_MS) throw new CoachError('tooShort');
-
-      const audio = await recording;
+      this.stopsAtSilence = false;
+      const hasFinished = createEndOfSpeechDetector();
+      const audio = await this.record(level => {
+        onLevel(level);
+        if (this.stopsAtSilence && hasFinished(level, elapsedMs())) this.finishListening();
+      });
       if (signal.aborted) return undefined;
-      if (!audio) throw new CoachError('microphone');
+
       this.enter('thinking');
       const { text } = await this.backend.transcribe(audio, language, signal);
       if (text.trim() === '') throw new CoachError('nothingHeard');
@@ -63,27 +60,44 @@ export class Coach {
     });
   }
 
-  finishListening = () => this.hold.abort();
+  finishListening = () => this.recording.abort();
 
-  request<Reply>(send: (backend: Backend, signal: AbortSignal) => Promise<Reply>) {
+  finishListeningAtSilence = () => {
+    this.stopsAtSilence = true;
+  };
+
+  request<Reply>(send: SendRequest<Reply>, isFree?: (reply: Reply) => boolean) {
     const { listenedMs } = this;
     return this.takeTurn('thinking', async (signal, elapsedMs) => {
       const reply = await send(this.backend, signal);
-      if (!signal.aborted) this.charge(listenedMs + elapsedMs());
+      if (!signal.aborted && !isFree?.(reply)) this.charge(listenedMs + elapsedMs());
       return reply;
     });
   }
 
-  /** Only the time that the speech plays is charged. */
+  /** Gives true once all is said. Only the time that the speech plays is charged. */
   say(speech: SpeakRequest, { isFree = false } = {}) {
     return this.takeTurn('speaking', async (signal, elapsedMs) => {
       const wav = await this.audio.fetchSpeech(speech);
-      if (signal.aborted) return;
+      if (signal.aborted) return undefined;
       const waitedMs = elapsedMs();
       // The speaker may settle late in a suspended app, and that time is not the coach's.
       await Promise.race([this.audio.play(wav, signal), waitForAbort(signal)]);
       if (!isFree) this.charge(elapsedMs() - waitedMs);
+      return true;
     });
+  }
+
+  private async record(onLevel: (level: number) => void) {
+    this.recording = new AbortController();
+    const limit = setTimeout(this.finishListening, LONGEST_RECORDING_MS);
+    try {
+      return await this.audio.record(this.recording.signal, onLevel);
+    } catch (error) {
+      throw new CoachError('microphone', error);
+    } finally {
+      clearTimeout(limit);
+    }
   }
 
   private async takeTurn<Result>(
@@ -93,10 +107,10 @@ export class Coach {
     this.stop();
     this.turn = new AbortController();
     const { signal } = this.turn;
-    const startedAt = performance.now();
+    const startedAt = readMonotonicMs();
     this.enter(state);
     try {
-      const result = await act(signal, () => performance.now() - startedAt);
+      const result = await act(signal, () => readMonotonicMs() - startedAt);
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (signal.aborted) return undefined;
@@ -107,7 +121,7 @@ export class Coach {
   }
 
   private enter(state: CoachState) {
-    this.current = state;
+    this.state = state;
     this.changes.notify();
   }
 }

@@ -3,22 +3,22 @@ import type { Services } from '../../services/Services';
 
 type Wav = Uint8Array<ArrayBuffer>;
 
-/** Enough for a step, its neighbours and an answer. They are kept in memory only. */
-const SPEECHES_KEPT = 5;
+/** Enough for a step's cues, the next step and an answer. They are kept in memory only. */
+const SPEECHES_KEPT = 12;
 
 /** The one owner of the microphone and the speaker, so that no two sounds ever overlap. */
 export class CoachAudio {
-  private lastInLine: Promise<unknown> = Promise.resolve();
+  private queue: Promise<unknown> = Promise.resolve();
   private readonly speeches = new Map<string, Promise<Wav>>();
 
   constructor(private readonly services: Pick<Services, 'backend' | 'microphone' | 'speaker'>) {}
 
   record(until: AbortSignal, onLevel: (level: number) => void) {
-    return this.inTurn(() => this.services.microphone.record(until, onLevel));
+    return this.enqueue(() => this.services.microphone.record(until, onLevel));
   }
 
   play(wav: Wav, signal: AbortSignal) {
-    return this.inTurn(async () =>
+    return this.enqueue(async () =>
       signal.aborted ? undefined : this.services.speaker.play(wav, signal),
     );
   }
@@ -27,7 +27,7 @@ export class CoachAudio {
   fetchSpeech(speech: SpeakRequest): Promise<Wav> {
     const key = `${speech.language} ${speech.rate} ${speech.text}`;
     const wav = this.speeches.get(key) ?? this.services.backend.speak(speech);
-    // A failure is forgotten, so that the next try asks again.
+    // A failure is forgotten, so that the next try asks again. Whoever awaits the speech reports it.
     wav.catch(() => this.speeches.delete(key));
 
     this.speeches.delete(key);
@@ -37,9 +37,9 @@ export class CoachAudio {
     return wav;
   }
 
-  private inTurn<Result>(use: () => Promise<Result>) {
-    const result = this.lastInLine.then(use, use);
-    this.lastInLine = result;
+  private enqueue<Result>(task: () => Promise<Result>) {
+    const result = this.queue.then(task, task);
+    this.queue = result;
     return result;
   }
 }

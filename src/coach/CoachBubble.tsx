@@ -17,12 +17,11 @@ type Props = {
   text: string;
   language?: Language;
   mood?: CoachState;
-  /** The question that the text answers. */
-  question?: string;
+
   onReplay?(): void;
 };
 
-export function CoachBubble({ text, language, mood, question, onReplay }: Props) {
+export function CoachBubble({ text, language, mood, onReplay }: Props) {
   const { t } = useTranslation();
   const { isShort } = useContentSize();
   return (
@@ -31,11 +30,6 @@ export function CoachBubble({ text, language, mood, question, onReplay }: Props)
         <Mascot size={isShort ? 36 : 46} mood={mood} />
       </View>
       <View style={layout.fill}>
-        {question && (
-          <Text variant="small" hint>
-            {t('common.quoted', { words: question })}
-          </Text>
-        )}
         <Text variant={isShort || text.length > LONG_TEXT ? 'body' : 'speech'} language={language}>
           {text}
         </Text>

@@ -10,29 +10,20 @@ type Props = OpenDrawing & {
   /** Picks the words for being offline, which say what still works there. */
   during: 'idea' | 'drawing' | 'review';
   moreActions?: NoticeAction[];
-  onSuggestion?(idea: string): void;
+  /** Offered after a failure that may pass. */
+  onRetry?(): void;
 };
 
 /** Why the coach cannot help just now, if it cannot. */
-export function CoachNotice({ coach, during, moreActions = [], onSuggestion, ...drawing }: Props) {
+export function CoachNotice({ coach, during, moreActions = [], onRetry, ...drawing }: Props) {
   const { t } = useTranslation();
   if (!coach.isOnline)
     return <Notice icon={WifiOff} text={t(`offline.${during}`)} actions={moreActions} />;
   if (!coach.hasMinutes) return <MinutesNotice {...drawing} moreActions={moreActions} />;
   if (!coach.error) return null;
 
-  const {
-    problem: { reason },
-    retry,
-  } = coach.error;
-  const { message, suggestions = [] } =
-    typeof reason === 'string' ? { message: t(`problem.${reason}`) } : reason;
-  const actions = [
-    ...(onSuggestion
-      ? suggestions.map(idea => ({ label: idea, onPress: () => onSuggestion(idea) }))
-      : []),
-    ...(retry ? [{ label: t('common.tryAgain'), onPress: retry }] : []),
-    ...moreActions,
-  ];
-  return <Notice icon={Info} text={message} actions={actions} />;
+  const { reason, refusal } = coach.error;
+  const text = typeof reason === 'string' ? t(`problem.${reason}`) : reason.message;
+  const retry = onRetry && !refusal ? [{ label: t('common.tryAgain'), onPress: onRetry }] : [];
+  return <Notice icon={Info} text={text} actions={[...retry, ...moreActions]} />;
 }

@@ -1,67 +1,98 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
+import type { FailureReply } from '../../common/api';
 import type { Language } from '../../common/languages';
-import { useAppState, useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOnScreenInactive } from '../../hooks/useOnScreenInactive';
 import { useProfile } from '../../hooks/useProfile';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
-import type { Backend } from '../../services/backend';
 import { CoachError } from '../../services/CoachError';
 import { useMinutesLeft } from '../minutes/useMinutesLeft';
-import { Coach } from './Coach';
+import { Coach, type SendRequest } from './Coach';
 import { useSharedCoach } from './CoachProvider';
 
 export type ScreenCoach = ReturnType<typeof useCoach>;
+type SpeechOptions = { language?: Language; isFree?: boolean };
 
 const LEVEL_EASE_MS = 90;
 
-/** A coach for one screen. It falls silent when the screen is left or the app is interrupted. */
+/** A coach for one screen. A turn that fails or is interrupted gives nothing, and never rejects. */
 export function useCoach(sessionId?: string) {
-  const { backend } = useServices();
+  const { backend, logError } = useServices();
   const { audio, meter } = useSharedCoach();
+  const navigation = useNavigation();
   const profile = useProfile();
   const save = useSave();
   const [coach] = useState(
     () => new Coach(audio, backend, ms => void save(() => meter.count(ms, sessionId))),
   );
-  const state = useSyncExternalStore(coach.subscribe, coach.state);
-  const [error, setError] = useState<{ problem: CoachError; retry?: () => void }>();
+  const state = useSyncExternalStore(coach.subscribe, coach.getState);
+  const [error, setError] = useState<CoachError>();
+  const isVoiceDown = useRef(false);
   const voiceLevel = useSharedValue(0);
-
-  const isInFront = useIsScreenVisible();
-  const isScreenActive = useAppState() !== 'inactive' && isInFront;
-  useEffect(() => (isScreenActive ? coach.stop : undefined), [coach, isScreenActive]);
-  useEffect(() => () => setError(undefined), [isInFront]);
-
   const isOnline = useIsOnline();
   const hasMinutes = useMinutesLeft() > 0;
   const isAvailable = isOnline && hasMinutes;
+
+  useOnScreenInactive(coach.stop);
+  useEffect(() => navigation.addListener('blur', () => setError(undefined)), [navigation]);
+
   const toSpeechRequest = (text: string, language = profile.language) => ({
     text,
     language,
     rate: profile.voiceRate,
   });
 
-  async function attempt<Result>(
-    turn: () => Promise<Result | undefined>,
-    onDone?: (result: Result) => void,
-    { isListening = false } = {},
-  ) {
-    if (!isAvailable) return;
-    // A notice that went now would move the button that is being held.
-    if (!isListening) setError(undefined);
+  /** Gives true once all is said. A voice that keeps failing is reported only the first time. */
+  async function say(text: string, { language, isFree }: SpeechOptions = {}) {
+    coach.stop();
+    if (!isAvailable) return false;
     try {
-      const result = await turn();
-      if (result !== undefined) onDone?.(result);
-    } catch (error) {
-      const problem = CoachError.from(error);
-      const retry = () => void attempt(turn, onDone);
-      setError({ problem, retry: isListening || problem.refusal ? undefined : retry });
-      // A refusal is read out for those who cannot read. If that fails too, it is still on screen.
-      if (problem.refusal)
-        coach.say(toSpeechRequest(problem.refusal), { isFree: true }).catch(() => {});
+      const isSaid = await coach.say(toSpeechRequest(text, language), { isFree });
+      if (isSaid && isVoiceDown.current) {
+        isVoiceDown.current = false;
+        setError(shown => (shown?.refusal ? shown : undefined));
+      }
+      return isSaid ?? false;
+    } catch (caught) {
+      logError('speaking', caught);
+      if (!isVoiceDown.current) setError(shown => shown ?? CoachError.from(caught));
+      isVoiceDown.current = true;
+      return false;
     }
+  }
+
+  /** For those who cannot read. */
+  function readOut({ message, suggestions = [] }: FailureReply) {
+    void say([message, ...suggestions.map(idea => `${idea}?`)].join(' '), { isFree: true });
+  }
+
+  function showError(caught: unknown) {
+    const coachError = CoachError.from(caught);
+    setError(coachError);
+    if (coachError.refusal) readOut(coachError.refusal);
+    else logError('asking the coach', coachError);
+    return undefined;
+  }
+
+  /** The last notice stays meanwhile, since hiding it would move the button that is being held. */
+  async function listen() {
+    if (!isAvailable) return undefined;
+    const showLevel = (level: number) =>
+      voiceLevel.set(withTiming(level, { duration: LEVEL_EASE_MS }));
+    return coach.listen(profile.language, showLevel).catch(showError);
+  }
+
+  async function request<Reply>(send: SendRequest<Reply>, isFree?: (reply: Reply) => boolean) {
+    if (!isAvailable) return undefined;
+    setError(undefined);
+    return coach.request(send, isFree).catch(showError);
+  }
+
+  function prefetchSpeech(text: string, language?: Language) {
+    if (isAvailable) void audio.fetchSpeech(toSpeechRequest(text, language));
   }
 
   return {
@@ -71,27 +102,13 @@ export function useCoach(sessionId?: string) {
     isOnline,
     hasMinutes,
     isAvailable,
-    isScreenActive,
+    say,
+    listen,
+    request,
+    prefetchSpeech,
     stop: coach.stop,
-    clearError: () => setError(undefined),
     finishListening: coach.finishListening,
-    listen(onHeard: (text: string) => void) {
-      const showLevel = (level: number) =>
-        voiceLevel.set(withTiming(level, { duration: LEVEL_EASE_MS }));
-      void attempt(() => coach.listen(profile.language, showLevel), onHeard, { isListening: true });
-    },
-    request<Reply>(
-      send: (backend: Backend, signal: AbortSignal) => Promise<Reply>,
-      onReply: (reply: Reply) => void,
-    ) {
-      void attempt(() => coach.request(send), onReply);
-    },
-    say(text: string, language?: Language) {
-      coach.stop();
-      void attempt(() => coach.say(toSpeechRequest(text, language)));
-    },
-    prepare(text: string, language?: Language) {
-      if (isAvailable) void audio.fetchSpeech(toSpeechRequest(text, language));
-    },
+    finishListeningAtSilence: coach.finishListeningAtSilence,
+    clearError: () => setError(undefined),
   };
 }

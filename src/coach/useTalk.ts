@@ -1,23 +1,53 @@
-import type { PressableProps } from 'react-native';
+import { useRef } from 'react';
 import { makeActivateProps } from '../../components/Touchable';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
+import { readMonotonicMs } from '../../services/clock';
 import type { ScreenCoach } from './useCoach';
 
-/** A small finger wanders while its owner talks. */
-const FINGER_MAY_WANDER = 400;
+type Handlers = { onStart?(): void; onHeard(text: string): void; onNothingHeard?(): void };
 
-/** The props that make a button talk to the coach, by holding it or by tapping it twice. */
-export function useTalk(coach: ScreenCoach, onHeard: (text: string) => void) {
-  const { permissions, phone } = useServices();
+const SHORTEST_HOLD_MS = 450;
+
+/** The props that make a button talk to the coach: while it is held, or from a tap until a pause. */
+export function useTalk(coach: ScreenCoach, { onStart, onHeard, onNothingHeard }: Handlers) {
+  const { permissions, phone, logError } = useServices();
   const microphone = usePermission('microphone');
+  const pressedAtMs = useRef(0);
   const isListening = coach.state === 'listening';
 
-  function start() {
-    if (microphone === 'granted') coach.listen(onHeard);
-    else void permissions.request('microphone');
+  async function listen() {
+    if (microphone !== 'granted') {
+      return permissions
+        .request('microphone')
+        .catch(error => logError('asking for the microphone', error));
+    }
+    phone.hapticTick();
+    onStart?.();
+    const text = await coach.listen();
+    if (text) onHeard(text);
+    else onNothingHeard?.();
   }
-  const toggle = isListening ? coach.finishListening : start;
+
+  function toggle() {
+    if (isListening) return coach.finishListening();
+    void listen();
+    coach.finishListeningAtSilence();
+  }
+
+  function press() {
+    if (isListening) return;
+    pressedAtMs.current = readMonotonicMs();
+    void listen();
+  }
+
+  /** Someone who taps instead of holding is heard out too. */
+  function release() {
+    if (readMonotonicMs() - pressedAtMs.current < SHORTEST_HOLD_MS)
+      coach.finishListeningAtSilence();
+    else coach.finishListening();
+  }
+
   const disabled = !isListening && (microphone === 'denied' || !coach.isAvailable);
 
   return {
@@ -25,14 +55,11 @@ export function useTalk(coach: ScreenCoach, onHeard: (text: string) => void) {
     byTapping: { disabled, onPress: toggle },
     byHolding: {
       disabled,
-      cancelable: false,
-      pressRetentionOffset: FINGER_MAY_WANDER,
-      onPressIn() {
-        phone.hapticTick();
-        start();
-      },
-      onPressOut: coach.finishListening,
+      // A small finger wanders while its owner talks.
+      cancelOnLeave: false,
+      onPressIn: press,
+      onPressOut: release,
       ...makeActivateProps(toggle),
-    } satisfies PressableProps,
+    },
   };
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { TraceView } from '../trace/TraceView';
+import { ActionDialog } from './ActionDialog';
 import { PaperView } from './PaperView';
 import { QuestionDialog } from './QuestionDialog';
 import { useDrawing } from '../session/useDrawing';
@@ -17,6 +18,7 @@ export function DrawingScreen({ route }: ScreenProps<'Drawing'>) {
         <PaperView drawing={drawing} />
       )}
       {drawing.questions.isTyping && <QuestionDialog drawing={drawing} />}
+      <ActionDialog drawing={drawing} />
     </>
   );
 }

@@ -1,63 +1,88 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Mic from 'lucide-react-native/icons/mic';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE, TOUCH } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
-import { useTalk } from '../coach/useTalk';
+import { CueListDialog } from '../session/CueListDialog';
 import { NextStepButton, PreviousStepButton } from '../session/StepButtons';
 import type { Drawing } from '../session/useDrawing';
 
+/** Back, Ask and Next, with the pace and typing beside them. A short screen has them all in one row. */
 export function PaperControls({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
+  const { isNarrow, isShort } = useContentSize();
+  const [isListOpen, setIsListOpen] = useState(false);
   const { coach, questions } = drawing;
-  const { isListening, byHolding } = useTalk(coach, questions.ask);
   const hasLargeText = useWindowDimensions().fontScale > 1;
-  const shape = useContentSize().isNarrow || hasLargeText ? 'tile' : 'bar';
+  const shape = isNarrow || isShort || hasLargeText ? 'tile' : 'bar';
+
+  const paceButton = (
+    <Button
+      shape="round"
+      kind="quiet"
+      icon={Gauge}
+      label={t('session.lines')}
+      onPress={() => setIsListOpen(true)}
+    />
+  );
+  const typeButton = (
+    <Button
+      shape="round"
+      kind="quiet"
+      icon={KeyboardIcon}
+      label={t('session.type')}
+      disabled={!coach.isAvailable}
+      onPress={() => questions.setIsTyping(true)}
+    />
+  );
 
   return (
-    <View style={layout.column}>
-      <View style={[layout.row, styles.buttons]}>
+    <View style={[layout.column, isShort && styles.tight]}>
+      <View style={[styles.row, styles.buttons, isShort && styles.tightButtons]}>
         <PreviousStepButton drawing={drawing} shape={shape} kind="secondary" style={styles.step} />
+        {isShort && paceButton}
         <Button
           shape="round"
-          kind={isListening ? 'primary' : 'chosen'}
+          kind={questions.talk.isListening ? 'primary' : 'chosen'}
           icon={Mic}
           label={t('session.holdToAsk')}
-          {...byHolding}
-          style={styles.microphone}
+          {...questions.talk.byHolding}
+          style={isShort ? styles.smallMicrophone : styles.microphone}
         />
+        {isShort && typeButton}
         <NextStepButton
           drawing={drawing}
           shape={shape}
-          style={[styles.step, shape === 'bar' && styles.onward]}
+          style={[styles.step, shape === 'bar' && styles.iconLast]}
         />
       </View>
-      <View style={styles.ways}>
-        <View style={{ width: TOUCH.least }} />
-        <Text variant="caption" hint centred aria-hidden style={layout.fill}>
-          {t('session.holdToAsk')}
-        </Text>
-        <Button
-          shape="round"
-          kind="quiet"
-          icon={KeyboardIcon}
-          label={t('session.type')}
-          disabled={!coach.isAvailable}
-          onPress={() => questions.setIsTyping(true)}
-        />
-      </View>
+      {!isShort && (
+        <View style={styles.row}>
+          {paceButton}
+          <Text variant="caption" hint centred aria-hidden style={layout.fill}>
+            {t('session.holdToAsk')}
+          </Text>
+          {typeButton}
+        </View>
+      )}
+      {isListOpen && <CueListDialog drawing={drawing} onClose={() => setIsListOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: SPACE.s, paddingTop: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  buttons: { gap: SPACE.s, paddingTop: SPACE.s },
+  tight: { paddingBottom: SPACE.s },
+  tightButtons: { gap: 0 },
   step: { flex: 1, paddingHorizontal: SPACE.xs },
-  onward: { flexDirection: 'row-reverse' },
+  iconLast: { flexDirection: 'row-reverse' },
   microphone: { width: 72, height: 72 },
-  ways: { flexDirection: 'row', alignItems: 'center' },
+  smallMicrophone: { width: TOUCH.drawing, height: TOUCH.drawing },
 });

@@ -1,27 +1,27 @@
-import { useRef } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
-import { PermissionNotice } from '../../components/PermissionNotice';
-import { Body, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
-import { CoachBubble } from '../coach/CoachBubble';
-import { CoachNotice } from '../coach/CoachNotice';
 import { MinutesPill } from '../minutes/MinutesPill';
+import { CueCaption } from '../session/CueCaption';
+import { DrawingNotice } from '../session/DrawingNotice';
+import { useAutoPlay } from '../session/useCuePlayer';
+import type { Drawing } from '../session/useDrawing';
 import { PaperControls } from './PaperControls';
 import { StepCanvas } from './StepCanvas';
-import { useCoachWords } from '../session/useCoachWords';
-import type { Drawing } from '../session/useDrawing';
+
+/** The caption keeps at least this height, so that the picture does not resize from cue to cue. */
+const CAPTION_HEIGHT = { short: 78, tall: 104 };
 
 export function PaperView({ drawing }: { drawing: Drawing }) {
-  const { session, guide, coach, index, step } = drawing;
+  const { guide, player, playback } = drawing;
   const { isNarrow, isShort } = useContentSize();
-  const words = useCoachWords(drawing);
-  const body = useRef<ScrollView>(null);
-  const showNews = () =>
-    (words || coach.error || !coach.isAvailable) && body.current?.scrollToEnd();
+  useAutoPlay(player);
 
   return (
     <Screen>
@@ -34,35 +34,20 @@ export function PaperView({ drawing }: { drawing: Drawing }) {
       >
         <MinutesPill isBare={isNarrow} />
       </Header>
-      <View style={layout.column}>
-        <StepProgress step={index} steps={guide.steps.length} />
-      </View>
-      <Body ref={body} onContentSizeChange={showNews}>
+      <View style={[layout.column, styles.body]}>
+        <StepProgress step={playback.stepIndex} steps={guide.steps.length} />
         <StepCanvas drawing={drawing} />
-        {!(words && isShort) && (
-          <CoachBubble
-            text={step.instruction}
-            language={guide.language}
-            mood={words ? 'idle' : coach.state}
-            onReplay={coach.isAvailable ? drawing.repeat : undefined}
-          />
-        )}
-        {words && (
-          <CoachBubble
-            {...words}
-            mood={coach.state}
-            onReplay={isShort ? drawing.repeat : undefined}
-          />
-        )}
-        <CoachNotice
-          coach={coach}
-          during="drawing"
-          guideLevel={guide.level}
-          sessionId={session.id}
-        />
-        {coach.isAvailable && <PermissionNotice name="microphone" />}
-      </Body>
+        <DrawingNotice drawing={drawing} />
+        <Card style={[styles.caption, { minHeight: CAPTION_HEIGHT[isShort ? 'short' : 'tall'] }]}>
+          <CueCaption drawing={drawing} isCompact={isShort} />
+        </Card>
+      </View>
       <PaperControls drawing={drawing} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACE.s },
+  caption: { flexShrink: 1, padding: SPACE.s },
+});

@@ -10,15 +10,15 @@ const READY_QUESTIONS = ['size', 'start', 'mistake', 'colour'] as const;
 
 export function QuestionDialog({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
-  const { ask, draft, setIsTyping } = drawing.questions;
+  const { ask, draft, setDraft, setIsTyping } = drawing.questions;
   return (
     <Dialog title={t('session.askTitle')} onClose={() => setIsTyping(false)}>
       <TextForm
         autoFocus
         label={t('session.questionLabel')}
         submitLabel={t('session.ask')}
-        defaultValue={draft.current}
-        onChangeText={text => (draft.current = text)}
+        defaultValue={draft}
+        onChangeText={setDraft}
         onSubmit={ask}
       />
       <View style={layout.wrap}>

@@ -2,80 +2,82 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
-import { CANVAS, getNewStrokes } from '../../common/guide';
-import type { Homography } from '../../common/paper/homography';
+import { getAllStrokes } from '../../common/guide';
 import { Button } from '../../components/Button';
-import { AspectFitBox } from '../../components/AspectFitBox';
 import { layout } from '../../components/layout';
 import { PaperCard } from '../../components/PaperCard';
-import { FinishedLines, SelfDrawingLines } from '../../components/strokes/MovingLines';
-import type { StrokeGroup } from '../../components/strokes/strokeGroups';
-import { Touchable } from '../../components/Touchable';
-import { PAPER, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SourcePhoto } from '../session/SourcePhoto';
 import type { Drawing } from '../session/useDrawing';
+import { ColouringPicture } from './ColouringPicture';
+import { OverviewMap } from './OverviewMap';
+import { WHOLE_PAGE, chooseViewport } from './viewport';
+import { ZoomedStep } from './ZoomedStep';
 
-const SQUARE = { width: 1, height: 1 };
-
-/** The picture so far, with this step's strokes drawing themselves. A tap plays them again. */
+/** The card with the picture so far, the finished picture in one corner and the way into AR in the other. */
 export function StepCanvas({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
+  const [size, onLayout] = useLayoutSize();
+  const { guide, playback, questions } = drawing;
+  const { step, cueIndex, phase } = playback;
+  const isCloseUp = phase === 'cue' && !questions.answer?.parts;
+  const viewport = useMemo(
+    () => (step && isCloseUp ? chooseViewport(step, cueIndex) : WHOLE_PAGE),
+    [step, cueIndex, isCloseUp],
+  );
+  const fills = playback.isGuideDone && !questions.answer ? guide.fills : undefined;
+
   return (
-    <PaperCard style={styles.canvas}>
-      <Touchable
-        label={t('session.showAgain')}
-        onPress={drawing.repeat}
-        style={StyleSheet.absoluteFill}
-      >
-        <AspectFitBox shape={SQUARE}>
-          {({ width }) => <StepLines drawing={drawing} size={width} />}
-        </AspectFitBox>
-      </Touchable>
-      <View style={[StyleSheet.absoluteFill, styles.corners]}>
-        <Button
-          shape="round"
-          kind="neutral"
-          icon={Scan}
-          label={t('guide.arTrace')}
-          onPress={() => drawing.switchTo('ar')}
-        />
-        <SourcePhoto guide={drawing.guide} />
-      </View>
+    <PaperCard testID="fitted" onLayout={onLayout} style={styles.canvas}>
+      {size && (
+        <View
+          accessible
+          role="img"
+          aria-label={guide.title}
+          style={[layout.overlay, layout.centred]}
+        >
+          {fills ? (
+            <ColouringPicture
+              strokes={getAllStrokes(guide)}
+              fills={fills}
+              size={Math.min(size.width, size.height)}
+            />
+          ) : (
+            <ZoomedStep drawing={drawing} viewport={viewport} size={size} />
+          )}
+        </View>
+      )}
+      {!fills && (
+        <View style={[StyleSheet.absoluteFill, styles.corners]}>
+          <View style={styles.pictures}>
+            <OverviewMap guide={guide} viewport={viewport === WHOLE_PAGE ? undefined : viewport} />
+            <SourcePhoto guide={guide} />
+          </View>
+          <Button
+            shape="pill"
+            kind="neutral"
+            icon={Scan}
+            label={t('guide.arTrace')}
+            onPress={() => drawing.switchTo('ar')}
+            style={styles.trace}
+          />
+        </View>
+      )}
     </PaperCard>
   );
 }
 
-function StepLines({ drawing: { step, showing }, size }: { drawing: Drawing; size: number }) {
-  const scale = size / CANVAS;
-  const view = useDerivedValue<Homography>(() => [scale, 0, 0, 0, scale, 0, 0, 0, 1]);
-  const [earlier, fresh] = useMemo(
-    () => [step.strokes.slice(0, step.newStrokeFrom), getNewStrokes(step)],
-    [step],
-  );
-  const getWidth = (pen: StrokeGroup) => Math.max(0.9, pen.width * scale);
-  return (
-    <View style={layout.overlay}>
-      <Svg key={showing} width={size} height={size}>
-        <FinishedLines
-          strokes={earlier}
-          view={view}
-          colour={PAPER.earlierInk}
-          getWidth={getWidth}
-        />
-        <SelfDrawingLines strokes={fresh} view={view} colour={PAPER.newInk} getWidth={getWidth} />
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  canvas: { flexGrow: 1, minHeight: 180 },
+  canvas: { flex: 1, minHeight: 170 },
   corners: {
-    flexDirection: 'row-reverse',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
+    gap: SPACE.s,
     padding: SPACE.s,
     pointerEvents: 'box-none',
   },
+  pictures: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.s },
+  trace: { flexShrink: 1, paddingHorizontal: SPACE.m },
 });

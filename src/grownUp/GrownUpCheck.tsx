@@ -7,15 +7,17 @@ import { pickMultiplication, isRightAnswer } from './multiplication';
 
 const TRIES = 3;
 
-export function GrownUpCheck({ onPass, onClose }: { onPass(): void; onClose(): void }) {
+type Props = { onFinish(hasPassed: boolean): void; onClose(): void };
+
+export function GrownUpCheck({ onFinish, onClose }: Props) {
   const { t } = useTranslation();
   const [multiplication, setMultiplication] = useState(() => pickMultiplication());
   const [misses, setMisses] = useState(0);
 
   function answer(typed: string) {
     const isRight = isRightAnswer(multiplication, typed);
-    if (isRight) onPass();
-    if (isRight || misses + 1 === TRIES) return onClose();
+
+    if (isRight || misses + 1 === TRIES) return onFinish(isRight);
     setMisses(misses + 1);
     setMultiplication(pickMultiplication(multiplication));
   }

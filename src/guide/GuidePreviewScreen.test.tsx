@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { CANNED_GUIDE } from '../../dev/cannedReplies';
 import { neverAnswers } from '../../dev/fakeServer';
 import { launch } from '../../dev/testing/app/launch';
 import { PHOTO } from '../../dev/testing/app/testCamera';
@@ -48,4 +49,41 @@ test('with the camera denied, the photo library still works', async () => {
   await tap('Show a photo');
   expect(await button('Take a photo')).toBeDisabled();
   expect(await button('Choose a photo')).toBeEnabled();
+});
+
+test('a note is spoken', async () => {
+  const app = await launch();
+  app.server.replies['/guide'] = { body: { ...CANNED_GUIDE, note: 'I left out the hat.' } };
+  await askForGuide();
+  await waitFor(() => expect(app.spokenWords()).toEqual(['I left out the hat.']));
+});
+
+test('a photo taken offline is kept for another try', async () => {
+  const app = await launch({ phone: { isOnline: false } });
+  for (const name of ['Show a photo', 'Choose a photo']) await tap(name);
+  await app.changePhone({ isOnline: true });
+  await tap('Try again');
+  expect(await button('Start on paper')).toBeOnTheScreen();
+});
+
+test('at zero minutes a photo can be traced as it is', async () => {
+  await launch({ seconds: 0 });
+  for (const name of ['Show a photo', 'Choose a photo', 'Trace the photo']) await tap(name);
+  expect(await button('Finished')).toBeOnTheScreen();
+});
+
+test("the sketchbook's drawing can be taken in place of a photo's", async () => {
+  const app = await launch();
+  app.server.replies['/guide'] = {
+    body: { ...CANNED_GUIDE, alternative: { id: 'dog', title: 'A dog' } },
+  };
+  for (const name of ['Show a photo', 'Choose a photo', /^Or draw my picture/]) await tap(name);
+  await waitFor(() =>
+    expect(app.server.bodiesSentTo('/guide')[1]).toEqual({
+      prompt: 'A dog',
+      level: 'kid',
+      language: 'en',
+      attempt: 0,
+    }),
+  );
 });

@@ -1,10 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scan from 'lucide-react-native/icons/scan';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Level } from '../../common/levels';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
@@ -12,41 +10,27 @@ import { LevelTabs } from '../../components/LevelTabs';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { CoachNotice } from '../coach/CoachNotice';
+import { PromptBird } from '../coach/PromptBird';
 import { useCoach } from '../coach/useCoach';
 import { useStartDrawing } from '../session/useStartDrawing';
+import { AlternativeCard } from './AlternativeCard';
 import { FinishedPicture } from './FinishedPicture';
 import { StepThumbnails } from './StepThumbnails';
-import { requestGuide } from './requestGuide';
+import { useGuideDraft } from './useGuideDraft';
 
 export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const language = useLanguage();
   const coach = useCoach();
   const startDrawing = useStartDrawing();
-  const [{ guide, photo, note, attempt }, setTake] = useState({ ...route.params, attempt: 0 });
-  const isFree = coach.isAvailable && coach.state !== 'thinking';
-  const canRetake = guide.source !== 'lesson';
-
-  const prepareFirstStep = useEffectEvent(() =>
-    coach.prepare(guide.steps[0].instruction, guide.language),
+  const { guide, photo, note, alternative, canRegenerate, regenerate, tryAgain } = useGuideDraft(
+    route.params,
+    coach,
   );
-  useEffect(() => prepareFirstStep(), [guide]);
-
-  function retake(level: Level, nextAttempt: number) {
-    const order = {
-      prompt: guide.prompt ?? undefined,
-      photo,
-      level,
-      language,
-      attempt: nextAttempt,
-    };
-    coach.request(requestGuide(order), take => setTake({ ...take, attempt: nextAttempt }));
-  }
+  const canAsk = coach.isAvailable && coach.state !== 'thinking';
 
   return (
     <Screen>
@@ -58,15 +42,18 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
             </Text>
           )
         }
-      />
+      >
+        <PromptBird coach={coach} prompt={t('prompts.preview')} />
+      </Header>
       <Body>
-        {canRetake && <CoachNotice coach={coach} during="drawing" guideLevel={guide.level} />}
+        {canRegenerate && <CoachNotice coach={coach} during="drawing" guideLevel={guide.level} />}
         <FinishedPicture key={guide.id} guide={guide} photo={photo} />
         <View>
           <Text variant="title" role="heading" language={guide.language}>
             {guide.title}
           </Text>
           <Text
+            variant="small"
             hint
           >{`${t('guide.steps', { count: guide.steps.length })} · ${t(`levels.${guide.level}`)}`}</Text>
           {note && (
@@ -75,16 +62,24 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
             </Text>
           )}
         </View>
-        <StepThumbnails steps={guide.steps} />
-        {canRetake && (
-          <LevelTabs
-            chosen={guide.level}
-            disabled={!isFree}
-            onChoose={level => retake(level, attempt)}
+        {alternative && (
+          <AlternativeCard
+            subject={alternative}
+            level={guide.level}
+            disabled={!canAsk}
+            onPress={() => regenerate({ prompt: alternative.title, photo: undefined })}
           />
         )}
+        <StepThumbnails steps={guide.steps} />
       </Body>
       <Footer>
+        {canRegenerate && (
+          <LevelTabs
+            chosen={guide.level}
+            disabled={!canAsk}
+            onChoose={level => regenerate({ level })}
+          />
+        )}
         <Button
           icon={Pencil}
           label={t('guide.startOnPaper')}
@@ -98,14 +93,14 @@ export function GuidePreviewScreen({ route }: ScreenProps<'GuidePreview'>) {
             onPress={() => startDrawing(guide, 'ar', photo)}
             style={layout.share}
           />
-          {canRetake && (
+          {canRegenerate && (
             <Button
               kind="secondary"
               icon={RefreshCw}
               label={t('guide.tryAgain')}
-              disabled={!isFree}
+              disabled={!canAsk}
               isBusy={coach.state === 'thinking'}
-              onPress={() => retake(guide.level, attempt + 1)}
+              onPress={tryAgain}
               style={layout.share}
             />
           )}

@@ -9,7 +9,7 @@ import { SPACE } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
 import { useDbQuery } from '../../hooks/useDbQuery';
 import { countArtworks, listArtworks } from '../../services/storage/artworks';
-import { PictureFrame, FramedArtwork } from '../museum/PictureFrame';
+import { PictureFrame, FramedArtwork } from '../artwork/PictureFrame';
 
 const SHOWN = 3;
 const EMPTY_FRAME = { width: 64, height: 72 };

@@ -1,50 +1,80 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Level } from '../../common/levels';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { LevelTabs } from '../../components/LevelTabs';
-import { Body, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
-import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
 import { useDbQuery } from '../../hooks/useDbQuery';
-import type { ScreenProps } from '../../navigation/routes';
-import { listDrawnLessonIds } from '../../services/storage/sessions';
+import { useProfile } from '../../hooks/useProfile';
+import { listHungLessonIds } from '../../services/storage/artworks';
+import { CoachNotice } from '../coach/CoachNotice';
+import { PromptBird } from '../coach/PromptBird';
+import { useCoach } from '../coach/useCoach';
 import { LessonCard } from './LessonCard';
-import { loadLessonGuide, listLessons, type Lesson } from './lessons';
+import { listLessons } from './lessons';
+import { SubjectShelf } from './SubjectShelf';
+import { useOpenIdea, useOpenLesson } from './useOpenGuide';
+import { useSubjectThemes } from './useSubjectThemes';
 
-export function InspirationScreen({ navigation }: ScreenProps<'Inspiration'>) {
+/** A level's lessons in their order, and under them every subject of the sketchbook, by theme. */
+export function InspirationScreen() {
   const { t } = useTranslation();
-  const { bundled } = useServices();
-  const { language, level: usualLevel } = useProfile();
-  const [level, setLevel] = useState(usualLevel);
-  const drawn = useDbQuery('sessions', listDrawnLessonIds);
-
-  const open = (lesson: Lesson) =>
-    navigation.navigate('GuidePreview', {
-      guide: loadLessonGuide(lesson, language, bundled),
-      note: t('inspiration.teaches', { skill: lesson.skill[language] }),
-    });
+  const coach = useCoach();
+  const [level, setLevel] = useState(useProfile().level);
+  const themes = useSubjectThemes();
+  const openIdea = useOpenIdea(coach, level);
 
   return (
     <Screen>
-      <Header title={t('inspiration.title')} />
-      <View style={[layout.column, { paddingBottom: SPACE.s }]}>
+      <Header title={t('inspiration.title')}>
+        <PromptBird coach={coach} prompt={t('prompts.inspiration')} />
+      </Header>
+      <View style={[layout.column, styles.top]}>
         <LevelTabs chosen={level} onChoose={setLevel} />
+        {coach.error && <CoachNotice coach={coach} during="idea" guideLevel={level} />}
       </View>
-      <Body key={level}>
-        <View style={[layout.wrap, { gap: SPACE.m }]}>
-          {listLessons(level).map(lesson => (
-            <LessonCard
-              key={lesson.id}
-              lesson={lesson}
-              isDrawn={drawn.includes(lesson.id)}
-              onPress={() => open(lesson)}
-            />
-          ))}
-        </View>
-      </Body>
+      <FlatList
+        key={level}
+        data={coach.hasMinutes ? themes : []}
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        ListHeaderComponent={<LessonGrid level={level} />}
+        renderItem={({ item }) => (
+          <SubjectShelf
+            theme={item}
+            level={level}
+            disabled={coach.state === 'thinking'}
+            onChoose={openIdea}
+          />
+        )}
+        contentContainerStyle={[layout.column, styles.list]}
+      />
     </Screen>
   );
 }
+
+function LessonGrid({ level }: { level: Level }) {
+  const hungIds = useDbQuery('artworks', listHungLessonIds);
+  const openLesson = useOpenLesson();
+  return (
+    <View style={[layout.wrap, { gap: SPACE.m }]}>
+      {listLessons(level).map(lesson => (
+        <LessonCard
+          key={lesson.id}
+          lesson={lesson}
+          isHung={hungIds.includes(lesson.id)}
+          onPress={() => openLesson(lesson)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: SPACE.s, paddingBottom: SPACE.s },
+  list: { paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+});

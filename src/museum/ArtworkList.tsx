@@ -23,20 +23,23 @@ import {
 } from './timeline';
 
 const PAGE = 24;
+/** A tile's height over its width. */
+const TILE_ASPECT = 1.2;
 
 /** Reads a page of artworks at a time and mounts only the rows near the screen. */
 export function ArtworkList() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('all');
   const [most, setMost] = useState(PAGE);
-  const artworks = useDbQuery('artworks', listArtworks, most, getPeriodStart(period));
+  const since = getPeriodStart(period);
+  const artworks = useDbQuery('artworks', listArtworks, most, since);
   const rows = useMemo(() => groupIntoRows(artworks), [artworks]);
 
   return (
     <FlatList
       data={rows}
       keyExtractor={row => row.artworks[0].id}
-      renderItem={({ item }) => <Row {...item} />}
+      renderItem={({ item }) => <Row {...item} isAlone={artworks.length === 1} />}
       initialNumToRender={3}
       windowSize={3}
       onEndReached={() => setMost(artworks.length + PAGE)}
@@ -49,7 +52,7 @@ export function ArtworkList() {
             getLabel={option => t(`museum.${option}`)}
             onChoose={setPeriod}
           />
-          <ProgressCard />
+          <ProgressCard since={since} />
         </View>
       }
       ListEmptyComponent={
@@ -61,10 +64,11 @@ export function ArtworkList() {
   );
 }
 
-const Row = memo(function Row({ startsMonth, artworks }: WallRow) {
+const Row = memo(function Row({ startsMonth, artworks, isAlone }: WallRow & { isAlone: boolean }) {
   const language = useLanguage();
   const formatMonth = useDateFormat('month');
-  const width = (useContentSize().width - SPACE.m) / PER_ROW;
+  const content = useContentSize();
+  const width = isAlone ? content.width : (content.width - SPACE.m) / PER_ROW;
   return (
     <View style={[layout.stack, styles.row]}>
       {startsMonth && (
@@ -74,7 +78,11 @@ const Row = memo(function Row({ startsMonth, artworks }: WallRow) {
       )}
       <View style={layout.columns}>
         {artworks.map(artwork => (
-          <ArtworkTile key={artwork.id} artwork={artwork} room={{ width, height: width * 1.2 }} />
+          <ArtworkTile
+            key={artwork.id}
+            artwork={artwork}
+            room={{ width, height: isAlone ? width : width * TILE_ASPECT }}
+          />
         ))}
       </View>
     </View>

@@ -8,20 +8,25 @@ import { SPACE } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useStack } from '../../navigation/routes';
 import type { Artwork } from '../../services/storage/artworks';
-import { FramedArtwork } from './PictureFrame';
+import { FramedArtwork } from '../artwork/PictureFrame';
 
-type Props = { artwork: Artwork; room: Size; /** In place of its title. */ caption?: string };
+type Props = {
+  artwork: Artwork;
+  room: Size;
+  /** In place of its title, where it stands under no month's heading. */
+  caption?: string;
+};
 
 /** An artwork with its label. A tap opens it. */
 export function ArtworkTile({ artwork, room, caption }: Props) {
   const { t } = useTranslation();
   const navigation = useStack();
   const title = caption ?? artwork.title ?? t('review.yourDrawing');
-  const day = useDateFormat('day')(artwork.createdAt);
+  const day = useDateFormat(caption ? 'dayAndYear' : 'day')(artwork.createdAt);
   return (
     <Touchable
       label={`${title}, ${day}`}
-      onPress={() => navigation.navigate('Artwork', artwork)}
+      onPress={() => navigation.navigate('Artwork', { artworkId: artwork.id })}
       style={{ width: room.width }}
     >
       <View style={[layout.centred, styles.picture]}>

@@ -9,12 +9,17 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { layout } from '../../components/layout';
+import { Mascot } from '../../components/Mascot';
 import { Toast } from '../../components/Toast';
 import { CRAYONS } from '../../constants/theme';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { useServices } from '../../hooks/useServices';
 
 const FALL_MS = 2800;
+/** In heights of the screen. */
+const FALL = { distance: 1.7, startAbove: 0.05, spread: 0.5 };
+const SWAY = { times: 1.5, points: 18 };
+const MOST_SPIN_DEGREES = 900;
 const COLOURS = Object.values(CRAYONS);
 const CONFETTI = Array.from({ length: 36 }, (_, index) => ({
   colour: COLOURS[index % COLOURS.length],
@@ -37,10 +42,11 @@ export function Celebration() {
   if (!isCheering) return null;
   return (
     <View style={[layout.overlay, { direction: 'ltr', overflow: 'hidden' }]}>
-      {CONFETTI.map((scrap, index) => (
-        <ConfettiPiece key={index} {...scrap} fallen={fallen} />
+      {CONFETTI.map((piece, index) => (
+        <ConfettiPiece key={index} {...piece} fallen={fallen} />
       ))}
       <View style={styles.cheer}>
+        <Mascot size={96} mood="cheering" />
         <Toast text={t('museum.hung')} />
       </View>
     </View>
@@ -57,15 +63,20 @@ function ConfettiPiece({
   const { width, height } = useWindowDimensions();
   const falling = useAnimatedStyle(() => ({
     transform: [
-      { translateX: across * width + Math.sin(fallen.get() * 9 + lead * 6) * 18 },
-      { translateY: height * (fallen.get() * 1.7 - 0.05 - lead * 0.5) },
-      { rotate: `${spin * fallen.get() * 900}deg` },
+      {
+        translateX:
+          across * width + Math.sin(2 * Math.PI * (fallen.get() * SWAY.times + lead)) * SWAY.points,
+      },
+      {
+        translateY: height * (fallen.get() * FALL.distance - FALL.startAbove - lead * FALL.spread),
+      },
+      { rotate: `${spin * fallen.get() * MOST_SPIN_DEGREES}deg` },
     ],
   }));
-  return <Animated.View style={[styles.scrap, { backgroundColor: colour }, falling]} />;
+  return <Animated.View style={[styles.piece, { backgroundColor: colour }, falling]} />;
 }
 
 const styles = StyleSheet.create({
-  cheer: { marginTop: 'auto', marginBottom: 64 },
-  scrap: { position: 'absolute', width: 9, height: 15, borderRadius: 2 },
+  cheer: { alignItems: 'center', marginTop: 'auto', marginBottom: 64 },
+  piece: { position: 'absolute', width: 9, height: 15, borderRadius: 2 },
 });

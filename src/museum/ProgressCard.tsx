@@ -15,13 +15,13 @@ import { countDrawingsByWeek } from './timeline';
 const BAR = { least: 4, most: 44 };
 const COMPARED = { width: 104, height: 76 };
 
-/** Drawings by week, and the first drawing beside the latest. */
-export function ProgressCard() {
+/** Drawings by week, and the chosen period's first drawing beside its latest. */
+export function ProgressCard({ since }: { since: string }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const count = useDbQuery('artworks', countArtworks);
+  const count = useDbQuery('artworks', countArtworks, since);
   const weeks = useDbQuery('artworks', countDrawingsByWeek);
-  const first = useDbQuery('artworks', findFirstArtwork);
+  const first = useDbQuery('artworks', findFirstArtwork, since);
   const [latest] = useDbQuery('artworks', listArtworks, 1);
   const getBarHeight = (drawings: number) =>
     BAR.least + ((BAR.most - BAR.least) * drawings) / Math.max(1, ...weeks);

@@ -1,46 +1,60 @@
 import Camera from 'lucide-react-native/icons/camera';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
 import { Body, Footer, Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
 import { useTheme } from '../../hooks/useTheme';
-import { toDataUri, type Photo } from '../../services/photo';
-import type { Display } from '../../services/storage/artworks';
+import { type Photo, toDataUri } from '../../services/photo';
+import type { Presentation } from '../../services/storage/artworks';
 import type { GuideRecord } from '../../services/storage/guides';
 import type { Session } from '../../services/storage/sessions';
+import { CompareButton } from '../artwork/CompareButton';
+import { PictureFrame } from '../artwork/PictureFrame';
+import { PresentationChoices } from '../artwork/PresentationChoices';
 import { CoachBubble } from '../coach/CoachBubble';
 import { CoachNotice } from '../coach/CoachNotice';
-import { useCoach } from '../coach/useCoach';
-import { PictureFrame } from '../museum/PictureFrame';
-import { DisplayChoices } from './DisplayChoices';
+import { PromptBird } from '../coach/PromptBird';
+import type { ScreenCoach } from '../coach/useCoach';
+import { LeaveDialog } from './LeaveDialog';
+import type { ReviewState } from './useReview';
 import { useSaveArtwork } from './useSaveArtwork';
-import { useReview } from './useReview';
 
-type Props = { session: Session; guide: GuideRecord; photo: Photo; onRetake(): void };
+const PICTURE_SHARE_OF_SCREEN = { short: 0.3, tall: 0.36 };
+
+type Props = {
+  photo: Photo;
+  review: ReviewState;
+  coach: ScreenCoach;
+  session?: Session;
+  guide?: GuideRecord;
+};
 
 /** The photographed drawing, what the coach sees in it, and the choice of how to hang it. */
-export function ArtworkEditor({ session, guide, photo, onRetake }: Props) {
+export function ArtworkEditor({ photo, review, coach, session, guide }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const column = useContentSize();
-  const coach = useCoach(session.id);
-  const { picture, verdict, turn } = useReview(photo, guide, coach);
-  const [display, setDisplay] = useState<Display>('frame_wood');
-  const isLooking = coach.state === 'thinking';
+  const { width, screenHeight, isShort } = useContentSize();
+  const [presentation, setPresentation] = useState<Presentation>({
+    display: 'frame_wood',
+    showsScan: true,
+  });
+  const [hang, isHanging] = useSaveArtwork(review);
+  const { verdict } = review;
+  const scan = verdict?.review?.scan;
+  const picture = scan && presentation.showsScan ? scan : photo;
   const uri = toDataUri(picture.base64);
-
-  const feedback = verdict?.seesDrawing ? verdict.feedback : '';
-  const { hang, isHanging, leaving } = useSaveArtwork(
-    { picture, session, display, feedback },
-    isLooking,
-  );
+  const isLooking = coach.state === 'thinking';
+  const room = {
+    width: width - SPACE.xl,
+    height: screenHeight * PICTURE_SHARE_OF_SCREEN[isShort ? 'short' : 'tall'],
+  };
 
   return (
     <Screen background={theme.wall}>
@@ -50,23 +64,15 @@ export function ArtworkEditor({ session, guide, photo, onRetake }: Props) {
           kind="neutral"
           icon={RotateCw}
           label={t('review.rotate')}
-          disabled={isLooking}
-          onPress={turn}
+          disabled={isLooking || isHanging}
+          isRepeatable
+          onPress={() => review.rotate(photo)}
         />
       </Header>
       <Body>
         <View style={[layout.centred, styles.wall]}>
-          <PictureFrame
-            uri={uri}
-            display={display}
-            shape={picture}
-            room={{
-              width: column.width - SPACE.xl,
-              height: column.screenHeight * (column.isShort ? 0.33 : 0.42),
-            }}
-          />
+          <PictureFrame uri={uri} display={presentation.display} shape={picture} room={room} />
         </View>
-        <DisplayChoices uri={uri} shape={picture} chosen={display} onChoose={setDisplay} />
         {isLooking && <CoachBubble mood="thinking" text={t('review.looking')} />}
         {verdict && (
           <CoachBubble
@@ -75,41 +81,60 @@ export function ArtworkEditor({ session, guide, photo, onRetake }: Props) {
             onReplay={coach.isAvailable ? () => coach.say(verdict.feedback) : undefined}
           />
         )}
-        {(!verdict || coach.isOnline) && (
+        {!verdict && (
           <CoachNotice
             coach={coach}
             during="review"
-            guideLevel={guide.level}
-            sessionId={session.id}
+            guideLevel={guide?.level}
+            sessionId={session?.id}
           />
         )}
+        {!verdict && !isLooking && coach.isAvailable && (
+          <Button
+            shape="pill"
+            kind="secondary"
+            icon={RefreshCw}
+            label={t('common.tryAgain')}
+            onPress={() => review.showCoach(photo)}
+          />
+        )}
+        <PresentationChoices
+          uri={uri}
+          shape={picture}
+          hasScan={scan !== undefined}
+          chosen={presentation}
+          onChange={changes => setPresentation({ ...presentation, ...changes })}
+        />
+        {guide && scan && <CompareButton guide={guide} uri={toDataUri(scan.base64)} scan={scan} />}
       </Body>
       <Footer>
-        <View style={layout.wrap}>
+        <View style={[layout.row, styles.actions]}>
+          <PromptBird coach={coach} prompt={t('prompts.hang')} />
           <Button
+            shape="tile"
             kind="secondary"
             icon={Camera}
             label={t('review.retake')}
-            onPress={onRetake}
-            style={layout.share}
+            disabled={isHanging}
+            onPress={review.discard}
+            style={styles.retake}
           />
           <Button
-            label={t(verdict?.seesDrawing === false ? 'review.hangAnyway' : 'review.hang')}
+            label={t(verdict && !scan ? 'review.hangAnyway' : 'review.hang')}
+            disabled={review.isRotating}
             isBusy={isHanging}
-            onPress={hang}
-            style={{ flexGrow: 4 }}
+            onPress={() => hang({ photo, session, ...presentation })}
+            style={layout.fill}
           />
         </View>
       </Footer>
-      {leaving && (
-        <ConfirmDialog
-          title={t('review.leaveQuestion')}
-          confirmLabel={t('common.goBack')}
-          {...leaving}
-        />
-      )}
+      <LeaveDialog />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ wall: { flexGrow: 1, paddingVertical: SPACE.s } });
+const styles = StyleSheet.create({
+  wall: { flexGrow: 1, paddingVertical: SPACE.xs },
+  actions: { gap: SPACE.s },
+  retake: { paddingHorizontal: SPACE.m },
+});

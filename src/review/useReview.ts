@@ -1,47 +1,75 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLearnerLevel } from '../../hooks/useLearnerLevel';
-import { useProfile } from '../../hooks/useProfile';
+import { useReportError } from '../../hooks/useReportError';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import type { Photo } from '../../services/photo';
+import type { Scan } from '../../services/storage/artworks';
 import type { GuideRecord } from '../../services/storage/guides';
+import { type Verdict, useRequestReview } from '../artwork/useRequestReview';
 import type { ScreenCoach } from '../coach/useCoach';
 
-/** Shows the photo to the coach. Until a scan comes back, the picture is the photo itself. */
-export function useReview(photo: Photo, guide: GuideRecord, coach: ScreenCoach) {
+export type ReviewState = ReturnType<typeof useReview>;
+
+/** Where the guide lies once a scan of this height has been turned clockwise. */
+const rotateTransform = ([a, b, c, d, e, f]: number[], height: number) => [
+  -b,
+  a,
+  -d,
+  c,
+  height - f,
+  e,
+];
+
+/** The photo of a finished drawing, and what the coach makes of it. */
+export function useReview(coach: ScreenCoach, guide: GuideRecord | undefined) {
   const { photos } = useServices();
-  const { language } = useProfile();
-  const level = useLearnerLevel(guide.level);
-  const toast = useToast();
-  const [picture, setPicture] = useState(photo);
-  const [verdict, setVerdict] = useState<{ feedback: string; seesDrawing: boolean }>();
+  const reportError = useReportError();
+  const requestReview = useRequestReview(coach, guide);
+  const [photo, setPhoto] = useState<Photo>();
+  const [verdict, setVerdict] = useState<Verdict>();
+  const pendingVerdict = useRef<Promise<Verdict | undefined>>(undefined);
 
-  const review = useEffectEvent(() => {
-    if (verdict || !coach.isScreenActive) return;
-    const request = {
-      imageBase64: picture.base64,
-      level,
-      language,
-      guide: { title: guide.title, steps: guide.steps },
-    };
-    coach.request(
-      async (backend, signal) => {
-        const { feedback, scanBase64 } = await backend.review(request, signal);
-        return { feedback, scan: scanBase64 ? await photos.fromJpeg(scanBase64) : undefined };
-      },
-      ({ feedback, scan }) => {
-        if (scan) setPicture(scan);
-        setVerdict({ feedback, seesDrawing: scan !== undefined });
-        coach.say(feedback);
-      },
-    );
+  async function showCoach(taken: Photo) {
+    setPhoto(taken);
+    pendingVerdict.current = requestReview(taken);
+    const given = await pendingVerdict.current;
+    if (!given) return;
+    setVerdict(given);
+    void coach.say(given.feedback);
+  }
+
+  function discard() {
+    coach.stop();
+    setPhoto(undefined);
+    setVerdict(undefined);
+  }
+
+  async function rotateScan(scan: Scan): Promise<Scan> {
+    const guideTransform = scan.guideTransform && rotateTransform(scan.guideTransform, scan.height);
+    return { ...(await photos.turnClockwise(scan)), guideTransform };
+  }
+
+  const [rotate, isRotating] = useAsyncAction(async (shown: Photo) => {
+    try {
+      const rotated = await photos.turnClockwise(shown);
+      if (verdict?.review)
+        setVerdict({
+          ...verdict,
+          review: { ...verdict.review, scan: await rotateScan(verdict.review.scan) },
+        });
+      setPhoto(rotated);
+    } catch (error) {
+      reportError('rotating a photo', 'photoFailed', error);
+    }
   });
-  // Also when the network, the minutes or the user come back.
-  useEffect(() => review(), [coach.isAvailable, coach.isScreenActive]);
 
-  const [turn] = useAsyncAction(() =>
-    photos.turnClockwise(picture).then(setPicture, () => toast('photoFailed')),
-  );
-  return { picture, verdict, turn };
+  return {
+    photo,
+    verdict,
+    showCoach,
+    discard,
+    rotate,
+    isRotating,
+    waitForVerdict: async () => verdict ?? pendingVerdict.current,
+  };
 }

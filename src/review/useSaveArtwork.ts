@@ -1,38 +1,24 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useStack } from '../../navigation/routes';
-import { saveArtwork, type Hanging } from '../../services/storage/artworks';
+import { type NewArtwork, saveArtwork } from '../../services/storage/artworks';
+import type { ReviewState } from './useReview';
 
-/** Hangs the drawing once the coach has had its look, and until then guards against leaving. */
-export function useSaveArtwork(hanging: Hanging, isCoachLooking: boolean) {
+/** Gives a function that hangs the drawing, once the coach has had its look, and opens the Museum. */
+export function useSaveArtwork({ verdict, waitForVerdict }: ReviewState) {
   const navigation = useStack();
   const { files } = useServices();
   const save = useSave();
-  const [stage, setStage] = useState<'choosing' | 'waiting' | 'saving' | 'hung'>('choosing');
-  const [exit, setExit] = useState<NavigationAction>();
-  usePreventRemove(stage !== 'hung', ({ data }) => setExit(data.action));
 
-  const moveOn = useEffectEvent(async () => {
-    if (stage === 'waiting' && !isCoachLooking) {
-      setStage('saving');
-      setStage((await save(db => saveArtwork(db, files, hanging))) ? 'hung' : 'choosing');
-    } else if (stage === 'hung') {
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Museum', params: { celebrates: true } }],
-      });
-    }
+  return useAsyncAction(async (artwork: Omit<NewArtwork, 'review'>) => {
+    const review = (await waitForVerdict())?.review;
+    const isSaved = await save(db => saveArtwork(db, files, { ...artwork, review }));
+    if (!isSaved) return;
+    const unheardFeedback = verdict ? undefined : review?.feedback;
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Home' }, { name: 'Museum', params: { celebrates: true, unheardFeedback } }],
+    });
   });
-  useEffect(() => void moveOn(), [stage, isCoachLooking]);
-
-  return {
-    hang: () => stage === 'choosing' && setStage('waiting'),
-    isHanging: stage !== 'choosing',
-    leaving: exit && {
-      onConfirm: async () => navigation.dispatch(exit),
-      onClose: () => setExit(undefined),
-    },
-  };
 }

@@ -13,20 +13,20 @@ export function PreviousStepButton({ drawing, ...look }: Props) {
     <Button
       icon={ArrowLeft}
       label={t('session.back')}
-      disabled={drawing.index === 0}
-      onPress={drawing.back}
+      disabled={drawing.playback.stepIndex === 0}
+      onPress={drawing.actions.back}
       {...look}
     />
   );
 }
 
-export function NextStepButton({ drawing: { isLast, next }, ...look }: Props) {
+export function NextStepButton({ drawing: { playback, actions }, ...look }: Props) {
   const { t } = useTranslation();
   return (
     <Button
-      icon={isLast ? Check : ArrowRight}
-      label={t(isLast ? 'session.finished' : 'session.next')}
-      onPress={next}
+      icon={playback.isLastStep ? Check : ArrowRight}
+      label={t(playback.isLastStep ? 'session.finished' : 'session.next')}
+      onPress={actions.next}
       {...look}
     />
   );

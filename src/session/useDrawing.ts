@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStack } from '../../navigation/routes';
 import type { Mode } from '../../services/storage/sessions';
 import { useCoach } from '../coach/useCoach';
+import { useCuePlayer } from './useCuePlayer';
+import { useEasierGuide } from './useEasierGuide';
+import { usePace } from './usePace';
 import { useQuestions } from './useQuestions';
 import { useSession } from './useSession';
 
@@ -15,41 +17,53 @@ export function useDrawing(sessionId: string) {
   const navigation = useStack();
   const { session, guide, change } = useSession(sessionId);
   const coach = useCoach(sessionId);
-  const [replays, setReplays] = useState(0);
-
-  const index = session.currentStep;
-  const step = guide.steps[index];
-  const isLast = index === guide.steps.length - 1;
-  const stepLabel = t('session.stepOf', { step: index + 1, steps: guide.steps.length });
-  /** Changes whenever the step is to be shown and spoken afresh. */
-  const showing = `${index} ${replays}`;
-
-  const speakStep = useEffectEvent(() => {
-    coach.say(step.instruction, guide.language);
-    if (!isLast) coach.prepare(guide.steps[index + 1].instruction, guide.language);
+  const pace = usePace();
+  const startEasierGuide = useEasierGuide(guide, session.mode, coach);
+  const { player, playback } = useCuePlayer({
+    guide,
+    coach,
+    firstStep: session.currentStep,
+    onStepChange: currentStep => change({ currentStep }),
   });
-  useEffect(() => speakStep(), [showing]);
-  useAnnouncement(coach.isAvailable ? stepLabel : `${stepLabel}. ${step.instruction}`);
+  const { stepIndex, cueIndex, phase, isLastStep } = playback;
 
-  const moves = {
-    next: () =>
-      isLast ? navigation.navigate('Review', { sessionId }) : change({ currentStep: index + 1 }),
-    back: () => (index === 0 ? setReplays(count => count + 1) : change({ currentStep: index - 1 })),
-    repeat: () => setReplays(count => count + 1),
+  const stepLabel = playback.step
+    ? t('session.stepOf', { step: stepIndex + 1, steps: guide.steps.length })
+    : guide.title;
+  useAnnouncement(stepLabel);
+
+  function next() {
+    if (isLastStep) navigation.navigate('Review', { sessionId });
+    else player.playStep(stepIndex + 1);
+  }
+
+  async function replayMoreSlowly() {
+    await pace.slower();
+    player.playStep(stepIndex);
+  }
+
+  const actions = {
+    next,
+    back: () => player.playStep(Math.max(0, stepIndex - 1)),
+    repeat: () => (phase === 'cue' ? player.playCue(cueIndex) : player.playStep(stepIndex)),
+    pause: player.pause,
+    resume: phase === 'done' && !isLastStep ? next : player.resume,
+    slower: pace.slower,
+    faster: pace.faster,
+    restart: () => player.playStep(0),
+    easier: startEasierGuide ?? replayMoreSlowly,
   };
-  const questions = useQuestions({ session, guide, coach, moves, showing });
+  const questions = useQuestions({ sessionId, guide, coach, player, actions });
 
   return {
     session,
     guide,
     coach,
-    index,
-    step,
-    isLast,
+    player,
+    playback,
     stepLabel,
-    showing,
     questions,
-    ...moves,
+    actions,
     switchTo: (mode: Mode) => change({ mode }),
   };
 }

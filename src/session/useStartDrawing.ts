@@ -4,17 +4,19 @@ import { useServices } from '../../hooks/useServices';
 import { useStack } from '../../navigation/routes';
 import type { Photo } from '../../services/photo';
 import { saveGuide, type GuideRecord } from '../../services/storage/guides';
-import { openSession, findUnfinishedCopy, type Mode } from '../../services/storage/sessions';
+import { openSession, type Mode, findUnfinishedLesson } from '../../services/storage/sessions';
 
-export function useStartDrawing() {
+export function useStartDrawing(how: 'navigate' | 'replace' = 'navigate') {
   const navigation = useStack();
   const { files } = useServices();
   const save = useSave();
   const [start] = useAsyncAction((guide: GuideRecord, mode: Mode, photo?: Photo) =>
     save(async db => {
-      const guideId = findUnfinishedCopy(db, guide);
+      const guideId = findUnfinishedLesson(db, guide.lessonId, guide.language);
       if (!guideId) await saveGuide(db, files, guide, photo);
-      navigation.navigate('Drawing', { sessionId: openSession(db, guideId ?? guide.id, mode).id });
+      const params = { sessionId: openSession(db, guideId ?? guide.id, mode).id };
+      if (how === 'replace') navigation.replace('Drawing', params);
+      else navigation.navigate('Drawing', params);
     }),
   );
   return start;

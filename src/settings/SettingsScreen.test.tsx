@@ -9,6 +9,7 @@ import {
   tap,
   typeAndSend,
 } from '../../dev/testing/app/user';
+import { artworkRow } from '../../dev/testing/artworkRow';
 
 test('the sample is spoken at the chosen speed', async () => {
   const app = await launch();
@@ -49,7 +50,39 @@ test("an erase, even with a request in flight, leaves the user's words in no fil
     'Yes, erase everything',
   ])
     await tap(name);
-
+  await answerGrownUpCheck();
   await expectText("Hello! I'm Linnet.");
   expect(isOnDisk('my secret')).toBe(false);
+});
+
+test('the voice sample costs nothing', async () => {
+  const app = await launch({ phone: { speechMs: 1100 } });
+  for (const name of ['Settings', 'Hear a sample']) await tap(name);
+  await waitFor(() => expect(app.state).toMatchObject({ played: [expect.anything()], playing: 0 }));
+  expect(app.rows('minuteBalance')).toMatchObject([{ packSeconds: 600 }]);
+});
+
+test("a child's yes alone erases nothing", async () => {
+  const app = await launch({ stored: db => db.put('artworks', artworkRow(0)) });
+  for (const name of ['Settings', 'Erase everything', 'Yes, erase everything', 'Close'])
+    await tap(name);
+  expect(app.rows('artworks')).toHaveLength(1);
+});
+
+test("a child's profile becomes an adult's only after the grown-up check", async () => {
+  const app = await launch();
+  await tap('Settings');
+  await tap('Adult', 'tab');
+  expect(app.rows('profile')).toMatchObject([{ level: 'kid' }]);
+  await answerGrownUpCheck();
+  expect(app.rows('profile')).toMatchObject([{ level: 'adult' }]);
+});
+
+test('three misses bring a wait before the next check', async () => {
+  await launch();
+  for (const name of ['Settings', 'Privacy']) await tap(name);
+  for (let miss = 0; miss < 3; miss++) await answerGrownUpCheck({ wrongly: true });
+  await tap('Privacy');
+  await expectText(/wait a little/);
+  expect(screen.queryByText(/×/)).toBeNull();
 });

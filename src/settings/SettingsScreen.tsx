@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../common/languages';
+import { type Level, isChildLevel } from '../../common/levels';
 import { Dialog } from '../../components/Dialog';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Header } from '../../components/Header';
@@ -18,6 +19,7 @@ import { useStorage } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { version } from '../../package.json';
 import { GrownUpLinks } from '../grownUp/GrownUpLinks';
+import { useAskGrownUp } from '../grownUp/GrownUpProvider';
 import { useVisitStore } from '../minutes/useVisitStore';
 import { useBalanceInWords } from './useBalanceInWords';
 import { VoiceSpeed } from './VoiceSpeed';
@@ -28,11 +30,27 @@ export function SettingsScreen() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const { eraseEverything } = useStorage();
+  const askGrownUp = useAskGrownUp();
   const save = useSave();
   const visitStore = useVisitStore();
   const balance = useBalanceInWords();
-  const [sheet, setSheet] = useState<'language' | 'erase'>();
-  const closeSheet = () => setSheet(undefined);
+  const [dialog, setDialog] = useState<'language' | 'erase'>();
+  const closeDialog = () => setDialog(undefined);
+
+  function guardFromChild(action: () => void) {
+    if (isChildLevel(profile.level)) askGrownUp(action);
+    else action();
+  }
+
+  function chooseLevel(level: Level) {
+    if (isChildLevel(level)) void updateProfile({ level });
+    else guardFromChild(() => updateProfile({ level }));
+  }
+
+  function erase() {
+    closeDialog();
+    guardFromChild(() => save(eraseEverything));
+  }
 
   return (
     <Screen>
@@ -43,14 +61,14 @@ export function SettingsScreen() {
             icon={Languages}
             label={t('settings.language')}
             detail={LANGUAGE_NAMES[profile.language]}
-            onPress={() => setSheet('language')}
+            onPress={() => setDialog('language')}
           />
           <MenuRow icon={Clock} label={t('store.title')} detail={balance} onPress={visitStore} />
         </Menu>
         <Text variant="label" role="heading">
           {t('settings.level')}
         </Text>
-        <LevelTabs chosen={profile.level} onChoose={level => updateProfile({ level })} />
+        <LevelTabs chosen={profile.level} onChoose={chooseLevel} />
         <VoiceSpeed />
         <Text variant="label" role="heading">
           {t('grownUp.title')}
@@ -61,7 +79,7 @@ export function SettingsScreen() {
             icon={Trash}
             colour={theme.dangerText}
             label={t('settings.erase')}
-            onPress={() => setSheet('erase')}
+            onPress={() => setDialog('erase')}
           />
         </Menu>
         <Text variant="small" hint centred>
@@ -69,21 +87,21 @@ export function SettingsScreen() {
         </Text>
       </Body>
 
-      {sheet === 'language' && (
-        <Dialog title={t('settings.language')} onClose={closeSheet}>
+      {dialog === 'language' && (
+        <Dialog title={t('settings.language')} onClose={closeDialog}>
           <LanguageChoices
             chosen={profile.language}
-            onChoose={language => updateProfile({ language }).then(closeSheet)}
+            onChoose={language => updateProfile({ language }).then(closeDialog)}
           />
         </Dialog>
       )}
-      {sheet === 'erase' && (
+      {dialog === 'erase' && (
         <ConfirmDialog
           title={t('settings.eraseQuestion')}
           text={t('settings.eraseText')}
           confirmLabel={t('settings.eraseConfirm')}
-          onConfirm={() => save(eraseEverything)}
-          onClose={closeSheet}
+          onConfirm={erase}
+          onClose={closeDialog}
         />
       )}
     </Screen>

@@ -34,7 +34,7 @@ export function VoiceSpeed() {
           icon={Volume2}
           label={t('settings.hearSample')}
           disabled={!coach.isAvailable}
-          onPress={() => coach.say(t('settings.sample'))}
+          onPress={() => coach.say(t('settings.sample'), { isFree: true })}
         />
       </Card>
       {coach.error && <CoachNotice coach={coach} during="idea" />}

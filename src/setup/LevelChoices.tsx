@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { LEVELS, type Level } from '../../common/levels';
 import { ChoiceCard } from '../../components/Card';
 import { layout } from '../../components/layout';
+import { TintedPicture } from '../../components/PictureTile';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
-import { LessonPicture } from '../inspiration/LessonPicture';
+import { useServices } from '../../hooks/useServices';
 import { LESSONS } from '../inspiration/lessons';
 
 const EXAMPLE_IDS = ['sun', 'puppy', 'wolf', 'twoPears'];
@@ -22,6 +23,7 @@ export function LevelChoices({
   onChoose(level: Level): void;
 }) {
   const { t } = useTranslation();
+  const { bundled } = useServices();
   const { isShort } = useContentSize();
   return (
     <View role="radiogroup" style={styles.choices}>
@@ -37,7 +39,11 @@ export function LevelChoices({
             style={[layout.row, styles.choice]}
           >
             <View style={{ width: isShort ? 52 : 96 }}>
-              <LessonPicture lesson={lesson} />
+              <TintedPicture
+                source={bundled.lessonThumbnail(lesson.thumbUrl)}
+                level={level}
+                index={lesson.order}
+              />
             </View>
             <View style={layout.fill}>
               <Text variant={isShort ? 'label' : 'heading'}>{name}</Text>

@@ -16,12 +16,13 @@ import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { LevelChoices } from './LevelChoices';
 import { PermissionReasons } from './PermissionReasons';
+import { Welcome } from './Welcome';
 
-const PAGES = ['language', 'level', 'permissions'] as const;
+const PAGES = ['welcome', 'languages', 'level', 'permissions'] as const;
 
 export function SetupScreen() {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const { permissions, logError } = useServices();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [index, setIndex] = useState(0);
@@ -32,8 +33,9 @@ export function SetupScreen() {
 
   const [finish, isFinishing] = useAsyncAction(async () => {
     // The phone shows one prompt at a time. However each ends, Home offers a way on.
-    await Promise.allSettled([permissions.request('microphone')]);
-    await Promise.allSettled([permissions.request('camera')]);
+    for (const name of ['microphone', 'camera'] as const) {
+      await permissions.request(name).catch(error => logError(`asking for the ${name}`, error));
+    }
     await updateProfile({ setupDone: true });
   });
 
@@ -45,13 +47,14 @@ export function SetupScreen() {
       />
       <Body key={page}>
         <View style={layout.row}>
-          <Mascot size={64} />
+          <Mascot size={64} blinks />
           <Text variant="title" role="heading" style={layout.fill}>
             {t(`setup.${page}.title`)}
           </Text>
         </View>
         <Text hint>{t(`setup.${page}.text`)}</Text>
-        {page === 'language' && (
+        {page === 'welcome' && <Welcome />}
+        {page === 'languages' && (
           <LanguageChoices
             chosen={profile.language}
             onChoose={language => updateProfile({ language })}

@@ -1,7 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, View, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components/layout';
 import { Toast } from '../../components/Toast';
@@ -12,18 +12,27 @@ import { AlwaysDarkContext, useTheme } from '../../hooks/useTheme';
 import { ToastContext, type ToastKey } from '../../hooks/useToast';
 import { Crayons } from '../crayons/Crayons';
 
-const TOAST_MS = 3500;
+const TOAST_MS = 6000;
 const ABOVE_FOOTERS = 256;
 
-/** What floats above the screens, from the bottom up: sheets, a toast, and the crayons. */
+/** What floats above the screens, from the bottom up: dialogs, a toast, and the crayons. */
 export function FloatingLayer({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [toast, showToast] = useTimedValue<ToastKey>(TOAST_MS);
+  const [toast, setToast] = useTimedValue<{ key: ToastKey; undo?(): void }>(TOAST_MS);
+  const showToast = useCallback(
+    (key: ToastKey, undo?: () => void) => setToast({ key, undo }),
+    [setToast],
+  );
   const [isDarkened, darken] = useHold();
   const [isCovered, cover] = useHold();
   const layer = useMemo(() => ({ darken, cover }), [darken, cover]);
+
+  function undoAndHide() {
+    toast?.undo?.();
+    setToast(undefined);
+  }
 
   return (
     <FloatingLayerContext value={layer}>
@@ -36,17 +45,8 @@ export function FloatingLayer({ children }: { children: ReactNode }) {
             </View>
           </PortalProvider>
           {toast && (
-            <View
-              style={[
-                layout.overlay,
-                {
-                  marginHorizontal: SPACE.l,
-                  justifyContent: 'flex-end',
-                  bottom: bottom + ABOVE_FOOTERS,
-                },
-              ]}
-            >
-              <Toast text={t(`toast.${toast}`)} />
+            <View style={[styles.toast, { bottom: bottom + ABOVE_FOOTERS }]}>
+              <Toast text={t(`toast.${toast.key}`)} onUndo={toast.undo && undoAndHide} />
             </View>
           )}
           <Crayons />
@@ -65,3 +65,7 @@ function useHold() {
   }, []);
   return [holders > 0, hold] as const;
 }
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: SPACE.l, right: SPACE.l, pointerEvents: 'box-none' },
+});

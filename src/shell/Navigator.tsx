@@ -7,7 +7,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useStorage } from '../../hooks/useDbQuery';
 import { useTheme } from '../../hooks/useTheme';
 import type { Database } from '../../services/storage/Database';
-import { findUnfinishedSession } from '../../services/storage/sessions';
+import { listUnfinishedSessions } from '../../services/storage/sessions';
 import { GuidePreviewScreen } from '../guide/GuidePreviewScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { InspirationScreen } from '../inspiration/InspirationScreen';
@@ -20,6 +20,7 @@ import { DrawingScreen } from '../drawing/DrawingScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SetupScreen } from '../setup/SetupScreen';
 import type { Routes } from '../../navigation/routes';
+import { useWalletCopy } from './useWalletCopy';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -27,8 +28,9 @@ export function Navigator() {
   const { db } = useStorage();
   const { setupDone, language } = useProfile();
   const theme = useTheme();
+  useWalletCopy();
   const isMotionReduced = useReducedMotion();
-  const [initialState] = useState(() => stateAfterPurchase(db));
+  const [initialState] = useState(() => findStateAfterPurchase(db));
 
   return (
     <NavigationContainer
@@ -41,7 +43,12 @@ export function Navigator() {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26, a swipe anywhere on the screen would otherwise go back.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
       >
         {setupDone ? (
           <>
@@ -69,8 +76,8 @@ export function Navigator() {
 }
 
 /** An app that was killed in the store opens on the drawing that was waiting. */
-function stateAfterPurchase(db: Database) {
-  const session = findUnfinishedSession(db);
-  if (session?.state !== 'paused_purchase') return undefined;
+function findStateAfterPurchase(db: Database) {
+  const session = listUnfinishedSessions(db).find(({ state }) => state === 'paused_purchase');
+  if (!session) return undefined;
   return { routes: [{ name: 'Home' }, { name: 'Drawing', params: { sessionId: session.id } }] };
 }

@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Body, Footer, Screen } from '../../components/Screen';
 
-type Props = { cause?: 'screen' | 'storage'; resetErrorBoundary(): void };
+type Props = { cause: 'screen' | 'storage'; onRetry(): void };
 
-export function RecoveryScreen({ cause = 'screen', resetErrorBoundary }: Props) {
+export function RecoveryScreen({ cause, onRetry }: Props) {
   const { t } = useTranslation();
   return (
     <Screen>
@@ -15,11 +15,7 @@ export function RecoveryScreen({ cause = 'screen', resetErrorBoundary }: Props) 
         <EmptyState icon={Wrench} title={t('recovery.title')} text={t(`recovery.${cause}`)} />
       </Body>
       <Footer>
-        <Button
-          icon={RefreshCw}
-          label={t('common.tryAgain')}
-          onPress={() => resetErrorBoundary()}
-        />
+        <Button icon={RefreshCw} label={t('common.tryAgain')} onPress={onRetry} />
       </Footer>
     </Screen>
   );

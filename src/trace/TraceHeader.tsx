@@ -16,7 +16,7 @@ export function TraceHeader({ trace: { drawing, setOpenSheet } }: { trace: Trace
       <Text variant="caption" role="heading" centred numberOfLines={1} adjustsFontSizeToFit>
         {drawing.stepLabel}
       </Text>
-      <StepProgress step={drawing.index} steps={drawing.guide.steps.length} />
+      <StepProgress step={drawing.playback.stepIndex} steps={drawing.guide.steps.length} />
       <View style={layout.centred}>
         <MinutesPill isBare />
       </View>

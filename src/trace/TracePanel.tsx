@@ -8,12 +8,11 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Slider } from '../../components/Slider';
 import { SPACE } from '../../constants/theme';
-import { useTalk } from '../coach/useTalk';
+import { CueCaption } from '../session/CueCaption';
 import { NextStepButton, PreviousStepButton } from '../session/StepButtons';
 import type { Drawing } from '../session/useDrawing';
 import { CornerPanel } from './CornerPanel';
 import { LockButton } from './LockButton';
-import { TraceWords } from './TraceWords';
 import { OPACITY } from './useOverlay';
 import type { Trace } from './useTrace';
 
@@ -26,7 +25,7 @@ export function TracePanel({ trace }: { trace: Trace }) {
         <CornerPanel corners={paper.handles} paper={paper} />
       ) : (
         <>
-          <TraceWords drawing={drawing} />
+          <CueCaption isCompact drawing={drawing} />
           <OpacityRow trace={trace} />
           <View style={styles.buttons}>
             <PreviousStepButton
@@ -71,7 +70,7 @@ function OpacityRow({ trace: { overlay, isHidden, setIsHidden } }: { trace: Trac
 /** Tapped to start and tapped to stop, since holding a button shakes the phone. */
 function AskButton({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
-  const { isListening, byTapping } = useTalk(drawing.coach, drawing.questions.ask);
+  const { isListening, byTapping } = drawing.questions.talk;
   return (
     <Button
       shape="tile"

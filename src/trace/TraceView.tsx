@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CameraGate } from '../../components/CameraGate';
 import { CameraScreen } from '../../components/CameraScreen';
+import { useAutoPlay } from '../session/useCuePlayer';
 import type { Drawing } from '../session/useDrawing';
 import { HelpDialog } from './HelpDialog';
 import { Stage } from './Stage';
@@ -30,6 +31,7 @@ export function TraceView({ drawing }: { drawing: Drawing }) {
 
 function Tracing({ drawing }: { drawing: Drawing }) {
   const trace = useTrace(drawing);
+  useAutoPlay(drawing.player, trace.openSheet !== 'help');
   return (
     <CameraScreen>
       <TraceHeader trace={trace} />

@@ -8,6 +8,7 @@ import { openDatabase } from '../../../services/storage/openDatabase';
 import { updateProfile, type Profile } from '../../../services/storage/profile';
 import { cannedReplies } from '../../cannedReplies';
 import { startFakeServer } from '../../fakeServer';
+import type { Content } from '../../standIns/Disk';
 import { setBalance } from '../../standIns/setBalance';
 import { testPhone } from './testPhone';
 
@@ -17,19 +18,36 @@ type Options = {
   seconds?: number;
   phone?: Partial<PhoneState>;
   stored?(db: Database): void;
+  /** The documents folder to start from, just as it is. */
+  files?: Map<string, Content>;
 };
 
 let stopServer = () => {};
 afterEach(() => stopServer());
 
 /** Starts `<App>` on a test phone, against the canned server, by default with Setup done. */
-export async function launch({ profile, seconds = 600, phone: phoneState, stored }: Options = {}) {
+export async function launch({
+  profile,
+  seconds = 600,
+  phone: phoneState,
+  stored,
+  files,
+}: Options = {}) {
   const phone = await testPhone();
   Object.assign(phone.state, phoneState);
-  const db = await openDatabase(phone.services);
-  updateProfile(db, { setupDone: true, hasSeenTraceHelp: true, ...profile });
-  setBalance(db, seconds);
-  stored?.(db);
+  if (files) {
+    files.forEach((content, path) => phone.disk.put(path, content));
+  } else {
+    const { db } = await openDatabase(phone.services);
+    updateProfile(db, {
+      setupDone: true,
+      hasSeenTraceHelp: true,
+      hasSeenTraceGestures: true,
+      ...profile,
+    });
+    setBalance(db, seconds);
+    stored?.(db);
+  }
 
   const server = await startFakeServer(cannedReplies());
   stopServer = server.stop;
@@ -68,8 +86,11 @@ export async function launch({ profile, seconds = 600, phone: phoneState, stored
         Object.assign(phone.state, changed);
         phone.changes.notify();
       }),
-    async killAndRestart() {
+    async killAndRestart(meanwhile?: () => void) {
       screen.unmount();
+      await act(async () => {});
+      phone.services.openSqlite().close();
+      meanwhile?.();
       await start();
     },
   };

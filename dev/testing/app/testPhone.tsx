@@ -25,6 +25,7 @@ export async function testPhone() {
     speechMs: 10,
     played: [] as Uint8Array[],
     playing: 0,
+    sharedPaths: [] as string[],
     openedLinks: [] as string[],
     loggedErrors: [] as { action: string; error: unknown }[],
   };
@@ -61,6 +62,7 @@ export async function testPhone() {
     photos: {
       pickFromLibrary: async () => PHOTO,
       fromJpeg: async base64 => ({ ...PHOTO, base64 }),
+      share: async path => void state.sharedPaths.push(path),
       turnClockwise: async photo => ({ ...photo, width: photo.height, height: photo.width }),
     },
     phone: {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { Point } from '../../../common/geometry';
@@ -10,13 +10,45 @@ export const button = (name: Name, role = 'button') => screen.findByRole(role, {
 export const expectText = async (text: Name) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
-export async function tap(name: Name, role?: string) {
-  const found = await button(name, role);
-  await act(async () => fireEvent.press(found));
+const FAR_APART = 100;
+let spot = { absoluteX: 0, absoluteY: 0 };
+
+/** Nothing is laid out under Jest, so each tap is given a spot of its own. */
+function moveFinger() {
+  spot = { absoluteX: spot.absoluteX + FAR_APART, absoluteY: 0 };
 }
 
-export const hold = async (name: Name, duration = 700) =>
-  userEvent.longPress(await button(name), { duration });
+async function press(name: Name, role?: string, holdMs = 0) {
+  const found = await screen.findByRole(role ?? 'button', { name, disabled: false });
+  const send = (event: string) => act(async () => fireEvent(found, event, { nativeEvent: spot }));
+  await send('buttonPressIn');
+  if (holdMs > 0) await pause(holdMs);
+  await send('buttonPressOut');
+  await send('buttonPress');
+}
+
+export function tap(name: Name, role?: string) {
+  moveFinger();
+  return press(name, role);
+}
+
+export function hold(name: Name, ms = 700) {
+  moveFinger();
+  return press(name, 'button', ms);
+}
+
+/** Two taps on one spot with no time between. The second lands on what is there by then. */
+export async function doubleTap(first: Name, second: Name) {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  await tap(first);
+  await press(second);
+  clock.mockRestore();
+}
+
+export async function askQuestion(question: string) {
+  await tap('Type');
+  await typeAndSend('Your question', question);
+}
 
 export async function typeAndSend(label: string, text: string) {
   const field = await screen.findByLabelText(label);
@@ -25,7 +57,7 @@ export async function typeAndSend(label: string, text: string) {
 }
 
 export async function askForGuide(idea = 'a fox in the snow') {
-  await tap('Type it instead');
+  await tap('Type it');
   await typeAndSend('Your idea', idea);
 }
 

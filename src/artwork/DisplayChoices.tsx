@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/theme';
 import { DISPLAYS, type Display } from '../../services/storage/artworks';
-import { PictureFrame } from '../museum/PictureFrame';
+import { PictureFrame } from './PictureFrame';
 
 const SAMPLE = { width: 56, height: 48 };
 

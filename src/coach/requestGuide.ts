@@ -3,7 +3,7 @@ import type { Backend } from '../../services/backend';
 import type { Photo } from '../../services/photo';
 import { createGuideRecord, type GuideDraft } from '../../services/storage/guides';
 
-type GuideOptions = Pick<GuideRequest, 'prompt' | 'level' | 'language'> & {
+export type GuideOptions = Pick<GuideRequest, 'prompt' | 'level' | 'language'> & {
   photo?: Photo;
   attempt?: number;
 };
@@ -18,9 +18,10 @@ export const requestGuide =
     );
     const guide = createGuideRecord(reply, {
       source: photo ? 'photo' : 'voice',
+      lessonId: reply.lessonId,
       prompt,
       level,
       language,
     });
-    return { guide, photo, note: reply.note };
+    return { guide, photo, note: reply.note, alternative: reply.alternative };
   };

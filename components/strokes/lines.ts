@@ -1,0 +1,81 @@
+import {
+  distance,
+  interpolatePoint,
+  measureBounds,
+  measureLength,
+  type Point,
+} from '../../common/geometry';
+import type { Stroke, StrokeRole } from '../../common/guide';
+import { project, type Homography } from '../../common/paper/homography';
+import { parsePath, toPath } from '../../common/path';
+
+/**
+ * A stroke, parsed for animation. The pencil's position is one number: how far it has travelled
+ * through the whole guide, in canvas units. It draws this line from `start` to `end`.
+ */
+export type GuideLine = {
+  points: Point[];
+  start: number;
+  end: number;
+  role: StrokeRole;
+  width: number;
+  part?: string;
+};
+
+/** Lifting the pencil takes as long as drawing this many canvas units. */
+const LIFT_LENGTH = 60;
+/** Nearer to the lens than this, a point of a tilted plane would fly off to infinity. */
+const LEAST_DEPTH = 0.05;
+/** Path data that draws nothing. The native views need some. */
+export const EMPTY_PATH = 'M0 0';
+
+export function toGuideLines(strokes: readonly Stroke[]): GuideLine[] {
+  const lines: GuideLine[] = [];
+  for (const { d, width, part, role = 'line' } of strokes) {
+    const points = parsePath(d);
+    const start = (lines.at(-1)?.end ?? 0) + LIFT_LENGTH;
+    lines.push({ points, start, end: start + measureLength(points), role, width, part });
+  }
+  return lines;
+}
+
+export const measureLines = (lines: GuideLine[]) =>
+  measureBounds(lines.flatMap(line => line.points));
+
+function listDrawnPoints({ points, start, end }: GuideLine, travelled: number): Point[] {
+  'worklet';
+  if (travelled >= end) return points;
+  if (travelled <= start) return [];
+  let remaining = travelled - start;
+  for (let i = 1; i < points.length; i++) {
+    const gap = distance(points[i - 1], points[i]);
+    if (gap > remaining)
+      return [...points.slice(0, i), interpolatePoint(points[i - 1], points[i], remaining / gap)];
+    remaining -= gap;
+  }
+  return points;
+}
+
+/** Path data for as much of the lines as the pencil has drawn, with every point taken through `view`. */
+export function buildPath(lines: GuideLine[], travelled: number, view: Homography) {
+  'worklet';
+  let path = '';
+  for (const line of lines) {
+    const projected: Point[] = [];
+    for (const point of listDrawnPoints(line, travelled)) {
+      const depth = view[6] * point.x + view[7] * point.y + view[8];
+      if (depth > LEAST_DEPTH) projected.push(project(view, point));
+    }
+    path += toPath(projected);
+  }
+  return path || EMPTY_PATH;
+}
+
+/** Where the line being drawn starts, and where the pencil's tip is. Nothing once all are drawn. */
+export function locatePencil(lines: GuideLine[], travelled: number) {
+  'worklet';
+  const line = lines.find(({ end }) => travelled < end);
+  if (!line) return undefined;
+  const [start] = line.points;
+  return { start, tip: listDrawnPoints(line, travelled).at(-1) ?? start };
+}
