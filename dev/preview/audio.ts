@@ -8,6 +8,8 @@ import { controls, DEFAULTS } from './controls';
 
 const BACKEND_URL = '/backend';
 const LEVEL_EVERY_MS = 90;
+/** How long the panel's words take to say. */
+const PANEL_WORDS_MS = 1500;
 
 const realBackend = connectBackend(BACKEND_URL);
 
@@ -45,7 +47,8 @@ async function reportUntil(until: AbortSignal, report: () => void) {
 export const microphone: Microphone = {
   async record(until, onLevel) {
     if (!(await canUseRealMicrophone())) {
-      await reportUntil(until, () => onLevel(Math.random()));
+      const silentFrom = performance.now() + PANEL_WORDS_MS;
+      await reportUntil(until, () => onLevel(performance.now() < silentFrom ? Math.random() : 0));
       return new Uint8Array();
     }
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true });

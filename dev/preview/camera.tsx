@@ -12,7 +12,7 @@ import { useStorage } from '../../hooks/useDbQuery';
 import type { Camera, CameraViewProps } from '../../services/camera';
 import type { Database } from '../../services/storage/Database';
 import { readGuide } from '../../services/storage/guides';
-import { findUnfinishedSession } from '../../services/storage/sessions';
+import { listUnfinishedSessions } from '../../services/storage/sessions';
 import { controls, onControlsChange } from './controls';
 import { drawDesk, type DeskScene } from './desk';
 import { getContext, encodePhoto, shrink } from './photos';
@@ -64,7 +64,7 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
 }
 
 function openPicture(db: Database) {
-  const session = findUnfinishedSession(db);
+  const session = listUnfinishedSessions(db).at(0);
   return session ? getAllStrokes(readGuide(db, session.guideId)) : [];
 }
 
