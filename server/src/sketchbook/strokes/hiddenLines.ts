@@ -15,7 +15,10 @@ const MEETING_GAP = 1;
 /** The gap between the turns of a spiral, in pencil widths. */
 const SPIRAL_PITCH = 0.5;
 /** A scrap shorter than this is where two outlines graze, not a line worth drawing. */
-const SHORTEST_SCRAP = 11;
+export const SHORTEST_SCRAP = 11;
+
+/** `share` says how far along its shape's outline the point lies. */
+export type OutlinePoint = Point & { share: number };
 
 /** For each shape, the region that the filled shapes in front of it cover. */
 export function findOccluders(shapes: readonly Shape[]): Region[] {
@@ -29,17 +32,30 @@ export function findOccluders(shapes: readonly Shape[]): Region[] {
 }
 
 /** What the pencil draws of a shape. Construction lines are drawn through everything. */
-export function findVisibleLines(shape: Shape, isCovered: Region): Point[][] {
+export function findVisibleLines(shape: Shape, isCovered: Region): OutlinePoint[][] {
   if (shape.width === 0) return [];
-  if (shape.role === 'construction') return [shape.points];
+  const line = sampleOutline(shape.fill === 'black' ? spiralInto(shape) : shape.points);
+  if (line.length < 2) return [];
+  if (shape.role === 'construction') return [line];
 
-  const line = densify(shape.fill === 'black' ? spiralInto(shape) : shape.points, SAMPLE_GAP);
   const runs = joinAtStart(clipToRegion(line, point => !isCovered(point)));
   return runs.filter(run => run.length === line.length || measureLength(run) >= SHORTEST_SCRAP);
 }
 
+function sampleOutline(outline: Point[]): OutlinePoint[] {
+  const points = densify(outline, SAMPLE_GAP);
+  const length = measureLength(points);
+  const samples: OutlinePoint[] = [];
+  let along = 0;
+  for (const [index, point] of points.entries()) {
+    if (index > 0) along += distance(points[index - 1], point);
+    samples.push({ x: point.x, y: point.y, share: along / length });
+  }
+  return samples;
+}
+
 /** A closed outline that is cut elsewhere stays one stroke where its ends meet. */
-function joinAtStart(runs: Point[][]): Point[][] {
+function joinAtStart(runs: OutlinePoint[][]): OutlinePoint[][] {
   if (runs.length < 2) return runs;
   const [first, last] = [runs[0], runs[runs.length - 1]];
   const endsMeet = distance(first[0], last[last.length - 1]) < MEETING_GAP;

@@ -28,8 +28,8 @@ export function densify(line: readonly Point[], gap: number): Point[] {
 }
 
 /** The unbroken stretches of a line's points that lie in a region. */
-export function clipToRegion(line: readonly Point[], region: Region): Point[][] {
-  const runs: Point[][] = [[]];
+export function clipToRegion<P extends Point>(line: readonly P[], region: Region): P[][] {
+  const runs: P[][] = [[]];
   for (const point of line) {
     if (region(point)) runs[runs.length - 1].push(point);
     else if (runs[runs.length - 1].length > 0) runs.push([]);

@@ -1,0 +1,69 @@
+import type { Language } from '../../../../common/languages';
+import { isChildLevel, type Learner } from '../../../../common/levels';
+import { parsePartKey } from '../../../../common/parts';
+import type { CuePlan, LineCue } from '../../sketchbook/steps/cuePlan';
+import { loadTexts, lookUp, translate } from '../text/texts';
+
+/** Only a part that comes in twos or more has the labels beside its name. */
+type PartText = { name: string } & Partial<Record<'one' | 'other' | 'next' | 'both', string>>;
+
+const VOICES = { toddler: 'toddler', kid: 'kid', teen: 'older', adult: 'older' } as const;
+
+/** A language model may draw a part that the table does not know. */
+export function findPartText(language: Language, key = ''): PartText | undefined {
+  const parts = loadTexts(language, 'parts');
+  const { name } = parsePartKey(key);
+  return Object.hasOwn(parts, name) ? lookUp<PartText>(parts, name) : undefined;
+}
+
+/** Starts each sentence with a capital, as the tables leave that out, and skips those that are absent. */
+export const joinSentences = (language: Language, sentences: (string | undefined)[]) =>
+  sentences
+    .filter(sentence => sentence !== undefined)
+    .map(sentence => sentence.charAt(0).toLocaleUpperCase(language) + sentence.slice(1))
+    .join(' ');
+
+/** What the coach says for a cue: the part and the movement, and for older learners a check. */
+export function wordCue(cue: CuePlan, learner: Learner): string {
+  const { level, language } = learner;
+  const { checks } = loadTexts(language, 'cues');
+  const check = cue.check && !isChildLevel(level) ? lookUp(checks, cue.check) : undefined;
+  return joinSentences(language, [wordAction(cue, learner), wordRepeats(cue, language), check]);
+}
+
+function wordAction(cue: CuePlan, { level, language }: Learner) {
+  const { movements, hatches, unnamed } = loadTexts(language, 'cues');
+  const part = findPartText(language, cue.part);
+
+  switch (cue.kind) {
+    case 'line':
+      return wordLine(cue, part ?? { name: unnamed.line }, movements[cue.movement][VOICES[level]], language);
+    case 'construction': {
+      const movement = movements[cue.movement].older;
+      return part
+        ? translate(language, 'cues:frames.construction', { label: part.name, movement })
+        : translate(language, 'cues:frames.all', { label: unnamed.construction, movement });
+    }
+    case 'corners':
+      return translate(language, `cues:corners.${cue.edge}`, { label: part?.name ?? unnamed.outline });
+    case 'shade':
+      return translate(language, 'cues:frames.all', { label: part?.name ?? unnamed.shadow, movement: hatches[cue.hatch] });
+  }
+}
+
+function wordLine({ label }: LineCue, part: PartText, movement: string, language: Language) {
+  if (label === 'one' || label === 'other' || label === 'next' || label === 'both') {
+    // A part that comes in pairs has no "next", and one that comes in crowds has no "other".
+    const another = label === 'other' || label === 'next' ? (part.next ?? part.other) : undefined;
+    return translate(language, 'cues:frames.all', { label: part[label] ?? another ?? part.name, movement });
+  }
+  return translate(language, `cues:frames.${label}`, { label: part.name, movement });
+}
+
+function wordRepeats(cue: CuePlan, language: Language) {
+  if (!('repeats' in cue) || cue.repeats === 1 || cue.movement === 'cross') return undefined;
+  const saysBoth = cue.kind === 'line' && cue.label === 'both' && findPartText(language, cue.part)?.both;
+  if (saysBoth) return undefined;
+  const { many, ...counted } = loadTexts(language, 'cues').repeats;
+  return cue.repeats in counted ? lookUp(counted, String(cue.repeats)) : many;
+}

@@ -1,0 +1,48 @@
+import { distance, measureBounds, measureLength } from '../../../../common/geometry';
+import { getFamily, type Movement } from '../format/movements';
+import { groupNeighbours } from '../strokes/groupNeighbours';
+import { getMiddle } from '../strokes/lineTraits';
+import type { PencilLine } from './planLines';
+
+/** Marks no bigger than this across, in canvas units, are taught together. */
+const SMALL_MARK = 150;
+/** This many of a kind are taught together whatever their size, as petals are. */
+const MANY = 5;
+/** Two lines cross when their middles are within this share of their length. */
+const CROSSING_SHARE = 0.12;
+
+/** Gathers the lines into cues: one line each, or one mark repeated. A group's lines share a movement. */
+export function groupRepeats(lines: PencilLine[]): PencilLine[][] {
+  const whole = new Set(lines.filter((line, index) => !line.continues && !lines[index + 1]?.continues));
+  return groupNeighbours(lines, (a, b) => whole.has(a) && whole.has(b) && areAlike(a, b)).flatMap(group => {
+    if (!isOneCue(group)) return group.map(line => [line]);
+    const movement = findSharedMovement(group);
+    return [group.map(line => ({ ...line, movement }))];
+  });
+}
+
+function areAlike(a: PencilLine, b: PencilLine) {
+  const isStated = a.movement === a.stated || b.movement === b.stated;
+  const moveAlike = isStated ? a.movement === b.movement : getFamily(a.movement) === getFamily(b.movement);
+  return moveAlike && a.part === b.part && a.shape.step === b.shape.step && a.isInside === b.isInside && a.shape.label === b.shape.label;
+}
+
+function isOneCue(group: PencilLine[]) {
+  const [{ shape, isInside, movement }] = group;
+  if (shape.label) return shape.label !== 'one';
+  const isSameDetail = isInside && group.every(line => line.movement === movement);
+  return isSameDetail || movement === 'cross' || group.length >= MANY || group.every(isSmall);
+}
+
+function isSmall({ points }: PencilLine) {
+  const { width, height } = measureBounds(points);
+  return Math.max(width, height) <= SMALL_MARK;
+}
+
+function findSharedMovement([first, ...others]: PencilLine[]): Movement {
+  if (others.every(line => line.movement === first.movement)) return first.movement;
+  const family = getFamily(first.movement);
+  const crossesFirst = ({ points }: PencilLine) =>
+    distance(getMiddle(points), getMiddle(first.points)) < measureLength(points) * CROSSING_SHARE;
+  return family === 'straight' && others.some(crossesFirst) ? 'cross' : family;
+}

@@ -1,0 +1,75 @@
+import { uniq } from 'es-toolkit';
+import type { Point } from '../../../../common/geometry';
+import type { Movement } from '../format/movements';
+import type { Shape } from '../format/sketch';
+import { classifyLine } from '../strokes/classifyLine';
+import type { Stretch } from '../strokes/cutPieces';
+import type { Mark } from '../strokes/drawMarks';
+import { fitsMovement } from '../strokes/fitsMovement';
+import { LineIndex } from '../strokes/LineIndex';
+import { getEnd, isClosed, rotateRing } from '../strokes/lineTraits';
+import { splitLine } from '../strokes/splitLine';
+import { createOutlines, orderOutlines } from './orderOutlines';
+
+/** `movement` is true of the points in their order. It is the stated one wherever that fits. */
+type DirectedStretch = Stretch & { movement: Movement };
+
+/** One go of the pencil. It `continues` when it starts where the one before it stopped. */
+export type PencilLine = DirectedStretch & { shape: Shape; isInside: boolean; continues: boolean };
+
+/** The lines of the given steps, in the order and the direction that a hand draws them. */
+export function planLines(marks: Mark[], steps: string[]): PencilLine[] {
+  const outlines = createOutlines(marks.filter(({ shape }) => shape.role === 'line'));
+  const drawn = new LineIndex();
+  const lines: PencilLine[] = [];
+
+  for (const step of uniq(steps)) {
+    const ofStep = outlines.filter(({ shape }) => shape.step === step);
+    if (ofStep.length === 0) continue;
+    for (const { shape, runs, isInside } of orderOutlines(ofStep, drawn)) {
+      for (const run of runs) {
+        const stretches = startOnDrawnLine(chooseDirection(run, drawn).flatMap(chooseMovements), drawn);
+        for (const [index, stretch] of stretches.entries()) {
+          const continues = index > 0 && endsAtStartOf(stretches[index - 1], stretch);
+          lines.push({ ...stretch, shape, isInside, continues });
+          drawn.add(stretch.points);
+        }
+      }
+    }
+  }
+  return lines;
+}
+
+const endsAtStartOf = (earlier: Stretch, later: Stretch) => isClosed([getEnd(earlier.points), later.points[0]]);
+
+const reverseStretch = (stretch: Stretch): Stretch => ({ ...stretch, points: stretch.points.toReversed() });
+
+const fitsStated = ({ points, stated }: Stretch) => stated !== undefined && fitsMovement(points, stated);
+
+/** The way that makes the file's words true. Where either does, the way that starts on a drawn line. */
+function chooseDirection(run: Stretch[], drawn: LineIndex): Stretch[] {
+  if (run[0].stated === 'dot') return run;
+  const reversed = run.map(reverseStretch).reverse();
+  const gain = reversed.filter(fitsStated).length - run.filter(fitsStated).length;
+  if (gain !== 0) return gain > 0 ? reversed : run;
+  return [run, reversed].find(([first]) => drawn.touches(first.points[0])) ?? run;
+}
+
+/** Geometry takes over where the file is silent, or where a scene has made its words false. */
+function chooseMovements(stretch: Stretch): DirectedStretch[] {
+  const fitting = [stretch, reverseStretch(stretch)].find(fitsStated);
+  if (fitting?.stated) return [{ ...fitting, movement: fitting.stated }];
+  return splitLine(stretch.points).map(points => ({ ...stretch, points, movement: classifyLine(points) }));
+}
+
+/** A closed outline can start anywhere, so it starts where it meets the drawing. */
+function startOnDrawnLine(run: DirectedStretch[], drawn: LineIndex): DirectedStretch[] {
+  const [first] = run;
+  if (first.movement === 'dot' || !endsAtStartOf(run[run.length - 1], first)) return run;
+  if (run.length === 1) {
+    const meeting = first.points.findIndex(point => drawn.touches(point));
+    return meeting < 0 ? run : [{ ...first, points: rotateRing(first.points, meeting) }];
+  }
+  const meeting = run.findIndex(({ points }) => drawn.touches(points[0]));
+  return meeting < 0 ? run : [...run.slice(meeting), ...run.slice(0, meeting)];
+}
