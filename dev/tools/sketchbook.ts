@@ -1,59 +1,64 @@
+// docs/sketchbook.md lists the commands.
 import { parseArgs } from 'node:util';
+import { chunk } from 'es-toolkit';
 import * as z from 'zod';
 import { getAllStrokes } from '../../common/guide';
 import { LEVELS, type Level } from '../../common/levels';
 import { toPath } from '../../common/path';
-import { loadSubject, subjects } from '../../server/src/sketchbook/library/subjects';
-import { inRowsOf, toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
-import { findSubjectFaults, buildSubjectSteps } from './sketchbook/faults';
+import { findAnnotationFaults } from './sketchbook/annotationFaults';
+import { toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
+import { toCueTiles } from './sketchbook/cueTiles';
+import { draftFile } from './sketchbook/draft';
+import { findDrawingFaults } from './sketchbook/faults';
+import { findFiles, getTitle, isToddlerTwin, teachFile, type SketchFile } from './sketchbook/files';
+
+const SHEET_PIXELS = 1900;
+const COLUMNS = { levels: 8, cues: 10 };
+/** A sheet of finished pictures has about this many columns for each row. */
+const SHEET_ASPECT = 1.4;
+const ANCHOR_WIDTH = 5;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: {
-    level: { type: 'string', default: 'kid' },
-    untitled: { type: 'boolean', default: false },
-  },
+  options: { level: { type: 'string' }, untitled: { type: 'boolean', default: false } },
 });
-const [view, file, ...wanted] = positionals;
-const chosenLevel = z.enum(LEVELS).parse(values.level);
-const ids = wanted.length === 0 ? subjects.ids : wanted.flatMap(idsNamed);
+const command = z.enum(['sheet', 'steps', 'levels', 'cues', 'check', 'draft']).parse(positionals[0]);
+const writesImage = command !== 'check' && command !== 'draft';
+const wanted = positionals.slice(writesImage ? 2 : 1);
+const chosenLevel = z.enum(LEVELS).optional().parse(values.level);
+const files = (wanted.length > 0 ? wanted : ['subjects']).flatMap(findFiles);
+/** The level picks between a full drawing and its twin, unless the twin was asked for by name. */
+const drawings = files.filter(file => !isToddlerTwin(file) || wanted.includes(getTitle(file)));
 
-function idsNamed(name: string) {
-  const group = subjects.ids.filter(id => subjects.getGroup(id) === name);
-  return group.length > 0 ? group : [name];
+function toPictureTile(file: SketchFile, index: number): Tile {
+  const drawing = teachFile(file, chosenLevel ?? 'kid');
+  const caption = values.untitled ? String(index + 1) : getTitle(file);
+  return { strokes: getAllStrokes(drawing), fills: drawing.fills, caption };
 }
 
-const drawSubject = (level: Level, id: string) =>
-  getAllStrokes({ steps: buildSubjectSteps(level, id) });
-
-function withAnchors(level: Level, id: string): Tile {
-  const picture = drawSubject(level, id);
-  const anchors = Object.values(loadSubject(id, level).anchors);
+function toAnchorTile(file: SketchFile, level: Level): Tile {
+  const drawing = teachFile(file, level);
+  const picture = getAllStrokes(drawing);
+  const anchors = Object.values(drawing.sketch.anchors).map(ends => ({ d: toPath(ends), width: ANCHOR_WIDTH }));
   return {
-    strokes: [...picture, ...anchors.map(ends => ({ d: toPath(ends), width: 5 }))],
+    strokes: [...picture, ...anchors],
     newStrokeFrom: picture.length,
-    caption: `${id}, ${level}: ${picture.length} strokes`,
+    caption: `${getTitle(file)}, ${level}: ${picture.length} strokes`,
   };
 }
 
 const views = {
-  sheet: () =>
-    inRowsOf(
-      Math.ceil(Math.sqrt(ids.length * 1.4)),
-      ids.map((id, index) => ({
-        strokes: drawSubject(chosenLevel, id),
-        caption: values.untitled ? String(index + 1) : id,
-      })),
-    ),
-  steps: () => ids.map(id => toStepTiles(buildSubjectSteps(chosenLevel, id))),
-  levels: () =>
-    inRowsOf(
-      8,
-      ids.flatMap(id => LEVELS.map(level => withAnchors(level, id))),
-    ),
+  sheet: () => chunk(drawings.map(toPictureTile), Math.ceil(Math.sqrt(drawings.length * SHEET_ASPECT))),
+  steps: () => drawings.map(file => toStepTiles(teachFile(file, chosenLevel ?? 'kid').steps)),
+  levels: () => chunk(drawings.flatMap(file => LEVELS.map(level => toAnchorTile(file, level))), COLUMNS.levels),
+  cues: () => chunk((chosenLevel ? drawings : files).flatMap(file => toCueTiles(file, chosenLevel)), COLUMNS.cues),
 };
 
-await writeContactSheet(file, views[z.enum(['sheet', 'steps', 'levels']).parse(view)]());
-for (const id of ids) {
-  for (const fault of findSubjectFaults(id)) console.log(`${id}: ${fault}`);
+function printFaults(file: SketchFile) {
+  for (const fault of [...findDrawingFaults(file), ...findAnnotationFaults(file)]) {
+    console.log(`${getTitle(file)}: ${fault}`);
+  }
 }
+
+files.forEach(command === 'draft' ? draftFile : printFaults);
+if (writesImage) await writeContactSheet(positionals[1], views[command](), SHEET_PIXELS);

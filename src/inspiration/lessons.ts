@@ -1,5 +1,5 @@
 import catalogue from '../../assets/lessons/catalogue.json';
-import type { Stroke } from '../../common/guide';
+import type { Guide, Stroke } from '../../common/guide';
 import type { Language } from '../../common/languages';
 import type { Level } from '../../common/levels';
 import type { Bundled } from '../../services/Services';
@@ -18,11 +18,14 @@ export type Lesson = {
   guideJsonUrl: string;
 };
 
-/** As `npm run lessons` writes it: the finished picture once, and where each step starts in it. */
-type LessonFile = {
+/** As `npm run lessons` writes it: the finished picture once, and where each step and cue starts in it. */
+type DrawingFile = Pick<Guide, 'fills' | 'parts'> & {
   strokes: Stroke[];
-  steps: { newStrokeFrom: number; instruction: InEachLanguage }[];
+  steps: { newStrokeFrom: number; strokeCounts: number[] }[];
 };
+
+/** One language's sentences. Each step of a lesson lists the places of its instruction and its cues. */
+type WordsFile = { sentences: string[]; lessons: Record<string, number[][]> };
 
 export const LESSONS = catalogue as Lesson[];
 
@@ -30,14 +33,20 @@ export const listLessons = (level: Level) =>
   LESSONS.filter(lesson => lesson.level === level).sort((a, b) => a.order - b.order);
 
 export function loadLessonGuide(lesson: Lesson, language: Language, bundled: Bundled) {
-  const file = bundled.lessonGuide(lesson.guideJsonUrl) as LessonFile;
-  const steps = file.steps.map(({ newStrokeFrom, instruction }, index) => ({
-    instruction: instruction[language],
-    strokes: file.strokes.slice(0, file.steps[index + 1]?.newStrokeFrom),
-    newStrokeFrom,
-  }));
+  const { strokes, steps, fills, parts } = bundled.lessonGuide(lesson.guideJsonUrl) as DrawingFile;
+  const words = bundled.lessonGuide(`words.${language}.json`) as WordsFile;
+
+  const wordedSteps = steps.map(({ newStrokeFrom, strokeCounts }, index) => {
+    const [instruction, ...cueTexts] = words.lessons[lesson.id][index].map(place => words.sentences[place]);
+    return {
+      instruction,
+      strokes: strokes.slice(0, steps[index + 1]?.newStrokeFrom),
+      newStrokeFrom,
+      cues: cueTexts.map((text, cue) => ({ text, strokeCount: strokeCounts[cue] })),
+    };
+  });
   return createGuideRecord(
-    { title: lesson.title[language], steps },
+    { title: lesson.title[language], steps: wordedSteps, fills, parts },
     { source: 'lesson', lessonId: lesson.id, level: lesson.level, language },
   );
 }

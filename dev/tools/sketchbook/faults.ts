@@ -1,49 +1,58 @@
-import { CANVAS, getAllStrokes } from '../../../common/guide';
+import { compact, sumBy, uniq } from 'es-toolkit';
+import { CANVAS } from '../../../common/guide';
 import { LEVELS, type Level } from '../../../common/levels';
 import {
   findOccluders,
   findVisibleLines,
 } from '../../../server/src/sketchbook/strokes/hiddenLines';
+import { drawMarks } from '../../../server/src/sketchbook/strokes/drawMarks';
 import { measureExtent, type Sketch } from '../../../server/src/sketchbook/format/sketch';
-import { buildSteps } from '../../../server/src/sketchbook/steps/buildSteps';
 import { isValidGuide } from '../../../server/src/sketchbook/steps/validGuide';
 import { loadSubject } from '../../../server/src/sketchbook/library/subjects';
-import { loadTexts, translateStep } from '../../../server/src/language/text/texts';
+import { buildDrawing } from '../../../server/src/language/teaching/buildDrawing';
+import { loadTexts } from '../../../server/src/language/text/texts';
+import { getSentences, isToddlerTwin, openFile, teachFile, type SketchFile } from './files';
 
-const MOST_TODDLER_STROKES = 14;
+/** Counted before any line is cut into pieces. */
+const MOST_TODDLER_LINES = 14;
+const STEP_COUNT = { least: 4, most: 6 };
+/** In canvas units. */
 const LEAST_MARGIN = 35;
 
 export const buildSubjectSteps = (level: Level, id: string) =>
-  buildSteps(loadSubject(id, level), {
-    level,
-    getSentence: key => translateStep('en', key),
-  });
+  buildDrawing(loadSubject(id, level), { level, language: 'en' }).steps;
 
-/** What is wrong with a subject's files, in words. Empty when nothing is. */
-export function findSubjectFaults(id: string): string[] {
-  const [full, simple] = [loadSubject(id, 'adult'), loadSubject(id, 'toddler')];
-  const toddlerStrokes = getAllStrokes({ steps: buildSubjectSteps('toddler', id) }).length;
-  const faults = [
-    ...[full, simple].flatMap(sketch => [
-      ...findSketchFaults(sketch),
-      !hasMargin(sketch) && `comes within ${LEAST_MARGIN} of the canvas's edge`,
-    ]),
+export const countToddlerLines = (sketch: Sketch) => sumBy(drawMarks(sketch, 'toddler').marks, mark => mark.lines.length);
+
+/** What is wrong with a file's shapes and steps, in words. Empty when nothing is. */
+export function findDrawingFaults(file: SketchFile): string[] {
+  const subjectFaults = file.folder === 'subjects' ? findSubjectFaults(file) : [];
+  return uniq(compact([...findSketchFaults(openFile(file), getSentences(file)), ...subjectFaults]));
+}
+
+function findSubjectFaults(file: SketchFile) {
+  const sketch = openFile(file);
+  const marginFault = !hasMargin(sketch) && `comes within ${LEAST_MARGIN} of the canvas's edge`;
+  if (isToddlerTwin(file)) return [marginFault];
+
+  const { steps, shapes } = sketch;
+  const toddlerLines = countToddlerLines(openFile(file, 'toddler'));
+  return [
+    marginFault,
     ...LEVELS.map(
       level =>
-        !isValidGuide({ title: id, steps: buildSubjectSteps(level, id) }, level) &&
+        !isValidGuide({ title: file.name, ...teachFile(file, level) }, level) &&
         `is no valid ${level} guide: too few strokes, or one off the canvas`,
     ),
-    (full.steps.length < 4 || full.steps.length > 6) && 'needs four to six steps',
-    !full.shapes.some(shape => shape.role === 'construction') && 'has no construction shapes',
-    !full.shapes.some(shape => shape.shade && shape.shade !== 'cast') && 'has no shape to shade',
-    toddlerStrokes > MOST_TODDLER_STROKES && `gives a toddler ${toddlerStrokes} strokes`,
+    (steps.length < STEP_COUNT.least || steps.length > STEP_COUNT.most) && 'needs four to six steps',
+    !shapes.some(shape => shape.role === 'construction') && 'has no construction shapes',
+    !shapes.some(shape => shape.shade && shape.shade !== 'cast') && 'has no shape to shade',
+    toddlerLines > MOST_TODDLER_LINES && `gives a toddler ${toddlerLines} lines`,
   ];
-  return [...new Set(faults.filter(fault => fault !== false))];
 }
 
 /** What is wrong with any sketch: a subject, a setting or a thing to wear. */
-export function findSketchFaults({ shapes, steps }: Sketch): string[] {
-  const sentences = loadTexts('en', 'steps');
+export function findSketchFaults({ shapes, steps }: Sketch, sentences: Record<string, string> = loadTexts('en', 'steps')): string[] {
   const parts = loadTexts('en', 'parts');
   const covers = findOccluders(shapes);
   const shapeFaults = shapes.flatMap((shape, depth) => {

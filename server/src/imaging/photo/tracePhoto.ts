@@ -1,7 +1,7 @@
 import type { Step } from '../../../../common/guide';
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Level } from '../../../../common/levels';
-import { buildSteps } from '../../sketchbook/steps/buildSteps';
+import { buildDrawing } from '../../language/teaching/buildDrawing';
 import type { RgbImage } from '../raster/readImage';
 import { loadTexts, lookUp } from '../../language/text/texts';
 import type { CutOut } from './cutOut';
@@ -34,11 +34,13 @@ export async function tracePhoto(
     ...loadTexts(language, 'steps'),
     ...loadTexts(language, 'photo'),
   };
-  return buildSteps(sketchOf(tracing, level), {
+  const { steps } = buildDrawing(sketchOf(tracing, level), {
     level,
+    language,
     getSentence: key => lookUp(sentences, key),
     getTone: isShaded ? shadowsIn(tracing.lightness, tracing.mask) : undefined,
   });
+  return steps;
 }
 
 function tracingOf(image: RgbImage, cut: Plane, detail: Detail): Tracing | undefined {

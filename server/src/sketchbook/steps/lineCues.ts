@@ -50,7 +50,7 @@ function chooseLabel(group: PencilLine[], ofPart: PencilLine[], statedCount?: nu
 }
 
 /** The first line of each thing in a part: of each ear, or of each leg on a body's outline. */
-function listOpeningLines(ofPart: PencilLine[]) {
+export function listOpeningLines(ofPart: PencilLine[]) {
   const outer = ofPart.filter(line => !line.isInside);
   return outer.filter((line, index) => {
     const earlier = outer.slice(0, index).filter(({ shape }) => shape === line.shape);

@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit';
-import type { Point } from '../../../../common/geometry';
 import type { Movement } from '../format/movements';
 import type { Shape } from '../format/sketch';
 import { classifyLine } from '../strokes/classifyLine';

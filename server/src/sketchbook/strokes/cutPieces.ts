@@ -1,5 +1,5 @@
 import { minBy, range } from 'es-toolkit';
-import { measureLength, type Point } from '../../../../common/geometry';
+import { measureLength } from '../../../../common/geometry';
 import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import type { Movement } from '../format/movements';
 import type { Piece, Shape } from '../format/sketch';
@@ -7,7 +7,7 @@ import { SHORTEST_SCRAP, type OutlinePoint } from './hiddenLines';
 import { getMiddle, isClosed, rotateRing } from './lineTraits';
 
 /** A visible stretch of a shape, with what its file says of it. */
-export type Stretch = { points: Point[]; part?: string; stated?: Movement };
+export type Stretch = { points: OutlinePoint[]; part?: string; stated?: Movement };
 
 /** Cuts one visible line of a shape where the file starts its pieces. */
 export function cutPieces(shape: Shape, visible: OutlinePoint[]): Stretch[] {

@@ -20,17 +20,16 @@ const SHORT_PIECE_COST = 0.8;
 const FAMILY_COST: Partial<Record<Movement, number>> = { follow: 5, outline: 5, bend: 0.5, wave: 0.6, swerve: 0.3, box: 0.3, point: 0.2 };
 
 type Stop = { index: number; cost: number };
-type Split = { pieces: Point[][]; cost: number };
 
 export const isVague = (movement: Movement) => movement === 'follow' || movement === 'outline';
 
 /** Cuts a line that has no simple form into the fewest pieces that do, at corners where it can. */
-export function splitLine(points: Point[]): Point[][] {
+export function splitLine<P extends Point>(points: P[]): P[][] {
   if (measureLength(points) < LONGEST_UNSPLIT || !isVague(classifyLine(points))) return [points];
   const line = isClosed(points) ? startAtBestStop(points) : points;
   const stops = listStops(line);
 
-  const cheapestTo: Split[] = [{ pieces: [], cost: 0 }];
+  const cheapestTo: { pieces: P[][]; cost: number }[] = [{ pieces: [], cost: 0 }];
   for (const end of range(1, stops.length)) {
     const splits = range(Math.max(0, end - MOST_STOPS_IN_PIECE), end).map(start => {
       const piece = line.slice(stops[start].index, stops[end].index + 1);
@@ -48,7 +47,7 @@ function estimateCost(piece: Point[]) {
 }
 
 /** A hand starts a closed outline at its highest corner, or else at its top. */
-function startAtBestStop(ring: Point[]) {
+function startAtBestStop<P extends Point>(ring: P[]) {
   const corners = measureTraits(ring).corners.map(corner => corner.index);
   const candidates = corners.length > 0 ? corners : range(ring.length);
   return rotateRing(ring, minBy(candidates, index => ring[index].y) ?? 0);
