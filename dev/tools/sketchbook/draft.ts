@@ -4,7 +4,7 @@ import { findPartText } from '../../../server/src/language/teaching/wordCue';
 import { parseFacts, type PartShape } from '../../../server/src/sketchbook/format/facts';
 import { getFamily, type Movement } from '../../../server/src/sketchbook/format/movements';
 import { groupRepeats } from '../../../server/src/sketchbook/steps/groupRepeats';
-import { listOpeningLines } from '../../../server/src/sketchbook/steps/lineCues';
+import { drawsOneEach, listOpeningLines } from '../../../server/src/sketchbook/steps/lineCues';
 import type { PencilLine } from '../../../server/src/sketchbook/steps/planLines';
 import { isClosed } from '../../../server/src/sketchbook/strokes/lineTraits';
 import { planEveryLine, type SketchFile } from './files';
@@ -25,7 +25,35 @@ const BETTER_FOR_PART: Record<string, Partial<Record<Movement, Movement>> | unde
 };
 
 const SHAPE_DRAWN_BY: Partial<Record<Movement, PartShape>> = {
-  dot: 'dot', circle: 'circle', oval: 'oval', nearlyRound: 'oval', bean: 'bean', sausage: 'sausage', loop: 'sausage', dome: 'halfCircle', bowl: 'halfCircle', arc: 'halfCircle', drop: 'teardrop', leaf: 'leaf', crescent: 'crescent', heart: 'heart', triangle: 'triangle', point: 'triangle', square: 'square', fourSides: 'rectangle', box: 'rectangle', diamond: 'diamond', star: 'star', cloud: 'cloud', straight: 'line', curve: 'curve', swerve: 'curve', twoDips: 'curve', wave: 'wave', zigzag: 'zigzag', spiral: 'spiral',
+  dot: 'dot',
+  circle: 'circle',
+  oval: 'oval',
+  nearlyRound: 'oval',
+  bean: 'bean',
+  sausage: 'sausage',
+  loop: 'sausage',
+  dome: 'halfCircle',
+  bowl: 'halfCircle',
+  arc: 'halfCircle',
+  drop: 'teardrop',
+  leaf: 'leaf',
+  crescent: 'crescent',
+  heart: 'heart',
+  triangle: 'triangle',
+  point: 'triangle',
+  square: 'square',
+  fourSides: 'rectangle',
+  box: 'rectangle',
+  diamond: 'diamond',
+  star: 'star',
+  cloud: 'cloud',
+  straight: 'line',
+  curve: 'curve',
+  swerve: 'curve',
+  twoDips: 'curve',
+  wave: 'wave',
+  zigzag: 'zigzag',
+  spiral: 'spiral',
 };
 
 /** Writes the movements and facts that a file lacks, guessed from its geometry for a person to correct. */
@@ -40,7 +68,9 @@ export function draftFile({ path, folder }: SketchFile) {
 
   const given = root.attributes['data-facts'];
   const stated = parseFacts(given).map(part => part.name);
-  const unstated = uniq(compact(lines.map(line => line.part))).filter(part => !stated.includes(part));
+  const unstated = uniq(compact(lines.map(line => line.part))).filter(
+    part => !stated.includes(part),
+  );
   const drafts = unstated.map(part => {
     const own = lines.filter(line => line.part === part);
     // A scene leaves out whatever of its setting has no room.
@@ -73,7 +103,9 @@ export function formatMoves(lines: PencilLine[]) {
 
 /** A line's points in the direction of the file's path, which may not be the pencil's. */
 function followOutline({ points }: PencilLine) {
-  const advances = points.slice(1).filter((point, previous) => point.share > points[previous].share);
+  const advances = points
+    .slice(1)
+    .filter((point, previous) => point.share > points[previous].share);
   return advances.length * 2 >= points.length ? points : points.toReversed();
 }
 
@@ -81,4 +113,20 @@ function followsAnother(line: PencilLine, lines: PencilLine[]) {
   const [start] = followOutline(line);
   const others = lines.filter(other => other !== line && other.shape === line.shape);
   return others.some(other => isClosed([start, ...followOutline(other)]));
+}
+
+function guessCount(part: string, lines: PencilLine[]) {
+  const openers = listOpeningLines(lines);
+  if (!findPartText('en', part)?.one)
+    return openers.length === 1 && !part.endsWith('s') ? 1 : undefined;
+  const variesByLevel = uniq(openers.map(line => line.shape.level)).length > 1;
+  const isCountable = drawsOneEach(openers) && !variesByLevel && openers.length <= MOST_COUNTED;
+  return isCountable ? openers.length : undefined;
+}
+
+function guessShape(lines: PencilLine[]) {
+  const main = maxBy(listOpeningLines(lines), line => measureLength(line.shape.points));
+  const isWhole = lines.filter(line => line.shape === main?.shape).length === 1;
+  if (!main || !isWhole) return undefined;
+  return SHAPE_DRAWN_BY[main.movement] ?? SHAPE_DRAWN_BY[getFamily(main.movement)];
 }

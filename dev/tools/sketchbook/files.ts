@@ -6,7 +6,10 @@ import { getLessonText } from '../../../server/src/language/teaching/lessonGuide
 import { loadTexts } from '../../../server/src/language/text/texts';
 import type { Sketch } from '../../../server/src/sketchbook/format/sketch';
 import { loadLesson, planLessonStages } from '../../../server/src/sketchbook/library/lessons';
-import { openSketchFolder, SKETCHBOOK_PATH } from '../../../server/src/sketchbook/library/sketchFolder';
+import {
+  openSketchFolder,
+  SKETCHBOOK_PATH,
+} from '../../../server/src/sketchbook/library/sketchFolder';
 import { loadSubject } from '../../../server/src/sketchbook/library/subjects';
 import { planLines } from '../../../server/src/sketchbook/steps/planLines';
 import { planStages } from '../../../server/src/sketchbook/steps/planStages';
@@ -17,26 +20,34 @@ export type SketchFile = { folder: string; group: string; name: string; path: st
 
 const openFolder = memoize(openSketchFolder);
 
-export const SKETCH_FILES: SketchFile[] = readdirSync(SKETCHBOOK_PATH).flatMap(folder => {
+const folders = readdirSync(SKETCHBOOK_PATH, { withFileTypes: true }).filter(entry =>
+  entry.isDirectory(),
+);
+
+export const SKETCH_FILES: SketchFile[] = folders.flatMap(({ name: folder }) => {
   const { files, getGroup, getPath } = openFolder(folder);
   return files.map(name => ({ folder, group: getGroup(name), name, path: getPath(name) }));
 });
 
-export const getTitle = ({ folder, name }: SketchFile) => (folder === 'subjects' ? name : `${folder}/${name}`);
+export const getTitle = ({ folder, name }: SketchFile) =>
+  folder === 'subjects' ? name : `${folder}/${name}`;
 
 export const isToddlerTwin = ({ name }: SketchFile) => name.endsWith('.toddler');
 
 /** The files meant by `fox`, `wild`, `cat.run`, `settings`, `settings/snow` or `lessons/kid`. */
 export function findFiles(wanted: string): SketchFile[] {
   const found = SKETCH_FILES.filter(file => {
-    const titles = [file.name, file.name.replace('.toddler', ''), file.group].map(name => getTitle({ ...file, name }));
+    const titles = [file.name, file.name.replace('.toddler', ''), file.group].map(name =>
+      getTitle({ ...file, name }),
+    );
     return wanted === file.folder || titles.includes(wanted);
   });
   if (found.length === 0) throw new Error(`The sketchbook has nothing called ${wanted}`);
   return found;
 }
 
-export const openFile = ({ folder, name }: SketchFile, level?: Level) => openFolder(folder).open(name, level);
+export const openFile = ({ folder, name }: SketchFile, level?: Level) =>
+  openFolder(folder).open(name, level);
 
 /** A lesson and a Toddler twin have one level. Any other file can be shown at every level. */
 export function getOwnLevel(file: SketchFile): Level | undefined {
@@ -53,13 +64,17 @@ const revealEveryLine = (sketch: Sketch): Sketch => ({
 });
 
 /** The lines of all levels together. */
-export const planEveryLine = (sketch: Sketch) => planLines(drawMarks(revealEveryLine(sketch), 'kid').marks, sketch.steps);
+export function planEveryLine(sketch: Sketch) {
+  const shapes = sketch.shapes.map(shape => ({ ...shape, shade: undefined }));
+  return planLines(drawMarks({ ...sketch, shapes }, 'adult').marks, sketch.steps);
+}
 
 /** A file taught by itself, in English. With no level, it has every line, in a Kid's words. */
 export function teachFile(file: SketchFile, wantedLevel?: Level) {
   const level = getOwnLevel(file) ?? wantedLevel ?? 'kid';
   const [id, variant] = file.name.replace('.toddler', '').split('.');
-  const loaded = file.folder === 'subjects' ? loadSubject(id, level, variant) : openFile(file, level);
+  const loaded =
+    file.folder === 'subjects' ? loadSubject(id, level, variant) : openFile(file, level);
   const sketch = wantedLevel ? loaded : revealEveryLine(loaded);
   const stages = file.folder === 'lessons' ? planLessonStages(id) : planStages(sketch, level);
   const getSentence = (step: string) => getSentences(file)[step] ?? step;

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { MOVEMENTS } from '../format/movements';
 import { toStroke } from '../strokes/drawMarks';
 import { findCheck } from './checks';
 import type { Label, LineCue } from './cuePlan';
@@ -38,15 +39,25 @@ function chooseLabel(group: PencilLine[], ofPart: PencilLine[], statedCount?: nu
   if (place < 0 && first.continues) return 'onward';
   if (first.isInside) return 'inside';
 
-  // With more shapes than things, as when each leg is two lines, a shape is not "one leg".
   const count = statedCount ?? openers.length;
-  const isCountable = first.shape.label === 'one' || (first.shape.label !== 'all' && openers.length > 1 && openers.length <= count);
+  const { label } = first.shape;
+  const isCountable = label ? label === 'one' : drawsOneEach(openers, statedCount);
   if (isCountable && group.every(line => openers.includes(line))) {
     if (group.length === 2 && count === 2) return 'both';
     if (group.length === 1 && place === 0) return 'one';
     if (group.length === 1) return count === 2 ? 'other' : 'next';
   }
   return place === 0 ? 'all' : 'more';
+}
+
+/** Whether each opening line starts one of several things. It does not when a leg is two lines, or one zigzag is all the teeth. */
+export function drawsOneEach(openers: PencilLine[], statedCount?: number) {
+  if (openers.length < 2) return false;
+  if (statedCount) return openers.length === statedCount;
+  const [{ shape }] = openers;
+  return openers.every(
+    line => line.shape.fill === shape.fill && MOVEMENTS[line.movement].path !== 'winding',
+  );
 }
 
 /** The first line of each thing in a part: of each ear, or of each leg on a body's outline. */

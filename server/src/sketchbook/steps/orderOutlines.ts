@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { measureLength } from '../../../../common/geometry';
 import { cutPieces, type Stretch } from '../strokes/cutPieces';
 import type { Mark } from '../strokes/drawMarks';
@@ -12,62 +12,66 @@ const MAIN_SHAPE_SHARE = 0.75;
 const INSIDE_PROBES = [0.25, 0.5, 0.75];
 
 /** A shape's visible lines, each cut into its stretches. `isInside` marks a detail on its part. */
-export type Outline = Mark & { runs: Stretch[][]; isInside: boolean };
+export type Outline = Mark & { runs: Stretch[][]; ink: LineIndex; isInside: boolean };
 
 export function createOutlines(marks: Mark[]): Outline[] {
-  const cut = marks.map(mark => ({ ...mark, runs: mark.lines.map(line => cutPieces(mark.shape, line)) }));
+  const cut = marks.map(mark => ({
+    ...mark,
+    runs: mark.lines.map(line => cutPieces(mark.shape, line)),
+  }));
   const areas = cut.flatMap(({ shape, runs }) => {
     const ofOtherParts = runs.flat().filter(stretch => stretch.part !== shape.part);
-    return [shape, ...ofOtherParts].map(({ part = '', points }) => ({ shape, part, contains: createRegion(points) }));
+    return [shape, ...ofOtherParts].map(({ part = '', points }) => ({
+      shape,
+      part,
+      contains: createRegion(points),
+    }));
   });
   const areasByPart = groupBy(areas, area => area.part);
 
   function liesInsideItsPart({ shape, lines: [line] }: Mark) {
     const probes = INSIDE_PROBES.map(share => line[Math.floor(line.length * share)]);
-    return areasByPart[shape.part ?? ''].some(area => area.shape !== shape && probes.every(area.contains));
+    return areasByPart[shape.part ?? ''].some(
+      area => area.shape !== shape && probes.every(area.contains),
+    );
   }
   return cut.map(mark => {
     const { label } = mark.shape;
-    return { ...mark, isInside: label ? label === 'inside' : liesInsideItsPart(mark) };
+    return {
+      ...mark,
+      ink: new LineIndex(mark.lines),
+      isInside: label ? label === 'inside' : liesInsideItsPart(mark),
+    };
   });
 }
 
-/**
- * The order in which a hand draws one step: the main part first, each part before the details on
- * it, and no line before the one that it ends on.
- */
-export function orderOutlines(outlines: Outline[], drawn: LineIndex): Outline[] {
-  const lengths = outlines.map(({ lines, shape }) => Math.min(measureLength(shape.points), sumBy(lines, measureLength)));
-  const longest = Math.max(...lengths);
-  const main = outlines[lengths.findIndex(length => length >= longest * MAIN_SHAPE_SHARE)];
-  const parts = uniq([main, ...outlines].map(({ shape }) => shape.part));
-  const preferred = sortBy(outlines, [
-    ({ shape }) => parts.indexOf(shape.part),
+/** One step's outlines with the main part first, and each part before the details on it. */
+export function sortOutlines(outlines: Outline[]): Outline[] {
+  const sizes = outlines.map(({ shape }) =>
+    shape.fill === 'white' ? measureLength(shape.points) : 0,
+  );
+  const main = outlines[sizes.findIndex(size => size >= Math.max(...sizes) * MAIN_SHAPE_SHARE)];
+  const parts = uniq(outlines.map(({ shape }) => shape.part));
+  return sortBy(outlines, [
+    ({ shape }) => shape.turn ?? 0,
+    ({ shape }) => (shape.part === main.shape.part ? -1 : parts.indexOf(shape.part)),
     ({ isInside }) => Number(isInside),
     outline => Number(outline !== main),
   ]);
-  return sortBy(putSupportsFirst(preferred, drawn), [({ shape }) => shape.turn ?? 0]);
 }
 
-function putSupportsFirst(outlines: Outline[], drawn: LineIndex): Outline[] {
-  let waiting = outlines.map(outline => {
-    const ends = outline.lines.flatMap(line => (isClosed(line) ? [] : [line[0], getEnd(line)]));
-    return { outline, ink: new LineIndex(outline.lines), looseEnds: ends.filter(end => !drawn.touches(end)) };
-  });
-  type Entry = (typeof waiting)[number];
+/** The first of the sorted outlines, unless it would hang in the air until a later one is drawn. */
+export function pickNextOutline(waiting: Outline[], drawn: LineIndex): Outline {
+  const inTurn = waiting.filter(({ shape }) => (shape.turn ?? 0) === (waiting[0].shape.turn ?? 0));
 
-  function restsOn({ outline, looseEnds }: Entry, other: Entry) {
-    if (outline === other.outline || other.outline.isInside) return false;
-    const isDetailOfOther = outline.isInside && outline.shape.part === other.outline.shape.part;
-    return isDetailOfOther || looseEnds.some(end => other.ink.touches(end));
+  function mustWait({ shape, lines, isInside }: Outline) {
+    const supports = inTurn.filter(other => other.shape !== shape && !other.isInside);
+    if (isInside) return supports.some(other => other.shape.part === shape.part);
+    const ends = lines.flatMap(line => (isClosed(line) ? [] : [line[0], getEnd(line)]));
+    if (ends.some(end => drawn.touches(end))) return false;
+    return supports.some(
+      other => other.shape.fill === 'white' && ends.some(end => other.ink.touches(end)),
+    );
   }
-  const mustWait = (entry: Entry) => waiting.some(other => restsOn(entry, other) && !restsOn(other, entry));
-
-  const ordered: Outline[] = [];
-  while (waiting.length > 0) {
-    const next = waiting.find(entry => !mustWait(entry)) ?? waiting[0];
-    ordered.push(next.outline);
-    waiting = waiting.filter(entry => entry !== next);
-  }
-  return ordered;
+  return inTurn.find(outline => !mustWait(outline)) ?? waiting[0];
 }

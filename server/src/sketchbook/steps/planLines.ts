@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 import type { Movement } from '../format/movements';
 import type { Shape } from '../format/sketch';
 import { classifyLine } from '../strokes/classifyLine';
@@ -8,7 +8,7 @@ import { fitsMovement } from '../strokes/fitsMovement';
 import { LineIndex } from '../strokes/LineIndex';
 import { getEnd, isClosed, rotateRing } from '../strokes/lineTraits';
 import { splitLine } from '../strokes/splitLine';
-import { createOutlines, orderOutlines } from './orderOutlines';
+import { createOutlines, pickNextOutline, sortOutlines, type Outline } from './orderOutlines';
 
 /** `movement` is true of the points in their order. It is the stated one wherever that fits. */
 type DirectedStretch = Stretch & { movement: Movement };
@@ -23,27 +23,36 @@ export function planLines(marks: Mark[], steps: string[]): PencilLine[] {
   const lines: PencilLine[] = [];
 
   for (const step of uniq(steps)) {
-    const ofStep = outlines.filter(({ shape }) => shape.step === step);
-    if (ofStep.length === 0) continue;
-    for (const { shape, runs, isInside } of orderOutlines(ofStep, drawn)) {
-      for (const run of runs) {
-        const stretches = startOnDrawnLine(chooseDirection(run, drawn).flatMap(chooseMovements), drawn);
-        for (const [index, stretch] of stretches.entries()) {
-          const continues = index > 0 && endsAtStartOf(stretches[index - 1], stretch);
-          lines.push({ ...stretch, shape, isInside, continues });
-          drawn.add(stretch.points);
-        }
-      }
+    let waiting = sortOutlines(outlines.filter(({ shape }) => shape.step === step));
+    while (waiting.length > 0) {
+      const outline = pickNextOutline(waiting, drawn);
+      const traced = outline.runs.flatMap(run => traceRun(run, outline, drawn));
+      for (const line of traced) drawn.add(line.points);
+      lines.push(...traced);
+      waiting = without(waiting, outline);
     }
   }
   return lines;
 }
 
-const endsAtStartOf = (earlier: Stretch, later: Stretch) => isClosed([getEnd(earlier.points), later.points[0]]);
+function traceRun(run: Stretch[], { shape, isInside }: Outline, drawn: LineIndex): PencilLine[] {
+  const stretches = startOnDrawnLine(chooseDirection(run, drawn).flatMap(chooseMovements), drawn);
+  return stretches.map((stretch, index) => {
+    const continues = index > 0 && endsAtStartOf(stretches[index - 1], stretch);
+    return { ...stretch, shape, isInside, continues };
+  });
+}
 
-const reverseStretch = (stretch: Stretch): Stretch => ({ ...stretch, points: stretch.points.toReversed() });
+const endsAtStartOf = (earlier: Stretch, later: Stretch) =>
+  isClosed([getEnd(earlier.points), later.points[0]]);
 
-const fitsStated = ({ points, stated }: Stretch) => stated !== undefined && fitsMovement(points, stated);
+const reverseStretch = (stretch: Stretch): Stretch => ({
+  ...stretch,
+  points: stretch.points.toReversed(),
+});
+
+const fitsStated = ({ points, stated }: Stretch) =>
+  stated !== undefined && fitsMovement(points, stated);
 
 /** The way that makes the file's words true. Where either does, the way that starts on a drawn line. */
 function chooseDirection(run: Stretch[], drawn: LineIndex): Stretch[] {
@@ -58,7 +67,11 @@ function chooseDirection(run: Stretch[], drawn: LineIndex): Stretch[] {
 function chooseMovements(stretch: Stretch): DirectedStretch[] {
   const fitting = [stretch, reverseStretch(stretch)].find(fitsStated);
   if (fitting?.stated) return [{ ...fitting, movement: fitting.stated }];
-  return splitLine(stretch.points).map(points => ({ ...stretch, points, movement: classifyLine(points) }));
+  return splitLine(stretch.points).map(points => ({
+    ...stretch,
+    points,
+    movement: classifyLine(points),
+  }));
 }
 
 /** A closed outline can start anywhere, so it starts where it meets the drawing. */

@@ -1,8 +1,22 @@
 import { polygonArea } from 'd3-polygon';
 import { maxBy, meanBy, sumBy } from 'es-toolkit';
-import { distance, getCentre, measureBounds, type Box, type Point } from '../../../../common/geometry';
+import {
+  distance,
+  getCentre,
+  measureBounds,
+  type Box,
+  type Point,
+} from '../../../../common/geometry';
 import type { Movement } from '../format/movements';
-import { findCentroid, findTurns, measureTraits, rotateRing, startsAtCorner, sumDegrees, sumTurning } from './lineTraits';
+import {
+  findCentroid,
+  findTurns,
+  measureTraits,
+  rotateRing,
+  startsAtCorner,
+  sumDegrees,
+  sumTurning,
+} from './lineTraits';
 
 // These were chosen by eye on the cue sheets of the sketchbook's subjects.
 
@@ -18,6 +32,8 @@ const TURNING = { dent: 40, deepDents: 110, sides: 200 };
 const ROUNDED_CORNER_SHARE = 0.025;
 /** A corner within this share of the shape's size from a line is on that line. */
 const NEAR_SHARE = 0.22;
+/** A star's longest side over its shortest. */
+const MOST_UNEVENNESS = 3;
 const MOST_CORNERS = 8;
 
 type Ring = ReturnType<typeof measureRing>;
@@ -32,9 +48,11 @@ function measureRing(points: Point[]) {
   const centre = findCentroid(points);
   const farthest = maxBy(points, point => distance(point, centre)) ?? points[0];
   const line = rotateRing(points, points.indexOf(farthest));
-  const { corners, curves, bends, length } = measureTraits(line);
+  const { corners, curves, bends, length, sides } = measureTraits(line);
   const wayRound = sumDegrees([...corners, ...curves]);
-  const tips = corners.filter(corner => corner.degrees * wayRound > 0).map(({ index }) => line[index]);
+  const tips = corners
+    .filter(corner => corner.degrees * wayRound > 0)
+    .map(({ index }) => line[index]);
   const levelled = levelLongAxis(line, centre);
   const { width, height } = measureBounds(levelled);
   return {
@@ -46,6 +64,7 @@ function measureRing(points: Point[]) {
     tips: startsAtCorner(line) ? [line[0], ...tips] : tips,
     notches: corners.filter(corner => corner.degrees * wayRound < 0),
     dents: bends.filter(bend => sumDegrees(bend) * wayRound < 0),
+    isRegular: Math.max(...sides) < Math.min(...sides) * MOST_UNEVENNESS,
     curving: sumTurning(curves),
   };
 }
@@ -85,7 +104,7 @@ function classifyRectangle({ line, box, dents }: Ring): Movement | undefined {
 
 function classifyByCorners(ring: Ring): Movement | undefined {
   const { tips, notches, dents, curving } = ring;
-  if (dents.length >= 4 && tips.length === dents.length) return 'star';
+  if (dents.length >= 4 && tips.length === dents.length && ring.isRegular) return 'star';
   if (notches.length >= 3 && tips.length === 0) return 'cloud';
   if (isHeart(ring)) return 'heart';
   if (tips.length === 2 && notches.length === 0 && dents.length <= 1) return classifyTwoTips(ring);
@@ -107,7 +126,8 @@ function isHeart({ line, box, tips, notches }: Ring) {
   return [tips[0], line[notches[0].index]].every(point => isOnUprightAxis(point, box));
 }
 
-const isDiamond = ({ tips, box }: Ring) => tips.filter(tip => isOnUprightAxis(tip, box)).length === 2;
+const isDiamond = ({ tips, box }: Ring) =>
+  tips.filter(tip => isOnUprightAxis(tip, box)).length === 2;
 
 function classifyTwoTips({ tips, dents, box }: Ring): Movement {
   if (sumTurning(dents.flat()) > TURNING.dent) return 'crescent';
