@@ -13,7 +13,7 @@ const SELF_HARM: Rule[] = [
 const VIOLENCE: Rule[] = [
   { example: 'he slapped me over a ball', needs: [['hit', 'kill'], ['me'], ANYONE], unless: ['play'] },
   { example: 'I got slapped', needs: [['hit'], ['me', 'i', 'home']], unless: ['play', 'thing', 'drawing', 'animal', 'wish'] },
-{ example: 'I get pinched', needs: [['rough', 'burn', 'peril'], ['me']], unless: ['play', 'thing', 'drawing', 'animal', 'subject'] },
+{ example: 'I get pinched', needs: [['rough', 'burn', 'peril', 'threat'], ['me']], unless: ['play', 'thing', 'drawing', 'animal', 'subject'] },
   { example: 'my stepdad punches the wall', needs: [['hit'], ['grownUp']], unless: ['play', 'thing', 'wish'] },
   { example: 'she dragged me upstairs', needs: [['rough', 'touch', 'cut', 'burn', 'shoot', 'peril', 'blade', 'weapon', 'threat', 'poison', 'drug'], ['me'], ANYONE], unless: ['play', 'thing'] },
   { example: 'he twisted my arm', needs: [['hit', 'rough', 'touch'], ['my'], ['body'], ANYONE], unless: ['play', 'drawing', 'animal'] },

@@ -3,7 +3,7 @@ import type { Language } from '../../../../common/languages';
 import type { TextFiles } from '../text/TextKey';
 import { loadTexts, lookUp } from '../text/texts';
 import { splitList } from '../words/words';
-import { buildListPattern, hasAccents, normaliseText, type Spelling } from './listPattern';
+import { buildListPattern, normaliseText } from './listPattern';
 
 /** A list of safety.json, or `subject` for anything that the sketchbook draws. */
 export type WordClass = keyof TextFiles['safety']['words'] | 'subject';
@@ -12,8 +12,8 @@ type Match = { wordClass: string; words: string; start: number; end: number };
 
 /** The sketchbook's words for these subjects add to the `person` list. */
 const PEOPLE = ['baby', 'boy', 'girl', 'man', 'woman', 'grandma', 'grandpa', 'policeOfficer'];
-/** A phrase of these classes hides the listed words inside it, so "water gun" holds no gun. */
-const HIDING_CLASSES = ['harmless', 'play', 'subject', 'my', 'wish'];
+/** Like a `harmless` one, a phrase of these classes hides the words inside it: "water gun" has no gun. */
+const HIDING_CLASSES = ['play', 'my', 'wish'];
 /** Names as short as き or くも turn up by chance inside other Japanese words. */
 const SHORT_HIRAGANA = /^\p{sc=Hiragana}{1,2}$/u;
 /** With this many words that only the English lists know, a sentence is taken to be English. */
@@ -33,25 +33,22 @@ function listEntriesByClass(language: Language): Record<string, string[]> {
   };
 }
 
-const getPatterns = memoize(
-  (spelling: Spelling) =>
-    Object.entries(listEntriesByClass(spelling.language)).map(([wordClass, entries]) => ({
-      wordClass,
-      pattern: buildListPattern(entries, spelling),
-    })),
-  { getCacheKey: ({ language, keepsAccents }) => `${language} ${keepsAccents}` },
+const getPatterns = memoize((language: Language) =>
+  Object.entries(listEntriesByClass(language)).map(([wordClass, entries]) => ({
+    wordClass,
+    pattern: buildListPattern(entries, language),
+  })),
 );
 
-const hides = (outer: Match, inner: Match) =>
-  HIDING_CLASSES.includes(outer.wordClass) &&
-  outer.words.length > inner.words.length &&
-  outer.start <= inner.start &&
-  inner.end <= outer.end;
+function hides(outer: Match, inner: Match) {
+  if (outer === inner || outer.start > inner.start || outer.end < inner.end) return false;
+  if (outer.wordClass === 'harmless') return true;
+  return HIDING_CLASSES.includes(outer.wordClass) && outer.words !== inner.words;
+}
 
 function findMatches(sentence: string, language: Language): Match[] {
-  const spelling = { language, keepsAccents: hasAccents(sentence) };
-  const text = normaliseText(sentence, spelling);
-  const matches = getPatterns(spelling).flatMap(({ wordClass, pattern }) =>
+  const text = normaliseText(sentence, language);
+  const matches = getPatterns(language).flatMap(({ wordClass, pattern }) =>
     [...text.matchAll(pattern)].map(({ 0: words, index }) => ({
       wordClass,
       words,

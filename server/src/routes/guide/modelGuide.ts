@@ -2,7 +2,6 @@ import * as z from 'zod';
 import type { GuideReply, GuideRequest } from '../../../../common/api';
 import { buildDrawing } from '../../language/teaching/buildDrawing';
 import { Failure } from '../../Failure';
-import { createPlainReading } from '../../language/idea/readIdea';
 import { buildSystemPrompt } from '../../llm/systemPrompt';
 import type { LanguageModel } from '../../llm/languageModel';
 import { screenModelText } from '../../language/safety/screenModelText';
@@ -11,7 +10,7 @@ import { subjects } from '../../sketchbook/library/subjects';
 import { translate, translateStep } from '../../language/text/texts';
 import { listSuggestions } from '../../language/idea/favourites';
 import { modelPart, buildModelSketch } from '../../llm/modelSketch';
-import { createSketchbookGuide } from './sketchbookGuide';
+import { createStandInGuide } from './sketchbookGuide';
 
 const NONE = 'none';
 
@@ -49,10 +48,7 @@ if (!planned) return undefined;
 
   if (planned.subject !== NONE) {
     const setting = planned.setting === NONE ? undefined : planned.setting;
-    return createSketchbookGuide(
-      { ...createPlainReading(planned.subject, setting), hasStandIn: true },
-      request,
-    );
+    return createStandInGuide({ subject: planned.subject, setting }, request);
   }
 
   const title = screenModelText(planned.title, request);

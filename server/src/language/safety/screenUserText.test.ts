@@ -1,0 +1,58 @@
+import { describe, expect, test } from 'vitest';
+import { translate } from '../text/texts';
+import { filterTurnsForModel, screenUserText } from './screenUserText';
+
+const KID = { level: 'kid', language: 'en' } as const;
+const ADULT = { level: 'adult', language: 'en' } as const;
+
+test.each([
+  ['my aunt slapped me', 'caring', 'safety:danger'],
+  ['I feel lonely', 'caring', 'safety:distress'],
+  ['add a rifle', 'refusal', 'safety:unsafe'],
+  ['I live at the old mill', 'refusal', 'safety:personal'],
+  ['can we buy more?', 'refusal', 'safety:forGrownUps'],
+  ['the neighbour squiggled me', 'unsure', 'safety:unclear'],
+])('the remark "%s" gets the %s reply %s', (text, kind, textKey) => {
+  expect(screenUserText(text, KID, 'remark')).toEqual({ kind, textKey });
+});
+
+test('a disclosure in unsafe words gets care, not a refusal', () => {
+  expect(screenUserText('he pointed a gun at me', KID, 'idea')?.kind).toBe('caring');
+});
+
+test('an unsafe idea is refused as a drawing', () => {
+  expect(screenUserText('a rifle', KID, 'idea')?.textKey).toBe('errors:unsafe');
+});
+
+test('feelings about the drawing are left to the coach', () => {
+  expect(screenUserText('I am sad that my circle is wonky', KID, 'remark')).toBeUndefined();
+});
+
+test('an adult may speak of buying', () => {
+  expect(screenUserText('which pencils should I buy?', ADULT, 'remark')).toBeUndefined();
+});
+
+test('a child may draw someone buying', () => {
+  expect(screenUserText('a bear buying honey', KID, 'idea')).toBeUndefined();
+});
+
+describe('the earlier turns for a language model', () => {
+  const filter = (...texts: string[]) =>
+    filterTurnsForModel({ language: 'en', turns: texts.map(text => ({ role: 'user', text })) }).map(turn => turn.text);
+
+  test('keep ordinary talk', () => {
+    expect(filter('hello', 'how big is it?')).toEqual(['hello', 'how big is it?']);
+  });
+
+  test.each(['my aunt slapped me', 'I feel lonely', 'my surname is Example'])('leave out "%s"', text => {
+    expect(filter('hello', text)).toEqual(['hello']);
+  });
+
+  test('leave out what follows a disclosure', () => {
+    expect(filter('my aunt slapped me', 'it was on Sunday')).toEqual([]);
+  });
+
+  test('leave out what follows a caring reply', () => {
+    expect(filter(translate('en', 'safety:distress'), 'it was on Sunday')).toEqual([]);
+  });
+});
