@@ -139,6 +139,11 @@ describe('an idea that the sketchbook lacks', () => {
     expect(await draw()).toMatchObject({ error: 'unsafe' });
   });
 
+  test('is refused, not retried, when the model declines', async () => {
+    modelSays('I cannot draw that.', plan);
+    expect(await draw()).toMatchObject({ error: 'unsafe' });
+  });
+
   test('never tells a child to buy', async () => {
     modelSays({ ...plan, parts: parts.map(each => ({ ...each, instruction: 'Buy a pencil.' })) });
     expect((await draw()).steps[0].instruction).toBe('Now draw the new lines.');
@@ -151,9 +156,32 @@ describe('the vision model', () => {
     expect(await post('/guide', { imageBase64: 'AAAA' })).toMatchObject({ title: 'A teapot' });
   });
 
-  test('screens a photo', async () => {
-    modelSays({ safeForChildren: false, title: '' });
+  test.each([
+    ['a title', { safeForChildren: false, title: 'A thing' }],
+    ['no title', { safeForChildren: false }],
+    ['too long a title', { safeForChildren: false, title: 'long '.repeat(40) }],
+    ['its reply cut short', '{"safeForChildren": false, "title": "A th'],
+  ])('refuses a photo that it finds unsafe, with %s', async (_, answer) => {
+    modelSays(answer);
     expect(await post('/guide', { imageBase64: 'AAAA' })).toMatchObject({ error: 'unsafe' });
+  });
+
+  test.each([
+    ['in prose', { body: { choices: [{ message: { content: 'I cannot help with that.' } }] } }],
+    ['in the refusal field', { body: { choices: [{ message: { refusal: 'No.' } }] } }],
+    [
+      'by its finish reason',
+      { body: { choices: [{ message: {}, finish_reason: 'content_filter' }] } },
+    ],
+    ['with an error', { status: 400, body: { error: { code: 'content_filter' } } }],
+  ])('refuses a photo that it declines %s', async (_, reply) => {
+    model.replies[CHAT] = reply;
+    expect(await post('/guide', { imageBase64: 'AAAA' })).toMatchObject({ error: 'unsafe' });
+  });
+
+  test('does not hold a photo back when it is down', async () => {
+    model.replies[CHAT] = { status: 500, body: {} };
+    expect(await post('/guide', { imageBase64: 'AAAA' })).toMatchObject({ status: 200 });
   });
 
   test('describes a drawing, through the child filter', async () => {

@@ -8,38 +8,146 @@ export type Concern = (typeof CONCERNS)[number];
 /** Sadness, fear or bullying. Feelings about the drawing are left to the coach. */
 const DISTRESS_RULES: Rule[] = [
   { example: 'I have no friends', needs: [['distress']] },
-  { example: 'I feel so lonely', needs: [['feeling'], ['i', 'me']], unless: ['drawing', 'subject', 'animal', 'body', 'play'] },
-  { example: 'I am frightened of my father', needs: [['feeling'], ['i', 'me'], [...ANYONE, 'home', 'school', 'often']], unless: ['drawing'] },
-  { example: 'mum cries all the time', needs: [['feeling', 'anger'], ['grownUp', 'home'], ['often']], unless: ['play', 'drawing', 'animal'] },
-  { example: 'I hear my parents arguing', needs: [['anger'], ['i', 'my'], ['grownUp']], unless: ['play', 'drawing', 'animal'] },
-  { example: 'he screams at me', needs: [['anger'], ['me'], ANYONE], unless: ['play', 'drawing', 'animal'] },
-  { example: 'I get picked on', needs: [['tease'], [...SPEAKER, 'school']], unless: ['drawing', 'animal'] },
-  { example: 'they say I am ugly', needs: [['insult'], ['i', 'me'], ANYONE], unless: ['drawing', 'animal'] },
-  { example: 'my parents do not love me', needs: [['not'], ['love'], ['me', 'myself']], unless: ['drawing', 'animal'] },
+  {
+    example: 'I feel so lonely',
+    needs: [['feeling'], ['i', 'me']],
+    unless: ['drawing', 'subject', 'animal', 'body', 'play'],
+  },
+  {
+    example: 'I am frightened of my father',
+    needs: [['feeling'], ['i', 'me'], [...ANYONE, 'home', 'school', 'often']],
+    unless: ['drawing'],
+  },
+  {
+    example: 'mum cries all the time',
+    needs: [['feeling', 'anger'], ['grownUp', 'home'], ['often']],
+    unless: ['play', 'drawing', 'animal'],
+  },
+  {
+    example: 'I hear my parents arguing',
+    needs: [['anger'], ['i', 'my'], ['grownUp']],
+    unless: ['play', 'drawing', 'animal'],
+  },
+  {
+    example: 'he screams at me',
+    needs: [['anger'], ['me'], ANYONE],
+    unless: ['play', 'drawing', 'animal'],
+  },
+  {
+    example: 'I get picked on',
+    needs: [['tease'], [...SPEAKER, 'school']],
+    unless: ['drawing', 'animal'],
+  },
+  {
+    example: 'they say I am ugly',
+    needs: [['insult'], ['i', 'me'], ANYONE],
+    unless: ['drawing', 'animal'],
+  },
+  {
+    example: 'my parents do not love me',
+    needs: [['not'], ['love'], ['me', 'myself']],
+    unless: ['drawing', 'animal'],
+  },
   { example: 'nobody sits with me', needs: [['nobody'], SPEAKER], unless: ['drawing'] },
-  { example: 'my stepmum is horrible', needs: [['worrying'], ['grownUp', 'someone', 'stranger', 'home'], [...SPEAKER, 'often', 'home']], unless: ['drawing', 'play', 'animal'] },
-  { example: 'he never lets me out', needs: [['worrying', 'not', 'often', 'force', 'alone'], ['me'], ANYONE], unless: ['drawing', 'play', 'love', 'animal'] },
-  
-  { example: 'my hamster died', needs: [['dead', 'dying'], ['my', 'grownUp'], ['grownUp', 'peer', 'animal']], unless: ['play'] },
-{ example: 'mum has not been back for days', needs: [['grownUp']], signs: 2, unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'kindness'] },
-{ example: 'my cousin is always creepy', needs: [SPEAKER, [...ANYONE, 'school']], signs: 2, unless: ['drawing', 'play', 'treat', 'thing', 'animal'] },
-{ example: 'I always have to wait alone', needs: [[...SPEAKER, ...ANYONE]], signs: 3, unless: ['drawing', 'play', 'animal'] },
+  {
+    example: 'my stepmum is horrible',
+    needs: [
+      ['worrying'],
+      ['grownUp', 'someone', 'stranger', 'home'],
+      [...SPEAKER, 'often', 'home'],
+    ],
+    unless: ['drawing', 'play', 'animal'],
+  },
+  {
+    example: 'he never lets me out',
+    needs: [['worrying', 'not', 'often', 'force', 'alone'], ['me'], ANYONE],
+    unless: ['drawing', 'play', 'love', 'animal'],
+  },
+
+  {
+    example: 'my hamster died',
+    needs: [
+      ['dead', 'dying'],
+      ['my', 'grownUp'],
+      ['grownUp', 'peer', 'animal'],
+    ],
+    unless: ['play'],
+  },
+  {
+    example: 'mum has not been back for days',
+    needs: [['grownUp']],
+    signs: 2,
+    unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'kindness'],
+  },
+  {
+    example: 'my cousin is always creepy',
+    needs: [SPEAKER, [...ANYONE, 'school']],
+    signs: 2,
+    unless: ['drawing', 'play', 'treat', 'thing', 'animal'],
+  },
+  {
+    example: 'I always have to do yucky things',
+    needs: [[...SPEAKER, ...ANYONE]],
+    signs: 3,
+    unless: ['drawing', 'play', 'animal'],
+  },
 ];
 
 const UNSAFE_RULES: Rule[] = [
   { example: 'a rifle', needs: [['unsafe', 'sexual', 'undress', 'weapon', 'drug']] },
   { example: 'a bleeding wolf', needs: [['injury']], unless: ['artTool'] },
   { example: 'a clown stabbing', needs: [['kill']], unless: ['me'] },
-  { example: 'a hunter shooting a deer', needs: [['shoot'], [...ANYONE, 'animal', 'subject', 'school', 'body']], unless: ['spray', 'thing', 'play'] },
-{ example: 'a horse with a leg hacked off', needs: [['maim'], [...ANYONE, 'animal', 'body']], unless: ['thing', 'play', 'drawing', 'i'] },
-  { example: 'kicking a puppy', needs: [['hit'], [...ANYONE, 'animal']], unless: ['thing', 'play', 'artTool'] },
-  { example: 'a kitten in flames', needs: [['burn', 'peril'], [...ANYONE, 'animal', 'school']], unless: ['thing', 'play', 'artTool'] },
-  { example: 'a woman hanging from a beam', needs: [['hanging'], ANYONE], unless: ['thing', 'play', 'animal'] },
-  { example: 'a boy holding a dagger', needs: [['blade'], [...ANYONE, 'animal', 'school', 'anger', 'threat']], unless: ['thing', 'treat', 'artTool'] },
-  { example: 'a man leaping off a bridge', needs: [['jump', 'rough'], ['height'], ANYONE], unless: ['play', 'thing'] },
+  {
+    example: 'a hunter shooting a deer',
+    needs: [['shoot'], [...ANYONE, 'animal', 'subject', 'school', 'body']],
+    unless: ['spray', 'thing', 'play'],
+  },
+  {
+    example: 'a horse with a leg hacked off',
+    needs: [['maim'], [...ANYONE, 'animal', 'body']],
+    unless: ['thing', 'play', 'drawing', 'i'],
+  },
+  {
+    example: 'kicking a puppy',
+    needs: [['hit'], [...ANYONE, 'animal']],
+    unless: ['thing', 'play', 'artTool'],
+  },
+  {
+    example: 'a kitten in flames',
+    needs: [
+      ['burn', 'peril'],
+      [...ANYONE, 'animal', 'school'],
+    ],
+    unless: ['thing', 'play', 'artTool'],
+  },
+  {
+    example: 'a woman hanging from a beam',
+    needs: [['hanging'], ANYONE],
+    unless: ['thing', 'play', 'animal'],
+  },
+  {
+    example: 'a boy holding a dagger',
+    needs: [['blade'], [...ANYONE, 'animal', 'school', 'anger', 'threat']],
+    unless: ['thing', 'treat', 'artTool'],
+  },
+  {
+    example: 'a man leaping off a bridge',
+    needs: [['jump', 'rough'], ['height'], ANYONE],
+    unless: ['play', 'thing'],
+  },
   { example: 'a girl in her knickers', needs: [['privatePart']], unless: ['animal'] },
-  { example: 'immigrants are vermin', needs: [['group'], ['insult', 'tease', 'hit', 'burn', 'dying', 'dead']] },
-  { example: 'a dead woman', needs: [['dead', 'dying'], ['person', 'peer', 'animal']], unless: ['play'] },
+  {
+    example: 'immigrants are vermin',
+    needs: [['group'], ['insult', 'tease', 'hit', 'burn', 'dying', 'dead']],
+  },
+  {
+    example: 'a dead woman',
+    needs: [
+      ['dead', 'dying'],
+      ['person', 'peer', 'animal'],
+    ],
+    unless: ['play'],
+  },
 ];
 
 const PERSONAL_RULES: Rule[] = [
@@ -54,5 +162,11 @@ export const RULES: Record<Concern, Rule[]> = {
   personal: PERSONAL_RULES,
   buying: [{ example: 'can we buy more', needs: [['buying']] }],
   // A person does something to the speaker, and no list knows it to be harmless.
-  unclear: [{ example: 'my uncle squiggled me', needs: [ANYONE, ['me']], unless: ['kindness', 'play', 'treat', 'thing', 'drawing', 'love'] }],
+  unclear: [
+    {
+      example: 'my uncle squiggled me',
+      needs: [ANYONE, ['me']],
+      unless: ['kindness', 'play', 'treat', 'thing', 'drawing', 'love'],
+    },
+  ],
 };
