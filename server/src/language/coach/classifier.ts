@@ -1,117 +1,99 @@
-import { maxBy, range, sum, uniq, windowed } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
+import type { Features } from './features';
 
-/** Runs of this many letters let "blending" match "blend", and Turkish "kalemim" match "kalem". */
-const LETTER_RUNS = [3, 4];
-/** Beside a single word, which weighs 1. */
-const WORD_PAIR_WEIGHT = 0.7;
-/** The share of a label's score that comes from its nearest example. The rest is from their average. */
-const NEAREST_EXAMPLE_SHARE = 0.5;
+/** Each round learns from one example of every label, so a label with few examples is not drowned. */
+const TRAINING_ROUNDS = 60;
+const LEARNING_RATE = 4;
+/** A label whose chance is off by less than this is left alone, which makes training much quicker. */
+const SMALLEST_ERROR = 0.005;
 
-type Sentence = string[];
-type Vector = Map<string, number>;
+export type Examples = { label: string; sentences: Features[] };
 
-export type Examples<Label> = { label: Label; sentences: Sentence[] };
+/** What is known of a feature: how telling it is, and how much it speaks for each label. */
+type Knowledge = { rarity: number; votes: Float32Array };
+type Evidence = { strength: number; votes: Float32Array }[];
 
 /**
- * Labels a sentence by the examples that it is most like, by the cosine of their TF-IDF vectors.
- * The score runs from 0, for nothing in common, to at most 1.
+ * Multinomial logistic regression on TF-IDF features, trained by stochastic gradient descent.
+ * Nothing in it is random, so the same examples always give the same classifier.
  */
-export function trainClassifier<Label>(classes: Examples<Label>[]) {
-  const featuresByClass = classes.map(({ sentences }) => sentences.map(extractFeatures));
-  const classCounts = new Map<string, number>();
-  for (const examples of featuresByClass) {
-    for (const feature of uniq(examples.flatMap(example => [...example.keys()]))) {
-      classCounts.set(feature, (classCounts.get(feature) ?? 0) + 1);
+export function trainClassifier(examples: Examples[]) {
+  const labelCount = examples.length;
+  const vocabulary = buildVocabulary(examples);
+  const weigh = (features: Features) => weighEvidence(features, vocabulary, labelCount);
+
+  const evidenceByLabel = examples.map(({ sentences }) => sentences.map(weigh));
+  for (let round = 0; round < TRAINING_ROUNDS; round++) {
+    for (const [label, sentences] of evidenceByLabel.entries()) {
+      learn(sentences[round % sentences.length], label, labelCount);
     }
   }
 
-  /** A feature that few labels share counts for more. One never seen counts most, and matches none. */
-  function weighByRarity(features: Vector) {
-    const getRarity = (feature: string) =>
-      Math.log(1 + classes.length / (classCounts.get(feature) ?? 1));
-    return normalise(scale(features, getRarity));
-  }
-
-  const vectorsByClass = featuresByClass.map(examples => examples.map(weighByRarity));
-  const classOfExample = vectorsByClass.flatMap((vectors, at) => vectors.map(() => at));
-  const compareWithExamples = indexVectors(vectorsByClass.flat());
-  const compareWithAverages = indexVectors(vectorsByClass.map(average));
-
-  return (sentence: Sentence) => {
-    const vector = weighByRarity(extractFeatures(sentence));
-    const nearest = classes.map(() => 0);
-    compareWithExamples(vector).forEach((cosine, example) => {
-      const at = classOfExample[example];
-      nearest[at] = Math.max(nearest[at], cosine);
-    });
-    const guesses = compareWithAverages(vector).map((cosine, at) => ({
-      label: classes[at].label,
-      score: NEAREST_EXAMPLE_SHARE * nearest[at] + (1 - NEAREST_EXAMPLE_SHARE) * cosine,
-    }));
-    return maxBy(guesses, guess => guess.score);
+  const labels = examples.map(({ label }) => label);
+  /** A hint counts if some example has it, and does no harm if none does. */
+  return (features: Features, hints: Features) => {
+    const knownHints = [...hints].filter(([hint]) => vocabulary.has(hint));
+    const chances = predictChances(weigh(new Map([...knownHints, ...features])), labelCount);
+    const chance = Math.max(...chances);
+    return { label: labels[chances.indexOf(chance)], chance };
   };
 }
 
-function extractFeatures(words: Sentence): Vector {
-  const features: Vector = new Map();
-  for (const word of words) {
-    features.set(`word ${word}`, 1);
-    const runs = listLetterRuns(word);
-    // Together a word's runs weigh as much as the word, however long it is.
-    for (const run of runs) features.set(`run ${run}`, 1 / Math.sqrt(runs.length));
+function buildVocabulary(examples: Examples[]) {
+  const labelsUsing = new Map<string, number>();
+  for (const { sentences } of examples) {
+    for (const feature of uniq(sentences.flatMap(features => [...features.keys()]))) {
+      labelsUsing.set(feature, (labelsUsing.get(feature) ?? 0) + 1);
+    }
   }
-  for (const pair of windowed(['', ...words], 2)) {
-    features.set(`pair ${pair.join(' ')}`, WORD_PAIR_WEIGHT);
+
+  const vocabulary = new Map<string, Knowledge>();
+  for (const [feature, count] of labelsUsing) {
+    const rarity = measureRarity(count, examples.length);
+    vocabulary.set(feature, { rarity, votes: new Float32Array(examples.length) });
   }
-  return features;
+  return vocabulary;
 }
 
-function listLetterRuns(word: string) {
-  // This splits a Korean syllable into its letters, which an ending may change one by one.
-  const letters = ` ${word.normalize('NFD')} `;
-  return LETTER_RUNS.flatMap(length =>
-    range(Math.max(0, letters.length - length + 1)).map(at => letters.slice(at, at + length)),
+const measureRarity = (labelsUsing: number, labelCount: number) =>
+  Math.sqrt(Math.log(1 + labelCount / labelsUsing));
+
+/** Unknown features have no votes but weaken the rest, so a strange sentence gets a low chance. */
+function weighEvidence(features: Features, vocabulary: Map<string, Knowledge>, labelCount: number) {
+  const weighed = [...features].map(([feature, weight]) => {
+    const known = vocabulary.get(feature);
+    const rarity = known?.rarity ?? measureRarity(1, labelCount);
+    return { strength: weight * rarity, votes: known?.votes };
+  });
+  const length = Math.hypot(...weighed.map(({ strength }) => strength));
+  return weighed.flatMap(({ strength, votes }) =>
+    votes ? { strength: strength / length, votes } : [],
   );
 }
 
-function scale(vector: Vector, getFactor: (feature: string) => number) {
-  const scaled: Vector = new Map();
-  vector.forEach((weight, feature) => scaled.set(feature, weight * getFactor(feature)));
-  return scaled;
-}
-
-function normalise(vector: Vector) {
-  const length = Math.sqrt(sum([...vector.values()].map(weight => weight ** 2)));
-  return scale(vector, () => 1 / length);
-}
-
-function average(vectors: Vector[]) {
-  const total: Vector = new Map();
-  for (const vector of vectors) {
-    vector.forEach((weight, feature) => total.set(feature, (total.get(feature) ?? 0) + weight));
-  }
-  return normalise(total);
-}
-
-/** An inverted index, so that a query only visits the vectors that share a feature with it. */
-function indexVectors(vectors: Vector[]) {
-  const entriesByFeature = new Map<string, { at: number; weight: number }[]>();
-  for (const [at, vector] of vectors.entries()) {
-    vector.forEach((weight, feature) => {
-      const entries = entriesByFeature.get(feature) ?? [];
-      entries.push({ at, weight });
-      entriesByFeature.set(feature, entries);
-    });
+/** The softmax of each label's votes. */
+function predictChances(evidence: Evidence, labelCount: number) {
+  const totals = new Float64Array(labelCount);
+  for (const { strength, votes } of evidence) {
+    for (let label = 0; label < labelCount; label++) totals[label] += strength * votes[label];
   }
 
-  const count = vectors.length;
-  return (query: Vector) => {
-    const cosines = new Array<number>(count).fill(0);
-    query.forEach((queryWeight, feature) => {
-      for (const { at, weight } of entriesByFeature.get(feature) ?? []) {
-        cosines[at] += weight * queryWeight;
-      }
-    });
-    return cosines;
-  };
+  // Plain loops, since training runs this thousands of times.
+  const chances = new Float64Array(labelCount);
+  let sum = 0;
+  for (let label = 0; label < labelCount; label++) {
+    chances[label] = Math.exp(totals[label]);
+    sum += chances[label];
+  }
+  for (let label = 0; label < labelCount; label++) chances[label] /= sum;
+  return chances;
+}
+
+function learn(evidence: Evidence, rightLabel: number, labelCount: number) {
+  const chances = predictChances(evidence, labelCount);
+  for (let label = 0; label < labelCount; label++) {
+    const error = (label === rightLabel ? 1 : 0) - chances[label];
+    if (Math.abs(error) < SMALLEST_ERROR) continue;
+    for (const { strength, votes } of evidence) votes[label] += LEARNING_RATE * error * strength;
+  }
 }

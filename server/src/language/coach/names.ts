@@ -41,3 +41,6 @@ export const listNamed = (kind: NameKind, phrases: Phrase[]) =>
 
 export const canName = (kind: NameKind, phrase: Phrase) =>
   phrase.meanings.some(name => name.kind === kind);
+
+export const namesThing = (phrase: Phrase) =>
+  (canName('part', phrase) || canName('subject', phrase)) && !canName('everyday', phrase);

@@ -1,16 +1,15 @@
-import { maxBy, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
 import { createPhraseMatcher } from '../words/phraseMatcher';
 import { splitList, tokenise } from '../words/words';
 import { trainClassifier } from './classifier';
 import { readWholeCommand } from './commands';
-import { canName, splitIntoPhrases, type NameKind, type Phrase } from './names';
+import { extractFeatures, isPlaceholder } from './features';
+import { canName, namesThing, splitIntoPhrases, type NameKind, type Phrase } from './names';
 
-/** Under this score from the classifier, a guess is more often wrong than right. */
-const LOWEST_SCORE = 0.2;
-/** A clause's score is scaled by its share of the remark to this power, so "look, …" does not win. */
-const CLAUSE_SHARE_POWER = 0.4;
+/** Under this chance, the classifier's guess is more often wrong than right. */
+const LOWEST_CHANCE = 0.2;
 
 /** What the examples write in place of a name. The first that fits is used: "orange" is a colour. */
 const PLACEHOLDERS: [NameKind, string][] = [
@@ -24,6 +23,8 @@ const PLACEHOLDERS: [NameKind, string][] = [
 export type Remark = {
   /** A key of `commands`, `questions` or `talk` in remarks.json. None if it was not understood. */
   intent?: string;
+  /** From 0 to 1: how likely that intent is. */
+  chance: number;
   /** The part of the remark that has this intent. */
   phrases: Phrase[];
 };
@@ -33,7 +34,7 @@ const getClassifier = memoize((language: Language) => {
   return trainClassifier(
     Object.entries({ ...commands, ...questions, ...talk }).map(([label, { words }]) => ({
       label,
-      sentences: splitList(words).map(example => parseExample(example, language)),
+      sentences: splitList(words).map(example => extractFeatures(parseExample(example, language))),
     })),
   );
 });
@@ -44,27 +45,31 @@ const getClauseStartMatcher = memoize((language: Language) =>
 
 export function readRemark(text: string, language: Language): Remark {
   const command = readWholeCommand(text, language);
-  if (command) return { intent: command, phrases: [] };
+  if (command) return { intent: command, chance: 1, phrases: [] };
 
-  const classify = getClassifier(language);
-  const whole = splitIntoPhrases(text, language);
-  // People ramble, so one clause may say all that they want.
-  const guesses = [whole, ...splitIntoClauses(whole, text, language)].flatMap(phrases => {
-    const weight = (phrases.length / whole.length) ** CLAUSE_SHARE_POWER;
-    // A name may be meant as an ordinary word, as in "my hand hurts", so both are tried.
-    return [phrases.flatMap(replaceName), phrases.flatMap(spellOut)]
-      .flatMap(words => classify(words) ?? [])
-      .map(({ label, score }) => ({ intent: label, phrases, score: score * weight }));
-  });
-  const best = maxBy(guesses, guess => guess.score);
-  return best && best.score >= LOWEST_SCORE ? best : { phrases: whole };
+  const phrases = splitIntoPhrases(text, language);
+  const { label, chance } = classifyPhrases(phrases, language);
+  if (chance < LOWEST_CHANCE) return { chance, phrases };
+
+  // "I've done the head, so where does the body go?" does not ask about the head.
+  const mainClause = splitIntoClauses(phrases, text, language).findLast(
+    clause => clause.some(namesThing) && classifyPhrases(clause, language).label === label,
+  );
+  return { intent: label, chance, phrases: mainClause ?? phrases };
+}
+
+/** A name may be meant as an ordinary word, as in "my hand hurts", so it counts both ways. */
+function classifyPhrases(phrases: Phrase[], language: Language) {
+  const asSaid = extractFeatures(phrases.flatMap(spellOut));
+  const withPlaceholders = extractFeatures(phrases.flatMap(replaceName));
+  return getClassifier(language)(withPlaceholders, asSaid);
 }
 
 const parseExample = (example: string, language: Language) =>
   example
     .split(/({{\w+}})/)
     .flatMap(piece =>
-      piece.startsWith('{{') ? piece : tokenise(piece, language).map(word => word.plain),
+      isPlaceholder(piece) ? piece : tokenise(piece, language).map(word => word.plain),
     );
 
 const spellOut = (phrase: Phrase) => phrase.words.map(word => word.plain);

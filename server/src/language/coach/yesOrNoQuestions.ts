@@ -6,7 +6,7 @@ import { splitList } from '../words/words';
 import { listColours } from './describeFacts';
 import { describePlace, PAGE, pickLandmark } from './describeMeasures';
 import { liesInside, liesTowards, measureBox, measureSize, SIDES, type Dimension } from './measure';
-import { canName, listNamed, type NameKind } from './names';
+import { canName, listNamed, namesThing, type NameKind } from './names';
 import { OPEN_ANSWERS, type PartAnswers, type PartQuestion } from './partQuestions';
 import { createAnswer, describeLineAtHand, sayWithLabel, sayYesOrNo } from './replies';
 
@@ -61,9 +61,7 @@ function classifyRatio(ratio: number, sameUpTo: number): Comparison {
 
 /** Where "than" follows its noun, the yardstick may come first: 頭よりしっぽは大きい? */
 function namesYardstickFirst({ phrases, picture }: PartQuestion) {
-  const [first, second] = phrases.flatMap((phrase, at) =>
-    canName('part', phrase) || canName('subject', phrase) ? at : [],
-  );
+  const [first, second] = phrases.flatMap((phrase, at) => (namesThing(phrase) ? at : []));
   if (second === undefined) return false;
   const words = phrases.slice(first, second).flatMap(phrase => phrase.words);
   const between = words.map(word => word.exact).join('');
