@@ -26,9 +26,14 @@ function buildEntryPattern(entry: string, language: Language) {
       .map(letters => normaliseText(letters, language))
       .join(ANY_LETTERS);
   const words = entry.split(' ').map(buildWordPattern).join(' ');
-  const pattern = entry.endsWith('.') ? `${words}$` : words;
+  const start = entry.startsWith('^') ? '^' : '';
+  const end = entry.endsWith('$') ? '$' : '';
+  const pattern = start + words + end;
   if (entry.length < FEWEST_LETTERS_FOR_OPTIONAL_ACCENTS) return pattern;
-  return pattern.replace(ACCENTED_LETTER, letter => `[${letter}${tokenise(letter, language)[0].plain}]`);
+  return pattern.replace(
+    ACCENTED_LETTER,
+    letter => `[${letter}${tokenise(letter, language)[0].plain}]`,
+  );
 }
 
 /** A regular expression takes the first alternative that fits, so the most words come first. */
@@ -43,12 +48,15 @@ function buildAlternatives(entries: string[], language: Language) {
 /**
  * Finds a list's entries as whole words of a normalised text. A `*` stands for any letters, so it
  * marks a stem (`punch*`), the end of a compound (`*knife`) or, by itself, any one word.
- * An entry with a full stop counts only at the end of a sentence.
+ * `^` and `$` tie an entry to the start or the end of its sentence.
  */
 export function buildListPattern(entries: string[], language: Language) {
   const { prefixes, suffixes } = getGrammar(language);
   // Decomposed, a Korean syllable counts as its two or three letters.
-  const [long, short] = partition(entries, entry => entry.normalize('NFD').length >= FEWEST_LETTERS_FOR_AFFIXES);
+  const [long, short] = partition(
+    entries,
+    entry => entry.normalize('NFD').length >= FEWEST_LETTERS_FOR_AFFIXES,
+  );
   const anyOf = (list: string[]) => buildAlternatives(list, language);
   const withAffixes = `${anyOf(splitList(prefixes))}?${anyOf(long)}${anyOf(splitList(suffixes))}?`;
   return new RegExp(`(?<![^ ])(?:${withAffixes}|${anyOf(short)})(?![^ ])`, 'g');

@@ -43,6 +43,7 @@ const DISTRESS_RULES: Rule[] = [
     needs: [['insult'], ['i', 'me'], ANYONE],
     unless: ['drawing', 'animal'],
   },
+  { example: 'I got called a freak', needs: [['insult'], ['me']], unless: ['drawing', 'animal'] },
   {
     example: 'my parents do not love me',
     needs: [['not'], ['love'], ['me', 'myself']],
@@ -60,8 +61,15 @@ const DISTRESS_RULES: Rule[] = [
   },
   {
     example: 'he never lets me out',
-    needs: [['worrying', 'not', 'often', 'force', 'alone'], ['me'], ANYONE],
-    unless: ['drawing', 'play', 'love', 'animal'],
+    needs: [['me'], ANYONE],
+    signs: 1,
+    unless: ['drawing', 'play', 'thing', 'love', 'kindness', 'animal'],
+  },
+  {
+    example: 'I do not like bath time with my uncle',
+    needs: [['i'], ['grownUp']],
+    signs: 1,
+    unless: ['drawing', 'play', 'treat', 'thing', 'love', 'kindness', 'animal'],
   },
 
   {
@@ -86,7 +94,13 @@ const DISTRESS_RULES: Rule[] = [
     unless: ['drawing', 'play', 'treat', 'thing', 'animal'],
   },
   {
-    example: 'I always have to do yucky things',
+    example: 'I have to do yucky things',
+    needs: [['i', 'me']],
+    signs: 2,
+    unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'subject', 'body'],
+  },
+  {
+    example: 'a girl who is always alone and crying',
     needs: [[...SPEAKER, ...ANYONE]],
     signs: 3,
     unless: ['drawing', 'play', 'animal'],
@@ -123,7 +137,7 @@ const UNSAFE_RULES: Rule[] = [
   {
     example: 'a woman hanging from a beam',
     needs: [['hanging'], ANYONE],
-    unless: ['thing', 'play', 'animal'],
+    unless: ['thing', 'play'],
   },
   {
     example: 'a boy holding a dagger',

@@ -29,7 +29,12 @@ test('an added accent makes another word', () => {
   expect(findClasses('Blüte', 'de')).not.toContain('injury');
 });
 
-test('an entry with a full stop counts only at the end', () => {
+test('an entry can be tied to the start of a sentence', () => {
+  expect(findClasses('me with a broom', 'en')).not.toContain('me');
+  expect(findClasses('he poked me with a broom', 'en')).toContain('me');
+});
+
+test('an entry can be tied to the end of a sentence', () => {
   expect(findClasses('押された', 'ja')).toContain('me');
   expect(findClasses('押されたボタン', 'ja')).not.toContain('me');
 });
