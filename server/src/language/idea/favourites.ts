@@ -1,28 +1,23 @@
-import type { Language } from '../../../../common/languages';
-import { createPlainReading } from './readIdea';
-import { buildTitle } from './titles';
+import { range } from 'es-toolkit';
+import type { SubjectChoice } from '../../../../common/api';
+import { capitalise, type Language } from '../../../../common/languages';
+import { nameSubject } from './names';
+import { KINDS } from './tables';
 
-const FAVOURITES = [
-  'cat',
-  'rocket',
-  'unicorn',
-  'dinosaur',
-  'butterfly',
-  'castle',
-  'dog',
-  'sailingBoat',
-  'dragon',
-  'owl',
-  'digger',
-  'dolphin',
-];
+export const CHOICE_COUNT = 3;
 const DAY_MS = 86_400_000;
 
 /** A well-loved subject. The list moves on each day, so "you pick" is not always the same. */
-export const pickFavourite = (turn: number) =>
-  FAVOURITES[(Math.floor(Date.now() / DAY_MS) + turn) % FAVOURITES.length];
+export function pickFavourite(turn: number) {
+  const today = Math.floor(Date.now() / DAY_MS);
+  return KINDS.favourites[(today + turn) % KINDS.favourites.length];
+}
 
+export const toChoice = (id: string, language: Language): SubjectChoice => ({
+  id,
+  title: capitalise(nameSubject(id, language), language),
+});
+
+/** Today's favourites, which have nothing to do with what was asked for. */
 export const listSuggestions = (language: Language) =>
-  [0, 1, 2]
-    .map(pickFavourite)
-    .map(id => ({ id, title: buildTitle(createPlainReading(id).idea, language) }));
+  range(CHOICE_COUNT).map(turn => toChoice(pickFavourite(turn), language));

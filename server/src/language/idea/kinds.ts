@@ -1,47 +1,39 @@
-import { loadSubject } from '../../sketchbook/library/subjects';
-import { getSubjectId, type IdeaMention } from './vocabulary';
+import { loadSubject, subjects } from '../../sketchbook/library/subjects';
+import { getSubjectId, listIds, type IdeaMention } from './mentions';
+import { KINDS } from './tables';
 
-/** Subjects whose name is also the everyday word for other subjects. */
-const KINDS_OF: Record<string, string[] | undefined> = {
-  bear: ['panda', 'polarBear', 'koala', 'teddyBear'],
-  bird: [
-    'duck',
-    'hen',
-    'rooster',
-    'eagle',
-    'flamingo',
-    'owl',
-    'parrot',
-    'peacock',
-    'penguin',
-    'swan',
-    'toucan',
-  ],
-  car: ['racingCar', 'policeCar', 'monsterTruck', 'ambulance'],
-  cat: ['lion', 'tiger', 'cheetah'],
-  dinosaur: ['tyrannosaurus', 'triceratops', 'stegosaurus', 'pterodactyl'],
-  fish: ['shark', 'whale', 'dolphin', 'seahorse', 'starfish', 'jellyfish'],
-  flower: ['rose', 'tulip', 'sunflower'],
-  football: ['basketball'],
-  fruitBowl: ['apple', 'banana', 'lemon', 'pear', 'pineapple', 'strawberry', 'watermelon'],
-  horse: ['unicorn', 'zebra', 'donkey'],
-  ladybird: ['ant', 'bee', 'butterfly', 'caterpillar', 'dragonfly', 'spider'],
-  monster: ['alien', 'dragon', 'ghost', 'vampire'],
-  planet: ['earth'],
-  sailingBoat: ['ship', 'pirateShip', 'submarine'],
-  tree: ['palmTree', 'pineTree', 'christmasTree'],
-  truck: ['dumpTruck', 'fireTruck', 'rubbishTruck', 'monsterTruck', 'crane', 'digger', 'bulldozer'],
-  whale: ['orca', 'narwhal'],
-};
+type Group = keyof typeof KINDS.groups;
 
-export const isKindOf = (general: IdeaMention, particular: IdeaMention) =>
-  isOneOf(KINDS_OF[getSubjectId(general) ?? ''] ?? [])(particular);
-
-export const isOneOf = (subjects: string[]) => (mention: IdeaMention) =>
-  subjects.includes(getSubjectId(mention) ?? '');
-
-/** A girl can wear and hold things. A house cannot. */
-export function isCharacter(subject: string) {
-  const { hand, hat } = loadSubject(subject).anchors;
-  return Boolean(hand ?? hat);
+export function isInGroup(group: Group, subject: string | undefined) {
+  if (!subject) return false;
+  const members = KINDS.groups[group];
+  return members.includes(subject) || members.includes(`${subjects.getGroup(subject)}/`);
 }
+
+export const namesOneOf = (group: Group) => (mention: IdeaMention) =>
+  isInGroup(group, getSubjectId(mention));
+
+export const isRelative = namesOneOf('relatives');
+
+/** What a table of kinds.json holds for the subject that a mention names. */
+export function findEntry<Entry>(table: Record<string, Entry>, mention: IdeaMention) {
+  const subject = getSubjectId(mention);
+  return subject && subject in table ? table[subject] : undefined;
+}
+
+/** "Bird" is also the everyday word for an owl. */
+export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) =>
+  findEntry(KINDS.kindsOf, general)?.some(id => id === getSubjectId(particular)) ?? false;
+
+/** A person or an animal, which can wear and hold things as a house cannot. */
+export const isCreature = (subject: string | undefined) =>
+  isInGroup('animals', subject) || isInGroup('people', subject);
+
+/** The subject's drawing already shows the part that this mention names. */
+export function hasPart(subject: string, mention: IdeaMention) {
+  const named = listIds(mention, 'part', 'pattern');
+  return loadSubject(subject).shapes.some(({ part }) => part && named.includes(part));
+}
+
+export const isPartOfAnyCreature = (mention: IdeaMention) =>
+  listIds(mention, 'part').some(part => KINDS.partsOfAnyCreature.includes(part));

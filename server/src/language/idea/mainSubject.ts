@@ -1,53 +1,34 @@
 import type { Language } from '../../../../common/languages';
-import { getGrammar, orderHeadFirst } from '../words/grammar';
+import { orderHeadFirst } from '../words/grammar';
 import { getClause } from './clauses';
-import { isRelative } from './relatives';
-import { is, isDrawable, isFigure, isSubject, isUnknown, type IdeaMention } from './vocabulary';
+import { isRelative } from './kinds';
+import {
+  is,
+  isDrawable,
+  isFigure,
+  isLink,
+  isSubject,
+  isUnknown,
+  type IdeaMention,
+} from './mentions';
+import { isObject, type NounGroup } from './nounGroups';
 
-/** The horse in "a cat on a horse". */
-export function findCarrier(mentions: IdeaMention[], language: Language) {
-  const ordered = orderHeadFirst(mentions, language);
-  return ordered
-    .flatMap((mention, at) =>
-      is('on')(mention)
-        ? (ordered.slice(at + 1).find(next => isDrawable(next) || is('and', 'with')(next)) ?? [])
-        : [],
-    )
-    .find(isSubject);
-}
-
-export function findMainSubject(
-  mentions: IdeaMention[],
-  carrier: IdeaMention | undefined,
-  language: Language,
-) {
+/** The subject that the idea is about: the cat, in "a cat on a horse" and in "on a horse, a cat". */
+export function findMainSubject(mentions: IdeaMention[], groups: NounGroup[]) {
   const subjects = mentions.filter(
     mention => is('subject')(mention) || (isSubject(mention) && !is('setting')(mention)),
   );
-  // A lake, or a hat that does not lead, is the main subject only when nothing else is.
-  const figures = subjects.filter(
-    mention => mention !== carrier && (isFigure(mention) || leads(mention, mentions, language)),
+  const unlinked = subjects.filter(subject => !isObject(subject, groups));
+  const last = unlinked.findLast(isFigure);
+  if (last && followsChatter(last, mentions)) return last;
+  // A lake is the main subject only when nothing else is.
+  return (
+    unlinked.find(isFigure) ??
+    unlinked.find(subject => !is('setting')(subject)) ??
+    subjects.find(isFigure) ??
+    subjects.at(0) ??
+    mentions.find(isSubject)
   );
-  if (figures.length < 2)
-    return (
-      figures[0] ??
-      subjects.find(mention => mention !== carrier) ??
-      carrier ??
-      mentions.find(isSubject)
-    );
-
-  const [first, last] = [figures[0], figures[figures.length - 1]];
-  if (followsChatter(last, mentions)) return last;
-  const isLinked = mentions.slice(mentions.indexOf(first), mentions.indexOf(last)).some(is('with'));
-  return getGrammar(language).mainSubjectComesLast && isLinked ? last : first;
-}
-
-/** The crown in "a crown with jewels". */
-function leads(subject: IdeaMention, mentions: IdeaMention[], language: Language) {
-  const [first, second] = orderHeadFirst(mentions, language).filter(
-    mention => isSubject(mention) || is('with')(mention),
-  );
-  return first === subject && is('accessory')(subject) && is('with')(second);
 }
 
 /** "Ten minutes until the bus, so quick, a fish" chatters first, then names its subject alone. */
@@ -57,18 +38,18 @@ function followsChatter(figure: IdeaMention, mentions: IdeaMention[]) {
   const standsAlone =
     clause[0] !== figure && clause.every(each => each === figure || isSmallWord(each));
   const earlier = mentions.slice(0, mentions.indexOf(clause[0]));
-  const isList = earlier.slice(earlier.findIndex(isFigure)).some(is('on', 'with'));
+  const isList = earlier.slice(earlier.findIndex(isFigure)).some(isLink);
   return standsAlone && !isRelative(figure) && !isList && earlier.some(isUnknown);
 }
 
 const isSmallWord = (mention: IdeaMention) =>
-  !isDrawable(mention) && !isUnknown(mention) && !is('and', 'on', 'with')(mention);
+  !isDrawable(mention) && !isUnknown(mention) && !isLink(mention) && !is('and')(mention);
 
 /** "A wombat on a skateboard" is about the wombat, so a lone skateboard would be a wrong picture. */
 export function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], language: Language) {
   const ordered = orderHeadFirst(mentions, language);
   const before = ordered.slice(0, ordered.indexOf(main));
-  const link = before.findLastIndex(is('on', 'with'));
+  const link = before.findLastIndex(isLink);
   if (link < 1 || !getClause(main, mentions).includes(before[link])) return false;
   // The asking starts afresh in "stuck in traffic so give me a frog".
   if (before.slice(link + 1).some(is('wants'))) return false;

@@ -1,87 +1,94 @@
-import { memoize } from 'es-toolkit';
 import { type Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
 import { getGrammar } from '../words/grammar';
-import { isUnknownWord, createPhraseMatcher, type Mention } from '../words/phraseMatcher';
+import { splitList } from '../words/words';
+import { GRAMMAR_KINDS, type Kind, type Meaning } from './mentions';
+import { CHARACTERS, EMOJI } from './tables';
 
-type SubjectTexts = Record<
-  string,
-  { titles: string[]; words: string; near?: string; dual?: string }
->;
+type SubjectText = {
+  titles: string[];
+  words: string;
+  near?: string;
+  dual?: string;
+  soundsLike?: string;
+};
+type WordList = [list: string | undefined, meaning: Meaning];
 
-const GRAMMAR_KINDS = [
-  'two',
-  'three',
-  'many',
-  'and',
-  'on',
-  'with',
-  'correction',
-  'negation',
-  'wants',
-  'forWhom',
-  'named',
-  'surprise',
-  'undrawable',
-  'fillers',
-] as const;
-
-/** `near` is a subject that stands in for a relative of its own, as a dog does for a poodle. */
-export type Kind =
-  (typeof GRAMMAR_KINDS)[number] | 'subject' | 'dual' | 'near' | 'setting' | 'accessory';
-export type Meaning = { kind: Kind; id: string };
-export type IdeaMention = Mention<Meaning>;
-
-export const getSubjectTexts = (language: Language): SubjectTexts =>
+export const getSubjectTexts = (language: Language): Record<string, SubjectText> =>
   loadTexts(language, 'subjects');
 
-export const getIdeaMatcher = memoize((language: Language) => {
-  const { settings, accessories } = loadTexts(language, 'scenes');
-  const subjects = Object.entries(getSubjectTexts(language));
-  const listed = (kind: Kind, id: string, list?: string): [string | undefined, Meaning] => [
-    list,
-    { kind, id },
-  ];
+export const listIdeaWords = (language: Language) => [
+  ...listSubjectWords(language),
+  ...listSceneWords(language),
+  ...listGrammarWords(language),
+  ...listWordsOfAllLanguages(),
+];
 
-  return createPhraseMatcher(language, [
-    ...subjects.map(([id, { words }]) => listed('subject', id, words)),
-    ...subjects.map(([id, { near }]) => listed('near', id, near)),
+export const listPartWords = (language: Language) => [
+  ...readColumn('part', loadTexts(language, 'parts'), 'words'),
+  ...readLists('part', getGrammar(language).partAdjectives),
+];
+
+function listSubjectWords(language: Language) {
+  const subjects = getSubjectTexts(language);
+  return [
+    ...readColumn('subject', subjects, 'words'),
+    ...readColumn('near', subjects, 'near'),
+    ...readColumn('soundsLike', subjects, 'soundsLike'),
     // An Arabic dual is the subject and its count in one word.
-    ...subjects.flatMap(([id, { dual }]) => [
-      listed('subject', id, dual),
-      listed('dual', id, dual),
-    ]),
-    ...Object.entries(settings).map(([id, { words }]) => listed('setting', id, words)),
-    ...Object.entries(accessories).map(([id, { words }]) => listed('accessory', id, words)),
-    ...GRAMMAR_KINDS.map(kind => listed(kind, kind, getGrammar(language)[kind])),
-  ]);
-});
+    ...readColumn('subject', subjects, 'dual'),
+    ...readColumn('dual', subjects, 'dual'),
+  ];
+}
 
-/** What a mention names, as the first of these kinds that it can be. */
-export const getId = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
-  kinds.flatMap(kind => mention?.meanings.filter(each => each.kind === kind) ?? []).at(0)?.id;
+function listSceneWords(language: Language) {
+  const scenes = loadTexts(language, 'scenes');
+  const settings: Record<string, { words: string; near?: string }> = scenes.settings;
+  return [
+    ...readColumn('setting', settings, 'words'),
+    ...readColumn('setting', settings, 'near'),
+    ...readColumn('nearSetting', settings, 'near'),
+    ...readColumn('accessory', scenes.accessories, 'words'),
+    ...readColumn('mood', scenes.moods, 'words'),
+    ...readColumn('action', scenes.actions, 'words'),
+    ...readColumn('use', scenes.uses, 'words'),
+    ...readColumn('relation', scenes.relations, 'words'),
+    ...readColumn('size', scenes.sizes, 'words'),
+    ...readColumn('style', scenes.styles, 'words'),
+  ];
+}
 
-export const is =
-  (...kinds: Kind[]) =>
-  (mention?: IdeaMention) =>
-    getId(mention, ...kinds) !== undefined;
+function listGrammarWords(language: Language) {
+  const grammar = getGrammar(language);
+  const undrawable = [grammar.undrawable, ...Object.values(grammar.remindsOf)];
+  return [
+    ...GRAMMAR_KINDS.map((kind): WordList => [grammar[kind], { kind, id: kind }]),
+    ...readLists('number', grammar.numbers),
+    ...readLists('hostFirst', grammar.hostFirst),
+    ...readLists('pattern', grammar.patterns),
+    ...readLists('remindsOf', grammar.remindsOf),
+    ...undrawable.flatMap(list => readEachEntry('undrawable', list)),
+    ...readEachEntry('undrawnDetail', grammar.undrawnDetails),
+  ];
+}
 
-/** The same words, taken to mean just this. */
-export const markAs = (kind: Kind, id: string, mention: IdeaMention): IdeaMention => ({
-  ...mention,
-  meanings: [{ kind, id }],
-});
+const listWordsOfAllLanguages = () => [
+  ...readLists('subject', EMOJI.subjects),
+  ...readLists('setting', EMOJI.settings),
+  ...readLists('accessory', EMOJI.accessories),
+  ...readLists('mood', EMOJI.moods),
+  ...readColumn('famous', CHARACTERS, 'names'),
+];
 
-export const markAsFiller = (mention: IdeaMention) => markAs('fillers', 'fillers', mention);
+const readLists = (kind: Kind, table: Record<string, string>) =>
+  Object.entries(table).map(([id, list]): WordList => [list, { kind, id }]);
 
-export const isSubject = is('subject', 'near');
-export const getSubjectId = (mention: IdeaMention) => getId(mention, 'subject', 'near');
-/** A subject that cannot also be worn or be the setting. */
-export const isFigure = (mention: IdeaMention) =>
-  isSubject(mention) && !is('accessory', 'setting')(mention);
-export const isDrawable = is('subject', 'near', 'setting', 'accessory');
-/** A listed noun, whether or not the sketchbook has it. */
-export const isThing = is('subject', 'near', 'undrawable');
-/** It carries meaning, and nothing in the sketchbook shows it. */
-export const isUnknown = (mention: IdeaMention) =>
-  isUnknownWord(mention) || (is('undrawable')(mention) && !isDrawable(mention));
+const readColumn = <Column extends string>(
+  kind: Kind,
+  table: Record<string, Partial<Record<NoInfer<Column>, string>>>,
+  column: Column,
+) => Object.entries(table).map(([id, row]): WordList => [row[column], { kind, id }]);
+
+/** The entry is its own id, so that a note can name it in our spelling and not the user's. */
+const readEachEntry = (kind: Kind, list: string) =>
+  splitList(list).map((entry): WordList => [entry, { kind, id: entry }]);

@@ -115,8 +115,9 @@ function isSameWord(listed: ListedWord, said: Word, spelling: 'plain' | 'exact')
   );
 }
 
-/** Three letters, one Han or katakana character, or two Hangul syllables. */
-const LONG_ENOUGH_TO_MEAN_SOMETHING = /^\D{3}|\p{sc=Han}|\p{sc=Katakana}|\p{sc=Hangul}{2}/u;
+/** Three letters, one emoji, Han or katakana character, or two Hangul syllables. */
+const LONG_ENOUGH_TO_MEAN_SOMETHING =
+  /^\D{3}|\p{Extended_Pictographic}|\p{sc=Han}|\p{sc=Katakana}|\p{sc=Hangul}{2}/u;
 
 /** An unlisted word that probably carries meaning, unlike "a", "de" or "の". */
 export const isUnknownWord = ({ meanings, words }: Mention<unknown>) =>

@@ -13,9 +13,14 @@ export type Word = {
 };
 
 const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー`;
-const WORD = new RegExp(String.raw`[${UNSPACED}]|\d+|(?:(?![${UNSPACED}])[\p{L}\p{M}])+`, 'gu');
+const WORD = new RegExp(
+  String.raw`[${UNSPACED}\p{Extended_Pictographic}]|\d+|(?:(?![${UNSPACED}])[\p{L}\p{M}])+`,
+  'gu',
+);
 /** Arabic vowel signs, the Hindi nukta, the dot left by a lower-cased İ, and invisible joiners. */
 const OPTIONAL_MARKS = /[\u064B-\u0652]|\u0640|\u093C|\u0307|\p{Cf}/gu;
+/** The marks that give an emoji its colours or its gender. */
+const EMOJI_MARKS = /\uFE0F|[♀♂]/gu;
 /** Letters that people swap or simplify, and that Unicode does not decompose. */
 const LOOKALIKES: Record<string, string> = {
   ı: 'i',
@@ -26,6 +31,8 @@ const LOOKALIKES: Record<string, string> = {
   ى: 'ي',
   '\u0901': '\u0902',
 };
+/** The segmenter would take 木の下, "under a tree", for one word. */
+const JAPANESE_OF = /(?<=\p{sc=Han})の(?=\p{sc=Han})/gu;
 const KATAKANA_TO_HIRAGANA = -0x60;
 
 const getSegmenter = memoize(
@@ -36,9 +43,11 @@ export function tokenise(text: string, language: Language): Word[] {
   const tidy = normaliseDigits(text.normalize('NFKC'))
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
+    .replace(EMOJI_MARKS, '')
     .replaceAll('ß', 'ss')
     .replaceAll('œ', 'oe')
-    .replaceAll('ʼ', "'");
+    .replaceAll('ʼ', "'")
+    .replace(JAPANESE_OF, ' の ');
   const segments = language === 'ja' ? getSegmenter(language).segment(tidy) : undefined;
 
   return [...tidy.matchAll(WORD)].map(({ 0: exact, index }) => ({
@@ -55,6 +64,8 @@ function simplifyLetter(letter: string) {
   const takesAccents = /[\p{sc=Latin}\p{sc=Arabic}ё]/u.test(letter);
   return LOOKALIKES[letter] ?? (takesAccents ? letter.normalize('NFD')[0] : letter);
 }
+
+export const isEmoji = (word: Word) => /\p{Extended_Pictographic}/u.test(word.exact);
 
 export const countWords = (text: string, language: Language) =>
   [...getSegmenter(language).segment(text)].filter(segment => segment.isWordLike).length;

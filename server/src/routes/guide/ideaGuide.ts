@@ -1,12 +1,15 @@
 import type { GuideReply, GuideRequest } from '../../../../common/api';
 import { Failure } from '../../Failure';
+import { chooseLesson } from '../../language/idea/chooseLesson';
+import { listSuggestions, pickFavourite } from '../../language/idea/favourites';
+import { listNearChoices, namesFamousCharacter } from '../../language/idea/nearChoices';
 import { createPlainReading, readIdea } from '../../language/idea/readIdea';
+import { screenUserText } from '../../language/safety/screenUserText';
+import { buildLessonGuide } from '../../language/teaching/lessonGuide';
 import type { Models } from '../../models/Models';
-import { findConcerns } from '../../language/safety/concerns';
-import { pickFavourite, listSuggestions } from '../../language/idea/favourites';
 import { createModelGuide } from './modelGuide';
-import { createSketchbookGuide } from './sketchbookGuide';
 import { retryIfInvalid } from './retryIfInvalid';
+import { createSketchbookGuide } from './sketchbookGuide';
 
 /** Both of the model's tries end in time for the app to hear of it. */
 const MODEL_DEADLINE_MS = 18_000;
@@ -16,22 +19,31 @@ export async function createIdeaGuide(
   request: GuideRequest,
   { languageModel }: Models,
 ): Promise<GuideReply> {
-  const { language } = request;
-  const { atRisk, unsafe } = findConcerns(prompt, language);
-  if (atRisk) throw new Failure('unsafe', 'safety:caring');
-  if (unsafe)
-    throw new Failure('unsafe', 'errors:unsafe', { suggestions: listSuggestions(language) });
+  refuseIfUnsafe(prompt, request);
 
-  const read = readIdea(prompt, language);
-  const reading =
-    read.kind === 'surprise' ? createPlainReading(pickFavourite(request.attempt)) : read;
-  if (reading.kind === 'scene')
-    return retryIfInvalid(request, asked => createSketchbookGuide(reading, asked));
+  const { language, attempt } = request;
+  const reading = readIdea(prompt, language);
+  const lesson = chooseLesson(prompt, reading, request);
+  if (lesson) return { ...buildLessonGuide(lesson.lessonId, language), ...lesson };
 
-  if (!languageModel)
-    throw new Failure('unknown_idea', 'errors:unknown_idea', {
-      suggestions: listSuggestions(language),
-    });
+  if (reading.kind !== 'unknown') {
+    const scene = reading.kind === 'scene' ? reading : createPlainReading(pickFavourite(attempt));
+    return retryIfInvalid(request, asked => createSketchbookGuide(scene, asked));
+  }
+
+  // A model would try to draw a character that belongs to someone else.
+  if (!languageModel || namesFamousCharacter(prompt, language)) {
+    const suggestions = listNearChoices(prompt, language);
+    throw new Failure('unknown_idea', 'errors:unknown_idea', { suggestions });
+  }
   const deadline = AbortSignal.timeout(MODEL_DEADLINE_MS);
   return retryIfInvalid(request, asked => createModelGuide(prompt, asked, languageModel, deadline));
+}
+
+function refuseIfUnsafe(prompt: string, request: GuideRequest) {
+  const verdict = screenUserText(prompt, request, 'idea');
+  if (!verdict) return;
+  const { kind, textKey } = verdict;
+  const suggestions = kind === 'refusal' ? listSuggestions(request.language) : undefined;
+  throw new Failure(kind === 'unsure' ? 'unknown_idea' : 'unsafe', textKey, { kind, suggestions });
 }

@@ -1,18 +1,20 @@
-import type { Language } from '../../../../common/languages';
-import { orderHeadFirst } from '../words/grammar';
-import { getClause, listIntroduced } from './clauses';
-import { isKindOf } from './kinds';
+import type { Language } from '../../../../../common/languages';
+import { orderHeadFirst } from '../../words/grammar';
+import { getClause, listIntroduced } from '../clauses';
+import { isCount } from '../counts';
+import { isGeneralWordFor } from '../kinds';
 import {
+  getSubjectId,
   is,
   isDrawable,
+  isLink,
   isSubject,
   isThing,
   isUnknown,
-  getSubjectId,
   type IdeaMention,
-} from './vocabulary';
+} from '../mentions';
 
-const DETAILS = [is('setting'), is('accessory'), is('two', 'three', 'many')];
+const DETAILS = [is('setting'), is('accessory'), is('mood'), is('action'), is('style'), isCount];
 
 /** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
 export function applyCorrections(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -33,21 +35,26 @@ export function applyCorrections(mentions: IdeaMention[], language: Language): I
 export function dropRestated(mentions: IdeaMention[]): IdeaMention[] {
   const unlinked = mentions.filter(mention => {
     const clause = getClause(mention, mentions);
-    return !clause.slice(0, clause.indexOf(mention)).some(is('and', 'on', 'with'));
+    return !clause.slice(0, clause.indexOf(mention)).some(word => isLink(word) || is('and')(word));
   });
   return mentions.filter(
     (mention, at) =>
-      !mentions.slice(at + 1).some(later => unlinked.includes(later) && isKindOf(mention, later)),
+      !mentions
+        .slice(at + 1)
+        .some(later => unlinked.includes(later) && isGeneralWordFor(mention, later)),
   );
 }
+
+const canBeNegated = (mention: IdeaMention) =>
+  isDrawable(mention) ||
+  isUnknown(mention) ||
+  is('mood', 'action', 'style', 'undrawnDetail')(mention);
 
 /** Drops the cat from "a dog, not a cat", and the biscuit from "a dog called Biscuit". */
 export function dropNegated(mentions: IdeaMention[], language: Language): IdeaMention[] {
   const negated = mentions.filter(is('negation', 'named')).flatMap(cue => {
     const clause = orderHeadFirst(getClause(cue, mentions), language);
-    return (
-      clause.slice(clause.indexOf(cue) + 1).find(next => isDrawable(next) || isUnknown(next)) ?? []
-    );
+    return clause.slice(clause.indexOf(cue) + 1).find(canBeNegated) ?? [];
   });
   const kept = mentions.filter(
     mention =>

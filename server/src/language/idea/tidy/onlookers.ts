@@ -1,21 +1,17 @@
-import type { Language } from '../../../../common/languages';
-import { orderHeadFirst } from '../words/grammar';
-import { listIntroduced } from './clauses';
-import { isOneOf } from './kinds';
+import type { Language } from '../../../../../common/languages';
+import { orderHeadFirst } from '../../words/grammar';
+import { listIntroduced } from '../clauses';
+import { isRelative, namesOneOf } from '../kinds';
 import {
   is,
   isDrawable,
+  isFigure,
+  isLink,
   isThing,
   isUnknown,
-  markAs,
-  getSubjectId,
   type IdeaMention,
-} from './vocabulary';
+} from '../mentions';
 
-const RELATIVES = ['boy', 'girl', 'man', 'woman', 'baby', 'grandma', 'grandpa'];
-const SMALLEST_FAMILY = 3;
-
-export const isRelative = isOneOf(RELATIVES);
 const isIdea = (mention: IdeaMention) => isDrawable(mention) || isUnknown(mention);
 
 /** In "my son wants a tractor for Grandad", only the tractor is to be drawn. */
@@ -34,17 +30,18 @@ export function dropOnlookers(mentions: IdeaMention[], language: Language): Idea
 }
 
 function opensWish(cue: IdeaMention, mentions: IdeaMention[], language: Language) {
-  if (!is('wants')(cue)) return false;
+  if (!is('wants')(cue) || is('action')(cue)) return false;
   const wished = listIntroduced(cue, mentions, language);
   // "My son" is a cue by itself in "my son is tractor mad", but not in "my son and his dog".
   return isRelative(cue) ? wished.some(isThing) && !is('and')(wished[0]) : wished.some(isIdea);
 }
 
-/** More people than a scene can hold make the family drawing. */
-export function groupFamily(mentions: IdeaMention[]): IdeaMention[] {
-  if (new Set(mentions.filter(isRelative).map(getSubjectId)).size < SMALLEST_FAMILY)
-    return mentions;
-  return mentions.map(mention =>
-    isRelative(mention) ? markAs('subject', 'family', mention) : mention,
-  );
+/** "At school we learnt about penguins" only says where the idea came from. */
+export function dropWhereabouts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const first = mentions.find(isFigure);
+  if (!first || !namesOneOf('whereabouts')(first)) return mentions;
+  const link = mentions.slice(0, mentions.indexOf(first)).findLast(isLink);
+  return link && listIntroduced(first, mentions, language).some(isFigure)
+    ? mentions.filter(mention => mention !== first && mention !== link)
+    : mentions;
 }

@@ -10,6 +10,11 @@ const SHORTEST_WITH_ONE_EDIT = 6;
 const SHORTEST_WITH_WRONG_VOWELS = 7;
 const MOST_WRONG_VOWELS = 2;
 
+/** In letters. Shorter names turn up by chance inside other words. */
+const SHORTEST_INSIDE_A_WORD = 4;
+/** The share of its letters in which a word may differ from one that it resembles. */
+const MOST_DIFFERENT_SHARE = 0.25;
+
 const listSpellings = memoize((language: Language) =>
   Object.entries(getSubjectTexts(language)).flatMap(([id, { words, titles }]) => {
     // Stems are no spellings, but in languages that list stems the title is the plain noun.
@@ -30,6 +35,17 @@ export function findMisspeltSubject(typed: string, language: Language): string |
   const close = listSpellings(language).filter(({ spelling }) => isSlipOf(spelling, typed));
   const [id, ...others] = new Set(close.map(subject => subject.id));
   return others.length === 0 ? id : undefined;
+}
+
+/** Subjects whose name begins or ends a word, as in "sawfish" and "moonbeam", or looks like it. */
+export function listSimilarlySpelt(typed: string, language: Language) {
+  const isSimilar = (spelling: string) =>
+    typed.startsWith(spelling) ||
+    typed.endsWith(spelling) ||
+    distance(spelling, typed) <= typed.length * MOST_DIFFERENT_SHARE;
+  return listSpellings(language)
+    .filter(({ spelling }) => spelling.length >= SHORTEST_INSIDE_A_WORD && isSimilar(spelling))
+    .map(({ id }) => id);
 }
 
 function isSlipOf(spelling: string, typed: string) {

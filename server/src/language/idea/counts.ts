@@ -1,0 +1,56 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit';
+import type { Language } from '../../../../common/languages';
+import { MAX_FIGURES } from '../../sketchbook/scene/next/idea';
+import { getGrammar } from '../words/grammar';
+import { getClause } from './clauses';
+import { getId, is, isLink, isNoun, isSubject, type IdeaMention } from './mentions';
+
+/** "Lots" is more than a page holds. */
+const MANY = MAX_FIGURES + 1;
+
+/** The number that a word or a run of digits gives. "Some" and "lots" give none. */
+export function readExactNumber(mention: IdeaMention | undefined) {
+  if (!mention) return undefined;
+  const digits = getId(mention, 'number') ?? mention.words[0].plain;
+  return /^\d+$/.test(digits) && !isNoun(mention) ? Number(digits) : undefined;
+}
+
+export const isCount = (mention: IdeaMention) =>
+  is('two', 'three', 'many')(mention) || readExactNumber(mention) !== undefined;
+
+/** How many of a noun are asked for. */
+export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const word = findCountWord(noun, mentions, language);
+  const exact = readExactNumber(word);
+  if (exact) return exact;
+  if (is('many')(word)) return MANY;
+  if (is('three')(word)) return 3;
+  return is('dual')(noun) || is('two')(word) ? 2 : 1;
+}
+
+export function findCountWord(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const clause = getClause(noun, mentions);
+  return clause.find(word => isCount(word) && findCountedNoun(word, clause, language) === noun);
+}
+
+function findCountedNoun(count: IdeaMention, clause: IdeaMention[], language: Language) {
+  const at = clause.indexOf(count);
+  const later = takeWhile(clause.slice(at + 1), isWithinReach);
+  const next = later.find(isCountable) ?? later.find(is('accessory'));
+  if (!getGrammar(language).countMayFollow) return next;
+
+  const previous = takeRightWhile(clause.slice(0, at), isWithinReach).findLast(isCountable);
+  if (!previous || !next) return previous ?? next;
+  // Japanese says "eyes five monster". An affix on a subject may be the "and" that ends it.
+  const followsPart = !isSubject(previous);
+  const followsBareSubject = previous === clause[at - 1] && !previous.hasAffix;
+  return followsPart || followsBareSubject ? previous : next;
+}
+
+const isWithinReach = (mention: IdeaMention) =>
+  isNoun(mention) ||
+  !(isCount(mention) || isLink(mention) || is('and', 'correction', 'wants')(mention));
+
+/** The count passes over "snowy", "winged" and "spotty" on its way to the noun. */
+const isCountable = (mention: IdeaMention) =>
+  isSubject(mention) || (isNoun(mention) && !is('setting', 'accessory', 'pattern')(mention));

@@ -1,0 +1,89 @@
+import { isUnknownWord, type Mention } from '../words/phraseMatcher';
+
+/** The plain lists of grammar.json. docs/languages.md explains each. */
+export const GRAMMAR_KINDS = [
+  'two',
+  'three',
+  'many',
+  'and',
+  'with',
+  'dressedAs',
+  'me',
+  'my',
+  'its',
+  'parent',
+  'correction',
+  'negation',
+  'wants',
+  'forWhom',
+  'named',
+  'surprise',
+  'fillers',
+] as const;
+
+export type Kind =
+  | (typeof GRAMMAR_KINDS)[number]
+  // The id is a subject's. A dog is `near` a poodle, and the robot of "robot dog" is `omitted`.
+  | ('subject' | 'dual' | 'near' | 'soundsLike' | 'remindsOf' | 'omitted')
+  // The id is a key in scenes.json.
+  | ('setting' | 'nearSetting' | 'accessory' | 'mood' | 'action' | 'size' | 'style')
+  | ('use' | 'relation' | 'hostFirst')
+  // The id is a key in parts.json.
+  | ('part' | 'pattern')
+  // The id is the number, the famous character's key, or the listed phrase itself.
+  | ('number' | 'famous' | 'undrawable' | 'undrawnDetail');
+export type Meaning = { kind: Kind; id: string };
+export type IdeaMention = Mention<Meaning>;
+
+export const listIds = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
+  kinds
+    .flatMap(kind => mention?.meanings.filter(meaning => meaning.kind === kind) ?? [])
+    .map(meaning => meaning.id);
+
+/** What a mention names, as the first of these kinds that it can be. */
+export const getId = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
+  listIds(mention, ...kinds).at(0);
+
+export const getSubjectId = (mention?: IdeaMention) => getId(mention, 'subject', 'near');
+
+export const is =
+  (...kinds: Kind[]) =>
+  (mention?: IdeaMention) =>
+    mention?.meanings.some(meaning => kinds.includes(meaning.kind)) ?? false;
+
+/** The same words, taken to mean just this. */
+export const markAs = (mention: IdeaMention, ...meanings: Meaning[]): IdeaMention => ({
+  ...mention,
+  meanings,
+});
+
+export const markAsFiller = (mention: IdeaMention) =>
+  markAs(mention, { kind: 'fillers', id: 'fillers' });
+
+export const dropMeanings = (mention: IdeaMention, ...kinds: Kind[]) =>
+  markAs(mention, ...mention.meanings.filter(meaning => !kinds.includes(meaning.kind)));
+
+export const isSubject = is('subject', 'near');
+/** A subject that cannot also be worn or be the setting. */
+export const isFigure = (mention: IdeaMention) =>
+  isSubject(mention) && !is('accessory', 'setting')(mention);
+export const isDrawable = is('subject', 'near', 'setting', 'accessory');
+/** A listed thing, whether or not the sketchbook has it. */
+export const isThing = is('subject', 'near', 'undrawable', 'famous');
+/** It ties one noun to another: "with", "under", "eating". */
+export const isLink = is('with', 'relation', 'use');
+export const isTwist = is('mood', 'action', 'size');
+/** A word such as "tail", which names nothing but a part. */
+export const isOnlyPart = ({ meanings }: IdeaMention) =>
+  meanings.length > 0 && meanings.every(({ kind }) => kind === 'part');
+
+/** It carries meaning, and is no drawing of the sketchbook's. */
+export const isUnknown = (mention: IdeaMention) =>
+  isUnknownWord(mention) || isOnlyPart(mention) || is('undrawable', 'famous', 'omitted')(mention);
+
+/** A listed thing, place or part. "Flying" hints at the sky, but does not name it. */
+export const isNoun = (mention: IdeaMention) =>
+  isThing(mention) ||
+  isOnlyPart(mention) ||
+  is('omitted', 'pattern')(mention) ||
+  (isDrawable(mention) && !is('action')(mention));

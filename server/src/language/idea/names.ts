@@ -1,0 +1,49 @@
+import type { Language } from '../../../../common/languages';
+import type { Figure, Relation } from '../../sketchbook/scene/next/idea';
+import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
+import { getGrammar } from '../words/grammar';
+import { getId, type IdeaMention } from './mentions';
+import { getSubjectTexts } from './vocabulary';
+
+// Every name comes from our own tables. Nothing that a user typed is ever said back.
+
+type NamedTable = 'settings' | 'accessories' | 'moods' | 'actions' | 'uses';
+
+export const nameEntry = (table: NamedTable, id: string, language: Language) =>
+  lookUp<{ name: string }>(loadTexts(language, 'scenes')[table], id).name;
+
+export const nameSubject = (id: string, language: Language) =>
+  lookUp(getSubjectTexts(language), id).titles[0];
+
+/** "A duck", "four ducks" or "me". */
+export function nameFigure({ subject, count, isMe }: Figure, language: Language) {
+  if (isMe) return translate(language, 'guide:me');
+  const { titles } = lookUp(getSubjectTexts(language), subject);
+  if (count <= titles.length) return titles[count - 1];
+
+  // Titles stop at three. Where the noun keeps that form, only its number needs to change.
+  const numbers: Record<string, string> = getGrammar(language).titleNumbers;
+  const [titleOfOne, , titleOfThree] = titles;
+  if (numbers[count] && titleOfThree.includes(numbers[3]))
+    return titleOfThree.replace(numbers[3], numbers[count]);
+  return translate(language, 'guide:counted', { subject: titleOfOne, count });
+}
+
+export const nameRelation = (guest: Figure, relation: Relation, host: Figure, language: Language) =>
+  fillSlots(loadTexts(language, 'scenes').relations[relation].title, {
+    first: nameFigure(guest, language),
+    second: nameFigure(host, language),
+  });
+
+/** A famous character, or a word listed only by its stem, is just "one more thing". */
+export function nameMention(mention: IdeaMention, language: Language): string {
+  const subject = getId(mention, 'subject', 'omitted', 'near');
+  if (subject) return nameSubject(subject, language);
+  const accessory = getId(mention, 'accessory');
+  if (accessory) return nameEntry('accessories', accessory, language);
+  const entry = getId(mention, 'undrawable', 'undrawnDetail');
+  if (entry && !entry.includes('*')) return translate(language, 'guide:quoted', { words: entry });
+  const part = getId(mention, 'part', 'pattern');
+  if (part) return lookUp(loadTexts(language, 'parts'), part).name;
+  return translate(language, 'guide:unnamed');
+}

@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import type { Idea } from '../../sketchbook/scene/next/idea';
+import { buildNote } from './notes';
+import { readIdea } from './readIdea';
+
+const INVITATION = 'your own way';
+
+/** The note for a scene that draws all of the idea, or what `draw` leaves of it. */
+function getNote(text: string, draw = (idea: Idea) => idea) {
+  const reading = readIdea(text, 'en');
+  if (reading.kind !== 'scene') throw new Error(`Not a scene: ${text}`);
+  return buildNote(reading, { drawn: draw(reading.idea) }, 'en');
+}
+
+const drawBareFigures = ({ figures }: Idea): Idea => ({
+  figures: figures.slice(0, 2).map(({ subject }) => ({ subject, count: 1, accessories: [] })),
+});
+
+test('an idea that is drawn whole has no note', () => {
+  expect(getNote('two sad pigs with scarves under a tree in the rain')).toBeUndefined();
+});
+
+test.each([
+  ['a pig, a hen and an owl', 'an owl'],
+  ['a pig in the jungle', 'the jungle'],
+  ['a pig with a scarf', 'a scarf'],
+  ['a grumpy pig', 'an angry face'],
+  ['a dancing pig', 'dancing'],
+  ['a pig eating a pear', 'a pear'],
+  ['a pig under a tree', 'a pig under a tree'],
+  ['four pigs', 'the number'],
+  ['a pig with three eyes', 'the number'],
+  ['a huge hen and a pig', 'the size'],
+])('what the scene leaves out of %j is named: %j', (text, name) => {
+  expect(getNote(text, drawBareFigures)).toContain(name);
+});
+
+test.each([
+  ['a pig with a stapler', 'stapler'],
+  ['a pig juggling', 'juggling'],
+  ['a pig with antlers', 'the antlers'],
+  ['a pig with six legs', 'the number'],
+  ['a pig in a dress', 'a dress'],
+  ['a robot pig', 'a robot'],
+  ['a cupcake with a strawberry', 'a strawberry'],
+  ['a pig singing and dancing', 'dancing'],
+  ['a pig in the jungle at night', 'the night sky'],
+])('what an idea cannot hold of %j is named: %j', (text, name) => {
+  expect(getNote(text)).toContain(name);
+});
+
+test('a child is invited to add something harmless', () => {
+  expect(getNote('a pig with a stapler')).toContain(INVITATION);
+});
+
+test('an unknown word is owned up to, and never said back', () => {
+  expect(getNote('a pig with a zorblat')).toBe(
+    "There was a bit that I didn't understand, so I left it out.",
+  );
+});
+
+test('one unknown word withdraws the invitation', () => {
+  expect(getNote('a pig with a stapler and a zorblat')).not.toContain(INVITATION);
+});
+
+test.each(['a warthog', 'a hen and a warthog', 'a hen in a swamp'])(
+  'the stand-in in %j is owned up to',
+  text => {
+    expect(getNote(text)).toContain('closest');
+  },
+);
+
+test('a place alone says what was put in it', () => {
+  expect(getNote('the desert')).toContain('a camel');
+});
+
+test('a style that the drawing lacks is owned up to', () => {
+  expect(getNote('a manga pig')).toContain('manga');
+});
+
+test.each(['a cute pig', 'a realistic rose'])('the drawing for %j has that style already', text => {
+  expect(getNote(text)).toBeUndefined();
+});

@@ -1,0 +1,79 @@
+import { compact, difference, uniq } from 'es-toolkit';
+import type { Language } from '../../../../common/languages';
+import type { Figure, Idea } from '../../sketchbook/scene/next/idea';
+import { translate } from '../text/texts';
+import { isInGroup } from './kinds';
+import { nameEntry, nameFigure, nameRelation, nameSubject } from './names';
+import type { SceneReading } from './readIdea';
+import { buildStyleNote, type Style } from './styles';
+
+/** The note is spoken, and a child does not follow a longer list. */
+const MOST_NAMES = 4;
+
+/** What the picture shows. Without a style, it has that of the sketchbook's own drawing. */
+type Picture = { drawn: Idea; style?: Style };
+
+/** Owns up to each way in which the picture differs from what was asked for. */
+export function buildNote(reading: SceneReading, picture: Picture, language: Language) {
+  const [main] = picture.drawn.figures;
+  const drawnStyle = picture.style ?? (isInGroup('realistic', main.subject) ? 'realistic' : 'cute');
+  const sentences = [
+    reading.hasStandIn && translate(language, 'guide:standIn'),
+    reading.isPlaceOnly &&
+      translate(language, 'guide:placeOnly', { subject: nameFigure(main, language) }),
+    buildStyleNote(reading.style, drawnStyle, language),
+    ...describeMissing(reading, picture.drawn, language),
+  ];
+  return compact(sentences).join(' ') || undefined;
+}
+
+function describeMissing(reading: SceneReading, drawn: Idea, language: Language) {
+  const names = uniq([...listUndrawn(reading.idea, drawn, language), ...reading.missing]);
+  if (names.length === 0)
+    return reading.hasUnknownWords ? [translate(language, 'guide:notUnderstood')] : [];
+
+  const spoken = names.slice(0, MOST_NAMES);
+  if (names.length > MOST_NAMES) spoken.push(translate(language, 'guide:unnamed'));
+  const things = new Intl.ListFormat(language).format(uniq(spoken));
+  return [
+    translate(language, 'guide:missing', { things }),
+    // An unknown word may be a harmful one, so the child is not invited to draw it.
+    translate(language, reading.hasUnknownWords ? 'guide:notUnderstood' : 'guide:addYourOwn'),
+  ];
+}
+
+/** A scene keeps its figures in order, and drops them only from the end. */
+function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
+  const figures = asked.figures.flatMap((figure, at) => {
+    const shown = drawn.figures.at(at);
+    if (!shown) return nameFigure(figure, language);
+    const host = drawn.figures.find((_, other) => other > at && !asked.figures[other].relation);
+    const hasCompany = drawn.figures.length > 1;
+    return [
+      ...listUndrawnDetails(figure, shown, language),
+      hasCompany && figure.size && !shown.size && translate(language, 'guide:askedSize'),
+      host &&
+        figure.relation &&
+        !shown.relation &&
+        nameRelation(figure, figure.relation, host, language),
+    ];
+  });
+  const lacksSetting = asked.setting !== drawn.setting;
+  return compact([
+    ...figures,
+    asked.setting && lacksSetting && nameEntry('settings', asked.setting, language),
+  ]);
+}
+
+function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {
+  const lacksEyes = asked.eyeCount !== undefined && asked.eyeCount !== shown.eyeCount;
+  return [
+    (asked.count > shown.count || lacksEyes) && translate(language, 'guide:askedNumber'),
+    ...difference(asked.accessories, shown.accessories).map(id =>
+      nameEntry('accessories', id, language),
+    ),
+    asked.mood && !shown.mood && nameEntry('moods', asked.mood, language),
+    asked.action && !shown.action && nameEntry('actions', asked.action, language),
+    asked.item && !shown.item && nameSubject(asked.item.subject, language),
+  ];
+}

@@ -1,0 +1,60 @@
+import type { Language } from '../../../../common/languages';
+import { getGrammar, orderHeadFirst } from '../words/grammar';
+import { splitBefore, splitClauses } from './clauses';
+import { is, isLink, isNoun, isThing, isUnknown, type IdeaMention } from './mentions';
+
+/** "A sad cat on a big bed and a dog" has three: "a sad cat", "on a big bed", "and a dog". */
+export type NounGroup = {
+  /** Links first, whatever the language's own order. */
+  mentions: IdeaMention[];
+  nouns: IdeaMention[];
+  /** The one nearest to the noun comes first. */
+  links: IdeaMention[];
+  /** The noun that the links lead to. */
+  object?: IdeaMention;
+};
+
+/** The noun groups of an idea, in the order in which English would say them. */
+export function splitNounGroups(mentions: IdeaMention[], language: Language): NounGroup[] {
+  return orderHeadFirst(splitClauses(mentions), language).flatMap(clause => {
+    const ordered = orderHeadFirst(clause, language);
+    const startsGroup = (mention: IdeaMention, group: IdeaMention[]) =>
+      is('and')(mention) ||
+      (isLink(mention) && group.some(isContent) && !isClosingVerb(mention, ordered, language));
+    return splitBefore(ordered, startsGroup).map(group => describeGroup(group, language));
+  });
+}
+
+export const findGroup = (mention: IdeaMention, groups: NounGroup[]) =>
+  groups.find(group => group.mentions.includes(mention));
+
+export const isObject = (mention: IdeaMention, groups: NounGroup[]) =>
+  groups.some(group => group.object === mention);
+
+const isContent = (mention: IdeaMention) =>
+  isNoun(mention) || isUnknown(mention) || is('me', 'soundsLike')(mention);
+
+/** German may end on its verb: "eine Katze, die einen Fisch frisst". */
+function isClosingVerb(link: IdeaMention, clause: IdeaMention[], language: Language) {
+  if (!getGrammar(language).verbMayComeLast) return false;
+  const next = clause
+    .slice(clause.indexOf(link) + 1)
+    .find(mention => isContent(mention) || is('and')(mention));
+  return !next || is('and')(next);
+}
+
+function describeGroup(mentions: IdeaMention[], language: Language): NounGroup {
+  const nouns = mentions.filter(isNoun);
+  const links = mentions.filter(mention => isLink(mention) && !isNoun(mention));
+  if (links.length === 0 || nouns.length === 0) return { mentions, nouns, links };
+
+  const linksFollow = mentions.indexOf(links[0]) > mentions.indexOf(nouns[0]);
+  const object = linksFollow ? nouns.at(-1) : findObject(nouns, language);
+  return { mentions, nouns, links: links.toReversed(), object };
+}
+
+/** In English a detail may come before the object, as in "on a winged horse". */
+function findObject(nouns: IdeaMention[], language: Language) {
+  if (getGrammar(language).mainSubjectComesLast) return nouns[0];
+  return nouns.find(noun => isThing(noun) || is('setting')(noun)) ?? nouns[0];
+}

@@ -1,0 +1,130 @@
+import { describe, expect, test } from 'vitest';
+import type { Language } from '../../../../common/languages';
+import { formatIdea } from '../../../../dev/testing/formatIdea';
+import { readIdea } from './readIdea';
+
+type Case = [rule: string, text: string, idea: string];
+
+function testEach(language: Language, cases: Case[]) {
+  test.each(cases)('%s: %j', (_, text, expected) => {
+    const reading = readIdea(text, language);
+    expect(reading.kind === 'scene' ? formatIdea(reading.idea) : reading.kind).toBe(expected);
+  });
+}
+
+describe('moods and actions', () => {
+  testEach('en', [
+    ['each figure has its own mood', 'a grumpy owl and a happy frog', 'owl angry, frog happy'],
+    ['a mood may follow its figure', 'a panda who is crying', 'panda sad'],
+    ['a mood can be taken back', 'a panda that is not crying', 'panda'],
+    ['a mood after a thing is the actor’s', 'a fox under a tree snoring', 'fox asleep under, tree'],
+    ['an action before the host is the host’s', 'a boy on a galloping zebra', 'boy on, zebra run'],
+    ['the chaser runs, not the chased', 'a goat chasing a duck', 'goat run, duck'],
+    ['an action after a list is shared', 'a pig and a cow singing', 'pig sing, cow sing'],
+    ['an action inside a list is not shared', 'a pig and a singing cow', 'pig, cow sing'],
+    ['a reader brings its own book', 'an owl reading a book', 'owl read'],
+    ['flying happens in the sky', 'a flying cow', 'cow fly @sky'],
+    ['a named place wins over the sky', 'a cow flying in space', 'cow fly @space'],
+  ]);
+});
+
+describe('items', () => {
+  testEach('en', [
+    ['what is eaten is no figure', 'a hippo munching a pear', 'hippo eat:pear'],
+    ['what is held is no figure', 'a koala carrying a present', 'koala hold:present'],
+    ['an accessory that is eaten is an item', 'a seal licking an ice cream', 'seal eat:iceCream'],
+    ['a playmate is no toy', 'a boy playing with a goat', 'boy, goat'],
+    ['something small is flown by hand', 'a fox flying a kite', 'fox play:kite'],
+    ['something big is flown from inside', 'a fox flying a rocket', 'fox in, rocket'],
+  ]);
+});
+
+describe('relations', () => {
+  testEach('en', [
+    ['a driver is inside', 'a pig driving a tractor', 'pig in, tractor'],
+    ['a list shares its host', 'a pig and a hen in a bus', 'pig in, hen in, bus'],
+    ['a thing in a list stays outside', 'a barn and a hen in a bus', 'barn, hen in, bus'],
+    [
+      'each figure may have its own host',
+      'a pig on a cow and a hen in a bus',
+      'pig on, cow, hen in, bus',
+    ],
+    ['the host may be named first', 'a submarine with a mouse in it', 'mouse in, submarine'],
+    ['the link may open the sentence', 'on a cloud, a sheep', 'sheep on, cloud'],
+    ['a hat is worn, not sat in', 'a pig in a hat', 'pig +hat'],
+    ['an accessory that is sat on is a host', 'an ant on a flower', 'ant on, flower'],
+    ['a host that is a thing wears nothing', 'a pig in a bus with a scarf', 'pig +scarf in, bus'],
+  ]);
+});
+
+describe('me and family', () => {
+  testEach('en', [
+    ['me alone is drawn', 'please draw me', 'me'],
+    ['me as the one who asks is not drawn', 'draw me a goat', 'goat'],
+    ['me can ride', 'me riding a tiger', 'me on, tiger'],
+    ['me can open a list with a comma', 'me, granny and grandpa', 'me, grandma, grandpa'],
+    ['me is not my sister', 'me and my sister', 'me, girl'],
+    ['a baby animal’s parent is that animal', 'a piglet and mummy', 'baby pig, pig'],
+    ['my own parent is a person', 'a piglet and my mummy', 'baby pig, woman'],
+    ['some young have another subject for a parent', 'a chick with its mother', 'chick, hen'],
+    ['its baby is that animal', 'a whale with her baby', 'whale, baby whale'],
+    ['a size alone repeats the subject', 'a huge snail and a tiny one', 'big snail, little snail'],
+    ['a subject said twice is one figure', 'a snail, a snail with a hat', 'snail +hat'],
+    ['four kinds of people are a family', 'mum, dad, granny and my brother', 'family'],
+  ]);
+});
+
+describe('mixing, parts and counts', () => {
+  testEach('en', [
+    ['a unicorn lends its horn', 'a unicorn pig', 'pig +horn'],
+    ['a mix is the same in either order', 'a pig unicorn', 'pig +horn'],
+    ['a costume is a mix', 'a frog dressed as a king', 'frog +crown'],
+    ['a thing can be given a face', 'a pear with a face', 'pear +face'],
+    ['a creature has a face already', 'a frog with a sad face', 'frog sad'],
+    ['eyes are counted', 'an alien with 4 eyes', 'alien eyes:4'],
+    ['a counted part does not count its owner', 'a two headed snake', 'snake'],
+    ['a count passes over an adjective', 'four winged pigs', '4 pig +wings'],
+    ['a part of the drawing is no second thing', 'a rainbow with clouds', 'rainbow'],
+    ['a topping is no second thing', 'a cupcake with a strawberry', 'cupcake'],
+    ['what a part is like is no second thing', 'a girl with rabbit ears', 'girl'],
+  ]);
+});
+
+describe('recogniser spellings and emoji', () => {
+  testEach('en', [
+    ['a word alone is what it sounds like', 'a hoarse', 'horse'],
+    ['before a noun it keeps its meaning', 'a plain doughnut', 'doughnut'],
+    ['in an aside it keeps its meaning', 'oh dear, a doughnut', 'doughnut'],
+    ['a night that rides is a knight', 'a night riding a dragon', 'knight on, dragon'],
+    ['any other night is the setting', 'a dragon at night', 'dragon @night'],
+    ['emoji side by side are no compound', '🐸🐢', 'frog, seaTurtle'],
+    ['an emoji’s skin tone and gender make no difference', '🧜🏽‍♀️', 'mermaid'],
+  ]);
+});
+
+describe('with the verb last', () => {
+  testEach('de', [
+    [
+      'the verb belongs to the noun before it',
+      'ein Igel, der einen Apfel frisst',
+      'hedgehog eat:apple',
+    ],
+    [
+      'a preposition and its verb are one link',
+      'ein Igel der auf einem Esel reitet',
+      'hedgehog on, donkey',
+    ],
+    ['a mix may be one word', 'ein Einhornigel', 'hedgehog +horn'],
+    ['the one who wishes is not drawn', 'ich möchte einen Igel mit Schal', 'hedgehog +scarf'],
+  ]);
+});
+
+describe('with links after their nouns', () => {
+  testEach('ja', [
+    ['the actor may come last', 'リンゴを食べているパンダ', 'panda eat:apple'],
+    ['the actor may come first', 'パンダがリンゴを食べている', 'panda eat:apple'],
+    ['a closing mood is the actor’s', 'パンダがゾウの上で眠っている', 'panda asleep on, elephant'],
+    ['a count after a part is the part’s', '目が4つのロボット', 'robot eyes:4'],
+    ['a list shares its host', 'パンダとコアラがバスに乗っている', 'panda on, koala on, bus'],
+  ]);
+});

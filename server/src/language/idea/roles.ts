@@ -1,0 +1,72 @@
+import { loadSubject } from '../../sketchbook/library/subjects';
+import {
+  ITEM_USES,
+  RELATIONS,
+  type ItemUse,
+  type Relation,
+} from '../../sketchbook/scene/next/idea';
+import { hasPart, isCreature, isInGroup, isPartOfAnyCreature } from './kinds';
+import { getId, getSubjectId, is, type IdeaMention } from './mentions';
+
+/** On the sketchbook's scale of 1 to 5. A child flies a kite by hand, and an aeroplane from inside. */
+const LARGEST_TOY_SIZE = 2;
+
+/** What a noun is in the picture. A `host` is the bed of "a cat on a bed". */
+export type Role =
+  | { kind: 'figure'; subject: string }
+  | { kind: 'host'; subject: string; relation: Relation }
+  | { kind: 'item'; subject: string; use: ItemUse }
+  | { kind: 'accessory'; id: string }
+  | { kind: 'setting'; id: string }
+  | { kind: 'drawnPart' }
+  | { kind: 'missing' };
+
+type Context = {
+  /** The subject that the noun would belong to. */
+  owner: string;
+  /** The links that lead to the noun, nearest first. */
+  links: IdeaMention[];
+  /** The idea only lists things, as in "a butterfly and a flower". */
+  isPlainList: boolean;
+};
+
+export function chooseRole(noun: IdeaMention, context: Context): Role {
+  const setting = getId(noun, 'setting');
+  if (setting) return { kind: 'setting', id: setting };
+  const subject = getSubjectId(noun);
+  return subject ? chooseSubjectRole(noun, subject, context) : chooseDetailRole(noun, context);
+}
+
+function chooseSubjectRole(
+  noun: IdeaMention,
+  subject: string,
+  { owner, links, isPlainList }: Context,
+): Role {
+  if (isPlainList) return { kind: 'figure', subject };
+  const { relation, use } = readLink(links, subject);
+  if (relation) return { kind: 'host', subject, relation };
+  if (use === 'play' && isCreature(subject)) return { kind: 'figure', subject };
+  if (use === 'play' || use === 'eat') return { kind: 'item', subject, use };
+
+  const accessory = getId(noun, 'accessory');
+  if (accessory && isCreature(owner)) return { kind: 'accessory', id: accessory };
+  if (use) return { kind: 'item', subject, use };
+  if (hasPart(owner, noun)) return { kind: 'drawnPart' };
+  const isDecoration = isInGroup('decorated', owner) && subject !== owner && !isCreature(subject);
+  return isDecoration ? { kind: 'missing' } : { kind: 'figure', subject };
+}
+
+function readLink(links: IdeaMention[], object: string): { relation?: Relation; use?: ItemUse } {
+  const link = links.find(is('relation', 'use'));
+  const relation = RELATIONS.find(id => id === getId(link, 'relation'));
+  const use = ITEM_USES.find(id => id === getId(link, 'use'));
+  if (!relation || !use) return { relation, use };
+  return loadSubject(object).size <= LARGEST_TOY_SIZE ? { use } : { relation };
+}
+
+function chooseDetailRole(noun: IdeaMention, { owner }: Context): Role {
+  if (isCreature(owner) && isPartOfAnyCreature(noun)) return { kind: 'drawnPart' };
+  const accessory = getId(noun, 'accessory');
+  if (accessory) return { kind: 'accessory', id: accessory };
+  return { kind: hasPart(owner, noun) ? 'drawnPart' : 'missing' };
+}

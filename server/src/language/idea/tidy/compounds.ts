@@ -1,0 +1,127 @@
+import { range } from 'es-toolkit';
+import type { Language } from '../../../../../common/languages';
+import { getGrammar } from '../../words/grammar';
+import { isUnknownWord } from '../../words/phraseMatcher';
+import { isEmoji } from '../../words/words';
+import { findEntry, isCreature, isGeneralWordFor, isRelative, namesOneOf } from '../kinds';
+import {
+  dropMeanings,
+  getSubjectId,
+  is,
+  isLink,
+  isSubject,
+  isThing,
+  isTwist,
+  markAs,
+  markAsFiller,
+  type IdeaMention,
+} from '../mentions';
+import { KINDS } from '../tables';
+import { matchMentions } from '../matchMentions';
+
+/** In letters, for each half of a glued word such as "Einhornkatze". */
+const SHORTEST_HALF = 3;
+const LONGEST_FIRST_HALF = 14;
+
+/** A "tiger face" is a tiger, in any word order. */
+const isFace = (mention: IdeaMention) => getSubjectId(mention) === 'portrait';
+const findMix = (mention: IdeaMention) => findEntry(KINDS.mixes, mention);
+
+/** German, Dutch and Swedish write "unicorn cat" and "baby elephant" as one word. */
+export function splitGluedMixes(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!getGrammar(language).compoundHeadComesLast) return mentions;
+  return mentions.flatMap(mention => {
+    if (!isUnknownWord(mention)) return mention;
+    const { exact } = mention.words[0];
+    const lastCut = Math.min(exact.length - SHORTEST_HALF, LONGEST_FIRST_HALF);
+    const splits = range(SHORTEST_HALF, lastCut + 1).map(cut =>
+      matchMentions(`${exact.slice(0, cut)} ${exact.slice(cut)}`, language),
+    );
+    const isMix = ([first, second]: IdeaMention[]) =>
+      (findMix(first) || is('size')(first) || isRelative(first)) &&
+      isCreature(getSubjectId(second));
+    return splits.find(isMix) ?? mention;
+  });
+}
+
+/** A "robot dog" is one dog, a "unicorn cat" has a horn, and a "bus ticket" is no bus at all. */
+export function resolveCompounds(said: IdeaMention[], language: Language): IdeaMention[] {
+  // "A cat dressed as a wizard" is a "cat wizard".
+  const mentions = said.filter(mention => !is('dressedAs')(mention));
+  const heads = new Map<IdeaMention, IdeaMention>();
+  for (let at = 0; at < mentions.length - 1; at++) {
+    const [first, second, next] = mentions.slice(at);
+    // Where "on" follows its noun, "cat horse on" is two things.
+    if (getGrammar(language).mainSubjectComesLast && isLink(next)) continue;
+    if (!isCompound(first, second)) continue;
+    const modifier = pickModifier(first, second, language);
+    heads.set(modifier, modifier === first ? second : first);
+  }
+  return mentions.map(mention => {
+    const head = heads.get(mention);
+    return head ? resolveModifier(mention, head) : mention;
+  });
+}
+
+/** An affix on a subject may be the "and" or "with" that sets it apart. */
+const canBeHalf = (mention: IdeaMention) =>
+  isThing(mention) &&
+  !(isSubject(mention) && mention.hasAffix) &&
+  !is('and')(mention) &&
+  !isEmoji(mention.words[0]);
+
+/** A "duck pond" is none: it is a duck in its setting. */
+const isCompound = (first: IdeaMention, second: IdeaMention) =>
+  canBeHalf(first) &&
+  canBeHalf(second) &&
+  !is('setting')(second) &&
+  !second.words[0].afterPunctuation;
+
+function pickModifier(first: IdeaMention, second: IdeaMention, language: Language) {
+  const face = [first, second].find(isFace);
+  if (face) return face;
+  if (isGeneralWordFor(first, second)) return first;
+  if (isGeneralWordFor(second, first) || isNameOrCostume(first, second)) return second;
+  if (is('famous')(first) || (canMixInto(second, first) && !findMix(first))) return second;
+  if (is('famous')(second) || (canMixInto(first, second) && !findMix(second))) return first;
+  return getGrammar(language).compoundHeadComesLast ? first : second;
+}
+
+const canMixInto = (modifier: IdeaMention, head: IdeaMention) =>
+  findMix(modifier) !== undefined && isCreature(getSubjectId(head)) && !isRelative(head);
+
+/** The second word of "my rabbit Cookie", "a penguin wizard" or "a pirate lady". */
+function isNameOrCostume(first: IdeaMention, second: IdeaMention) {
+  if (isRelative(first) || !isCreature(getSubjectId(first))) return false;
+  return namesOneOf('pets')(first) || namesOneOf('roles')(second) || isRelative(second);
+}
+
+function resolveModifier(modifier: IdeaMention, head: IdeaMention): IdeaMention {
+  const subject = getSubjectId(modifier);
+  if (!subject) return modifier;
+  // Nothing is left out of a "puppy dog", a "rose flower" or a "mummy bear".
+  const isRepeated = subject === getSubjectId(head) || isGeneralWordFor(modifier, head);
+  const isWhoItIs = isRelative(modifier) && isCreature(getSubjectId(head));
+  if (isRepeated || isWhoItIs || isFace(modifier)) return markAsFiller(modifier);
+
+  const mix = findMix(modifier);
+  if (mix && canMixInto(modifier, head)) return markAs(modifier, { kind: 'accessory', id: mix });
+  const otherSense = dropMeanings(modifier, 'subject', 'near', 'part', 'parent');
+  return otherSense.meanings.length > 0
+    ? otherSense
+    : markAs(modifier, { kind: 'omitted', id: subject });
+}
+
+/** "A witch's black cat" is a cat. */
+export function dropOwners(mentions: IdeaMention[]): IdeaMention[] {
+  return mentions.map((mention, at) => {
+    const [next, ...later] = mentions.slice(at + 1);
+    const owned = later.find(each => isThing(each) || !(is('fillers')(each) || isTwist(each)));
+    const isOwner =
+      isSubject(mention) && owned && isPossessive(next) && isThing(owned) && !isFace(owned);
+    return isOwner ? markAsFiller(mention) : mention;
+  });
+}
+
+/** The apostrophe splits the "s" off as a word of its own. */
+const isPossessive = (mention: IdeaMention) => mention.words[0].plain === 's' && !isLink(mention);

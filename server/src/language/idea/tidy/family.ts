@@ -1,0 +1,101 @@
+import { uniqBy } from 'es-toolkit';
+import type { Language } from '../../../../../common/languages';
+import { MAX_KINDS } from '../../../sketchbook/scene/next/idea';
+import { findEntry, isRelative, namesOneOf } from '../kinds';
+import {
+  getId,
+  getSubjectId,
+  is,
+  isFigure,
+  isNoun,
+  isSubject,
+  isThing,
+  isUnknown,
+  markAs,
+  type IdeaMention,
+  type Meaning,
+} from '../mentions';
+import { findGroup, splitNounGroups } from '../nounGroups';
+import { KINDS } from '../tables';
+
+const BABY_SIZE: Meaning = { kind: 'size', id: 'baby' };
+
+const isAnimal = namesOneOf('animals');
+const isBaby = (mention: IdeaMention) => getSubjectId(mention) === 'baby';
+
+/** In "a baby elephant" and "bebé de elefante", the baby is only the elephant's size. */
+export function resolveBabies(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const groups = splitNounGroups(mentions, language);
+  return mentions.map((mention, at) => {
+    const group = findGroup(mention, groups);
+    if (!group || !isBaby(mention)) return mention;
+    const describesAnother = group.nouns.some(noun => {
+      const position = mentions.indexOf(noun);
+      // An affix on the first of the two may be the "and" or "with" that sets it apart.
+      if (isBaby(noun) || mentions[Math.min(at, position)].hasAffix) return false;
+      const isNeighbour = Math.abs(position - at) === 1;
+      return isNeighbour ? isThing(noun) : isAnimal(noun) && !group.object;
+    });
+    return describesAnother ? markAs(mention, BABY_SIZE) : mention;
+  });
+}
+
+/** The second cat of "a big cat and a little one" is named only by its size. */
+export function fillInSecondSize(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const sized = splitNounGroups(mentions, language).filter(group =>
+    group.mentions.some(is('size')),
+  );
+  const named = sized.find(group => group.nouns.some(isFigure));
+  const subject = getSubjectId(named?.nouns.find(isFigure));
+  const unnamed = sized.find(
+    group => !group.mentions.some(word => isNoun(word) || isUnknown(word)),
+  );
+  const size = unnamed?.mentions.find(is('size'));
+  if (!named || !subject || !size || !mentions.some(is('and'))) return mentions;
+  if (getId(size, 'size') === getId(named.mentions.find(is('size')), 'size')) return mentions;
+  return mentions.with(
+    mentions.indexOf(size),
+    markAs(size, ...size.meanings, { kind: 'subject', id: subject }),
+  );
+}
+
+/** A baby animal's mum is that animal, and so is "its baby". */
+export function resolveAnimalFamily(mentions: IdeaMention[]): IdeaMention[] {
+  const resolved = [...mentions];
+  for (const [at, mention] of mentions.entries()) {
+    const earlier = mentions.slice(0, at);
+    const animal = earlier.findLast(isSubject);
+    const subject = getSubjectId(animal);
+    if (!animal || !subject || !isAnimal(animal) || is('my')(earlier.at(-1))) continue;
+
+    const isItsOwn = is('its')(earlier.at(-1)) || is('its')(mention);
+    const otherParent = findEntry(KINDS.parents, animal);
+    const isYoung =
+      otherParent !== undefined || earlier.some(word => getId(word, 'size') === 'baby');
+    if (isBaby(mention) && isItsOwn) {
+      resolved[at] = markAs(mention, { kind: 'subject', id: subject }, BABY_SIZE);
+    } else if (is('parent')(mention) && (isItsOwn || isYoung)) {
+      resolved[at] = markAs(
+        mention,
+        { kind: 'subject', id: otherParent ?? subject },
+        { kind: 'parent', id: 'parent' },
+      );
+      if (!otherParent)
+        resolved[mentions.indexOf(animal)] = markAs(animal, ...animal.meanings, BABY_SIZE);
+    }
+  }
+  return resolved;
+}
+
+/** The family drawing stands in for more kinds of people than a scene can hold. */
+export function groupFamily(mentions: IdeaMention[]): IdeaMention[] {
+  const relatives = mentions.filter(isRelative);
+  const people = uniqBy(relatives, relative => getId(relative, 'me', 'subject', 'near'));
+  if (people.length <= MAX_KINDS) return mentions;
+  const [first, ...others] = relatives;
+  return mentions
+    .filter(mention => !others.includes(mention))
+    .map(mention =>
+      mention === first ? markAs(mention, { kind: 'near', id: 'family' }) : mention,
+    );
+}

@@ -1,0 +1,52 @@
+import type { Language } from '../../../../../common/languages';
+import { ME } from '../../../sketchbook/scene/next/idea';
+import { isRelative } from '../kinds';
+import { is, isLink, isNoun, isTwist, isUnknown, markAs, type IdeaMention } from '../mentions';
+import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
+
+/** "Me, please" asks for a picture. "Can I please draw now" does not. */
+const MOST_WORDS_AFTER_LONE_ME = 1;
+
+/** "Me" is drawn in "me and my dog", and only asks in "draw me a dog". */
+export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const groups = splitNounGroups(mentions, language);
+  const me = mentions
+    .filter(is('me'))
+    .findLast(
+      word => isAlone(word, mentions) || opensFamilyList(word, mentions) || isJoined(word, groups),
+    );
+  if (!me) return mentions;
+  return mentions.with(
+    mentions.indexOf(me),
+    markAs(me, { kind: 'subject', id: ME.subject }, ...me.meanings),
+  );
+}
+
+const asksForSomething = (mention: IdeaMention) =>
+  isNoun(mention) || isUnknown(mention) || is('surprise')(mention);
+
+function isAlone(me: IdeaMention, mentions: IdeaMention[]) {
+  if (mentions.some(asksForSomething)) return false;
+  const later = mentions.slice(mentions.indexOf(me) + 1).filter(word => !isTwist(word));
+  return later.length <= MOST_WORDS_AFTER_LONE_ME && later.every(is('fillers'));
+}
+
+/** "Me, Mummy and Grandma". */
+function opensFamilyList(me: IdeaMention, mentions: IdeaMention[]) {
+  const next = mentions.slice(1).find(word => !is('my')(word));
+  return me === mentions[0] && next !== undefined && isRelative(next) && mentions.some(is('and'));
+}
+
+/** It has a noun group to itself, which an "and", a link or a place ties to the rest. */
+function isJoined(me: IdeaMention, groups: NounGroup[]) {
+  const group = findGroup(me, groups);
+  if (!group || group.mentions.some(word => asksForSomething(word) && !is('setting')(word)))
+    return false;
+  // "I would like" is no picture of me.
+  if (group.mentions.slice(group.mentions.indexOf(me)).some(is('wants'))) return false;
+
+  const nextOpening = groups.at(groups.indexOf(group) + 1)?.mentions.slice(0, 1) ?? [];
+  return [...group.mentions, ...nextOpening].some(
+    word => isLink(word) || is('and', 'setting')(word),
+  );
+}

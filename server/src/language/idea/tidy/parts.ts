@@ -1,0 +1,72 @@
+import type { Language } from '../../../../../common/languages';
+import { getGrammar, orderHeadFirst } from '../../words/grammar';
+import { findEntry, namesOneOf } from '../kinds';
+import {
+  dropMeanings,
+  getId,
+  getSubjectId,
+  is,
+  isFigure,
+  isLink,
+  isOnlyPart,
+  isSubject,
+  markAs,
+  markAsFiller,
+  type IdeaMention,
+} from '../mentions';
+import { findGroup, isObject, splitNounGroups } from '../nounGroups';
+import { KINDS } from '../tables';
+
+const isWorn = namesOneOf('worn');
+const canBePart = (mention: IdeaMention) => namesOneOf('bodyParts')(mention) || isWorn(mention);
+
+/** Whoever reads is drawn with a book, so "reading a book" needs no second one. */
+export function dropActionProps(mentions: IdeaMention[]): IdeaMention[] {
+  const props = mentions
+    .flatMap(mention => getId(mention, 'action') ?? [])
+    .flatMap(action => KINDS.actionProps[action] ?? []);
+  const kept = mentions.filter(mention => !props.some(prop => prop === getSubjectId(mention)));
+  return kept.some(isSubject) ? kept : mentions;
+}
+
+/** No eye stands beside "a cat with big eyes", and no dress beside "a fox in a dress". */
+export function resolveOwnParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const groups = splitNounGroups(mentions, language);
+  // The hand in "a hand holding a rose" is no part of the rose.
+  const hasWhole = mentions.some(
+    mention => isFigure(mention) && !canBePart(mention) && !isObject(mention, groups),
+  );
+  const isPlainList = mentions.some(is('and')) && !mentions.some(isLink);
+  if (!hasWhole || isPlainList) return mentions;
+
+  return mentions.map(mention => {
+    const subject = getSubjectId(mention);
+    if (!subject || !canBePart(mention)) return mention;
+    // A leaf that is eaten or sat on is a thing of its own.
+    const link = findGroup(mention, groups)?.links.find(is('relation', 'use'));
+    const isWearing = isWorn(mention) && getId(link, 'relation') === 'in';
+    const isOwn = isWearing || is('its')(mentions[mentions.indexOf(mention) - 1]);
+    if (link && isObject(mention, groups) && !isOwn) return mention;
+    const { meanings } = dropMeanings(mention, 'subject', 'near');
+    return markAs(mention, ...meanings, { kind: 'omitted', id: subject });
+  });
+}
+
+/** The carrot of "a snowman with a carrot nose" only says what the nose is like. */
+export function resolveMaterials(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const groups = splitNounGroups(mentions, language);
+  const whole = orderHeadFirst(mentions, language).find(isFigure);
+  return mentions.map((mention, at) => {
+    const subject = getSubjectId(mention);
+    const group = findGroup(mention, groups);
+    if (!subject || !whole || !group || !isFigure(mention) || mention === whole) return mention;
+
+    const headSide = getGrammar(language).compoundHeadComesLast
+      ? mentions.slice(at)
+      : mentions.slice(0, at);
+    const describesPart = group.nouns.some(noun => isOnlyPart(noun) && headSide.includes(noun));
+    if (!describesPart) return mention;
+    const isDrawn = findEntry(KINDS.madeWith, whole)?.includes(subject);
+    return isDrawn ? markAsFiller(mention) : markAs(mention, { kind: 'omitted', id: subject });
+  });
+}

@@ -1,0 +1,55 @@
+import type { Language } from '../../../../../common/languages';
+import { dropMeanings, is, isDrawable, isTwist, type IdeaMention } from '../mentions';
+import { matchMentions } from '../matchMentions';
+import { dropOwners, resolveCompounds, splitGluedMixes } from './compounds';
+import { applyCorrections, dropNegated, dropRestated } from './corrections';
+import { fillInSecondSize, groupFamily, resolveAnimalFamily, resolveBabies } from './family';
+import { resolveMe } from './me';
+import {
+  correctSoundAlikes,
+  correctTwoWordTypos,
+  correctTypos,
+  resolveLoneSymbol,
+} from './mishearings';
+import { dropOnlookers, dropWhereabouts } from './onlookers';
+import { dropActionProps, resolveMaterials, resolveOwnParts } from './parts';
+
+/** Each step takes the mentions that the one before it left. */
+const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMention[])[] = [
+  preferWhatIsDrawn,
+  resolveLoneSymbol,
+  splitGluedMixes,
+  correctTwoWordTypos,
+  correctTypos,
+  correctSoundAlikes,
+  resolveBabies,
+  resolveCompounds,
+  dropOwners,
+  applyCorrections,
+  dropNegated,
+  dropRestated,
+  dropOnlookers,
+  resolveMe,
+  dropWhereabouts,
+  fillInSecondSize,
+  resolveAnimalFamily,
+  groupFamily,
+  dropActionProps,
+  resolveOwnParts,
+  resolveMaterials,
+];
+
+/** What a speaker meant to mention, with the slips and corrections of real speech taken out. */
+export function readMentions(text: string, language: Language): IdeaMention[] {
+  const heard = matchMentions(text, language);
+  return TIDYING_STEPS.reduce((mentions, tidy) => tidy(mentions, language), heard);
+}
+
+/** A phrase that is listed both as something we draw and as something we lack is drawn. */
+function preferWhatIsDrawn(mentions: IdeaMention[]): IdeaMention[] {
+  return mentions.map(mention =>
+    isDrawable(mention) || isTwist(mention) || is('use', 'relation')(mention)
+      ? dropMeanings(mention, 'undrawable', 'undrawnDetail', 'remindsOf', 'famous')
+      : mention,
+  );
+}

@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { readIdea } from './readIdea';
+import { buildTitle } from './titles';
+
+test.each([
+  ['three kinds are a list', 'pig and hen and owl', 'A pig, a hen and an owl'],
+  ['guests share their host', 'pig and hen inside the bus', 'A pig and a hen in a bus'],
+  ['a count above three takes its own word', '5 pigs', 'Five pigs'],
+  ['figures that differ only in size are counted together', 'a piglet with its dad', 'Two pigs'],
+  [
+    'a long title keeps only who is where',
+    'a sad pig with a scarf eating a pear and an angry hen with sunglasses dancing in the jungle',
+    'A pig and a hen in the jungle',
+  ],
+])('%s: %j', (_, text, title) => {
+  const reading = readIdea(text, 'en');
+  expect(reading.kind === 'scene' && buildTitle(reading.idea, 'en')).toBe(title);
+});

@@ -1,0 +1,37 @@
+import { isCreature } from './kinds';
+import { getSubjectId, is, isLink, type IdeaMention } from './mentions';
+import type { NounGroup } from './nounGroups';
+
+// A twist is a word for a mood, an action or a size. `mentions` are in the order in which they were said.
+
+/** The noun that a twist describes, among its group's figures. With none, it is about the actor. */
+export function findDescribedNoun(
+  twist: IdeaMention,
+  group: NounGroup & { figures: IdeaMention[] },
+  mentions: IdeaMention[],
+) {
+  const candidates = mentions
+    .filter(mention => group.figures.includes(mention))
+    .filter(noun => noun !== group.object || !comesBeforeLink(twist, group));
+  const next = candidates.find(noun => mentions.indexOf(noun) >= mentions.indexOf(twist));
+  if (next) return next;
+
+  // It is not the bed that sleeps in "on a bed, asleep".
+  const previous = candidates.at(-1);
+  const isLifelessObject = previous === group.object && !isCreature(getSubjectId(previous));
+  return isLifelessObject && !is('size')(twist) ? undefined : previous;
+}
+
+/** "Asleep on a horse" and "chasing a cat" say nothing of the horse or the cat. */
+function comesBeforeLink(twist: IdeaMention, { mentions, object }: NounGroup) {
+  if (!object) return false;
+  return mentions.slice(mentions.indexOf(twist), mentions.indexOf(object)).some(isLink);
+}
+
+/** Both dance in "a cat and a dog dancing", but only one in "a cat and a dancing dog". */
+export function isSharedAction(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
+  const isOnlyAction = is('action')(twist) && mentions.filter(is('action')).length === 1;
+  return (
+    isOnlyAction && group.nouns.every(noun => mentions.indexOf(noun) < mentions.indexOf(twist))
+  );
+}
