@@ -9,15 +9,21 @@ import { findEntry, readPicture } from './picture';
 import { readRemark } from './readRemark';
 import { createAnswer, createUnsureReply, pickWording } from './replies';
 
+/** A wrong action is worse than a wrong reply, so the classifier must be surer of it. */
+const LOWEST_CHANCE_TO_ACT = 0.5;
+
 /** The coach's reply, from its tables and the guide alone. The remark has been screened for safety. */
 export function answerRemark(request: CoachRequest): CoachReply {
   const { text, language, level, turns } = request;
   const { talk, terms } = loadTexts(language, 'remarks');
   const age = isChildLevel(level) ? 'child' : 'older';
-  const remark = readRemark(text, language);
 
+  const command = readWholeCommand(text, language);
+  if (command) return obey(command, request);
+
+  const remark = readRemark(text, language);
   const action = ACTIONS.find(known => known === remark.intent);
-  if (action) return answerCommand(action, request);
+  if (action) return answerLooseCommand(action, remark.chance, request);
 
   const wordings = findEntry(talk, remark.intent)?.[age];
   if (wordings) return createAnswer(pickWording(wordings, request));
@@ -33,15 +39,18 @@ export function answerRemark(request: CoachRequest): CoachReply {
   return createUnsureReply(pickWording(loadTexts(language, 'coach').unsure[age], request), picture);
 }
 
-function answerCommand(action: Action, request: CoachRequest): CoachReply {
-  const { text, language, step } = request;
-  if (readWholeCommand(text, language) !== action) {
-    // A wrong turn of the page loses the learner's place, so it is never done on a guess.
-    if (turnsPage(action))
-      return { reply: translate(language, 'coach:notACommand'), kind: 'unsure' };
-    if (isNegated(action, text, language))
-      return createAnswer(translate(language, 'coach:noChange'));
-  }
+/** A remark that is more than a command may change the pace, but it never turns the page. */
+function answerLooseCommand(action: Action, chance: number, request: CoachRequest): CoachReply {
+  const { text, language } = request;
+  const found = findCommand(action, text, language);
+  if (found === 'negated') return createAnswer(translate(language, 'coach:noChange'));
+  if (found === 'present' && chance >= LOWEST_CHANCE_TO_ACT && !turnsPage(action))
+    return obey(action, request);
+  return { reply: translate(language, 'coach:notACommand'), kind: 'unsure' };
+}
+
+function obey(action: Action, request: CoachRequest): CoachReply {
+  const { language, step } = request;
   if (action === 'back' && step === 0) return createAnswer(translate(language, 'coach:firstStep'));
 
   const { replies } = loadTexts(language, 'remarks').commands[action];

@@ -35,7 +35,12 @@ test.each([
   expect(['next', 'back']).not.toContain(askCoach(text).action);
 });
 
-test.each(["don't slow down", "I don't want to start over"])('%j changes nothing', text => {
+test.each([
+  "don't slow down",
+  "I don't want to start over",
+  'cheetahs are very fast',
+  'my granny is visiting again',
+])('%j changes nothing', text => {
   expect(askCoach(text).action).toBeUndefined();
 });
 

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import { coachReply } from '../../../../common/api';
 import type { Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
-import { createPhraseMatcher, type Mention } from '../words/phraseMatcher';
+import { createPhraseMatcher } from '../words/phraseMatcher';
 
 export const ACTIONS = coachReply.shape.action.unwrap().options;
 export type Action = (typeof ACTIONS)[number];
@@ -36,19 +36,18 @@ export function readWholeCommand(text: string, language: Language): Action | und
   return action && turnsPage(action) && isRealQuestion(text, language) ? undefined : action;
 }
 
-/** True of "don't slow down". A listed phrase, such as "I can't keep up", may hold a negation. */
-export function isNegated(action: Action, text: string, language: Language) {
+/** How a longer remark holds a command. "I can't keep up" is listed whole, so it is not negated. */
+export function findCommand(action: Action, text: string, language: Language) {
   const mentions = dropPoliteness(text, language);
-  const isNegation = (mention?: Mention<Meaning>) => mention?.meanings.includes('negation');
   const at = mentions.findIndex(({ meanings }) => meanings.includes(action));
-  if (at === -1) return mentions.some(isNegation);
+  if (at === -1) return 'absent';
 
+  const isNegation = (index: number) => mentions[index]?.meanings.includes('negation');
   // Spanish "no, más despacio" asks for what "no más despacio" refuses.
   const followsComma = (index: number) => mentions[index].words[0].afterPunctuation;
-  return (
-    (isNegation(mentions[at - 1]) && !followsComma(at)) ||
-    (isNegation(mentions[at + 1]) && !followsComma(at + 1))
-  );
+  const isNegated =
+    (isNegation(at - 1) && !followsComma(at)) || (isNegation(at + 1) && !followsComma(at + 1));
+  return isNegated ? 'negated' : 'present';
 }
 
 const dropPoliteness = (text: string, language: Language) =>
