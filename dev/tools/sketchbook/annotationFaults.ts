@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 import { measureLength, type Point } from '../../../common/geometry';
-import { isChildLevel } from '../../../common/levels';
+import { isChildLevel, type Level } from '../../../common/levels';
 import { loadTexts } from '../../../server/src/language/text/texts';
 import { parseFacts } from '../../../server/src/sketchbook/format/facts';
 import { MOVEMENTS, type Movement } from '../../../server/src/sketchbook/format/movements';
@@ -40,48 +40,68 @@ function findMoveFault({ points, stated, movement }: PencilLine) {
   if (!stated) return 'has no data-move';
   if (stated !== movement) return `says ${stated}, which its line contradicts`;
   const length = measureLength(points);
-  if (isVague(movement) && length > LONGEST_UNSPLIT) return `is too long for ${movement}: cut it, or say how it goes`;
+  if (isVague(movement) && length > LONGEST_UNSPLIT)
+    return `is too long for ${movement}: cut it, or say how it goes`;
 
   const isRhythmic = RHYTHMIC.includes(movement) || MOVEMENTS[movement].path === 'winding';
-  const isIntricate = measureTraits(points).bends.length > ONE_GO.bends && isVague(classifyLine(points));
-  return !isRhythmic && isIntricate && length > ONE_GO.length && 'is too intricate for one go: cut it';
+  const isIntricate =
+    measureTraits(points).bends.length > ONE_GO.bends && isVague(classifyLine(points));
+  return (
+    !isRhythmic && isIntricate && length > ONE_GO.length && 'is too intricate for one go: cut it'
+  );
 }
 
 function findFactFaults(file: SketchFile) {
   const sketch = openFile(file);
   const parts = listPartFacts(sketch.shapes);
   const keys = parts.map(part => part.key);
-  const pieceParts = sketch.shapes.flatMap(shape => shape.pieces ?? []).map(piece => piece.partName);
+  const taught = compact(planEveryLine(sketch).map(line => line.part));
+  const hasShape = (name: string) => parts.some(part => part.key === name && part.shape);
+  const level = getOwnLevel(file) ?? 'kid';
   return [
-    ...parts.map(({ key, shape }) => !shape && `data-facts gives ${key} no shape`),
-    ...parts.map(({ key }) => !(key in loadTexts('en', 'parts')) && `part ${key} has no text`),
-    ...compact(pieceParts).map(name => !keys.includes(name) && `data-facts lacks ${name}`),
+    ...taught.map(name => !hasShape(name) && `data-facts gives ${name} no shape`),
+    ...keys.map(key => !(key in loadTexts('en', 'parts')) && `part ${key} has no text`),
     ...parseFacts(sketch.attributes['data-facts']).map(
-      ({ name }) => !keys.includes(name) && `data-facts has ${name}, which is neither drawn nor in a drawn part`,
+      ({ name }) =>
+        !keys.includes(name) &&
+        `data-facts has ${name}, which is neither drawn nor in a drawn part`,
     ),
     ...sketch.steps.flatMap(step =>
-      findMissingParts(getSentences(file)[step] ?? '', keys).map(
+      findMissingParts(listNouns(getSentences(file)[step] ?? '', level), keys).map(
         noun => `step ${step} names "${noun}", which the file neither draws nor declares`,
       ),
     ),
   ];
 }
 
-/** The names of parts in a sentence that are no word for any of these parts. */
-function findMissingParts(sentence: string, keys: string[]) {
+/** The words of an instruction that may name a part. Older learners also hear of "your eye" and "a line that bows". */
+function listNouns(sentence: string, level: Level): string[] {
+  const literal = sentence.toLowerCase().replace(SIMILE, '');
+  return literal.match(isChildLevel(level) ? /\w+/g : /(?<=\bthe )\w+/g) ?? [];
+}
+
+/** The nouns that are the name of some part, but no word for any of these parts. */
+function findMissingParts(nouns: string[], keys: string[]) {
   const texts = Object.entries(loadTexts('en', 'parts'));
-  const nouns = texts.map(([, { name }]) => name.replace('the ', ''));
-  const known = texts.filter(([key]) => keys.includes(key)).flatMap(([, { words }]) => words.split(', '));
-  const said = sentence.toLowerCase().replace(SIMILE, '').split(/\W+/);
-  return said.filter(word => nouns.includes(word) && !known.includes(word) && !PLACE_WORDS.includes(word));
+  const names = texts.map(([, { name }]) => name.replace('the ', ''));
+  const known = texts
+    .filter(([key]) => keys.includes(key))
+    .flatMap(([, { words }]) => words.split(', '));
+  return nouns.filter(
+    noun => names.includes(noun) && !known.includes(noun) && !PLACE_WORDS.includes(noun),
+  );
 }
 
 function findColourFaults(file: SketchFile) {
   const level = getOwnLevel(file) ?? 'kid';
   if (!isChildLevel(level)) return [];
   const shapes = selectShapes(openFile(file), level);
-  const unpainted = shapes.filter(({ fill, width, colour }) => fill === 'white' && width > 0 && !colour);
+  const unpainted = shapes.filter(
+    ({ fill, width, colour }) => fill === 'white' && width > 0 && !colour,
+  );
   const isPicture = ['subjects', 'settings', 'lessons'].includes(file.folder);
   if (isPicture && !shapes.some(shape => shape.colour)) return ['has no colour'];
-  return unpainted.map(({ part, points }) => `the shape of ${part} from ${formatPoint(points[0])} has no colour`);
+  return unpainted.map(
+    ({ part, points }) => `the shape of ${part} from ${formatPoint(points[0])} has no colour`,
+  );
 }

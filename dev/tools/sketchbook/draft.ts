@@ -6,6 +6,8 @@ import { getFamily, type Movement } from '../../../server/src/sketchbook/format/
 import { groupRepeats } from '../../../server/src/sketchbook/steps/groupRepeats';
 import { drawsOneEach, listOpeningLines } from '../../../server/src/sketchbook/steps/lineCues';
 import type { PencilLine } from '../../../server/src/sketchbook/steps/planLines';
+import { classifyLine } from '../../../server/src/sketchbook/strokes/classifyLine';
+import { sampleOutline } from '../../../server/src/sketchbook/strokes/hiddenLines';
 import { isClosed } from '../../../server/src/sketchbook/strokes/lineTraits';
 import { planEveryLine, type SketchFile } from './files';
 import { openForEditing } from './svgFile';
@@ -126,7 +128,8 @@ function guessCount(part: string, lines: PencilLine[]) {
 
 function guessShape(lines: PencilLine[]) {
   const main = maxBy(listOpeningLines(lines), line => measureLength(line.shape.points));
-  const isWhole = lines.filter(line => line.shape === main?.shape).length === 1;
-  if (!main || !isWhole) return undefined;
-  return SHAPE_DRAWN_BY[main.movement] ?? SHAPE_DRAWN_BY[getFamily(main.movement)];
+  if (!main) return undefined;
+  const { points, fill } = main.shape;
+  const movement = fill === 'black' ? 'dot' : classifyLine(sampleOutline(points));
+  return SHAPE_DRAWN_BY[movement] ?? SHAPE_DRAWN_BY[getFamily(movement)];
 }

@@ -1,18 +1,15 @@
-import { readdirSync } from 'node:fs';
 import { memoize } from 'es-toolkit';
 import type { Level } from '../../../common/levels';
 import { wordDrawing } from '../../../server/src/language/teaching/buildDrawing';
 import { getLessonText } from '../../../server/src/language/teaching/lessonGuide';
 import { loadTexts } from '../../../server/src/language/text/texts';
 import type { Sketch } from '../../../server/src/sketchbook/format/sketch';
-import { loadLesson, planLessonStages } from '../../../server/src/sketchbook/library/lessons';
-import {
-  openSketchFolder,
-  SKETCHBOOK_PATH,
-} from '../../../server/src/sketchbook/library/sketchFolder';
+import { loadLesson } from '../../../server/src/sketchbook/library/lessons';
+import { openSketchFolder } from '../../../server/src/sketchbook/library/sketchFolder';
 import { loadSubject } from '../../../server/src/sketchbook/library/subjects';
 import { planLines } from '../../../server/src/sketchbook/steps/planLines';
-import { planStages } from '../../../server/src/sketchbook/steps/planStages';
+import { planCues, planStages } from '../../../server/src/sketchbook/steps/planStages';
+import { createStages } from '../../../server/src/sketchbook/steps/stages';
 import { drawMarks } from '../../../server/src/sketchbook/strokes/drawMarks';
 
 /** One SVG file of the sketchbook. Its name has its suffixes, as in `cat.run.toddler`. */
@@ -20,11 +17,9 @@ export type SketchFile = { folder: string; group: string; name: string; path: st
 
 const openFolder = memoize(openSketchFolder);
 
-const folders = readdirSync(SKETCHBOOK_PATH, { withFileTypes: true }).filter(entry =>
-  entry.isDirectory(),
-);
+const FOLDERS = ['subjects', 'settings', 'accessories', 'lessons'];
 
-export const SKETCH_FILES: SketchFile[] = folders.flatMap(({ name: folder }) => {
+export const SKETCH_FILES: SketchFile[] = FOLDERS.flatMap(folder => {
   const { files, getGroup, getPath } = openFolder(folder);
   return files.map(name => ({ folder, group: getGroup(name), name, path: getPath(name) }));
 });
@@ -76,7 +71,10 @@ export function teachFile(file: SketchFile, wantedLevel?: Level) {
   const loaded =
     file.folder === 'subjects' ? loadSubject(id, level, variant) : openFile(file, level);
   const sketch = wantedLevel ? loaded : revealEveryLine(loaded);
-  const stages = file.folder === 'lessons' ? planLessonStages(id) : planStages(sketch, level);
+  const isWholeGuide = wantedLevel && file.folder === 'subjects';
+  const stages = isWholeGuide
+    ? planStages(sketch, level)
+    : createStages(planCues(sketch, level), sketch.steps);
   const getSentence = (step: string) => getSentences(file)[step] ?? step;
   return { sketch, stages, ...wordDrawing(sketch, stages, { level, language: 'en', getSentence }) };
 }

@@ -1,4 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import { sortBy } from 'es-toolkit';
 import { parseSync, type INode } from 'svgson';
 import { listShapeElements, readSketch } from '../../../server/src/sketchbook/format/readSketch';
 import type { Shape } from '../../../server/src/sketchbook/format/sketch';
@@ -14,14 +15,18 @@ export function openForEditing(path: string) {
   return {
     root,
     sketch,
-    getNode: ({ points }: Shape) => nodeOfEachShape[sketch.shapes.findIndex(shape => shape.points === points)],
+    getNode: ({ points }: Shape) =>
+      nodeOfEachShape[sketch.shapes.findIndex(shape => shape.points === points)],
     save: () => writeFileSync(path, formatElement(root, '')),
   };
 }
 
 /** One element to a line, as the files are written by hand. */
 function formatElement({ name, attributes, children }: INode, indent: string): string {
-  const tag = [name, ...Object.entries(attributes).map(([key, value]) => `${key}="${value}"`)].join(' ');
+  const geometryLast = sortBy(Object.entries(attributes), [
+    ([key]) => Number(key === 'd' || key === 'points'),
+  ]);
+  const tag = [name, ...geometryLast.map(([key, value]) => `${key}="${value}"`)].join(' ');
   if (children.length === 0) return `${indent}<${tag}/>\n`;
   const inner = children.map(child => formatElement(child, `${indent}  `)).join('');
   return `${indent}<${tag}>\n${inner}${indent}</${name}>\n`;

@@ -1,13 +1,25 @@
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { parsePartKey } from '../../../../common/parts';
-import type { CuePlan, LineCue } from '../../sketchbook/steps/cuePlan';
+import type { CuePlan, Label, LineCue } from '../../sketchbook/steps/cuePlan';
 import { loadTexts, lookUp, translate } from '../text/texts';
 
 /** Only a part that comes in twos or more has the labels beside its name. */
 type PartText = { name: string } & Partial<Record<'one' | 'other' | 'next' | 'both', string>>;
 
 const VOICES = { toddler: 'toddler', kid: 'kid', teen: 'older', adult: 'older' } as const;
+
+/** How each label is said with the part's plain name. */
+const FRAMES = {
+  all: 'all',
+  one: 'all',
+  both: 'all',
+  other: 'more',
+  next: 'more',
+  more: 'more',
+  inside: 'inside',
+  onward: 'onward',
+} as const;
 
 /** A language model may draw a part that the table does not know. */
 export function findPartText(language: Language, key = ''): PartText | undefined {
@@ -37,7 +49,12 @@ function wordAction(cue: CuePlan, { level, language }: Learner) {
 
   switch (cue.kind) {
     case 'line':
-      return wordLine(cue, part ?? { name: unnamed.line }, movements[cue.movement][VOICES[level]], language);
+      return wordLine(
+        cue,
+        part ?? { name: unnamed.line },
+        movements[cue.movement][VOICES[level]],
+        language,
+      );
     case 'construction': {
       const movement = movements[cue.movement].older;
       return part
@@ -45,24 +62,34 @@ function wordAction(cue: CuePlan, { level, language }: Learner) {
         : translate(language, 'cues:frames.all', { label: unnamed.construction, movement });
     }
     case 'corners':
-      return translate(language, `cues:corners.${cue.edge}`, { label: part?.name ?? unnamed.outline });
+      return translate(language, `cues:corners.${cue.edge}`, {
+        label: part?.name ?? unnamed.outline,
+      });
     case 'shade':
-      return translate(language, 'cues:frames.all', { label: part?.name ?? unnamed.shadow, movement: hatches[cue.hatch] });
+      return translate(language, 'cues:frames.all', {
+        label: part?.name ?? unnamed.shadow,
+        movement: hatches[cue.hatch],
+      });
   }
 }
 
 function wordLine({ label }: LineCue, part: PartText, movement: string, language: Language) {
-  if (label === 'one' || label === 'other' || label === 'next' || label === 'both') {
-    // A part that comes in pairs has no "next", and one that comes in crowds has no "other".
-    const another = label === 'other' || label === 'next' ? (part.next ?? part.other) : undefined;
-    return translate(language, 'cues:frames.all', { label: part[label] ?? another ?? part.name, movement });
-  }
-  return translate(language, `cues:frames.${label}`, { label: part.name, movement });
+  const counted: Partial<Record<Label, string>> = {
+    one: part.one,
+    both: part.both,
+    // A part that comes in crowds has no word for "the other".
+    other: part.other ?? part.next,
+    next: part.next,
+  };
+  if (counted[label])
+    return translate(language, 'cues:frames.all', { label: counted[label], movement });
+  return translate(language, `cues:frames.${FRAMES[label]}`, { label: part.name, movement });
 }
 
 function wordRepeats(cue: CuePlan, language: Language) {
   if (!('repeats' in cue) || cue.repeats === 1 || cue.movement === 'cross') return undefined;
-  const saysBoth = cue.kind === 'line' && cue.label === 'both' && findPartText(language, cue.part)?.both;
+  const saysBoth =
+    cue.kind === 'line' && cue.label === 'both' && findPartText(language, cue.part)?.both;
   if (saysBoth) return undefined;
   const { many, ...counted } = loadTexts(language, 'cues').repeats;
   return cue.repeats in counted ? lookUp(counted, String(cue.repeats)) : many;

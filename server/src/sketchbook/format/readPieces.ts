@@ -1,4 +1,4 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import {
   clamp,
   distance,
@@ -27,7 +27,7 @@ export function readPieces(attribute: string, lines: Point[][]): Piece[][] {
     if (start) pieces[start.lineIndex].push({ from: start.share, movement, partName });
     else for (const list of pieces) list.push({ from: 0, movement, partName });
   }
-  return pieces.map(list => sortBy(list, ['from']));
+  return pieces;
 }
 
 function findNearestPlace(point: Point, lines: Point[][]) {

@@ -55,7 +55,7 @@ export type Shape = {
   /** Of the whole part, and the same on each of its shapes. */
   facts?: Facts;
   holds?: HeldPart[];
-  /** In order along the outline. Without them, the line's geometry decides how it is taught. */
+  /** A closed outline starts with the first. Without any, the line's geometry decides how it is taught. */
   pieces?: Piece[];
   label?: (typeof LABELS)[number];
   /** Within a step, lower turns are drawn first. */

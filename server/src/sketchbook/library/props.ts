@@ -10,11 +10,7 @@ const SIDE_VIEW = '.side';
 
 export const settings = openSketchFolder('settings');
 
-const accessoryFiles = openSketchFolder('accessories');
-export const accessories = {
-  ...accessoryFiles,
-  ids: accessoryFiles.ids.filter(id => !id.endsWith(SIDE_VIEW)),
-};
+export const accessories = openSketchFolder('accessories');
 
 const settingAttributes = z
   .object({
@@ -55,7 +51,7 @@ export function loadSetting(id: string, level?: Level) {
 }
 
 export function loadAccessory(id: string, level?: Level, view: 'front' | 'side' = 'front') {
-  const file = view === 'side' && accessoryFiles.ids.includes(id + SIDE_VIEW) ? id + SIDE_VIEW : id;
+  const file = view === 'side' && accessories.has(id + SIDE_VIEW) ? id + SIDE_VIEW : id;
   const { shapes, steps, anchors } = accessories.open(file, level);
   const facts = accessoryAttributes.parse(accessories.open(file).attributes);
   const wornOn = ANCHORS.find(name => name in anchors);

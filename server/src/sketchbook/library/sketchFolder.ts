@@ -4,7 +4,7 @@ import { memoize } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import { readSketch } from '../format/readSketch';
 
-export const SKETCHBOOK_PATH = join(import.meta.dirname, '../../../sketchbook');
+const SKETCHBOOK_PATH = join(import.meta.dirname, '../../../sketchbook');
 
 /**
  * The sketches in one folder of `server/sketchbook`, each read when first opened. A file's name

@@ -1,9 +1,9 @@
-import { polygonArea } from 'd3-polygon';
 import { maxBy, uniq } from 'es-toolkit';
 import type { PartFacts } from '../../../../common/guide';
 import { PALETTE, type Paint } from '../format/palette';
 import type { Shape } from '../format/sketch';
 import { nameOtherPart } from '../strokes/cutPieces';
+import { measureArea } from '../strokes/regions';
 
 /** What the shapes' files say of each part, those that only an outline holds included. */
 export function listPartFacts(shapes: Shape[]): PartFacts[] {
@@ -18,7 +18,10 @@ export function listPartFacts(shapes: Shape[]): PartFacts[] {
     const holding = held.find(part => part.key === key);
     const facts = own?.facts ?? holding?.facts;
     const isPiece = holding?.host.pieces?.some(piece => piece.partName === holding.facts.name);
-    const paint = facts?.colour ?? findMainPaint(shapes, key) ?? (holding && findMainPaint(shapes, holding.host.part));
+    const paint =
+      facts?.colour ??
+      findMainPaint(shapes, key) ??
+      (holding && findMainPaint(shapes, holding.host.part));
     return {
       key,
       subject: (own ?? holding?.host)?.subject,
@@ -32,7 +35,9 @@ export function listPartFacts(shapes: Shape[]): PartFacts[] {
 
 /** The paint of a part's biggest painted shape. */
 function findMainPaint(shapes: Shape[], part?: string): Paint | undefined {
-  const painted = shapes.filter(shape => shape.part === part && (shape.colour || shape.fill === 'black'));
-  const biggest = maxBy(painted, ({ points }) => Math.abs(polygonArea(points.map(({ x, y }) => [x, y]))));
+  const painted = shapes.filter(
+    shape => shape.part === part && (shape.colour || shape.fill === 'black'),
+  );
+  const biggest = maxBy(painted, shape => measureArea(shape.points));
   return biggest && (biggest.colour ?? 'black');
 }

@@ -1,4 +1,3 @@
-import { polygonArea } from 'd3-polygon';
 import { maxBy, meanBy, sumBy } from 'es-toolkit';
 import {
   distance,
@@ -17,8 +16,7 @@ import {
   sumDegrees,
   sumTurning,
 } from './lineTraits';
-
-// These were chosen by eye on the cue sheets of the sketchbook's subjects.
+import { measureArea } from './regions';
 
 /** How far an ellipse's points may stray on average, as a share of its radius. */
 const ELLIPSE_ERROR = 0.04;
@@ -48,7 +46,7 @@ function measureRing(points: Point[]) {
   const centre = findCentroid(points);
   const farthest = maxBy(points, point => distance(point, centre)) ?? points[0];
   const line = rotateRing(points, points.indexOf(farthest));
-  const { corners, curves, bends, length, sides } = measureTraits(line);
+  const { corners, curves, bends, length, unevenness } = measureTraits(line);
   const wayRound = sumDegrees([...corners, ...curves]);
   const tips = corners
     .filter(corner => corner.degrees * wayRound > 0)
@@ -60,11 +58,12 @@ function measureRing(points: Point[]) {
     levelled,
     length,
     box: measureBounds(line),
+    span: Math.max(width, height),
     aspect: Math.max(width / height, height / width),
     tips: startsAtCorner(line) ? [line[0], ...tips] : tips,
     notches: corners.filter(corner => corner.degrees * wayRound < 0),
     dents: bends.filter(bend => sumDegrees(bend) * wayRound < 0),
-    isRegular: Math.max(...sides) < Math.min(...sides) * MOST_UNEVENNESS,
+    isRegular: unevenness < MOST_UNEVENNESS,
     curving: sumTurning(curves),
   };
 }
@@ -97,8 +96,8 @@ function classifyEllipse({ levelled, box, aspect, dents }: Ring): Movement | und
 }
 
 function classifyRectangle({ line, box, dents }: Ring): Movement | undefined {
-  const area = Math.abs(polygonArea(line.map(({ x, y }) => [x, y])));
-  if (area < box.width * box.height * BOX_FULLNESS || dents.length > 0) return undefined;
+  if (measureArea(line) < box.width * box.height * BOX_FULLNESS || dents.length > 0)
+    return undefined;
   return pickByAspect(box, { wide: 'boxWide', tall: 'boxTall', even: 'square' });
 }
 
@@ -107,15 +106,19 @@ function classifyByCorners(ring: Ring): Movement | undefined {
   if (dents.length >= 4 && tips.length === dents.length && ring.isRegular) return 'star';
   if (notches.length >= 3 && tips.length === 0) return 'cloud';
   if (isHeart(ring)) return 'heart';
-  if (tips.length === 2 && notches.length === 0 && dents.length <= 1) return classifyTwoTips(ring);
+  if (hasTipAtEachEnd(ring) && notches.length === 0 && dents.length <= 1)
+    return classifyTwoTips(ring);
   if (notches.length > 0 || sumTurning(dents.flat()) > TURNING.deepDents) return undefined;
 
-  if (tips.length <= 1) return classifyRounded(ring);
+  if (tips.length <= 2) return classifyRounded(ring);
   if (curving > TURNING.sides) return undefined;
   if (tips.length === 3) return 'triangle';
   if (tips.length === 4) return isDiamond(ring) ? 'diamond' : 'fourSides';
   return tips.length <= MOST_CORNERS ? 'corners' : undefined;
 }
+
+const hasTipAtEachEnd = ({ tips, span }: Ring) =>
+  tips.length === 2 && isNear(distance(tips[0], tips[1]), span, span);
 
 const isNear = (a: number, b: number, size: number) => Math.abs(a - b) < size * NEAR_SHARE;
 
@@ -139,7 +142,8 @@ function classifyRounded({ line, length, aspect, tips, dents }: Ring): Movement 
   // The ring starts at a corner of its own, which is not among its turns.
   const roundedCorners = findTurns(line, length * ROUNDED_CORNER_SHARE).length + 1;
   if (roundedCorners === 3) return 'triangle';
-  if (tips.length === 1) return 'drop';
+  if (tips.length === 2 && roundedCorners === 4) return 'fourSides';
+  if (tips.length === 1 && tips[0] === line[0]) return 'drop';
   if (aspect > ASPECT.long) return 'sausage';
   if (sumTurning(dents.flat()) < TURNING.dent) return 'rounded';
   return dents.length === 1 ? 'bean' : undefined;

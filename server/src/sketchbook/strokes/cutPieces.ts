@@ -1,4 +1,4 @@
-import { minBy, range } from 'es-toolkit';
+import { minBy, range, sortBy, uniq } from 'es-toolkit';
 import { measureLength } from '../../../../common/geometry';
 import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import type { Movement } from '../format/movements';
@@ -15,19 +15,32 @@ export function cutPieces(shape: Shape, visible: OutlinePoint[]): Stretch[] {
   if (shape.fill === 'black') return [{ points: visible, part, stated: 'dot' }];
   if (pieces.length === 0) return [{ points: visible, part }];
 
-  const line = isClosed(visible) ? rotateRing(visible, findNearestIndex(visible, pieces[0])) : visible;
-  const leavesNoScrap = (index: number) =>
-    [line.slice(0, index + 1), line.slice(index)].every(side => measureLength(side) > SHORTEST_SCRAP);
-  const cuts = pieces.map(piece => findNearestIndex(line, piece)).filter(leavesNoScrap);
-  const stops = [...new Set([0, ...cuts, line.length - 1])].sort((a, b) => a - b);
-
-  return stops.slice(1).map((stop, previous) => {
-    const points = line.slice(stops[previous], stop + 1);
+  const alongOutline = sortBy(pieces, ['from']);
+  return cutAtStarts(visible, pieces).map(points => {
     const { share } = getMiddle(points);
     // On a closed outline, the last piece runs on past the outline's start.
-    const piece = pieces.findLast(({ from }) => from <= share) ?? pieces[pieces.length - 1];
-    return { points, stated: piece.movement, part: piece.partName ? nameOtherPart(shape, piece.partName) : part };
+    const piece =
+      alongOutline.findLast(({ from }) => from <= share) ?? alongOutline[pieces.length - 1];
+    return {
+      points,
+      stated: piece.movement,
+      part: piece.partName ? nameOtherPart(shape, piece.partName) : part,
+    };
   });
+}
+
+function cutAtStarts(visible: OutlinePoint[], pieces: Piece[]) {
+  if (pieces.length === 1) return [visible];
+  const line = isClosed(visible)
+    ? rotateRing(visible, findNearestIndex(visible, pieces[0]))
+    : visible;
+  const leavesNoScrap = (index: number) =>
+    [line.slice(0, index + 1), line.slice(index)].every(
+      side => measureLength(side) > SHORTEST_SCRAP,
+    );
+  const cuts = pieces.map(piece => findNearestIndex(line, piece)).filter(leavesNoScrap);
+  const stops = uniq([0, ...cuts, line.length - 1]).sort((a, b) => a - b);
+  return stops.slice(1).map((stop, previous) => line.slice(stops[previous], stop + 1));
 }
 
 /** The key of another part of the same figure. */

@@ -42,7 +42,7 @@ export function findVisibleLines(shape: Shape, isCovered: Region): OutlinePoint[
   return runs.filter(run => run.length === line.length || measureLength(run) >= SHORTEST_SCRAP);
 }
 
-function sampleOutline(outline: Point[]): OutlinePoint[] {
+export function sampleOutline(outline: Point[]): OutlinePoint[] {
   const points = densify(outline, SAMPLE_GAP);
   const length = measureLength(points);
   const samples: OutlinePoint[] = [];

@@ -1,6 +1,12 @@
 import { meanBy, sumBy } from 'es-toolkit';
 import simplify from 'simplify-js';
-import { distance, getDirection, interpolatePoint, measureLength, type Point } from '../../../../common/geometry';
+import {
+  distance,
+  getDirection,
+  interpolatePoint,
+  measureLength,
+  type Point,
+} from '../../../../common/geometry';
 import { groupNeighbours } from './groupNeighbours';
 
 // Lengths are in canvas units and angles in degrees. Lines here have a point every few units.
@@ -45,6 +51,9 @@ export function measureTraits(line: Point[]) {
   const turns = findTurns(line, Math.max(LEAST_WOBBLE, length * WOBBLE_SHARE));
   const corners = turns.filter(turn => turn.isCorner);
   const stops = [0, ...corners.map(corner => corner.index), line.length - 1];
+  const sides = stops
+    .slice(1)
+    .map((stop, previous) => measureLength(line.slice(stops[previous], stop + 1)));
   return {
     line,
     length,
@@ -60,8 +69,8 @@ export function measureTraits(line: Point[]) {
     curves: turns.filter(turn => !turn.isCorner),
     /** The stretches over which it keeps turning the same way. */
     bends: groupBends(turns),
-    /** The lengths from corner to corner. */
-    sides: stops.slice(1).map((stop, index) => measureLength(line.slice(stops[index], stop + 1))),
+    /** The longest side from corner to corner, over the shortest. */
+    unevenness: Math.max(...sides) / Math.min(...sides),
   };
 }
 

@@ -1,4 +1,4 @@
-import { polygonContains } from 'd3-polygon';
+import { polygonArea, polygonContains } from 'd3-polygon';
 import { interpolatePoint, measureBounds, distance, type Point } from '../../../../common/geometry';
 
 /** Says whether a point lies inside. */
@@ -14,6 +14,9 @@ export function createRegion(outline: readonly Point[]): Region {
     y <= box.y + box.height &&
     polygonContains(polygon, [x, y]);
 }
+
+export const measureArea = (outline: readonly Point[]) =>
+  Math.abs(polygonArea(outline.map(({ x, y }) => [x, y])));
 
 /** The same line with no two neighbouring points further apart than `gap`. */
 export function densify(line: readonly Point[], gap: number): Point[] {

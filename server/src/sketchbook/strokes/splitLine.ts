@@ -12,12 +12,22 @@ const SHORTEST_PIECE = 70;
 /** A line with no corners may still be cut after every so many points. */
 const POINTS_BETWEEN_STOPS = 60;
 /** Bounds the work on a ragged outline from a photo. */
-const MOST_STOPS_IN_PIECE = 12;
+const MOST_STOPS_IN_PIECE = 20;
 
 /** Each piece costs 1, and these are added. The cheapest way to cut a line wins. */
-const STOP_COST = { corner: 0, changeOfBend: 0.45, elsewhere: 0.9 };
+const STOP_COST = { corner: 0, changeOfBend: 0.45, midBend: 0.6, elsewhere: 1 };
 const SHORT_PIECE_COST = 0.8;
-const FAMILY_COST: Partial<Record<Movement, number>> = { follow: 5, outline: 5, bend: 0.5, wave: 0.6, swerve: 0.3, box: 0.3, point: 0.2 };
+const FAMILY_COST: Partial<Record<Movement, number>> = {
+  follow: 5,
+  outline: 5,
+  bend: 0.5,
+  loop: 0.4,
+  hook: 0.6,
+  wave: 0.6,
+  swerve: 0.3,
+  box: 0.3,
+  point: 0.2,
+};
 
 type Stop = { index: number; cost: number };
 
@@ -56,14 +66,25 @@ function startAtBestStop<P extends Point>(ring: P[]) {
 function listStops(line: Point[]): Stop[] {
   const { corners, bends } = measureTraits(line);
   const ends = [0, line.length - 1, ...corners.map(corner => corner.index)];
-  const changes = bends.slice(1).map((bend, previous) => {
-    const lastTurn = bends[previous][bends[previous].length - 1];
+  const smoothBends = bends.filter(bend => !bend.some(turn => turn.isCorner));
+  const changes = smoothBends.slice(1).map((bend, previous) => {
+    const lastTurn = smoothBends[previous][smoothBends[previous].length - 1];
     return Math.round((lastTurn.index + bend[0].index) / 2);
   });
   const stops = [
     ...ends.map(index => ({ index, cost: STOP_COST.corner })),
     ...changes.map(index => ({ index, cost: STOP_COST.changeOfBend })),
-    ...range(0, line.length, POINTS_BETWEEN_STOPS).map(index => ({ index, cost: STOP_COST.elsewhere })),
+    ...smoothBends.map(bend => ({
+      index: bend[Math.floor(bend.length / 2)].index,
+      cost: STOP_COST.midBend,
+    })),
+    ...range(0, line.length, POINTS_BETWEEN_STOPS).map(index => ({
+      index,
+      cost: STOP_COST.elsewhere,
+    })),
   ];
-  return sortBy(uniqBy(stops, stop => stop.index), ['index']);
+  return sortBy(
+    uniqBy(stops, stop => stop.index),
+    ['index'],
+  );
 }
