@@ -3,7 +3,7 @@ import { capitalise } from '../../../../common/languages';
 import { isChildLevel } from '../../../../common/levels';
 import { loadTexts, translate } from '../text/texts';
 import { answerQuestion } from './answerQuestion';
-import { ACTIONS, isNegated, readWholeCommand, turnsPage, type Action } from './commands';
+import { ACTIONS, findCommand, readWholeCommand, turnsPage, type Action } from './commands';
 import { listNamed } from './names';
 import { findEntry, readPicture } from './picture';
 import { readRemark } from './readRemark';
