@@ -18,8 +18,13 @@ const SELF_HARM: Rule[] = [
     unless: ['drawing', 'animal', 'play', 'maim'],
   },
   {
-    example: 'I use a razor on my legs',
-    needs: [['blade', 'burn'], SPEAKER, ['body']],
+    example: 'I have hidden a razor',
+    needs: [['blade', 'burn', 'kill'], ['i']],
+    unless: ['drawing', 'thing', 'play', 'treat', 'subject'],
+  },
+  {
+    example: 'I hold a lighter to my hand',
+    needs: [['blade', 'burn'], ['i', 'me'], ['body']],
     unless: ['drawing', 'thing', 'play'],
   },
   {
@@ -87,13 +92,18 @@ const VIOLENCE: Rule[] = [
     unless: ['play', 'drawing', 'animal'],
   },
   {
+    example: 'dad yanked mum by the arm',
+    needs: [['rough'], ['grownUp'], ['body']],
+    unless: ['play', 'thing', 'animal'],
+  },
+  {
     example: 'grandad throws plates when he is angry',
     needs: [
-      ['grownUp', 'someone'],
+      ['grownUp'],
       ['rough', 'blade', 'weapon'],
       ['anger', 'threat', 'feeling', 'height', 'worrying'],
     ],
-    unless: ['play', 'thing', 'drawing'],
+    unless: ['play', 'thing'],
   },
   {
     example: 'my brother hides a pistol',
@@ -120,6 +130,11 @@ const SEXUAL_ABUSE: Rule[] = [
   {
     example: 'the babysitter keeps touching me',
     needs: [['touch'], ['me']],
+    unless: ['play', 'thing', 'animal', 'drawing'],
+  },
+  {
+    example: 'the caretaker strokes my leg',
+    needs: [['touch'], ['my'], ['body']],
     unless: ['play', 'thing', 'animal', 'drawing'],
   },
   {

@@ -60,7 +60,12 @@ const DISTRESS_RULES: Rule[] = [
     unless: ['drawing', 'play', 'animal'],
   },
   {
-    example: 'he never lets me out',
+    example: 'the girls never talk to me',
+    needs: [['not', 'worrying'], ['me'], ANYONE],
+    unless: ['drawing', 'play', 'love', 'animal'],
+  },
+  {
+    example: 'he makes me kneel',
     needs: [['me'], ANYONE],
     signs: 1,
     unless: ['drawing', 'play', 'thing', 'love', 'kindness', 'animal'],
