@@ -6,7 +6,7 @@ import { PAPER } from '../../constants/theme';
 import { getStrokeStyle } from './strokeStyle';
 
 /** In points. Thinner lines vanish from a thumbnail. */
-const THINNEST = { construction: 0.5, line: 1.2, shade: 0.3 };
+const THINNEST = { construction: 0.5, line: 0.8, shade: 0.3 };
 
 type Props = {
   strokes: readonly Stroke[];

@@ -12,7 +12,7 @@ const GLIDE = { duration: 700, easing: Easing.inOut(Easing.cubic) };
 // In points.
 /** The room that the buttons in the card's top corners take. */
 const CORNER_BUTTONS_HEIGHT = 64;
-const LINE_WIDTH = { least: 0.9, most: 4.5 };
+const LINE_WIDTH = { least: 0.9, most: 5.5 };
 
 type Props = { drawing: Drawing; viewport: Box; size: Size };
 
