@@ -11,6 +11,7 @@ export type StrokeRole = (typeof STROKE_ROLES)[number];
 
 const pathData = z.string().max(20_000, { abort: true }).regex(POLYLINE_PATH);
 const id = z.string().max(60);
+const point = z.object({ x: z.number(), y: z.number() });
 const sentence = z.string().min(1).max(400);
 
 const strokeSchema = z.object({
@@ -69,6 +70,8 @@ export const guideSchema = z.object({
   /** From back to front. */
   fills: z.array(fillSchema).max(1000).optional(),
   parts: z.array(partFactsSchema).max(300).optional(),
+  /** For a guide from a photo, where the photo's corners lie on the canvas, clockwise from its top left. */
+  photoCorners: z.tuple([point, point, point, point]).optional(),
 });
 
 export type Stroke = z.infer<typeof strokeSchema>;

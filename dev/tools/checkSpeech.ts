@@ -1,7 +1,7 @@
 // npm run check:speech   speaks a sentence in each language with the real voice, and has Whisper hear it
 import { LANGUAGES } from '../../common/languages';
 import { buildTitle } from '../../server/src/language/idea/titles';
-import { plainReadingOf, readIdea } from '../../server/src/language/idea/readIdea';
+import { createPlainReading, readIdea } from '../../server/src/language/idea/readIdea';
 import { locateModel } from '../../server/src/workers/modelFiles';
 import { startRecogniser, startVoice } from '../../server/src/models/startModels';
 import { readConfig } from '../../server/src/config';
@@ -16,13 +16,13 @@ const transcribe = await startRecogniser(
 
 let understood = 0;
 for (const language of LANGUAGES) {
-  const text = buildTitle(plainReadingOf('fox', 'snow').idea, language);
+  const text = buildTitle(createPlainReading('fox', 'snow').idea, language);
   const heard = await transcribe(
     await encodeWav(await speak({ text, language, rate: 1 })),
     language,
   );
   const reading = readIdea(heard, language);
-  const isFox = typeof reading === 'object' && reading.idea.main.subject === 'fox';
+  const isFox = reading.kind === 'scene' && reading.idea.main.subject === 'fox';
   understood += Number(isFox);
   console.log(`${isFox ? 'ok  ' : 'FAIL'} ${language}: said "${text}", heard "${heard}"`);
 }

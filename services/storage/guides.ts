@@ -35,11 +35,12 @@ type Origin = Pick<GuideRecord, 'source' | 'level' | 'language'> & {
 };
 
 /** Only the fields that the backend knows. */
-export const toGuide = ({ title, steps, fills, parts }: Guide): Guide => ({
+export const toGuide = ({ title, steps, fills, parts, photoCorners }: Guide): Guide => ({
   title,
   steps,
   fills,
   parts,
+  photoCorners,
 });
 
 /** A guide that is ready to show. It is stored only once somebody starts to draw it. */
@@ -76,8 +77,8 @@ function insertGuide(db: Database, { steps, ...guide }: GuideRecord) {
   });
 }
 
-type GuideRow = Omit<GuideRecord, 'steps' | 'fills' | 'parts'> &
-  Record<'fills' | 'parts', string | null>;
+type JsonColumn = 'fills' | 'parts' | 'photoCorners';
+type GuideRow = Omit<GuideRecord, 'steps' | JsonColumn> & Record<JsonColumn, string | null>;
 type StepRow = Omit<Step, 'strokes' | 'cues'> & { strokes: string; cues: string | null };
 
 export function readGuide(db: Database, id: string): GuideRecord {
@@ -90,6 +91,7 @@ export function readGuide(db: Database, id: string): GuideRecord {
     ...row,
     fills: parseJsonColumn(row.fills),
     parts: parseJsonColumn(row.parts),
+    photoCorners: parseJsonColumn(row.photoCorners),
     steps: steps.map(step => ({
       ...step,
       strokes: JSON.parse(step.strokes),

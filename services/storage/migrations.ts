@@ -92,6 +92,7 @@ const MIGRATIONS: Record<number, string[]> = {
     'ALTER TABLE profile ADD COLUMN hasSeenTraceGestures INTEGER NOT NULL DEFAULT 0',
     'ALTER TABLE guides ADD COLUMN fills TEXT',
     'ALTER TABLE guides ADD COLUMN parts TEXT',
+    'ALTER TABLE guides ADD COLUMN photoCorners TEXT',
     'ALTER TABLE guideSteps ADD COLUMN cues TEXT',
     'ALTER TABLE artworks ADD COLUMN scan TEXT',
     'ALTER TABLE artworks ADD COLUMN showsScan INTEGER NOT NULL DEFAULT 1',

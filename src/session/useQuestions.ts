@@ -85,7 +85,7 @@ export function useQuestions({ sessionId, guide, coach, player, actions }: Optio
       // A child who has just spoken of being hurt is not hurried on to the next line.
       player.pause();
     }
-    if (await coach.say(reply.reply, { isFree: isFree(reply) })) await player.endInterruption();
+    if (await coach.say(reply.reply, { isFree: isFree(reply) })) void player.endInterruption();
   }
 
   function dismissAnswer() {

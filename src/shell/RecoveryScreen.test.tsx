@@ -6,12 +6,13 @@ afterEach(() => jest.mocked(console.error).mockRestore());
 test('a render error shows a friendly screen that recovers', async () => {
   const app = await launch();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(app.services.bundled, 'lessonThumbnail').mockImplementation(() => {
+  const thumbnail = jest.spyOn(app.services.bundled, 'lessonThumbnail').mockImplementation(() => {
     throw new Error('A broken thumbnail');
   });
 
   await tap('Inspiration');
   await expectText('Oops, I dropped my pencil');
+  thumbnail.mockRestore();
   await tap('Try again');
 
   await expectText('What shall we draw today?');

@@ -39,10 +39,12 @@ export function hold(name: Name, ms = 700) {
 
 /** Two taps on one spot with no time between. The second lands on what is there by then. */
 export async function doubleTap(first: Name, second: Name) {
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  const { now } = performance;
+  const frozenMs = now();
+  performance.now = () => frozenMs;
   await tap(first);
   await press(second);
-  clock.mockRestore();
+  performance.now = now;
 }
 
 export async function askQuestion(question: string) {

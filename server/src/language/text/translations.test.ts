@@ -4,7 +4,7 @@ import { LANGUAGES, type Language } from '../../../../common/languages';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 /** Lists of what people say are written for each language, not translated. */
-const WORD_LIST = /^grammar\.|\.words(\.|$)|\.(near|dual)$/;
+const WORD_LIST = /^grammar\.|\.words(\.|$)|\.(near|dual|soundsLike)$/;
 
 const read = (path: string) => readFileSync(path, 'utf8');
 
@@ -33,7 +33,7 @@ const slotsIn = (text: string) => (text.match(/{{.*?}}/g) ?? []).sort().join();
 const keysOf = (texts: Map<string, string>) =>
   new Set(
     [...texts.keys()]
-      .filter(key => !/\.(near|dual)$/.test(key))
+      .filter(key => !/\.(near|dual|soundsLike)$/.test(key))
       .map(key => key.replace(PLURAL, '')),
   );
 
