@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { Figure, Idea } from '../../server/src/sketchbook/scene/next/idea';
+import type { Figure, Idea } from '../../server/src/sketchbook/scene/idea';
 
 /** An idea on one line, for tests and tools: `2 cat +hat sad in, car @snow`. */
 export function formatIdea({ figures, setting }: Idea) {

@@ -1,60 +1,92 @@
 // Contact sheets of scenes. docs/scenes.md shows how to call it and how to write a scene.
 import { parseArgs } from 'node:util';
+import { chunk, range } from 'es-toolkit';
+import fc from 'fast-check';
 import * as z from 'zod';
 import { getAllStrokes } from '../../common/guide';
-import { LEVELS, type Level } from '../../common/levels';
-import { buildSteps } from '../../server/src/sketchbook/steps/buildSteps';
-import { buildTitle } from '../../server/src/language/idea/titles';
+import { LEVELS } from '../../common/levels';
+import { buildDrawing } from '../../server/src/language/teaching/buildDrawing';
+import { getUsualSubject, settings } from '../../server/src/sketchbook/library/props';
+import { loadSubject, subjects } from '../../server/src/sketchbook/library/subjects';
 import { composeScene } from '../../server/src/sketchbook/scene/composeScene';
-import type { Figure, Idea } from '../../server/src/sketchbook/scene/idea';
-import { settings, getUsualSubject } from '../../server/src/sketchbook/library/props';
-import { translateStep } from '../../server/src/language/text/texts';
-import { inRowsOf, toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
+import { findFace } from '../../server/src/sketchbook/scene/figure/findFace';
+import { MOODS, type Idea } from '../../server/src/sketchbook/scene/idea';
+import { formatIdea } from '../testing/formatIdea';
+import { anyIdea } from './scenes/anyIdea';
+import { parseScene } from './scenes/notation';
+import { listTrials } from './scenes/trials';
+import { toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
 
-const ATTEMPTS = [0, 1, 2, 3, 4, 5];
+const SHEET_PIXELS = 2000;
+const ATTEMPT_COUNT = 6;
+const RANDOM_SCENE_COUNT = 30;
+/** Tiles are taller than wide, so this many columns to a row make a squarish sheet. */
+const COLUMNS_PER_ROW = 1.2;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { level: { type: 'string', default: 'kid' } },
+  options: {
+    level: { type: 'string', default: 'kid' },
+    seed: { type: 'string', default: '1' },
+    colour: { type: 'boolean', default: false },
+  },
 });
-const [view, file, ...scenes] = positionals;
+const [view, file, ...wanted] = positionals;
 const chosenLevel = z.enum(LEVELS).parse(values.level);
-const everySetting = settings.ids.map(id => `${getUsualSubject(id)}@${id}`);
-const ideas = (scenes.length > 0 ? scenes : everySetting).map(parseIdea);
 
-/** Reads `2cat+hat,dog@garden` (beside) or `girl/horse@farm` (riding). */
-function parseIdea(scene: string): Idea {
-  const [figures, setting] = scene.split('@');
-  const [main, other] = figures.split(/[,/]/).map(parseFigure);
-  return { main, other: other && { ...other, carries: figures.includes('/') }, setting };
+function listIdeas() {
+  const everySetting = settings.ids.map(id => `${getUsualSubject(id)}@${id}`);
+  return (wanted.length > 0 ? wanted : everySetting).map(parseScene);
 }
 
-function parseFigure(figure: string): Figure {
-  const [subject, ...accessories] = figure.replace(/^\d/, '').split('+');
-  return { subject, accessories, count: z.literal([1, 2, 3]).parse(parseInt(figure) || 1) };
-}
+const listSubjects = () =>
+  subjects.ids.filter(id => wanted.includes(id) || wanted.includes(subjects.getGroup(id)));
 
-function buildGuide(idea: Idea, level: Level, attempt = 0) {
+function drawIdea(idea: Idea, level = chosenLevel, attempt = 0) {
   const { sketch, drawn } = composeScene(idea, level, attempt);
-  const steps = buildSteps(sketch, { level, getSentence: key => translateStep('en', key) });
-  return { title: buildTitle(drawn, 'en'), steps };
+  return { drawn, ...buildDrawing(sketch, { level, language: 'en' }) };
 }
 
-function buildTile(idea: Idea, level: Level, attempt = 0): Tile {
-  const guide = buildGuide(idea, level, attempt);
-  return { strokes: getAllStrokes(guide), caption: guide.title };
+/** The caption is what was really drawn. Where that is not what was asked, both are printed. */
+function buildTile(idea: Idea, level = chosenLevel, attempt = 0): Tile {
+  const drawing = drawIdea(idea, level, attempt);
+  const [asked, caption] = [idea, drawing.drawn].map(formatIdea);
+  if (attempt === 0 && caption !== asked) console.log(`${asked} is drawn as ${caption}`);
+  const fills = values.colour ? drawing.fills : undefined;
+  return { strokes: getAllStrokes(drawing), fills, caption };
 }
 
-const views = {
-  sheet: () =>
-    inRowsOf(
-      Math.ceil(Math.sqrt(ideas.length * 1.6)),
-      ideas.map(idea => buildTile(idea, chosenLevel)),
+function buildSheet(ideas: Idea[], columns = Math.sqrt(ideas.length * COLUMNS_PER_ROW)) {
+  const tiles = ideas.map(idea => buildTile(idea));
+  return chunk(tiles, Math.ceil(columns));
+}
+
+function buildTwistSheet() {
+  const scenes = listSubjects().flatMap(id => listTrials(id, chosenLevel));
+  return buildSheet(scenes.map(parseScene));
+}
+
+function buildMoodSheet() {
+  const creatures = listSubjects().filter(id => findFace(loadSubject(id, chosenLevel)));
+  const ideas = creatures.flatMap(id => MOODS.map(mood => parseScene(`${id}+${mood}`)));
+  const creaturesPerRow = creatures.length > MOODS.length ? 2 : 1;
+  return buildSheet(ideas, MOODS.length * creaturesPerRow);
+}
+
+const views: Partial<Record<string, () => Tile[][]>> = {
+  sheet: () => buildSheet(listIdeas()),
+  steps: () => listIdeas().map(idea => toStepTiles(drawIdea(idea).steps)),
+  levels: () => listIdeas().map(idea => LEVELS.map(level => buildTile(idea, level))),
+  attempts: () =>
+    listIdeas().map(idea =>
+      range(ATTEMPT_COUNT).map(attempt => buildTile(idea, chosenLevel, attempt)),
     ),
-  steps: () => ideas.map(idea => toStepTiles(buildGuide(idea, chosenLevel).steps)),
-  levels: () => ideas.map(idea => LEVELS.map(level => buildTile(idea, level))),
-  attempts: () => ideas.map(idea => ATTEMPTS.map(attempt => buildTile(idea, chosenLevel, attempt))),
+  twists: buildTwistSheet,
+  moods: buildMoodSheet,
+  random: () =>
+    buildSheet(fc.sample(anyIdea, { seed: Number(values.seed), numRuns: RANDOM_SCENE_COUNT })),
 };
 
-const chosenView = z.enum(['sheet', 'steps', 'levels', 'attempts']).parse(view);
-await writeContactSheet(file, views[chosenView]());
+const buildRows = views[view];
+if (!buildRows) throw new Error(`The views are: ${Object.keys(views).join(', ')}`);
+await writeContactSheet(file, buildRows(), SHEET_PIXELS);

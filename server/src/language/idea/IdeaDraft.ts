@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import type { Figure, Idea, ItemUse, Relation } from '../../sketchbook/scene/next/idea';
-import { ACTIONS, MOODS, SIZES } from '../../sketchbook/scene/next/idea';
+import type { Figure, Idea, ItemUse, Relation } from '../../sketchbook/scene/idea';
+import { ACTIONS, MOODS, SIZES } from '../../sketchbook/scene/idea';
 import { getId, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 

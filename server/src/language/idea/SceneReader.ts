@@ -1,6 +1,6 @@
 import { partition, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { ME, RELATIONS, type Figure, type Relation } from '../../sketchbook/scene/next/idea';
+import { ME, RELATIONS, type Figure, type Relation } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
 import { findCountWord, readCount, readExactNumber } from './counts';
 import { IdeaDraft } from './IdeaDraft';

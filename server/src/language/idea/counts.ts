@@ -1,6 +1,6 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { MAX_FIGURES } from '../../sketchbook/scene/next/idea';
+import { MAX_FIGURES } from '../../sketchbook/scene/idea';
 import { getGrammar } from '../words/grammar';
 import { getClause } from './clauses';
 import { getId, is, isLink, isNoun, isSubject, type IdeaMention } from './mentions';

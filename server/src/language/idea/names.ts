@@ -1,5 +1,5 @@
 import type { Language } from '../../../../common/languages';
-import type { Figure, Relation } from '../../sketchbook/scene/next/idea';
+import type { Figure, Relation } from '../../sketchbook/scene/idea';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { getId, type IdeaMention } from './mentions';

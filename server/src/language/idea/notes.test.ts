@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Idea } from '../../sketchbook/scene/next/idea';
+import type { Idea } from '../../sketchbook/scene/idea';
 import { buildNote } from './notes';
 import { readIdea } from './readIdea';
 

@@ -1,6 +1,6 @@
 import { compact, difference, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import type { Figure, Idea } from '../../sketchbook/scene/next/idea';
+import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
 import { isInGroup } from './kinds';
 import { nameEntry, nameFigure, nameRelation, nameSubject } from './names';

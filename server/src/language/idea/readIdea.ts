@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { getUsualSubject } from '../../sketchbook/library/props';
-import type { Idea } from '../../sketchbook/scene/next/idea';
+import type { Idea } from '../../sketchbook/scene/idea';
 import { isUnknownWord } from '../words/phraseMatcher';
 import { belongsToUnknown, findMainSubject } from './mainSubject';
 import { getId, getSubjectId, is, isUnknown, type IdeaMention } from './mentions';

@@ -1,10 +1,5 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
-import {
-  ITEM_USES,
-  RELATIONS,
-  type ItemUse,
-  type Relation,
-} from '../../sketchbook/scene/next/idea';
+import { ITEM_USES, RELATIONS, type ItemUse, type Relation } from '../../sketchbook/scene/idea';
 import { hasPart, isCreature, isInGroup, isPartOfAnyCreature } from './kinds';
 import { getId, getSubjectId, is, type IdeaMention } from './mentions';
 

@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
-import { MOODS } from '../../sketchbook/scene/next/idea';
+import { MOODS } from '../../sketchbook/scene/idea';
 import { loadTexts } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { splitList } from '../words/words';

@@ -1,6 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 import { capitalise, type Language } from '../../../../common/languages';
-import type { Figure, Idea } from '../../sketchbook/scene/next/idea';
+import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { nameFigure, nameSubject } from './names';
 

@@ -12,7 +12,7 @@ import {
   RELATIONS,
   type Figure,
   type Idea,
-} from '../../sketchbook/scene/next/idea';
+} from '../../sketchbook/scene/idea';
 import { buildNote } from '../idea/notes';
 import { readIdea } from '../idea/readIdea';
 import { buildTitle } from '../idea/titles';

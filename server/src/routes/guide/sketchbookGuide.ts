@@ -3,7 +3,7 @@ import { buildNote } from '../../language/idea/notes';
 import { createPlainReading, type SceneReading } from '../../language/idea/readIdea';
 import { buildTitle } from '../../language/idea/titles';
 import { buildDrawing } from '../../language/teaching/buildDrawing';
-import { composeScene } from '../../sketchbook/scene/next/composeScene';
+import { composeScene } from '../../sketchbook/scene/composeScene';
 
 export function createSketchbookGuide(
   reading: SceneReading,

@@ -1,14 +1,18 @@
+import { intersection, uniq } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
-import { loadSubject, type Subject } from '../library/subjects';
 import { loadAccessory, loadSetting } from '../library/props';
-import type { Framing } from './figureArea';
-import type { Frame } from './generatedShapes';
-import type { Idea } from './idea';
+import { loadSubject, type Subject } from '../library/subjects';
+import type { Figure, Idea } from './idea';
+import type { Framing } from './page/figureArea';
+import type { Frame } from './page/generatedShapes';
 import { hasPart, PART_GROUPS } from './parts';
 
 /** How an attempt shows its figures. */
 export type Presentation = Framing & { isMirrored: boolean; frame?: Frame };
+
+/** The subjects that take turns at being "me". */
+export const CHILDREN = ['girl', 'boy'];
 
 const IN_A_SETTING: Framing[] = [
   { size: 1, aside: 0 },
@@ -21,54 +25,66 @@ const ON_A_BARE_PAGE: (Framing & { frame?: Frame })[] = [
   { size: 0.86, aside: 0, frame: 'square' },
   { size: 0.73, aside: 0, frame: 'round' },
 ];
+/** With no one to be smaller than, a little figure takes this share of the usual room. */
+const LITTLE_ALONE_SHARE = 0.75;
 
 /** A subject's own parts that leave no room for a surprise on an anchor. */
 const PARTS_COVERING_ANCHOR: Partial<Record<AnchorName, string[]>> = PART_GROUPS.coveringAnchor;
 
 const SUITS_ANY_SETTING = 'hat';
 
-const pickInTurn = <T>(choices: T[], turn: number): T => choices[turn % choices.length];
+export const pickInTurn = <T>(choices: T[], turn: number): T => choices[turn % choices.length];
 
-export function choosePresentation({ setting }: Idea, attempt: number): Presentation {
+export function choosePresentation({ figures, setting }: Idea, attempt: number): Presentation {
   const framing = pickInTurn(setting ? IN_A_SETTING : ON_A_BARE_PAGE, attempt);
-  return { ...framing, isMirrored: attempt % 2 === 1 };
+  const share = figures.every(figure => figure.size === 'little') ? LITTLE_ALONE_SHARE : 1;
+  return { ...framing, size: framing.size * share, isMirrored: attempt % 2 === 1 };
 }
 
-/** What "Try again" adds where the idea left it open: a setting, and something to wear there. */
+/** Decides what the idea left open: who "me" is, a setting, and something to wear there. */
 export function varyIdea(idea: Idea, level: Level, attempt: number): Idea {
-  if (attempt === 0) return idea;
-  const setting =
-    idea.setting ?? pickInTurn<string | undefined>(listSuitableSettings(idea, level), attempt - 1);
-  if (!setting) return idea;
-
-  // Something more to wear could cost a rider its place on the seat.
-  const isDressed = idea.main.accessories.length > 0 || idea.other?.carries;
-  const isChangeEnough = !idea.setting && attempt % 2 === 1;
-  if (isDressed || isChangeEnough) return { ...idea, setting };
-  const wearer = loadSubject(idea.main.subject, level);
-  const wardrobe = new Set([...loadSetting(setting, level).accessories, SUITS_ANY_SETTING]);
-  const suitable = [...wardrobe].filter(id => isSuitable(wearer, id));
-  const outfits = [...suitable.map(id => [id]), []];
-  return {
-    ...idea,
-    setting,
-    main: { ...idea.main, accessories: pickInTurn(outfits, attempt - 1) },
-  };
-}
-
-/** Those that suit both figures, or failing that the carrier or the main one. */
-function listSuitableSettings({ main, other }: Idea, level: Level) {
-  const [ofMain, ofOther] = [main, other ?? main].map(one => loadSubject(one.subject, level));
-  if (ofMain.lives === 'alone') return [];
-  const shared = ofMain.settings.filter(setting => ofOther.settings.includes(setting));
-  if (shared.length > 0) return shared;
-  return (other?.carries ? ofOther : ofMain).settings;
-}
-
-function isSuitable(wearer: Subject, accessory: string) {
-  const { wornOn } = loadAccessory(accessory);
-  const hasFace = hasPart(wearer, ['eye', 'eyes', 'face']);
-  return (
-    hasFace && wornOn in wearer.anchors && !hasPart(wearer, PARTS_COVERING_ANCHOR[wornOn] ?? [])
+  const figures = idea.figures.map(figure =>
+    figure.isMe ? { ...figure, subject: pickInTurn(CHILDREN, attempt) } : figure,
   );
+  const neededSetting = idea.setting ?? findNeededSetting(figures);
+  if (attempt === 0) return { figures, setting: neededSetting };
+
+  const suitable = listSuitableSettings(figures);
+  const setting = neededSetting ?? pickInTurn<string | undefined>(suitable, attempt - 1);
+  const [first, ...others] = figures;
+  const isNewSettingEnough = !neededSetting && attempt % 2 === 1;
+  if (!setting || isNewSettingEnough || !isPlain(first)) return { figures, setting };
+
+  const wearer = loadSubject(first.subject, level);
+  const offered = uniq([...loadSetting(setting, level).accessories, SUITS_ANY_SETTING]);
+  const outfits = offered.filter(id => hasRoomFor(wearer, id)).map(id => [id]);
+  const accessories = pickInTurn([...outfits, []], attempt - 1);
+  return { figures: [{ ...first, accessories }, ...others], setting };
+}
+
+/** Swimming cannot be seen without water, nor flying without a sky. */
+function findNeededSetting(figures: Figure[]) {
+  if (loadSubject(figures[0].subject).lives === 'alone') return undefined;
+  if (figures.some(figure => figure.action === 'swim' && !figure.relation)) return 'sea';
+  return figures.every(figure => figure.action === 'fly') ? 'sky' : undefined;
+}
+
+/** A surprise could hide a twist, or cost a rider its place on the seat. */
+const isPlain = ({ accessories, mood, action, item, eyeCount, relation }: Figure) =>
+  accessories.length === 0 && !mood && !action && !item && !eyeCount && !relation;
+
+/** Those that suit every figure, or failing that the first one that stands by itself. */
+function listSuitableSettings(figures: Figure[]) {
+  if (loadSubject(figures[0].subject).lives === 'alone') return [];
+  if (figures.some(figure => figure.accessories.includes('mermaidTail'))) return ['underwater'];
+  const getSettings = (figure: Figure) => loadSubject(figure.subject).settings;
+  const shared = figures.map(getSettings).reduce((a, b) => intersection(a, b));
+  const leader = figures.find(figure => !figure.relation) ?? figures[0];
+  return shared.length > 0 ? shared : getSettings(leader);
+}
+
+function hasRoomFor(wearer: Subject, accessory: string) {
+  const { wornOn } = loadAccessory(accessory);
+  const isCovered = hasPart(wearer, PARTS_COVERING_ANCHOR[wornOn] ?? []);
+  return hasPart(wearer, PART_GROUPS.eyes) && wornOn in wearer.anchors && !isCovered;
 }

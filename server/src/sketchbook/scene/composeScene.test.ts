@@ -1,128 +1,123 @@
 import { describe, expect, test } from 'vitest';
-import { measureBounds, getCentre } from '../../../../common/geometry';
-import { measureExtent, type Sketch } from '../format/sketch';
-import { composeScene } from './composeScene';
-import type { Figure, Idea } from './idea';
-import { getBottom } from './measure';
-
-const one = (subject: string, ...accessories: string[]): Figure => ({
-  subject,
-  count: 1,
-  accessories,
-});
-const beside = (subject: string) => ({ ...one(subject), carries: false });
-const on = (subject: string) => ({ ...one(subject), carries: true });
-
-const forKid = (idea: Idea, attempt = 0) => composeScene(idea, 'kid', attempt);
-const listParts = ({ shapes }: Sketch) => shapes.map(shape => shape.part);
-const measurePart = (part: string, { shapes }: Sketch) =>
-  measureExtent({ shapes: shapes.filter(shape => shape.part === part) });
+import { getCentre, measureBounds } from '../../../../common/geometry';
+import { listParts, measurePart, reportScene, sketchScene } from '../../../../dev/testing/scenes';
+import { parseScene } from '../../../../dev/tools/scenes/notation';
+import { measureExtent } from '../format/sketch';
 
 describe('what is drawn', () => {
   test('the first attempt is just what was asked', () => {
-    const idea = { main: one('fox'), setting: 'snow' };
-    expect(forKid(idea).drawn).toEqual(idea);
+    expect(reportScene('fox@snow')).toEqual(parseScene('fox@snow'));
   });
 
-  test('a toddler gets one subject with one accessory', () => {
-    const idea: Idea = { main: { ...one('cat', 'hat', 'scarf'), count: 3 }, other: beside('dog') };
-    expect(composeScene(idea, 'toddler', 0).drawn).toEqual({ main: one('cat', 'hat') });
+  test('a fourth kind is left out', () => {
+    expect(reportScene('cat,dog,pig,cow')).toEqual(parseScene('cat,dog,pig'));
+  });
+
+  test('five figures are shared out so that every kind has one', () => {
+    expect(reportScene('9duck,3frog')).toEqual(parseScene('4duck,frog'));
+  });
+
+  test('a toddler gets two figures at most', () => {
+    expect(reportScene('3cat,dog,pig', 'toddler')).toEqual(parseScene('cat,dog'));
+  });
+
+  test('a toddler with two figures gets nothing for them to hold', () => {
+    expect(reportScene('cat+hold:apple,dog', 'toddler')).toEqual(parseScene('cat,dog'));
+  });
+
+  test('a toddler gets one accessory', () => {
+    expect(reportScene('cat+hat+scarf', 'toddler')).toEqual(parseScene('cat+hat'));
   });
 
   test('an accessory with nowhere to go is left out', () => {
-    expect(forKid({ main: one('bus', 'glasses') }).drawn.main.accessories).toEqual([]);
+    expect(reportScene('bus+glasses')).toEqual(parseScene('bus'));
   });
 
   test('of two hats, only the first is worn', () => {
-    expect(forKid({ main: one('cat', 'crown', 'hat') }).drawn.main.accessories).toEqual(['crown']);
+    expect(reportScene('cat+crown+hat')).toEqual(parseScene('cat+crown'));
   });
 
   test('a king who is asked to wear a crown keeps his own', () => {
-    const crowned = forKid({ main: one('king', 'crown') });
-    expect(crowned.sketch).toEqual(forKid({ main: one('king') }).sketch);
+    expect(sketchScene('king+crown')).toEqual(sketchScene('king'));
   });
 
   test('a landscape takes no setting and no company', () => {
-    const idea = { main: one('sunset'), other: beside('cat'), setting: 'snow' };
-    expect(forKid(idea).drawn).toEqual({ main: one('sunset') });
-  });
-
-  test('a rider stands beside what has no seat', () => {
-    expect(forKid({ main: one('cat'), other: on('girl') }).drawn.other).toEqual(beside('girl'));
+    expect(reportScene('sunset,cat@snow')).toEqual(parseScene('sunset'));
   });
 
   test('a second attempt adds a setting that suits', () => {
-    expect(forKid({ main: one('rocket') }, 1).drawn.setting).toBe('space');
+    expect(reportScene('rocket', 'kid', 1)).toEqual(parseScene('rocket@space'));
   });
 });
 
 describe('the layout', () => {
   test('two subjects face each other', () => {
-    const { sketch } = forKid({ main: one('horse'), other: beside('cow') });
-    const places = ['tail', 'head', 'head.2', 'tail.2'].map(part => measurePart(part, sketch).x);
-    expect(places.every(Number.isFinite)).toBe(true);
-    expect(places).toEqual(places.toSorted((a, b) => a - b));
+    const sketch = sketchScene('horse,cow');
+    expect(measurePart(sketch, 'head').left).toBeGreaterThan(measurePart(sketch, 'tail').left);
+    expect(measurePart(sketch, 'head.2').left).toBeLessThan(measurePart(sketch, 'tail.2').left);
   });
 
-  test("a rider's feet hang below the back of the horse", () => {
-    const { sketch } = forKid({ main: one('boy'), other: on('horse') });
-    expect(getBottom(measurePart('shoes', sketch))).toBeGreaterThan(
-      measurePart('tail.2', sketch).y + 50,
-    );
+  test.each(['cat,dog', 'cat,dog,rabbit', '5duck'])('%s fills over half of the height', scene => {
+    expect(measureExtent(sketchScene(scene)).height).toBeGreaterThan(500);
+  });
+
+  test('the sun is higher than the house beside it', () => {
+    const sketch = sketchScene('house,sun');
+    expect(measurePart(sketch, 'eyes.2').bottom).toBeLessThan(measurePart(sketch, 'walls').top);
   });
 
   test('in the sea, a cat gets an island and a boat does not', () => {
-    const stepsOf = (subject: string) =>
-      forKid({ main: one(subject), setting: 'sea' }).sketch.steps;
-    expect(stepsOf('cat')).toContain('littleIsland');
-    expect(stepsOf('sailingBoat')).not.toContain('littleIsland');
+    expect(sketchScene('cat@sea').steps).toContain('littleIsland');
+    expect(sketchScene('sailingBoat@sea').steps).not.toContain('littleIsland');
   });
 
   test('a fish in the sea is under water', () => {
-    expect(listParts(forKid({ main: one('fish'), setting: 'sea' }).sketch)).toContain('seaweed');
+    expect(listParts(sketchScene('fish@sea'))).toContain('seaweed');
   });
 
   test('a picture of the sun gets no second sun', () => {
-    expect(forKid({ main: one('sun'), setting: 'beach' }).sketch.steps).not.toContain('sunInSky');
+    expect(sketchScene('sun@beach').steps).not.toContain('sunInSky');
   });
 
   test('a boat has water under it in a dry setting', () => {
-    expect(forKid({ main: one('sailingBoat'), setting: 'night' }).sketch.steps).toContain('waves');
+    expect(sketchScene('sailingBoat@night').steps).toContain('waves');
   });
 
   test.each([0, 1])('the shadow falls to the right of the legs on attempt %i', attempt => {
-    const { sketch } = composeScene({ main: one('cow') }, 'adult', attempt);
-    const shadow = sketch.shapes
-      .filter(shape => shape.shade === 'cast')
-      .flatMap(shape => shape.points);
-    expect(getCentre(measureBounds(shadow)).x).toBeGreaterThan(
-      getCentre(measurePart('legs', sketch)).x,
-    );
+    const sketch = sketchScene('cow', 'adult', attempt);
+    const shadows = sketch.shapes.filter(shape => shape.shade === 'cast');
+    const shadow = getCentre(measureBounds(shadows.flatMap(shape => shape.points)));
+    const legs = measurePart(sketch, 'legs');
+    expect(shadow.x).toBeGreaterThan((legs.left + legs.right) / 2);
   });
 });
 
 describe('parts and steps', () => {
-  const threeCats: Idea = { main: { ...one('cat'), count: 3 } };
-
   test("each figure's parts have names of their own", () => {
-    expect(listParts(forKid(threeCats).sketch)).toEqual(
+    expect(listParts(sketchScene('3cat'))).toEqual(
       expect.arrayContaining(['tail', 'tail.2', 'tail.3']),
     );
   });
 
+  test('a held thing is numbered after all the figures', () => {
+    const apple = sketchScene('girl+hold:apple,dog').shapes.filter(
+      shape => shape.subject === 'apple' && shape.part,
+    );
+    expect(apple.map(shape => shape.part?.slice(-2))).toEqual(apple.map(() => '.3'));
+  });
+
   test('scenery does not take the name of a part of the subject', () => {
-    expect(listParts(forKid({ main: one('cat', 'balloon'), setting: 'party' }).sketch)).toEqual(
+    expect(listParts(sketchScene('cat+balloon@party'))).toEqual(
       expect.arrayContaining(['balloon', 'balloon.2']),
     );
   });
 
-  test('copies of a subject share its steps', () => {
-    expect(forKid(threeCats).sketch.steps).toEqual(forKid({ main: one('cat') }).sketch.steps);
+  test('a second figure keeps its own steps, numbered', () => {
+    const dogSteps = sketchScene('dog').steps.map(step => `${step}.2`);
+    expect(sketchScene('cat,dog').steps).toEqual(expect.arrayContaining(dogSteps));
   });
 
-  test('a second kind of subject is taught in two general steps', () => {
-    const { steps } = forKid({ main: one('cat'), other: beside('dog') }).sketch;
-    const catSteps = forKid({ main: one('cat') }).sketch.steps;
-    expect(steps).toEqual([...catSteps, 'nextFigure', 'nextFigureDetails']);
+  test('the figure in front is taught first', () => {
+    expect(sketchScene('castle,cat').steps[0]).toBe(`${sketchScene('cat').steps[0]}.2`);
   });
 });

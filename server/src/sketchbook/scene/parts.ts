@@ -1,4 +1,5 @@
-import { parsePartKey } from '../../../../common/parts';
+import { uniq } from 'es-toolkit';
+import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import partGroups from '../../../sketchbook/partGroups.json' with { type: 'json' };
 import type { Shape, Sketch } from '../format/sketch';
 
@@ -9,8 +10,33 @@ export const PART_GROUPS = partGroups;
 export const isPartOf = ({ part = '' }: Shape, parts: readonly string[]) =>
   parts.includes(parsePartKey(part).name);
 
+/** A part counts even if another's outline holds it, as a body's may hold the legs. */
 export const hasPart = ({ shapes }: Sketch, parts: readonly string[]) =>
-  shapes.some(shape => isPartOf(shape, parts));
+  shapes.some(
+    shape => isPartOf(shape, parts) || shape.holds?.some(({ name }) => parts.includes(name)),
+  );
 
 export const findPartShapes = ({ shapes }: Sketch, parts: readonly string[]) =>
   shapes.filter(shape => isPartOf(shape, parts));
+
+/** Renames the sketch's own steps. Those that all figures share, such as `construct`, stay. */
+export function renameSteps<S extends Sketch>(sketch: S, rename: (step: string) => string): S {
+  const shapes = sketch.shapes.map(shape =>
+    sketch.steps.includes(shape.step) ? { ...shape, step: rename(shape.step) } : shape,
+  );
+  return { ...sketch, shapes, steps: uniq(sketch.steps.map(rename)) };
+}
+
+/**
+ * The second figure's tail is `tail.2`, and its steps are numbered likewise, so that the coach
+ * teaches and measures one figure at a time. What it holds has its own number already.
+ */
+export function numberFigure<S extends Sketch>(sketch: S, figure: number): S {
+  const addNumber = (key: string) =>
+    parsePartKey(key).figure === 1 ? formatPartKey(key, figure) : key;
+  const shapes = sketch.shapes.map(shape => ({
+    ...shape,
+    part: shape.part && addNumber(shape.part),
+  }));
+  return renameSteps({ ...sketch, shapes }, addNumber);
+}

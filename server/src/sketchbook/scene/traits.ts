@@ -1,12 +1,29 @@
 import { memoize } from 'es-toolkit';
 import * as z from 'zod';
+import { wordList } from '../format/readSketch';
+import type { Sketch } from '../format/sketch';
 import { subjects } from '../library/subjects';
+import { ACTIONS } from './idea';
 
 const traitAttributes = z
-  .object({ 'data-riders': z.enum(['sit', 'stand']).default('sit') })
-  .transform(given => ({ riders: given['data-riders'] }));
+  .object({
+    'data-riders': z.enum(['sit', 'stand']).default('sit'),
+    'data-play': z.enum(['toy', 'ball', 'music']).default('toy'),
+    'data-doing': wordList.pipe(z.array(z.enum(ACTIONS))),
+    'data-mirror': z.enum(['yes', 'no']).default('yes'),
+  })
+  .transform(given => ({
+    riders: given['data-riders'],
+    play: given['data-play'],
+    doing: given['data-doing'],
+    canMirror: given['data-mirror'] === 'yes',
+  }));
 
-/** What a subject's file says about its use in scenes. docs/scenes.md explains the attributes. */
+/** What a subject's file says about its use in scenes. docs/twists.md explains the attributes. */
 export const readTraits = memoize((subject: string) =>
   traitAttributes.parse(subjects.open(subject).attributes),
 );
+
+/** A picture with a letter or a clock in it would be wrong back to front. */
+export const canMirror = ({ shapes }: Sketch) =>
+  shapes.every(({ subject }) => !subject || readTraits(subject).canMirror);

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
-import { MAX_KINDS } from '../../../sketchbook/scene/next/idea';
+import { MAX_KINDS } from '../../../sketchbook/scene/idea';
 import { findEntry, isRelative, namesOneOf } from '../kinds';
 import {
   getId,

@@ -1,5 +1,5 @@
 import type { Language } from '../../../../../common/languages';
-import { ME } from '../../../sketchbook/scene/next/idea';
+import { ME } from '../../../sketchbook/scene/idea';
 import { isRelative } from '../kinds';
 import { is, isLink, isNoun, isTwist, isUnknown, markAs, type IdeaMention } from '../mentions';
 import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';

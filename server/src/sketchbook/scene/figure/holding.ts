@@ -1,0 +1,96 @@
+import { sortBy } from 'es-toolkit';
+import { distance, getCentre, interpolatePoint, type Point } from '../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import type { Region } from '../../strokes/regions';
+import {
+  createFilledRegion,
+  getBottom,
+  getMidpoint,
+  getSide,
+  ORIGIN,
+  sampleOutlines,
+} from '../geometry/measure';
+import { isTouching, measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
+import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../parts';
+import { addInFront } from './pieces';
+
+/** Where a held thing may lie from the hand, in degrees outwards from upright, best first. */
+const BEARINGS = [20, 45, 70, 95, 130, 170, -25, -60];
+/** A thing with a handle leans no further than this many degrees. */
+const MOST_LEAN = 70;
+/** A thing with no handle is held this share of the way from its edge to its middle. */
+const GRASP_DEPTH = 0.2;
+/** What counts against a way of holding. Lying wholly over the holder costs 1. */
+const COST = { perBearing: 0.06, overEyes: 3, whollyUnderground: 8 };
+/** A thing that overlaps its holder less than this goes behind, so that the fingers show. */
+const MOST_SHARE_BEHIND = 0.22;
+/** A "hand" this near the ground is a paw that the creature stands on. */
+const PAW_HEIGHT = 130;
+/** A thing under a paw lies this share of its width over its holder. */
+const SHARE_OVER_PAW = 0.45;
+
+/** Puts a thing in the figure's hand or mouth, or on the ground against its paw. */
+export function holdOrSetDown(figure: Subject, thing: Sketch): Subject {
+  const hand = figure.anchors.hand && getMidpoint(figure.anchors.hand);
+  const isPaw = hand && hand.y > getBottom(measureExtent(figure)) - PAW_HEIGHT;
+  if (hand && (!isPaw || thing.anchors.grip)) return putInHand(figure, thing, hand);
+  return setDownAhead(figure, thing, measureExtent(thing).width * SHARE_OVER_PAW);
+}
+
+/** Stands a thing on the ground before the figure. With no `overlap`, it is just clear of it. */
+export function setDownAhead(figure: Subject, thing: Sketch, overlap = 0): Subject {
+  const down = getBottom(measureExtent(figure)) - getBottom(measureExtent(thing));
+  const [left, right] = [thing, figure].map(({ shapes }) => traceSilhouette(shapes));
+  const shift = { x: overlap - measureShiftToClear(left, right, -down), y: down };
+  return addInFront(figure, placeSketch(thing, ORIGIN, shift));
+}
+
+function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
+  const extent = measureExtent(holder);
+  const outwards = getSide(hand, holder);
+  const isOnHolder = createFilledRegion(holder.shapes);
+  const eyes = traceSilhouette(findPartShapes(holder, PART_GROUPS.eyes));
+
+  const choices = BEARINGS.map((degrees, rank) => {
+    const held = placeAtBearing(thing, hand, outwards * degrees);
+    const points = sampleOutlines(held.shapes);
+    const measureShare = (region: Region) => points.filter(region).length / points.length;
+    const overlap = measureShare(isOnHolder);
+    const cost =
+      overlap +
+      rank * COST.perBearing +
+      measureShare(({ y }) => y > getBottom(extent)) * COST.whollyUnderground +
+      (isTouching(traceSilhouette(held.shapes), eyes) ? COST.overEyes : 0);
+    return { held, overlap, cost };
+  });
+
+  const [{ held, overlap }] = sortBy(choices, ['cost']);
+  const holding = addInFront(holder, held);
+  if (overlap > MOST_SHARE_BEHIND) return holding;
+  return { ...holding, shapes: [...held.shapes, ...holder.shapes] };
+}
+
+/** A thing with a `grip` leans about it. Any other stays upright, and the hand meets its edge. */
+function placeAtBearing(thing: Sketch, hand: Point, degrees: number): Sketch {
+  const { grip } = thing.anchors;
+  if (grip) {
+    const lean = Math.sign(degrees) * Math.min(Math.abs(degrees), MOST_LEAN);
+    return rotateSketch(placeSketch(thing, getMidpoint(grip), hand), hand, toRadians(lean));
+  }
+  const radians = toRadians(degrees);
+  const edge = findEdge(thing, { x: -Math.sin(radians), y: Math.cos(radians) });
+  const grasp = interpolatePoint(edge, getCentre(measureExtent(thing)), GRASP_DEPTH);
+  return placeSketch(thing, grasp, hand);
+}
+
+/** The point of a thing's outline that is met first when coming at it from `side`, a unit vector. */
+export function findEdge(thing: Sketch, side: Point): Point {
+  const extent = measureExtent(thing);
+  const middle = getCentre(extent);
+  const outside = { x: middle.x + side.x * extent.width, y: middle.y + side.y * extent.height };
+  const solids = thing.shapes.filter(shape => shape.fill === 'white');
+  const points = sampleOutlines(solids.length > 0 ? solids : thing.shapes);
+  return sortBy(points, [point => distance(point, outside)])[0];
+}

@@ -1,0 +1,89 @@
+import { clamp, getCentre, getDirection, interpolatePoint } from '../../../../../common/geometry';
+import type { Level } from '../../../../../common/levels';
+import { measureExtent, type Anchor } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import { getMidpoint, getSide } from '../geometry/measure';
+import {
+  placeSketch,
+  removeCastShadow,
+  rotateSketch,
+  scaleSketch,
+  toRadians,
+} from '../geometry/transform';
+import type { ItemUse } from '../idea';
+import { hasPart } from '../parts';
+import { readTraits } from '../traits';
+import { addNotes } from './actions';
+import { takeBite } from './bite';
+import type { Face } from './findFace';
+import { findEdge, holdOrSetDown, setDownAhead } from './holding';
+import { addBeside, addInFront, loadPiece, TOWARDS } from './pieces';
+
+/** An item's scale beside its holder. It must stay big enough to draw, and small enough to lift. */
+const SCALE = { ofEqualSize: 0.75, least: 0.3, most: 0.37 };
+/** A thing with a `grip` is long and thin, so it is drawn this many times larger. */
+const GROWTH_WITH_GRIP = 1.4;
+/** A plaything of this `data-size` or more, such as a piano, stays on the ground. */
+const TOO_BIG_TO_LIFT = 3;
+const SCALE_ON_GROUND = 0.75;
+/** Food comes at a mouth from ahead and below, at this angle, and meets it this far along. */
+const BITE = { side: { degrees: -20, along: 0.4 }, front: { degrees: -50, along: 0.4 } };
+/** An open mouth seen from the front hangs about this far below the line of its corners. */
+const FRONT_MOUTH_DEPTH = 22;
+
+type ItemContext = { face: Face; level: Level };
+
+/** The figure holding, eating or playing with another subject. Nothing if it has no way to. */
+export function addItem(figure: Subject, item: Subject, use: ItemUse, context: ItemContext) {
+  const growth = item.anchors.grip ? GROWTH_WITH_GRIP : 1;
+  const scale = clamp((SCALE.ofEqualSize * item.size) / figure.size, SCALE.least, SCALE.most);
+  const small = scaleSketch(removeCastShadow(item), scale * growth);
+  if (use === 'eat') return eat(figure, small, context);
+  if (use === 'hold') return figure.anchors.hand && holdOrSetDown(figure, small);
+  return play(figure, item, small, context);
+}
+
+/** Someone with hands holds the food, with a bite out of it. An animal has it in its mouth. */
+function eat(eater: Subject, food: Subject, { face, level }: ItemContext) {
+  if (!face.mouth) return undefined;
+  const { hand } = eater.anchors;
+  const usesHand = hand && face.view === 'front' && hasPart(eater, ['arms']);
+  const eating = usesHand
+    ? holdOrSetDown(eater, takeBite(food, getSide(getMidpoint(hand), eater)))
+    : addInFront(eater, moveToMouth(food, face.mouth, face.view));
+  const served = eating.shapes.filter(shape => !eater.shapes.includes(shape));
+  const middle = getCentre(measureExtent({ shapes: served }));
+  const directions = [TOWARDS.aheadAndDown, TOWARDS.behindAndDown];
+  return addBeside(eating, loadPiece('crumbs', level), middle, directions);
+}
+
+/** Food with a `grip`, such as a carrot, turns so that its other end is eaten first. */
+function moveToMouth(food: Subject, mouth: Anchor, view: Face['view']): Subject {
+  const radians = toRadians(BITE[view].degrees);
+  const middle = getCentre(measureExtent(food));
+  const { grip } = food.anchors;
+  const turn = grip ? radians - getDirection(getMidpoint(grip), middle) : 0;
+  const turned = rotateSketch(food, middle, turn);
+  const tip = findEdge(turned, { x: Math.cos(radians), y: Math.sin(radians) });
+  const { x, y } = interpolatePoint(...mouth, BITE[view].along);
+  return placeSketch(turned, tip, { x, y: view === 'front' ? y + FRONT_MOUTH_DEPTH : y });
+}
+
+function play(player: Subject, fullSized: Subject, small: Subject, { face, level }: ItemContext) {
+  const kind = readTraits(small.id).play;
+  if (kind === 'ball') {
+    const middle = getCentre(measureExtent(small));
+    const bouncing = addBeside(small, loadPiece('ballLines', level), middle, [TOWARDS.below]);
+    return setDownAhead(player, bouncing);
+  }
+  if (kind === 'toy') {
+    return small.size < TOO_BIG_TO_LIFT
+      ? holdOrSetDown(player, small)
+      : setDownAhead(player, small);
+  }
+  const musician =
+    small.size < TOO_BIG_TO_LIFT
+      ? holdOrSetDown(player, small)
+      : setDownAhead(player, scaleSketch(removeCastShadow(fullSized), SCALE_ON_GROUND));
+  return addNotes(musician, face, level);
+}

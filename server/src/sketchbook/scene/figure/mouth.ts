@@ -1,0 +1,64 @@
+import { clamp, distance, getDirection, interpolatePoint } from '../../../../../common/geometry';
+import type { Level } from '../../../../../common/levels';
+import type { Anchor, Shape, Sketch } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import { createRegion, type Region } from '../../strokes/regions';
+import { findShapesAround, getMidpoint } from '../geometry/measure';
+import type { Mood } from '../idea';
+import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import type { Face } from './findFace';
+import { loadPiece, placePiece } from './pieces';
+
+/** The width at which mouths are drawn in their files. */
+const PIECE_WIDTH = 100;
+const FRONT_WIDTH = { least: 56, most: 190 };
+/** A crocodile's long mouth opens no further than this many times the file's. */
+const SIDE_DEPTH = { least: 0.6, most: 1.5 };
+/** A mouth shrinks by these shares in turn until it stays above the chin. */
+const SHRINKING = [1, 0.85, 0.7, 0.55, 0.4];
+/** How much face stays in view under the mouth. */
+const CHIN_HEIGHT = 9;
+/** Lips in profile lie on the head's outline, so only the mouth beyond this share is checked. */
+const LIPS_SHARE = 0.3;
+
+/** The mouth in a mood, as large as the face has room for. */
+export function drawMouth(
+  figure: Subject,
+  face: Face & { mouth: Anchor },
+  mood: Mood,
+  level: Level,
+): Shape[] {
+  const file = loadPiece(`${mood}.mouth.${face.view}`, level);
+  const hasTeeth = hasPart(figure, ['teeth']);
+  const piece = {
+    ...file,
+    shapes: file.shapes.filter(shape => hasTeeth || shape.part !== 'teeth'),
+  };
+
+  const lipsX = face.view === 'side' ? interpolatePoint(...face.mouth, LIPS_SHARE).x : -Infinity;
+  const isOnFace = createMuzzleRegion(figure, face.mouth);
+  const isAboveChin: Region = ({ x, y }) => x < lipsX || isOnFace({ x, y: y + CHIN_HEIGHT });
+  const sizes = SHRINKING.map(share => placeMouth(piece, face, share));
+  const fitting = sizes.find(shapes => shapes.every(shape => shape.points.every(isAboveChin)));
+  return fitting ?? sizes[sizes.length - 1];
+}
+
+function placeMouth(piece: Sketch, { view, tilt, mouth }: Face & { mouth: Anchor }, share: number) {
+  const [at, width] = [getMidpoint(mouth), distance(...mouth)];
+  if (view === 'front') {
+    const scale = clamp(width, FRONT_WIDTH.least, FRONT_WIDTH.most) / PIECE_WIDTH;
+    const [scaleX, scaleY] = [scale * Math.sqrt(share), scale * share];
+    return placePiece(piece, { at, scaleX, scaleY, radians: tilt });
+  }
+  const scaleX = width / PIECE_WIDTH;
+  const scaleY = clamp(scaleX, SIDE_DEPTH.least, SIDE_DEPTH.most) * share;
+  return placePiece(piece, { at, scaleX, scaleY, radians: getDirection(...mouth) });
+}
+
+/** The inside of the shape that the mouth is drawn on: a head, a snout or a beard. */
+function createMuzzleRegion(figure: Subject, mouth: Anchor): Region {
+  const features = [...PART_GROUPS.features, ...PART_GROUPS.mouth, 'moustache'];
+  const others = figure.shapes.filter(shape => !isPartOf(shape, features));
+  const muzzle = findShapesAround(getMidpoint(mouth), others).at(-1);
+  return muzzle ? createRegion(muzzle.points) : () => true;
+}

@@ -1,0 +1,60 @@
+import { range } from 'es-toolkit';
+import { getCentre, type Point } from '../../../../../common/geometry';
+import { reachesLevel, type Level } from '../../../../../common/levels';
+import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format/sketch';
+import { openSketchFolder } from '../../library/sketchFolder';
+import type { Subject } from '../../library/subjects';
+import { isTouching, traceSilhouette } from '../geometry/silhouette';
+import { rotateSketch, shiftShapes, toRadians } from '../geometry/transform';
+
+/** Directions on the page, in degrees clockwise from the right. Figures face left. */
+export const TOWARDS = {
+  behind: 0,
+  behindAndDown: 25,
+  below: 90,
+  aheadAndDown: 155,
+  aheadAndUp: -145,
+  behindAndUp: -40,
+};
+
+/** A mark is tried this much further out each time, until it is clear of any figure. */
+const SEARCH = { spacing: 20, reach: 1600 };
+
+export const pieces = openSketchFolder('pieces');
+
+/** The shapes that a level draws, so that nothing unseen is measured. */
+export const keepLevel = <S extends Sketch>(sketch: S, level: Level): S => ({
+  ...sketch,
+  shapes: sketch.shapes.filter(shape => reachesLevel(level, shape.level ?? 'toddler')),
+});
+
+export const loadPiece = (file: string, level: Level): Sketch =>
+  keepLevel(pieces.open(file, level), level);
+
+type Placement = { at: Point; scaleX: number; scaleY: number; radians: number };
+
+/** A piece is drawn about the origin, which goes to `at`. Its lines keep their width. */
+export function placePiece(piece: Sketch, { at, scaleX, scaleY, radians }: Placement): Shape[] {
+  const moved = moveSketch(piece, ({ x, y }) => ({ x: at.x + x * scaleX, y: at.y + y * scaleY }));
+  return rotateSketch(moved, at, radians).shapes;
+}
+
+/** Puts shapes over a figure, and teaches them after it. */
+export function addInFront(figure: Subject, { shapes, steps }: Omit<Sketch, 'anchors'>): Subject {
+  return { ...figure, shapes: [...figure.shapes, ...shapes], steps: [...figure.steps, ...steps] };
+}
+
+/** Adds a mark in the nearest free spot that lies in one of the directions from a point. */
+export function addBeside(figure: Subject, mark: Sketch, from: Point, directions: number[]) {
+  const [markSilhouette, obstacle] = [mark, figure].map(({ shapes }) => traceSilhouette(shapes));
+  const middle = getCentre(measureExtent(mark));
+  const shifts = range(0, SEARCH.reach, SEARCH.spacing).flatMap(reach =>
+    directions.map(toRadians).map(radians => ({
+      x: from.x + Math.cos(radians) * reach - middle.x,
+      y: from.y + Math.sin(radians) * reach - middle.y,
+    })),
+  );
+  const free = shifts.find(shift => !isTouching(markSilhouette, obstacle, shift));
+  const shapes = shiftShapes(mark.shapes, free ?? shifts[shifts.length - 1]);
+  return addInFront(figure, { ...mark, shapes });
+}

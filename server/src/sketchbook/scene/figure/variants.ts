@@ -1,0 +1,36 @@
+import type { Level } from '../../../../../common/levels';
+import { subjects } from '../../library/subjects';
+import { CHILDREN, pickInTurn } from '../attempts';
+import type { Action, Figure } from '../idea';
+
+/** The pose files that can show each action, best first. */
+export const POSES: Record<Action, string[]> = {
+  run: ['run'],
+  jump: ['jump', 'run'],
+  fly: ['fly', 'run'],
+  swim: ['swim'],
+  dance: ['dance'],
+  sing: [],
+  read: ['hold'],
+  breatheFire: [],
+};
+
+const LOOKS = ['look2', 'look3', 'look4'];
+
+/** Whether the subject has this variant at this level. A toddler never gets a full drawing. */
+export const hasVariant = (subject: string, variant: string, level: Level) =>
+  subjects.has(level === 'toddler' ? `${subject}.${variant}.toddler` : `${subject}.${variant}`);
+
+/** The variant that shows the figure best, or none for the subject's usual drawing. */
+export function chooseVariant(asked: Figure, level: Level, attempt: number): string | undefined {
+  const isDrawn = (variant: string) => hasVariant(asked.subject, variant, level);
+  const pose = listPoses(asked).find(isDrawn);
+  if (pose || !asked.isMe || asked.action) return pose;
+  return pickInTurn([undefined, ...LOOKS.filter(isDrawn)], Math.floor(attempt / CHILDREN.length));
+}
+
+function listPoses({ action, item, mood }: Figure): string[] {
+  if (action) return POSES[action];
+  if (item?.use === 'eat') return ['hold'];
+  return mood === 'asleep' ? ['sleep'] : [];
+}

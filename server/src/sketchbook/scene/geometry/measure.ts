@@ -1,0 +1,67 @@
+import {
+  distance,
+  getCentre,
+  interpolatePoint,
+  measureBounds,
+  type Box,
+  type Point,
+} from '../../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape, type Sketch } from '../../format/sketch';
+import { createRegion, densify, type Region } from '../../strokes/regions';
+
+// Lengths in this folder are in canvas units unless their names say otherwise.
+
+/** Lines this near the bottom of a figure count as its feet. */
+const FOOT_HEIGHT = 45;
+/** Near enough together to notice when one drawing overlaps another. */
+const SAMPLE_GAP = 12;
+/** The ends of a closed outline are no further apart than this. */
+const CLOSING_GAP = 2;
+
+export const ORIGIN: Point = { x: 0, y: 0 };
+
+export const getBottom = (box: Box) => box.y + box.height;
+export const getRight = (box: Box) => box.x + box.width;
+export const getBottomCentre = (box: Box): Point => ({ x: getCentre(box).x, y: getBottom(box) });
+export const getLongerSide = (box: Box) => Math.max(box.width, box.height);
+export const getMidpoint = (anchor: Anchor) => interpolatePoint(...anchor, 0.5);
+
+export const listShapes = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);
+export const measureGroup = (figures: Sketch[]) => measureExtent({ shapes: listShapes(figures) });
+
+/** Whether a point is on the left (-1) or the right (1) of a figure's middle. */
+export const getSide = (point: Point, figure: Sketch) =>
+  point.x > getCentre(measureExtent(figure)).x ? 1 : -1;
+
+export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width > 0;
+
+export const isClosed = ({ points }: Shape) =>
+  distance(points[0], points[points.length - 1]) <= CLOSING_GAP;
+
+export const sampleOutlines = (shapes: Shape[]) =>
+  shapes.filter(isOutline).flatMap(shape => densify(shape.points, SAMPLE_GAP));
+
+export function measureFeet(sketch: Sketch): Box {
+  const ankles = getBottom(measureExtent(sketch)) - FOOT_HEIGHT;
+  const points = sketch.shapes.filter(isOutline).flatMap(shape => shape.points);
+  return measureBounds(points.filter(point => point.y > ankles));
+}
+
+/** All that the filled ones among the shapes cover. */
+export function createFilledRegion(shapes: Shape[]): Region {
+  const fills = shapes
+    .filter(({ fill }) => fill !== 'none')
+    .map(({ points }) => createRegion(points));
+  return point => fills.some(contains => contains(point));
+}
+
+/** The whole shapes, closed or filled, that a point lies in, from back to front. */
+export const findShapesAround = (point: Point, shapes: Shape[]) =>
+  shapes.filter(shape => {
+    const isWhole = isOutline(shape) && (shape.fill === 'white' || isClosed(shape));
+    return isWhole && createRegion(shape.points)(point);
+  });
+
+/** The largest scale at which `box` fits into `room`. */
+export const measureFit = (box: Box, room: Box) =>
+  Math.min(room.width / box.width, room.height / box.height);

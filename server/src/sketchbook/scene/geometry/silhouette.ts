@@ -1,0 +1,67 @@
+import type { Point } from '../../../../../common/geometry';
+import { densify } from '../../strokes/regions';
+import type { Shape } from '../../format/sketch';
+import { isOutline, ORIGIN } from './measure';
+
+const ROW_HEIGHT = 8;
+const CLEAR_ROWS = 2;
+const CLEARANCE = CLEAR_ROWS * ROW_HEIGHT;
+
+/** How far a drawing reaches to each side, row by row. Far quicker to compare than outlines. */
+export type Silhouette = Map<number, { left: number; right: number }>;
+
+export function traceSilhouette(shapes: Shape[]): Silhouette {
+  const rows: Silhouette = new Map();
+  for (const shape of shapes.filter(isOutline)) {
+    for (const { x, y } of densify(shape.points, ROW_HEIGHT)) {
+      const row = Math.round(y / ROW_HEIGHT);
+      const span = rows.get(row);
+      if (!span) rows.set(row, { left: x, right: x });
+      else if (x < span.left) span.left = x;
+      else if (x > span.right) span.right = x;
+    }
+  }
+  return rows;
+}
+
+/** Whether `moving`, shifted by `shift`, would touch `still` or come too near to look separate. */
+export function isTouching(moving: Silhouette, still: Silhouette, shift = ORIGIN) {
+  const rowsDown = Math.round(shift.y / ROW_HEIGHT);
+  for (const [row, { left, right }] of moving) {
+    for (let near = -CLEAR_ROWS; near <= CLEAR_ROWS; near++) {
+      const span = still.get(row + rowsDown + near);
+      if (!span) continue;
+      const gap = Math.max(span.left - right - shift.x, left + shift.x - span.right);
+      if (gap < CLEARANCE) return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * How far `right` must move to the right to be clear of `left`, once it has moved `down`.
+ * It is -Infinity when one passes wholly above the other.
+ */
+export function measureShiftToClear(left: Silhouette, right: Silhouette, down = 0) {
+  const rowsDown = Math.round(down / ROW_HEIGHT);
+  let shift = -Infinity;
+  for (const [row, span] of right) {
+    for (let near = -CLEAR_ROWS; near <= CLEAR_ROWS; near++) {
+      const obstacle = left.get(row + rowsDown + near);
+      if (obstacle) shift = Math.max(shift, obstacle.right + CLEARANCE - span.left);
+    }
+  }
+  return shift;
+}
+
+/** The polygon around the rows from `top` down. */
+export function traceOutlineBelow(top: number, silhouette: Silhouette): Point[] {
+  const rows = [...silhouette]
+    .map(([row, span]) => ({ ...span, y: row * ROW_HEIGHT }))
+    .filter(({ y }) => y >= top)
+    .sort((a, b) => a.y - b.y);
+  return [
+    ...rows.map(({ left, y }) => ({ x: left, y })),
+    ...rows.map(({ right, y }) => ({ x: right, y })).reverse(),
+  ];
+}

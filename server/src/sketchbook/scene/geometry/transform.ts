@@ -1,0 +1,59 @@
+import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
+import { CANVAS } from '../../../../../common/guide';
+import { moveSketch, type Shape, type Sketch } from '../../format/sketch';
+import { isPartOf, PART_GROUPS } from '../parts';
+import { measureFeet, ORIGIN } from './measure';
+
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+
+export const shiftShapes = (shapes: Shape[], by: Point): Shape[] =>
+  shapes.map(shape => ({
+    ...shape,
+    points: shape.points.map(({ x, y }) => ({ x: x + by.x, y: y + by.y })),
+  }));
+
+/** Scales a sketch and puts its point `from` at `to`. A smaller figure gets a finer line. */
+export function placeSketch<S extends Sketch>(sketch: S, from: Point, to: Point, scale = 1): S {
+  const moved = moveSketch(sketch, ({ x, y }) => ({
+    x: to.x + (x - from.x) * scale,
+    y: to.y + (y - from.y) * scale,
+  }));
+  const shapes = moved.shapes.map(shape => ({ ...shape, width: shape.width * Math.sqrt(scale) }));
+  return { ...moved, shapes };
+}
+
+export const scaleSketch = <S extends Sketch>(sketch: S, scale: number) =>
+  placeSketch(sketch, ORIGIN, ORIGIN, scale);
+
+/** Turns a sketch clockwise about `pivot`. */
+export function rotateSketch<S extends Sketch>(sketch: S, pivot: Point, radians: number): S {
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  return moveSketch(sketch, ({ x, y }) => ({
+    x: pivot.x + (x - pivot.x) * cos - (y - pivot.y) * sin,
+    y: pivot.y + (x - pivot.x) * sin + (y - pivot.y) * cos,
+  }));
+}
+
+export const isCastShadow = (shape: Shape) => shape.shade === 'cast';
+
+export const removeCastShadow = <S extends Sketch>(sketch: S): S => ({
+  ...sketch,
+  shapes: sketch.shapes.filter(shape => !isCastShadow(shape)),
+});
+
+/**
+ * Faces the other way. The light stays where it is, so a cast shadow only follows the feet.
+ * Writing, such as a sleeper's Zs, changes sides and still reads forwards.
+ */
+export function mirrorSketch<S extends Sketch>(sketch: S): S {
+  const mirrored = moveSketch(sketch, ({ x, y }) => ({ x: CANVAS - x, y }));
+  const moveAcross = (shape: Shape, middle: Point) =>
+    shiftShapes([shape], { x: CANVAS - 2 * middle.x, y: 0 });
+  const shapes = sketch.shapes.flatMap((shape, depth) => {
+    if (isCastShadow(shape)) return moveAcross(shape, getCentre(measureFeet(sketch)));
+    if (!isPartOf(shape, PART_GROUPS.neverMirrored)) return mirrored.shapes[depth];
+    const wholePart = sketch.shapes.filter(other => other.part === shape.part);
+    return moveAcross(shape, getCentre(measureBounds(wholePart.flatMap(other => other.points))));
+  });
+  return { ...mirrored, shapes };
+}

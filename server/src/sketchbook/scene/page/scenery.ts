@@ -1,0 +1,111 @@
+import { partition, sumBy } from 'es-toolkit';
+import { measureBounds, measureLength } from '../../../../../common/geometry';
+import { measureExtent, type Shape } from '../../format/sketch';
+import type { Setting } from '../../library/props';
+import type { Subject } from '../../library/subjects';
+import { findOccluders, findVisibleLines } from '../../strokes/hiddenLines';
+import { FEET_Y, HORIZON_Y } from './figureArea';
+import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
+import { getBottom, isOutline, listShapes, measureGroup } from '../geometry/measure';
+import { isPartOf } from '../parts';
+import { groupIntoClusters, moveToFreeSpots } from './scatter';
+import { traceSilhouette } from '../geometry/silhouette';
+import { getSupport } from './support';
+import { shiftShapes } from '../geometry/transform';
+
+/** How far below the horizon the furthest feet stand. */
+const FEET_BELOW_HORIZON = 35;
+/** Scenery that ends above this is in the sky. */
+const SKY_Y = 300;
+/** How far an island reaches past those who stand on it. */
+const SHORE_WIDTH = 25;
+/** With less of its line in view, a part of the backdrop can no longer be recognised. */
+const LEAST_SHARE_IN_VIEW = 0.25;
+/** A sentence that says "snowflakes" is true of no fewer than this. */
+const LEAST_FOR_A_PLURAL = 2;
+
+/** `isWhole` is false when the figures left no room for one of the setting's steps. */
+export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWhole: boolean };
+
+/** Fits the setting around figures that are already in place. */
+export function fitScenery(figures: Subject[], setting: Setting): Scenery {
+  const standing = figures.filter(figure => getSupport(figure, setting) === 'ground');
+  const floating = figures.filter(figure => getSupport(figure, setting) === 'water');
+  const feet = [...standing, ...floating].map(figure => getBottom(measureExtent(figure)));
+  const horizon = Math.min(HORIZON_Y, ...feet.map(y => y - FEET_BELOW_HORIZON));
+
+  const [loose, fixed] = partition(fitFooting(setting, standing, floating), shape =>
+    isPartOf(shape, setting.looseParts),
+  );
+  const backdrop = fixed.flatMap(shape => raiseWithHorizon([shape], horizon));
+  const clusters = groupIntoClusters(loose).map(cluster => raiseWithHorizon(cluster, horizon));
+  const waves = floating.map(createWavesUnder);
+  const placed = moveToFreeSpots(clusters, {
+    figures: [...figures.map(figure => figure.shapes), ...waves].map(traceSilhouette),
+    backdrop: backdrop.map(shape => traceSilhouette([shape])),
+    horizon,
+  });
+
+  const masks = standing.map(createMaskBetweenLegs);
+  const lost = [
+    ...findHiddenParts(backdrop, [...masks, ...listShapes(figures)]),
+    ...findCrowdedOutParts(clusters, placed),
+  ];
+  // A sentence names all of its step's parts, so the step goes when one of them does.
+  const lostSteps = new Set(lost.map(shape => shape.step));
+  const shown = [...backdrop, ...placed.flat()].filter(shape => !lostSteps.has(shape.step));
+  const steps = setting.steps.filter(step => shown.some(shape => shape.step === step));
+  return {
+    behind: [...shown, ...masks],
+    inFront: waves.flat(),
+    steps: [...waves.map(([wave]) => wave.step), ...steps],
+    isWhole: lost.length === 0,
+  };
+}
+
+/** The setting's shapes, with its island or cloud only where someone has to stand on it. */
+function fitFooting(setting: Setting, standing: Subject[], floating: Subject[]): Shape[] {
+  return setting.shapes.flatMap(shape => {
+    if (shape.step !== setting.footingStep) return shape;
+    if (standing.length === 0) return [];
+    return floating.length === 0 ? shape : narrowIsland(shape, standing);
+  });
+}
+
+/** An island only as wide as those who stand on it leaves open water for a boat. */
+function narrowIsland(island: Shape, standing: Subject[]): Shape {
+  const from = measureBounds(island.points);
+  const to = measureGroup(standing);
+  const scale = (to.width + 2 * SHORE_WIDTH) / from.width;
+  const left = to.x - SHORE_WIDTH;
+  const points = island.points.map(({ x, y }) => ({ x: left + (x - from.x) * scale, y }));
+  return { ...island, points };
+}
+
+/** Moves the middle distance up with the horizon. The sky and the foreground stay. */
+function raiseWithHorizon(shapes: Shape[], horizon: number) {
+  const box = measureExtent({ shapes });
+  const isMiddleDistance = getBottom(box) > SKY_Y && box.y < FEET_Y;
+  return isMiddleDistance ? shiftShapes(shapes, { x: 0, y: horizon - HORIZON_Y }) : shapes;
+}
+
+/** The shapes of each part of the backdrop that is all but hidden. */
+function findHiddenParts(backdrop: Shape[], inFront: Shape[]): Shape[] {
+  const occluders = findOccluders([...backdrop, ...inFront]);
+  const inView = backdrop.filter((shape, depth) => {
+    const visibleLength = sumBy(findVisibleLines(shape, occluders[depth]), measureLength);
+    return visibleLength >= measureLength(shape.points) * LEAST_SHARE_IN_VIEW;
+  });
+  const partsInView = new Set(inView.map(shape => shape.part));
+  return backdrop.filter(shape => isOutline(shape) && !partsInView.has(shape.part));
+}
+
+/** The shapes of each loose part that is gone, or that was several and is now only one. */
+function findCrowdedOutParts(wanted: Shape[][], placed: Shape[][]): Shape[] {
+  const countPart = (clusters: Shape[][], part?: string) =>
+    clusters.filter(([shape]) => shape.part === part).length;
+  return wanted.flat().filter(({ part }) => {
+    const needed = Math.min(LEAST_FOR_A_PLURAL, countPart(wanted, part));
+    return countPart(placed, part) < needed;
+  });
+}

@@ -1,0 +1,97 @@
+import type { AnchorName } from '../../format/sketch';
+import { loadAccessory } from '../../library/props';
+import type { Subject } from '../../library/subjects';
+import { listShapes } from '../geometry/measure';
+import { removeCastShadow } from '../geometry/transform';
+import type { Figure, Relation } from '../idea';
+import type { SceneFigure } from '../sceneFigure';
+import { putBehindRim, putInWindow } from './inside';
+import { seatRiders } from './ride';
+import { hoverAbove, standBelow, standInBox, standOnHead } from './stack';
+
+/** Where a guest goes: at one of its host's anchors, or in the open air over or under the host. */
+export type Place = 'window' | 'rim' | 'perch' | 'seat' | 'hat' | 'under' | 'overhead' | 'beneath';
+
+/** Best first. People say "on a bus" and "in a bed", so each of those falls back on the other. */
+const PLACES: Record<Relation, Place[]> = {
+  in: ['rim', 'window', 'perch', 'seat'],
+  on: ['seat', 'rim', 'perch', 'hat', 'window'],
+  under: ['under', 'beneath'],
+  above: ['overhead'],
+};
+
+export const RELATION_SHOWN: Record<Place, Relation> = {
+  window: 'in',
+  rim: 'in',
+  perch: 'in',
+  seat: 'on',
+  hat: 'on',
+  under: 'under',
+  beneath: 'under',
+  overhead: 'above',
+};
+
+const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
+
+export const choosePlace = (relation: Relation, host: Subject) =>
+  PLACES[relation].find(place => hasPlace(host, place));
+
+function hasPlace({ anchors, lives }: Subject, place: Place) {
+  if (place === 'overhead') return true;
+  if (place === 'beneath') return lives === 'air' || lives === 'space';
+  return place in anchors;
+}
+
+/** The guest without the twists that its place would hide. */
+export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
+  const getAnchorName = (id: string) => loadAccessory(id).wornOn;
+  if (place === 'window') {
+    const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
+    return { ...guest, accessories, action: undefined, item: undefined };
+  }
+  if (place === 'rim') {
+    const accessories = guest.accessories.filter(id => getAnchorName(id) !== 'waist');
+    const action = guest.action === 'sing' ? guest.action : undefined;
+    return { ...guest, accessories, action, item: undefined };
+  }
+  return guest;
+}
+
+/** The host and its guests as one figure. Nothing if they do not fit the place. */
+export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place) {
+  const lifted = guests.map(removeCastShadow);
+  if (place === 'overhead') return joinInFront(host, hoverAbove(lifted, host));
+  if (place === 'beneath') {
+    return joinInFront({ ...host, lives: guests[0].lives }, standBelow(guests, host));
+  }
+
+  const anchor = host.anchors[place];
+  if (!anchor) return undefined;
+  switch (place) {
+    case 'window':
+      return putInWindow(lifted, host, anchor);
+    case 'rim':
+      return putBehindRim(lifted, host, anchor);
+    case 'perch':
+      return joinInFront(host, standInBox(lifted, host, anchor));
+    case 'seat':
+      return joinInFront(host, seatRiders(lifted, host, anchor));
+    case 'hat':
+      return joinInFront(host, standOnHead(lifted, anchor));
+    case 'under': {
+      // A rainbow with someone under it no longer hangs in the air.
+      const lives = host.lives === 'air' ? guests[0].lives : host.lives;
+      return joinInFront({ ...host, lives }, standInBox(lifted, host, anchor));
+    }
+  }
+}
+
+/** The guests hide part of their host, so they are taught first. */
+function joinInFront(host: SceneFigure, guests?: SceneFigure[]): SceneFigure | undefined {
+  if (!guests) return undefined;
+  return {
+    ...host,
+    shapes: listShapes([host, ...guests]),
+    steps: [...guests, host].flatMap(figure => figure.steps),
+  };
+}

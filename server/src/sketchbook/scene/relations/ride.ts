@@ -1,0 +1,54 @@
+import { distance, interpolatePoint } from '../../../../../common/geometry';
+import { measureExtent, type Anchor } from '../../format/sketch';
+import { getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../geometry/measure';
+import { isTouching, traceSilhouette } from '../geometry/silhouette';
+import { placeSketch } from '../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../parts';
+import type { SceneFigure } from '../sceneFigure';
+import { readTraits } from '../traits';
+import { chooseGuestScale, lineUp } from './lineUp';
+import { poseSitting, poseStanding } from './posture';
+
+/** Riders may be this many times as wide as the seat: only their middles rest on it. */
+const MOST_OVERHANG = 2.4;
+/** However narrow the seat, riders may be this wide together. */
+const WIDTH_THAT_ALWAYS_FITS = 480;
+/** The share of the way from the seat to the host's bottom that feet may reach. */
+const LEG_ROOM_SHARE = 0.9;
+/** At a smaller scale, a rider is too small to draw. */
+const LEAST_SCALE = 0.24;
+
+// To get clear of the host's face, riders slide back along the seat, and then shrink.
+const SHARES_ALONG_SEAT = [0.5, 0.65, 0.8, 0.95];
+const SHRINKING = [1, 0.85, 0.7, 0.6, 0.5, 0.4];
+
+/** The riders on the host's seat, in the host's own canvas. Nothing if they do not fit. */
+export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
+  const widest = Math.max(distance(...seat) * MOST_OVERHANG, WIDTH_THAT_ALWAYS_FITS);
+  const smallestScale = Math.min(...riders.map(rider => chooseGuestScale(rider, host)));
+  const shares = SHRINKING.filter(share => smallestScale * share >= LEAST_SCALE);
+
+  // Where the whole head cannot stay in view, its features will do.
+  for (const inView of [['head', 'face', ...PART_GROUPS.features], PART_GROUPS.features]) {
+    const face = traceSilhouette(findPartShapes(host, inView));
+    for (const share of shares) {
+      const row = lineUp(riders.map(rider => poseRider(rider, host, seat, share)));
+      if (measureGroup(row).width > widest) continue;
+      const silhouette = traceSilhouette(listShapes(row));
+      const spots = SHARES_ALONG_SEAT.map(along => interpolatePoint(...seat, along));
+      const spot = spots.find(candidate => !isTouching(silhouette, face, candidate));
+      if (spot) return row.map(rider => placeSketch(rider, ORIGIN, spot));
+    }
+  }
+  return undefined;
+}
+
+/** The rider posed and scaled for the host, resting on the origin. */
+function poseRider(rider: SceneFigure, host: SceneFigure, seat: Anchor, share: number) {
+  const stands = readTraits(host.id).riders === 'stand';
+  const { figure, restsOn } = stands ? poseStanding(rider) : poseSitting(rider);
+  const scale = chooseGuestScale(rider, host) * share;
+  const legRoom = (getBottom(measureExtent(host)) - getMidpoint(seat).y) * LEG_ROOM_SHARE;
+  const highestRest = getBottom(measureExtent(figure)) - legRoom / scale;
+  return placeSketch(figure, { x: restsOn.x, y: Math.max(restsOn.y, highestRest) }, ORIGIN, scale);
+}

@@ -1,0 +1,80 @@
+import { range } from 'es-toolkit';
+import { getCentre, measureBounds } from '../../../../../common/geometry';
+import { measureExtent, type Anchor } from '../../format/sketch';
+import {
+  getBottom,
+  getBottomCentre,
+  getMidpoint,
+  listShapes,
+  measureFit,
+  measureGroup,
+  ORIGIN,
+} from '../geometry/measure';
+import { isTouching, traceSilhouette } from '../geometry/silhouette';
+import { placeSketch } from '../geometry/transform';
+import type { SceneFigure } from '../sceneFigure';
+import { chooseGuestScale, lineUp } from './lineUp';
+import { poseStanding } from './posture';
+
+// Each function here gives the guests in their places, in the host's own canvas.
+
+/** At a smaller scale, a whole figure is too small to draw. */
+const LEAST_SCALE = 0.2;
+const SCALE_ON_HEAD = 0.36;
+/** In open air a guest needs no place to fit, so it is drawn this many times larger. */
+const OPEN_AIR_GROWTH = 1.15;
+/** One figure sinks towards another in steps of this size, and at most this share of its height. */
+const SINKING = { spacing: 24, mostShare: 0.3 };
+const AIR_GAP = 40;
+
+/** Stands the guests on the floor of the box that `diagonal` crosses. Nothing if they do not fit. */
+export function standInBox(guests: SceneFigure[], host: SceneFigure, diagonal: Anchor) {
+  const room = measureBounds(diagonal);
+  const row = standInRow(guests, host, 1);
+  const extent = measureGroup(row);
+  const share = Math.min(1, measureFit(extent, room));
+  if (guests.some(guest => chooseGuestScale(guest, host) * share < LEAST_SCALE)) return undefined;
+  return row.map(guest =>
+    placeSketch(guest, getBottomCentre(extent), getBottomCentre(room), share),
+  );
+}
+
+/** There is room for one where a hat would go. */
+export function standOnHead(guests: SceneFigure[], hat: Anchor) {
+  if (guests.length > 1) return undefined;
+  const { figure, restsOn } = poseStanding(guests[0]);
+  return [placeSketch(figure, restsOn, getMidpoint(hat), SCALE_ON_HEAD)];
+}
+
+export function hoverAbove(guests: SceneFigure[], host: SceneFigure) {
+  const row = standInRow(guests, host, OPEN_AIR_GROWTH);
+  const shift = measureShiftToStack(row, [host]);
+  return row.map(guest => placeSketch(guest, ORIGIN, shift));
+}
+
+export function standBelow(guests: SceneFigure[], host: SceneFigure) {
+  const row = standInRow(guests, host, OPEN_AIR_GROWTH);
+  const shift = measureShiftToStack([host], row);
+  return row.map(guest => placeSketch(guest, shift, ORIGIN));
+}
+
+function standInRow(guests: SceneFigure[], host: SceneFigure, growth: number) {
+  const standing = guests.map(guest => {
+    const feet = getBottomCentre(measureExtent(guest));
+    return placeSketch(guest, feet, ORIGIN, chooseGuestScale(guest, host) * growth);
+  });
+  return lineUp(standing);
+}
+
+/** How far `upper` must move to be over the middle of `lower`, as low as it can without touching. */
+function measureShiftToStack(upper: SceneFigure[], lower: SceneFigure[]) {
+  const [top, base] = [measureGroup(upper), measureGroup(lower)];
+  const [moving, still] = [upper, lower].map(figures => traceSilhouette(listShapes(figures)));
+  const x = getCentre(base).x - getCentre(top).x;
+  const highest = base.y - getBottom(top);
+  const lowest = highest + Math.min(top.height, base.height) * SINKING.mostShare;
+  const touching = range(0, lowest - highest, SINKING.spacing)
+    .map(down => highest + down)
+    .find(y => isTouching(moving, still, { x, y }));
+  return { x, y: (touching ?? lowest) - AIR_GAP };
+}

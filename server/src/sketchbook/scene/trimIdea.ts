@@ -1,0 +1,50 @@
+import { sumBy, takeWhile } from 'es-toolkit';
+import { clamp } from '../../../../common/geometry';
+import type { Level } from '../../../../common/levels';
+import { loadSubject } from '../library/subjects';
+import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
+
+/** A study of this `data-size` or more is a whole view, such as a sunset. */
+const LANDSCAPE_SIZE = 4;
+/** A toddler draws no more than this: figures and what they hold, counted together. */
+const TODDLER_LIMITS = { drawings: 2, accessories: 1 };
+
+/** The idea without what is too much for one page, or for the level. */
+export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
+  const [first] = figures;
+  const mostFigures = level === 'toddler' ? TODDLER_LIMITS.drawings : MAX_FIGURES;
+  const kinds = isLandscape(first.subject)
+    ? [{ ...first, count: 1 }]
+    : takeWhile(figures, figure => !isLandscape(figure.subject));
+  const counted = limitCounts(kinds.slice(0, Math.min(MAX_KINDS, mostFigures)), mostFigures);
+
+  const hasRoomForItem = level !== 'toddler' || sumBy(counted, one => one.count) < mostFigures;
+  const mostAccessories = level === 'toddler' ? TODDLER_LIMITS.accessories : Infinity;
+  const trimFigure = ({ item, accessories, ...figure }: Figure): Figure => ({
+    ...figure,
+    accessories: accessories.slice(0, mostAccessories),
+    // What a swimmer held would be lost under the water.
+    item:
+      item && hasRoomForItem && !isLandscape(item.subject) && figure.action !== 'swim'
+        ? item
+        : undefined,
+  });
+  const takesSetting = loadSubject(first.subject).lives !== 'alone';
+  return { figures: counted.map(trimFigure), setting: takesSetting ? setting : undefined };
+}
+
+function isLandscape(subject: string) {
+  const { lives, size } = loadSubject(subject);
+  return lives === 'alone' && size >= LANDSCAPE_SIZE;
+}
+
+/** Earlier kinds get their counts first, but always leave room for one of each later kind. */
+function limitCounts(kinds: Figure[], mostFigures: number): Figure[] {
+  const limited: Figure[] = [];
+  for (const [index, figure] of kinds.entries()) {
+    const laterKinds = kinds.length - index - 1;
+    const room = mostFigures - sumBy(limited, one => one.count) - laterKinds;
+    limited.push({ ...figure, count: clamp(figure.count, 1, room) });
+  }
+  return limited;
+}
