@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, type ReactNode } from 'react';
@@ -24,9 +25,10 @@ export function CameraGate({ why, otherWay, children }: Props) {
   const status = usePermission('camera');
   const isAbsent = camera.useLenses()?.length === 0;
 
+  // The screen asks once as it opens. After a dismissed prompt, only the button asks again.
   useEffect(() => {
-    if (status === 'unasked') void permissions.request('camera');
-  }, [permissions, status]);
+    if (permissions.getStatus('camera') === 'unasked') void permissions.request('camera');
+  }, [permissions]);
 
   if (status === 'granted' && !isAbsent) return children;
   return (
@@ -40,11 +42,19 @@ export function CameraGate({ why, otherWay, children }: Props) {
         />
       </Body>
       <Footer>
-        <Button
-          icon={Settings}
-          label={t('common.openSettings')}
-          onPress={permissions.openSystemSettings}
-        />
+        {status === 'unasked' ? (
+          <Button
+            icon={Camera}
+            label={t('camera.allow')}
+            onPress={() => permissions.request('camera')}
+          />
+        ) : (
+          <Button
+            icon={Settings}
+            label={t('common.openSettings')}
+            onPress={permissions.openSystemSettings}
+          />
+        )}
         {otherWay}
       </Footer>
     </Screen>

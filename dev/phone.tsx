@@ -6,20 +6,20 @@ import { connectBackend } from '../services/backend';
 import { deviceServices } from '../services/device';
 import { DATABASE_FILE } from '../services/Services';
 import { FakeBilling } from './FakeBilling';
-import { BACKEND_PORT } from './ports';
+import { findBackendUrl } from './findBackendUrl';
 
 try {
   // A reload starts the JavaScript afresh but leaves the database open, and `open` would throw.
   NitroSQLite.native.close(DATABASE_FILE);
-} catch {
-  // It is not open on the first load.
+} catch (error) {
+  console.debug('The database was not left open, as on a first load', error);
 }
 
-const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
+const { scriptURL } = NativeModules.SourceCode.getConstants();
 
 const services = {
   ...deviceServices,
-  backend: connectBackend(`http://${metroHost}:${BACKEND_PORT}`),
+  backend: connectBackend(findBackendUrl(scriptURL)),
   billing: new FakeBilling(),
 };
 

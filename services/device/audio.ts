@@ -6,10 +6,9 @@ import Sound, {
   OutputFormatAndroidType,
   type AudioSet,
 } from 'react-native-nitro-sound';
-import { clamp } from '../../common/geometry';
-import type { Microphone, Speaker } from '../Services';
-import { waitForAbort } from '../waitForAbort';
 import { RECORDING_PATH, removeIfThere, SPEECH_PATH } from './files';
+import { createMicrophone } from './microphone';
+import { createSpeaker } from './speaker';
 
 const MONO_AAC: AudioSet = {
   AudioSourceAndroid: AudioSourceAndroidType.VOICE_RECOGNITION,
@@ -22,68 +21,19 @@ const MONO_AAC: AudioSet = {
   AVNumberOfChannelsKeyIOS: 1,
   AVSampleRateKeyIOS: 44_100,
 };
-const REPORT_EVERY_SECONDS = 0.08;
-const SILENCE_DECIBELS = -50;
-/** No end event follows a phone call or a player error. The position just stops moving. */
-const STALLED_MS = 1500;
-const START_WITHIN_MS = 5000;
-/** iOS reports the end up to this early, and stopping then would clip the last word. */
-const TAIL_MS = 100;
 
-async function record(until: AbortSignal, onLevel: (level: number) => void) {
-  Sound.setSubscriptionDuration(REPORT_EVERY_SECONDS);
-  Sound.addRecordBackListener(({ currentMetering = SILENCE_DECIBELS }) =>
-    onLevel(clamp(1 - currentMetering / SILENCE_DECIBELS, 0, 1)),
-  );
-  try {
-    await Sound.startRecorder(RECORDING_PATH, MONO_AAC, true);
-    await waitForAbort(until);
-    await Sound.stopRecorder();
-    return new Uint8Array(toByteArray(await BlobUtil.fs.readFile(RECORDING_PATH, 'base64')));
-  } catch (error) {
-    // Android rejects a very short take, and goes on metering until it is stopped once more.
-    await Sound.stopRecorder();
-    throw error;
-  } finally {
-    Sound.removeRecordBackListener();
-    await removeIfThere(RECORDING_PATH);
-  }
-}
+// Recording and playing must not overlap: they share one native object.
 
-async function play(wav: Uint8Array, signal: AbortSignal) {
-  try {
-    await BlobUtil.fs.writeFile(SPEECH_PATH, fromByteArray(wav), 'base64');
-    if (signal.aborted) return;
-    const silent = whenSilent();
-    const started = Sound.startPlayer(SPEECH_PATH).then(() => true);
-    if (!(await Promise.race([started, silent]))) throw new Error('The sound did not start');
-    await Promise.race([silent, waitForAbort(signal)]);
-  } finally {
-    Sound.removePlayBackListener();
-    Sound.removePlaybackEndListener();
-    await Sound.stopPlayer().finally(() => removeIfThere(SPEECH_PATH));
-  }
-}
+export const microphone = createMicrophone(Sound, {
+  path: RECORDING_PATH,
+  format: MONO_AAC,
+  read: async () =>
+    new Uint8Array(toByteArray(await BlobUtil.fs.readFile(RECORDING_PATH, 'base64'))),
+  remove: () => removeIfThere(RECORDING_PATH),
+});
 
-/** Resolves when the sound ends, stalls or fails to start in time. */
-function whenSilent() {
-  return new Promise<void>(resolve => {
-    let timer = setTimeout(resolve, START_WITHIN_MS);
-    function resolveIn(milliseconds: number) {
-      clearTimeout(timer);
-      timer = setTimeout(resolve, milliseconds);
-    }
-
-    let position = 0;
-    Sound.setSubscriptionDuration(REPORT_EVERY_SECONDS);
-    Sound.addPlayBackListener(({ currentPosition }) => {
-      if (currentPosition > position) resolveIn(STALLED_MS);
-      position = currentPosition;
-    });
-    Sound.addPlaybackEndListener(() => resolveIn(TAIL_MS));
-  });
-}
-
-// Calls must not overlap: they share one native object, and a file each.
-export const microphone: Microphone = { record };
-export const speaker: Speaker = { play };
+export const speaker = createSpeaker(Sound, {
+  path: SPEECH_PATH,
+  write: wav => BlobUtil.fs.writeFile(SPEECH_PATH, fromByteArray(wav), 'base64'),
+  remove: () => removeIfThere(SPEECH_PATH),
+});

@@ -1,11 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Linking, Platform } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
 import { logToConsole } from '../logError';
 import type { Services } from '../Services';
 import { microphone, speaker } from './audio';
 import { bundled } from './bundled';
 import { camera } from './camera';
 import { files } from './files';
-import { network } from './network';
-import { permissions } from './permissions';
+import { createNetwork } from './network';
+import { createPermissions } from './permissions';
 import { phone } from './phone';
 import { photos } from './photos';
 import { openSqlite } from './sqlite';
@@ -16,9 +19,9 @@ export const deviceServices: Omit<Services, 'backend' | 'billing'> = {
   files,
   logError: logToConsole,
   microphone,
-  network,
+  network: createNetwork(NetInfo),
   openSqlite,
-  permissions,
+  permissions: createPermissions({ AppState, Linking, Platform, VisionCamera }, logToConsole),
   phone,
   photos,
   speaker,

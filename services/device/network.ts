@@ -1,15 +1,22 @@
-import NetInfo from '@react-native-community/netinfo';
 import { createEmitter } from '../createEmitter';
 import type { Network } from '../Services';
 
-const changes = createEmitter();
-let isOnline = true;
+type NetInfoLibrary = {
+  configure(options: { reachabilityShouldRun(): boolean }): void;
+  addEventListener(listener: (state: { isConnected: boolean | null }) => void): unknown;
+};
 
-// Left on, the reachability check calls a third party's address every minute.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-NetInfo.addEventListener(({ isConnected }) => {
-  isOnline = isConnected !== false;
-  changes.notify();
-});
+export function createNetwork(netInfo: NetInfoLibrary): Network {
+  const changes = createEmitter();
+  let isOnline = true;
 
-export const network: Network = { isOnline: () => isOnline, subscribe: changes.subscribe };
+  // Left on, the reachability check calls a third party's address every minute.
+  netInfo.configure({ reachabilityShouldRun: () => false });
+  netInfo.addEventListener(({ isConnected }) => {
+    // While the phone does not know, a request is worth trying.
+    isOnline = isConnected ?? true;
+    changes.notify();
+  });
+
+  return { isOnline: () => isOnline, subscribe: changes.subscribe };
+}

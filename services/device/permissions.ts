@@ -1,31 +1,66 @@
-import { AppState, Linking } from 'react-native';
-import { VisionCamera } from 'react-native-vision-camera';
+import type { VisionCamera } from 'react-native-vision-camera';
 import { createEmitter } from '../createEmitter';
+import type { LogError } from '../logError';
 import type { PermissionName, Permissions } from '../Services';
 
-const changes = createEmitter();
-/** After one refusal, Android still reports `not-determined`. */
-const refused = new Set<PermissionName>();
+type Libraries = {
+  AppState: { addEventListener(event: 'change', listener: () => void): unknown };
+  Linking: { openSettings(): Promise<void> };
+  Platform: { OS: string };
+  VisionCamera: Pick<
+    typeof VisionCamera,
+    | 'cameraPermissionStatus'
+    | 'microphonePermissionStatus'
+    | 'requestCameraPermission'
+    | 'requestMicrophonePermission'
+  >;
+};
 
-// The user may have been to the system settings.
-AppState.addEventListener('change', () => changes.notify());
+/**
+ * On Android, vision-camera's `denied` proves nothing. It is also the status while a prompt shows,
+ * and ever after one was dismissed with Back. So there only a request can show a refusal.
+ */
+export function createPermissions(
+  { AppState, Linking, Platform, VisionCamera }: Libraries,
+  logError: LogError,
+): Permissions {
+  const isAndroid = Platform.OS === 'android';
+  const changes = createEmitter();
+  const refusedSinceLaunch = new Set<PermissionName>();
 
-export const permissions: Permissions = {
-  getStatus(name) {
-    const status =
-      name === 'camera'
-        ? VisionCamera.cameraPermissionStatus
-        : VisionCamera.microphonePermissionStatus;
-    if (status === 'authorized') return 'granted';
-    return status === 'not-determined' && !refused.has(name) ? 'unasked' : 'denied';
-  },
-  async request(name) {
+  // The user may have been to the system settings.
+  AppState.addEventListener('change', () => changes.notify());
+
+  const readStatus = (name: PermissionName) =>
+    name === 'camera'
+      ? VisionCamera.cameraPermissionStatus
+      : VisionCamera.microphonePermissionStatus;
+
+  async function ask(name: PermissionName) {
+    const before = readStatus(name);
     const isGranted = await (name === 'camera'
       ? VisionCamera.requestCameraPermission()
       : VisionCamera.requestMicrophonePermission());
-    if (!isGranted) refused.add(name);
-    changes.notify();
-  },
-  subscribe: changes.subscribe,
-  openSystemSettings: () => void Linking.openSettings(),
-};
+    // A second "Don't allow" looks just like Back. The next request is then refused at once.
+    const mayBeDismissed =
+      isAndroid && before === 'not-determined' && readStatus(name) === 'denied';
+    if (!isGranted && !mayBeDismissed) refusedSinceLaunch.add(name);
+  }
+
+  return {
+    getStatus(name) {
+      const status = readStatus(name);
+      if (status === 'authorized') return 'granted';
+      if (refusedSinceLaunch.has(name)) return 'denied';
+      return isAndroid || status === 'not-determined' ? 'unasked' : 'denied';
+    },
+    async request(name) {
+      await ask(name).catch(error => logError('asking for a permission', error));
+      changes.notify();
+    },
+    subscribe: changes.subscribe,
+    openSystemSettings() {
+      Linking.openSettings().catch(error => logError('opening the system settings', error));
+    },
+  };
+}

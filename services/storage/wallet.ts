@@ -1,49 +1,69 @@
+import { difference } from 'es-toolkit';
 import * as z from 'zod';
+import { PLAN_IDS } from '../billing';
 import type { Database } from './Database';
 import { timestamp } from './newRow';
+import { version1WalletSchema } from './walletMigration';
 
 const WELCOME_SECONDS = 10 * 60;
 
-export const walletSchema = z.object({
-  plan: z.enum(['none', 'weekly', 'lite']),
-  subscriptionSeconds: z.int().min(0),
-  /** When weekly minutes refill, or when Lite's term ends. */
-  subscriptionResetAt: z.string().nullable(),
-  /** When a cancelled weekly plan stops. */
-  subscriptionEndsAt: z.string().nullable(),
-  packSeconds: z.int().min(0),
-  syncedAt: z.string(),
+const seconds = z.int().min(0);
+
+const currentWalletSchema = z.object({
+  packSeconds: seconds,
+  /** The packs that have been added to `packSeconds`. */
   creditedPurchaseIds: z.array(z.string()),
+  /** The plan, as the store last reported it. */
+  terms: z.array(
+    z.object({
+      productId: z.enum(PLAN_IDS),
+      startsAt: z.string(),
+      endsAt: z.string(),
+      willRenew: z.boolean(),
+    }),
+  ),
+  /** The seconds spent in each term, by its `startsAt`. They outlast the report that held it. */
+  spentByTerm: z.record(z.string(), seconds),
+  syncedAt: z.string(),
 });
 
-/** The minute balance, and the purchases that have gone into it. */
-export type Wallet = z.infer<typeof walletSchema>;
+/** What was bought and what was spent. The balance is worked out from it: see docs/minutes.md. */
+export type Wallet = z.infer<typeof currentWalletSchema>;
+
+/** Reads a wallet that this version of the app wrote as JSON, or an earlier one did. */
+export const walletSchema = z.union([currentWalletSchema, version1WalletSchema]);
 
 export const createWelcomeWallet = (): Wallet => ({
-  plan: 'none',
-  subscriptionSeconds: 0,
-  subscriptionResetAt: null,
-  subscriptionEndsAt: null,
   packSeconds: WELCOME_SECONDS,
-  syncedAt: timestamp(),
   creditedPurchaseIds: [],
+  terms: [],
+  spentByTerm: {},
+  syncedAt: timestamp(),
 });
 
 const listCreditedPurchases = (db: Database) =>
   db.all<{ id: string }>('SELECT id FROM creditedPurchases').map(row => row.id);
 
-export const readWallet = (db: Database): Wallet =>
-  walletSchema.parse({
-    ...db.only<object>('SELECT * FROM minuteBalance'),
+export function readWallet(db: Database): Wallet {
+  const row = db.only<{ terms: string; spentByTerm: string }>('SELECT * FROM minuteBalance');
+  return currentWalletSchema.parse({
+    ...row,
+    terms: JSON.parse(row.terms),
+    spentByTerm: JSON.parse(row.spentByTerm),
     creditedPurchaseIds: listCreditedPurchases(db),
   });
+}
 
-export function saveWallet(db: Database, { creditedPurchaseIds, ...balance }: Wallet) {
+export function saveWallet(db: Database, wallet: Wallet) {
   db.transaction(() => {
-    const stored = listCreditedPurchases(db);
-    creditedPurchaseIds
-      .filter(id => !stored.includes(id))
-      .forEach(id => db.put('creditedPurchases', { id }));
-    db.put('minuteBalance', { id: 1, ...balance });
+    const newIds = difference(wallet.creditedPurchaseIds, listCreditedPurchases(db));
+    for (const id of newIds) db.put('creditedPurchases', { id });
+    db.put('minuteBalance', {
+      id: 1,
+      packSeconds: wallet.packSeconds,
+      terms: JSON.stringify(wallet.terms),
+      spentByTerm: JSON.stringify(wallet.spentByTerm),
+      syncedAt: wallet.syncedAt,
+    });
   });
 }

@@ -1,10 +1,9 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
-import { useAppState } from '../../hooks/useIsScreenVisible';
-import { useSave } from '../../hooks/useSave';
-import { useServices } from '../../hooks/useServices';
 import { useStorage } from '../../hooks/useDbQuery';
+import { useServices } from '../../hooks/useServices';
 import { Meter } from '../minutes/Meter';
+import { PurchaseProvider } from '../minutes/PurchaseProvider';
 import { CoachAudio } from './CoachAudio';
 
 /** What all screens' coaches share. */
@@ -20,12 +19,9 @@ export function CoachProvider({ children }: { children: ReactNode }) {
     () => ({ audio: new CoachAudio(services), meter: new Meter(db) }),
     [db, services],
   );
-  // The store can report a purchase at any time, whichever screen is open.
-  useEffect(() => services.billing.onEntitlementChange(shared.meter.credit), [services, shared]);
-
-  const save = useSave();
-  const appState = useAppState();
-  useEffect(() => void save(() => shared.meter.settle()), [appState, save, shared]);
-
-  return <SharedCoachContext value={shared}>{children}</SharedCoachContext>;
+  return (
+    <SharedCoachContext value={shared}>
+      <PurchaseProvider>{children}</PurchaseProvider>
+    </SharedCoachContext>
+  );
 }

@@ -1,41 +1,31 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '../../components/Menu';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import { useAskGrownUp } from './GrownUpProvider';
+import { useOpenLink } from './useOpenLink';
 
-/** Restore, privacy and terms, each behind the check. */
-export function GrownUpLinks() {
+/** Privacy and terms, each behind the check, under any rows that are handed in. */
+export function GrownUpLinks({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
-  const { backend, billing, phone } = useServices();
+  const { backend } = useServices();
   const language = useLanguage();
-  const askGrownUp = useAskGrownUp();
-  const toast = useToast();
-
-  const restore = () =>
-    billing.restore().then(
-      () => toast('restored'),
-      () => toast('restoreFailed'),
-    );
-  const open = (page: 'privacy' | 'terms') =>
-    phone.openLink(backend.pageUrl(page, language)).catch(() => toast('linkFailed'));
+  const openLink = useOpenLink();
 
   return (
     <Menu>
-      <MenuRow icon={RotateCcw} label={t('grownUp.restore')} onPress={() => askGrownUp(restore)} />
+      {children}
       <MenuRow
         icon={ShieldCheck}
         label={t('grownUp.privacy')}
-        onPress={() => askGrownUp(() => open('privacy'))}
+        onPress={() => openLink(backend.pageUrl('privacy', language))}
       />
       <MenuRow
         icon={FileText}
         label={t('grownUp.terms')}
-        onPress={() => askGrownUp(() => open('terms'))}
+        onPress={() => openLink(backend.pageUrl('terms', language))}
       />
     </Menu>
   );

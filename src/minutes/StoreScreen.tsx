@@ -1,37 +1,44 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Body, Footer, Screen } from '../../components/Screen';
+import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useOnBackground } from '../../hooks/useOnBackground';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Product } from '../../services/billing';
 import { GrownUpLinks } from '../grownUp/GrownUpLinks';
-import { MinutesPill } from './MinutesPill';
-import { ProductCard } from './ProductCard';
+import { BalanceBubble } from './BalanceBubble';
+import { ProductList } from './ProductList';
+import { PurchaseFooter } from './PurchaseFooter';
+import { RestoreRow } from './RestoreRow';
+import { useProducts } from './useProducts';
 import { usePurchase } from './usePurchase';
 
 export function StoreScreen({ navigation }: ScreenProps<'Store'>) {
   const { t } = useTranslation();
-  const { products, hasFailed, buy, isBuying, reload } = usePurchase(
-    () => navigation.isFocused() && navigation.goBack(),
-  );
-  const [chosen, setChosen] = useState<Product>();
+  const { listing, reload } = useProducts();
+
+  function close() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const purchase = usePurchase(close);
+
+  // A child may pick the phone up next. But Android's payment dialog also sends the app to the back.
+  useOnBackground(() => {
+    if (!purchase.isBuying) close();
+  });
 
   return (
     <Screen>
-      <Header title={t('store.title')}>
-        <MinutesPill isBare />
-      </Header>
+      <Header title={t('store.title')} />
       <Body>
-        {products === 'loading' && <ActivityIndicator size="large" style={layout.fill} />}
-        {products === 'unreachable' && (
+        {listing.status === 'loading' && (
+          <ActivityIndicator size="large" aria-label={t('store.asking')} style={layout.fill} />
+        )}
+        {listing.status === 'unreachable' && (
           <EmptyState
             icon={CloudOff}
             title={t('store.unreachable')}
@@ -40,33 +47,24 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>) {
             <Button label={t('common.tryAgain')} onPress={reload} />
           </EmptyState>
         )}
-        {Array.isArray(products) && (
+        {listing.status === 'ready' && (
           <>
-            <Text variant="small" hint>
-              {t('store.explanation')}
+            <BalanceBubble />
+            <ProductList
+              products={listing.products}
+              chosen={purchase.chosen}
+              onChoose={purchase.choose}
+            />
+            <Text variant="small" hint centred>
+              {t('store.free')}
             </Text>
-            {products.map(product => (
-              <ProductCard
-                key={product.id}
-                product={product}
-                isChosen={product === chosen}
-                onChoose={setChosen}
-              />
-            ))}
-            <GrownUpLinks />
+            <GrownUpLinks>
+              <RestoreRow />
+            </GrownUpLinks>
           </>
         )}
       </Body>
-      {chosen && (
-        <Footer>
-          {hasFailed && <Notice icon={Info} text={t('store.failed')} />}
-          <Button
-            label={t('store.buyFor', { price: chosen.price })}
-            isBusy={isBuying}
-            onPress={() => buy(chosen.id)}
-          />
-        </Footer>
-      )}
+      <PurchaseFooter purchase={purchase} />
     </Screen>
   );
 }

@@ -1,125 +1,133 @@
-import fc from 'fast-check';
-import { PRODUCT_MINUTES, type Entitlement, type ProductId } from '../../services/billing';
-import { createWelcomeWallet } from '../../services/storage/wallet';
-import { asMinutes, credit, secondsLeft, spend, upToDate } from './balance';
+import type { PackPurchase, PlanTerm } from '../../services/billing';
+import { createWelcomeWallet, type Wallet } from '../../services/storage/wallet';
+import { credit, getBalance, roundUpToMinutes, spend } from './balance';
 
-const day = (number: number) => Date.UTC(2029, 0, 1 + number, 12);
-const bought = (productId: ProductId, onDay = 0, purchaseId: string = productId): Entitlement => ({
-  purchaseId,
-  productId,
-  purchasedAt: new Date(day(onDay)).toISOString(),
+const MINUTE = 60;
+const EMPTY = { ...createWelcomeWallet(), packSeconds: 0 };
+const PACK: PackPurchase = { purchaseId: 'first', productId: 'pack30' };
+
+const day = (number: number) => Date.UTC(2029, 0, 1 + number);
+const between = (firstDay: number, endDay: number) => ({
+  startsAt: new Date(day(firstDay)).toISOString(),
+  endsAt: new Date(day(endDay)).toISOString(),
 });
-const cancelledWeekly = { ...bought('weekly'), endsAt: new Date(day(7)).toISOString() };
-const walletWith = (productId: ProductId) =>
-  credit(createWelcomeWallet(), bought(productId), day(0));
+const WEEK_1: PlanTerm = { productId: 'weekly', ...between(0, 7), willRenew: true };
+const WEEK_2: PlanTerm = { ...WEEK_1, ...between(7, 14) };
+const YEAR_1: PlanTerm = { productId: 'lite', ...between(0, 365), willRenew: true };
+const YEAR_2: PlanTerm = { ...YEAR_1, ...between(365, 730) };
 
-test('shows the balance rounded up to the minute', () => {
-  expect([0, 1, 60, 61].map(asMinutes)).toEqual([0, 1, 1, 2]);
-});
+const reportPlan = (terms: PlanTerm[], wallet = EMPTY) => credit(wallet, { packs: [], terms });
 
-test('spends subscription minutes before pack minutes', () => {
-  expect(spend(walletWith('weekly'), 3610)).toMatchObject({
-    subscriptionSeconds: 0,
-    packSeconds: 590,
+function countMinutes(wallet: Wallet, now: number) {
+  const { planSeconds, packSeconds } = getBalance(wallet, now);
+  return (planSeconds + packSeconds) / MINUTE;
+}
+
+describe('spending', () => {
+  test('the balance is shown rounded up to the minute', () => {
+    expect([0, 1, 60, 61].map(roundUpToMinutes)).toEqual([0, 1, 1, 2]);
+  });
+
+  test("the plan's minutes go before the packs'", () => {
+    const wallet = credit(EMPTY, { packs: [PACK], terms: [WEEK_1] });
+    expect(getBalance(spend(wallet, 61 * MINUTE, day(1)), day(1))).toMatchObject({
+      planSeconds: 0,
+      packSeconds: 29 * MINUTE,
+    });
+  });
+
+  test('what is spent in a term adds up', () => {
+    const wallet = spend(reportPlan([WEEK_1]), 10 * MINUTE, day(1));
+    expect(countMinutes(spend(wallet, 5 * MINUTE, day(2)), day(2))).toBe(45);
+  });
+
+  test('the balance never goes below zero', () => {
+    expect(countMinutes(spend(EMPTY, MINUTE, day(0)), day(0))).toBe(0);
   });
 });
 
-test('never goes below zero', () => {
-  expect(secondsLeft(spend(createWelcomeWallet(), 601))).toBe(0);
-});
+describe('packs', () => {
+  const withPack = credit(EMPTY, { packs: [PACK] });
 
-test('weekly minutes do not roll over, even after weeks away', () => {
-  expect(upToDate(spend(walletWith('weekly'), 100), day(23))).toMatchObject({
-    subscriptionSeconds: 3600,
-    subscriptionResetAt: new Date(day(28)).toISOString(),
+  test('a restored pack adds nothing', () => {
+    expect(countMinutes(credit(withPack, { packs: [PACK] }), day(0))).toBe(30);
+  });
+
+  test('a pack that is listed twice in one report counts once', () => {
+    expect(countMinutes(credit(EMPTY, { packs: [PACK, PACK] }), day(0))).toBe(30);
+  });
+
+  test('a second pack adds to the first', () => {
+    const second = { ...PACK, purchaseId: 'second' };
+    expect(countMinutes(credit(withPack, { packs: [second] }), day(0))).toBe(60);
+  });
+
+  test('a pack never expires', () => {
+    expect(countMinutes(withPack, day(5000))).toBe(30);
+  });
+
+  test('buying a pack leaves the plan running', () => {
+    expect(countMinutes(credit(reportPlan([WEEK_1]), { packs: [PACK] }), day(0))).toBe(90);
   });
 });
 
-test('turning the clock back refills nothing', () => {
-  const spent = spend(upToDate(walletWith('weekly'), day(8)), 3600);
-  expect(upToDate(upToDate(spent, day(1)), day(8)).subscriptionSeconds).toBe(0);
-});
+describe('plans', () => {
+  test('Weekly refills when its week ends, and nothing rolls over', () => {
+    expect(countMinutes(spend(reportPlan([WEEK_1]), 10 * MINUTE, day(1)), day(7))).toBe(60);
+  });
 
-test('a weekly renewal from the store does not refill a second time', () => {
-  const spent = spend(upToDate(walletWith('weekly'), day(7)), 600);
-  expect(credit(spent, bought('weekly', 7, 'renewal'), day(8)).subscriptionSeconds).toBe(3000);
-});
+  test('a renewal that is reported late does not refill a second time', () => {
+    const wallet = spend(reportPlan([WEEK_1]), 10 * MINUTE, day(7));
+    expect(countMinutes(reportPlan([WEEK_2], wallet), day(8))).toBe(50);
+  });
 
-test('a cancelled weekly plan stops refilling', () => {
-  const cancelled = credit(walletWith('weekly'), cancelledWeekly, day(3));
-  expect(upToDate(cancelled, day(7))).toMatchObject({ plan: 'none', subscriptionSeconds: 0 });
-});
+  test('a cancelled Weekly ends with its week', () => {
+    expect(countMinutes(reportPlan([{ ...WEEK_1, willRenew: false }]), day(7))).toBe(0);
+  });
 
-test('a cancelled weekly plan that renews after all comes back', () => {
-  const lapsed = upToDate(credit(walletWith('weekly'), cancelledWeekly, day(3)), day(8));
-  expect(credit(lapsed, bought('weekly'), day(8))).toMatchObject({
-    plan: 'weekly',
-    subscriptionSeconds: 3600,
+  test("Lite's minutes end with its year", () => {
+    const wallet = reportPlan([YEAR_1]);
+    expect([364, 365].map(number => countMinutes(wallet, day(number)))).toEqual([600, 0]);
+  });
+
+  test('an early renewal gives its minutes only when its year starts', () => {
+    const wallet = spend(reportPlan([YEAR_1]), 500 * MINUTE, day(1));
+    const renewed = reportPlan([YEAR_2, YEAR_1], wallet);
+    expect([364, 365].map(number => countMinutes(renewed, day(number)))).toEqual([100, 600]);
+  });
+
+  test('of two plans that overlap, only the later one runs', () => {
+    expect(countMinutes(reportPlan([WEEK_2, YEAR_1]), day(8))).toBe(60);
+  });
+
+  test('a plan that is replaced leaves no minutes behind', () => {
+    expect(countMinutes(reportPlan([WEEK_2], reportPlan([YEAR_1])), day(8))).toBe(60);
+  });
+
+  test('the plan ends when the store reports none', () => {
+    expect(countMinutes(reportPlan([], reportPlan([YEAR_1])), day(1))).toBe(0);
+  });
+
+  test('a plan that the store drops and reports again is not refilled', () => {
+    const dropped = reportPlan([], spend(reportPlan([YEAR_1]), 500 * MINUTE, day(1)));
+    expect(countMinutes(reportPlan([YEAR_1], dropped), day(2))).toBe(100);
   });
 });
 
-test('Lite lasts until its term ends', () => {
-  const secondsOn = (number: number) =>
-    upToDate(walletWith('lite'), day(number)).subscriptionSeconds;
-  expect([secondsOn(364), secondsOn(366)]).toEqual([36_000, 0]);
-});
-
-test('packs never expire', () => {
-  expect(upToDate(walletWith('pack30'), day(5000)).packSeconds).toBe(2400);
-});
-
-const event = fc.oneof(
-  fc.record({ spends: fc.integer({ min: 1, max: 9000 }) }),
-  fc.record({ buys: fc.constantFrom<ProductId>('weekly', 'lite', 'pack30', 'pack120') }),
-  // Whole even numbers of days never end on the very day that a year's term does.
-  fc.record({ waitsDays: fc.integer({ min: 1, max: 25 }).map(half => 2 * half) }),
-  fc.constant({ restores: true }),
-);
-
-test('no run of spending, buying, restoring and waiting loses or invents a second', () => {
-  const property = fc.property(fc.array(event, { maxLength: 20, size: 'max' }), events => {
-    let wallet = createWelcomeWallet();
-    const purchases: Entitlement[] = [];
-    // The same rules, kept day by day in plain numbers.
-    const books = { today: 0, plan: 'none', planAge: 0, ofPlan: 0, ofPacks: 600 };
-
-    for (const each of events) {
-      if ('spends' in each) {
-        wallet = spend(wallet, each.spends);
-        books.ofPacks = Math.max(0, books.ofPacks + Math.min(0, books.ofPlan - each.spends));
-        books.ofPlan = Math.max(0, books.ofPlan - each.spends);
-      } else if ('waitsDays' in each) {
-        for (let waited = 0; waited < each.waitsDays; waited++) {
-          books.today++;
-          books.planAge++;
-          if (books.plan === 'weekly' && books.planAge % 7 === 0) books.ofPlan = 3600;
-          if (books.plan === 'lite' && books.planAge === 365)
-            Object.assign(books, { plan: 'none', ofPlan: 0 });
-        }
-        wallet = upToDate(wallet, day(books.today));
-      } else if ('buys' in each && each.buys !== books.plan) {
-        purchases.push(bought(each.buys, books.today, String(purchases.length)));
-        wallet = credit(wallet, purchases[purchases.length - 1], day(books.today));
-        const seconds = PRODUCT_MINUTES[each.buys] * 60;
-        if (each.buys.startsWith('pack')) books.ofPacks += seconds;
-        else
-          Object.assign(books, {
-            plan: each.buys,
-            planAge: 0,
-            ofPlan: seconds,
-            ofPacks: books.ofPacks + books.ofPlan,
-          });
-      } else {
-        // A store stops reporting a weekly plan that another has replaced.
-        wallet = purchases
-          .filter(({ productId }) => productId !== 'weekly' || books.plan === 'weekly')
-          .reduce((restored, purchase) => credit(restored, purchase, day(books.today)), wallet);
-      }
-      expect(wallet).toMatchObject({
-        subscriptionSeconds: books.ofPlan,
-        packSeconds: books.ofPacks,
-      });
-    }
+describe('a wrong clock', () => {
+  test('a plan works at once on a phone whose clock is behind', () => {
+    expect(countMinutes(reportPlan([WEEK_1]), day(-400))).toBe(60);
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+
+  test('what is spent with the clock a week ahead leaves this week whole', () => {
+    expect(countMinutes(spend(reportPlan([WEEK_1]), 10 * MINUTE, day(8)), day(1))).toBe(60);
+  });
+
+  test('turning the clock gains one week at most', () => {
+    const firstSpent = spend(reportPlan([WEEK_1]), 60 * MINUTE, day(0));
+    const bothSpent = spend(firstSpent, 60 * MINUTE, day(7));
+    expect([-7, 0, 7, 14, 400].map(number => countMinutes(bothSpent, day(number)))).toEqual([
+      0, 0, 0, 0, 0,
+    ]);
+  });
 });

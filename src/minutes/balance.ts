@@ -1,80 +1,74 @@
-import { addYears } from 'date-fns/addYears';
 import { millisecondsInWeek } from 'date-fns/constants';
-import { PRODUCT_MINUTES, type Entitlement, type ProductId } from '../../services/billing';
+import { last, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import {
+  PRODUCT_MINUTES,
+  type Entitlements,
+  type PlanTerm,
+  type ProductId,
+} from '../../services/billing';
 import type { Wallet } from '../../services/storage/wallet';
 
-// `now` is in milliseconds. A wallet's dates only move forward, so an earlier `now` refills nothing.
+// `now` is the phone's clock, in milliseconds. It only chooses among the terms that the store
+// reported, and no refill or ending is ever stored, so a wrong date does no lasting harm.
 
-const getProductSeconds = (product: ProductId) => PRODUCT_MINUTES[product] * 60;
-const isoTime = (ms: number) => new Date(ms).toISOString();
-const hasPassed = (time: string | null | undefined, now: number) =>
-  Boolean(time && Date.parse(time) <= now);
+export type Balance = { term?: PlanTerm; planSeconds: number; packSeconds: number };
 
-const NO_PLAN = {
-  plan: 'none',
-  subscriptionSeconds: 0,
-  subscriptionResetAt: null,
-  subscriptionEndsAt: null,
-} as const;
+export const getProductSeconds = (id: ProductId) => PRODUCT_MINUTES[id] * 60;
 
-export const secondsLeft = (wallet: Wallet) => wallet.subscriptionSeconds + wallet.packSeconds;
+export const roundUpToMinutes = (seconds: number) => Math.ceil(seconds / 60);
 
-export const asMinutes = (seconds: number) => Math.ceil(seconds / 60);
+export function getBalance(wallet: Wallet, now: number): Balance {
+  return getTermBalance(wallet, findRunningTerm(listUsableTerms(wallet), now));
+}
 
-/** The wallet with the refills and endings that are due. */
-export function upToDate(wallet: Wallet, now: number): Wallet {
-  const { plan, subscriptionResetAt: resetAt, subscriptionEndsAt: endsAt } = wallet;
-  if (hasPassed(plan === 'lite' ? resetAt : endsAt, now)) return { ...wallet, ...NO_PLAN };
-  if (!resetAt || !hasPassed(resetAt, now)) return wallet;
+export function getTermBalance(wallet: Wallet, term: PlanTerm | undefined): Balance {
+  const planSeconds = term ? getProductSeconds(term.productId) - getSpentSeconds(wallet, term) : 0;
+  return { term, planSeconds: Math.max(0, planSeconds), packSeconds: wallet.packSeconds };
+}
+
+/** Spends the plan's seconds first, and then the packs'. */
+export function spend(wallet: Wallet, seconds: number, now: number): Wallet {
+  const { term, planSeconds } = getBalance(wallet, now);
+  const fromPlan = Math.min(seconds, planSeconds);
+  const packSeconds = Math.max(0, wallet.packSeconds - (seconds - fromPlan));
+  if (!term) return { ...wallet, packSeconds };
+
+  const spent = getSpentSeconds(wallet, term) + fromPlan;
+  return { ...wallet, packSeconds, spentByTerm: { ...wallet.spentByTerm, [term.startsAt]: spent } };
+}
+
+/** Adds each pack once, however often it is reported, and takes the store's word on the plan. */
+export function credit(wallet: Wallet, { packs, terms = wallet.terms }: Entitlements): Wallet {
+  const newPacks = uniqBy(packs, pack => pack.purchaseId).filter(
+    pack => !wallet.creditedPurchaseIds.includes(pack.purchaseId),
+  );
   return {
     ...wallet,
-    subscriptionSeconds: getProductSeconds('weekly'),
-    subscriptionResetAt: nextWeekly(resetAt, now),
+    terms,
+    packSeconds: wallet.packSeconds + sumBy(newPacks, pack => getProductSeconds(pack.productId)),
+    creditedPurchaseIds: [...wallet.creditedPurchaseIds, ...newPacks.map(pack => pack.purchaseId)],
   };
 }
 
-function nextWeekly(since: string, now: number) {
-  const weeks = Math.max(0, Math.floor((now - Date.parse(since)) / millisecondsInWeek)) + 1;
-  return isoTime(Date.parse(since) + weeks * millisecondsInWeek);
+const getSpentSeconds = (wallet: Wallet, term: PlanTerm) => wallet.spentByTerm[term.startsAt] ?? 0;
+
+/** One plan runs at a time: of terms that overlap, the one that started last. */
+export function findRunningTerm(terms: PlanTerm[], now: number): PlanTerm | undefined {
+  const unended = terms.filter(term => Date.parse(term.endsAt) > now);
+  const started = unended.filter(term => Date.parse(term.startsAt) <= now);
+  // If none has started, the phone's clock is behind the store's, and the plan should work anyway.
+  return last(started) ?? unended[0];
 }
 
-export function spend(wallet: Wallet, seconds: number): Wallet {
-  const fromSubscription = Math.min(seconds, wallet.subscriptionSeconds);
-  return {
-    ...wallet,
-    subscriptionSeconds: wallet.subscriptionSeconds - fromSubscription,
-    packSeconds: Math.max(0, wallet.packSeconds - (seconds - fromSubscription)),
-  };
-}
+/**
+ * The reported terms in order. A Weekly that will renew gets one more, so that it refills on time
+ * even if the store is late to report the renewal.
+ */
+export function listUsableTerms(wallet: Wallet): PlanTerm[] {
+  const terms = sortBy(wallet.terms, ['startsAt']);
+  const latest = last(terms);
+  if (latest?.productId !== 'weekly' || !latest.willRenew) return terms;
 
-/** Adds a purchase exactly once, however often it is reported. */
-export function credit(wallet: Wallet, entitlement: Entitlement, now: number): Wallet {
-  const { purchaseId, productId, purchasedAt, endsAt = null } = entitlement;
-  const isNew = !wallet.creditedPurchaseIds.includes(purchaseId);
-  const noted = {
-    ...wallet,
-    syncedAt: isoTime(now),
-    creditedPurchaseIds: [...new Set([...wallet.creditedPurchaseIds, purchaseId])],
-  };
-
-  // A running weekly plan refills by the calendar. The store only tells us when it is to stop.
-  if (productId === 'weekly' && wallet.plan === 'weekly')
-    return upToDate({ ...noted, subscriptionEndsAt: endsAt }, now);
-  const isRenewingAgain = productId === 'weekly' && wallet.plan === 'none' && !endsAt;
-  if (!isNew && !isRenewingAgain) return noted;
-  if (productId !== 'weekly' && productId !== 'lite')
-    return { ...noted, packSeconds: wallet.packSeconds + getProductSeconds(productId) };
-
-  const resetAt =
-    productId === 'lite' ? addYears(purchasedAt, 1).toISOString() : nextWeekly(purchasedAt, now);
-  if (hasPassed(resetAt, now) || hasPassed(endsAt, now)) return noted;
-  return {
-    ...noted,
-    plan: productId,
-    subscriptionSeconds: getProductSeconds(productId),
-    subscriptionResetAt: resetAt,
-    subscriptionEndsAt: endsAt,
-    // What is left of the plan that this one replaces was paid for, so it is kept.
-    packSeconds: secondsLeft(wallet),
-  };
+  const endsAt = new Date(Date.parse(latest.endsAt) + millisecondsInWeek).toISOString();
+  return [...terms, { ...latest, startsAt: latest.endsAt, endsAt }];
 }

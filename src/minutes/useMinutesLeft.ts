@@ -1,12 +1,7 @@
-import { useAppState } from '../../hooks/useIsScreenVisible';
-import { useDbQuery } from '../../hooks/useDbQuery';
-import { readWallet } from '../../services/storage/wallet';
-import { asMinutes, secondsLeft, upToDate } from './balance';
+import { roundUpToMinutes } from './balance';
+import { useBalance } from './useBalance';
 
-export function useWallet() {
-  // Coming back to the app renders again, and so shows a refill that fell due meanwhile.
-  useAppState();
-  return upToDate(useDbQuery('minuteBalance', readWallet), Date.now());
+export function useMinutesLeft() {
+  const { planSeconds, packSeconds } = useBalance();
+  return roundUpToMinutes(planSeconds + packSeconds);
 }
-
-export const useMinutesLeft = () => asMinutes(secondsLeft(useWallet()));

@@ -1,27 +1,47 @@
-import { useEffect, useState } from 'react';
+import { TimeoutError, withTimeout } from 'es-toolkit';
+import { useState, useSyncExternalStore } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import type { Product, ProductId } from '../../services/billing';
+import { STORE_TIMEOUT_MS, type Product } from '../../services/billing';
+import { usePurchaseRecorder } from './PurchaseProvider';
 
+export type Purchase = ReturnType<typeof usePurchase>;
+
+/** Choosing a product and paying for it. `onPurchased` is called once its minutes are saved. */
 export function usePurchase(onPurchased: () => void) {
-  const { billing } = useServices();
+  const { billing, logError } = useServices();
+  const recorder = usePurchaseRecorder();
   const toast = useToast();
-  const [products, setProducts] = useState<Product[] | 'loading' | 'unreachable'>('loading');
-  const [hasFailed, setHasFailed] = useState(false);
+  const isUnsaved = useSyncExternalStore(recorder.subscribe, recorder.hasUnsaved);
+  const [chosen, setChosen] = useState<Product>();
+  const [error, setError] = useState<'failed' | 'unanswered'>();
 
-  useEffect(() => {
-    if (products === 'loading')
-      billing.getProducts().then(setProducts, () => setProducts('unreachable'));
-  }, [billing, products]);
+  function choose(product: Product) {
+    setChosen(product);
+    setError(undefined);
+  }
 
-  const [buy, isBuying] = useAsyncAction(async (id: ProductId) => {
-    const outcome = await billing.purchase(id).catch(() => 'failed');
-    setHasFailed(outcome === 'failed');
-    if (outcome !== 'purchased') return;
+  function finish() {
+    if (!recorder.save()) return;
     toast('purchased');
     onPurchased();
+  }
+
+  const [buy, isBuying] = useAsyncAction(async ({ id }: Product) => {
+    setError(undefined);
+    try {
+      const outcome = await withTimeout(() => billing.purchase(id), STORE_TIMEOUT_MS.purchase);
+      if (outcome === 'failed') setError('failed');
+      if (outcome === 'purchased') {
+        setChosen(undefined);
+        finish();
+      }
+    } catch (cause) {
+      logError('buying minutes', cause);
+      setError(cause instanceof TimeoutError ? 'unanswered' : 'failed');
+    }
   });
 
-  return { products, hasFailed, buy, isBuying, reload: () => setProducts('loading') };
+  return { chosen, error, isBuying, isUnsaved, choose, buy, finish };
 }

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import * as z from 'zod';
-import { inScratchFolder, run, runReactNativeScript } from './run';
+import { runInScratchFolder, run, runReactNativeScript } from './run';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
@@ -19,14 +19,14 @@ const COMPILED_WORKLET = /\.__workletHash = \d+/;
 
 const sourceMap = z.object({ sources: z.array(z.string()) });
 
-function hermesCompiler() {
+function locateHermesCompiler() {
   const system = z.enum(['darwin', 'linux', 'win32']).parse(process.platform);
   return join('node_modules/hermes-compiler/hermesc', HERMES_COMPILERS[system]);
 }
 
 /** Bundles index.js and compiles it to bytecode, with the options that a release build uses. */
 export const buildReleaseBundle = (platform: Platform) =>
-  inScratchFolder<ReleaseBundle>(async folder => {
+  runInScratchFolder<ReleaseBundle>(async folder => {
     const [script, map, bytecode] = ['js', 'map', 'hbc'].map(type => join(folder, `app.${type}`));
     await runReactNativeScript(
       'cli.js',
@@ -41,7 +41,7 @@ export const buildReleaseBundle = (platform: Platform) =>
       `--sourcemap-output=${map}`,
       `--assets-dest=${folder}`,
     );
-    await run(hermesCompiler(), '-O', '-w', '-emit-binary', '-out', bytecode, script);
+    await run(locateHermesCompiler(), '-O', '-w', '-emit-binary', '-out', bytecode, script);
 
     const { sources } = sourceMap.parse(JSON.parse(await readFile(map, 'utf8')));
     return {
@@ -54,7 +54,7 @@ export const buildReleaseBundle = (platform: Platform) =>
 export const hermesBundleBytes = async (platform: Platform) =>
   (await buildReleaseBundle(platform)).hermesBytes;
 
-export function bundleProblems({ code, sources }: ReleaseBundle) {
+export function findBundleProblems({ code, sources }: ReleaseBundle) {
   const problems = sources
     .filter(source => NOT_FOR_RELEASE.test(source))
     .map(source => `${source} must not be in a release`);

@@ -1,8 +1,11 @@
 import { readdirSync } from 'node:fs';
 import * as z from 'zod';
-import { dependencies } from '../../../package.json';
+import { dependencies, devDependencies } from '../../../package.json';
 import type { Platform } from './bundle';
-import { inScratchFolder, runReactNativeScript } from './run';
+import { runInScratchFolder, runReactNativeScript } from './run';
+
+/** Earlier ones open Simulator.app, which Xcode 27 no longer has. */
+const OLDEST_CLI = '20.2.0';
 
 const onEachPlatform = z.object({ ios: z.object({}).nullish(), android: z.object({}).nullish() });
 const autolinking = z.object({
@@ -14,7 +17,13 @@ const needsLinking = (library: string) =>
   library !== 'react-native' &&
   readdirSync(`node_modules/${library}`).some(file => file.endsWith('.podspec'));
 
-export async function autolinkingProblems(platform: Platform) {
+export function findCliProblems() {
+  const version = devDependencies['@react-native-community/cli'];
+  const isTooOld = version.localeCompare(OLDEST_CLI, 'en', { numeric: true }) < 0;
+  return isTooOld ? [`${version} is older than ${OLDEST_CLI}`] : [];
+}
+
+export async function findAutolinkingProblems(platform: Platform) {
   const found = autolinking.parse(JSON.parse(await runReactNativeScript('cli.js', 'config')));
   if (!found.project[platform]) return [`React Native finds no project in ${platform}/`];
   return Object.keys(dependencies)
@@ -22,8 +31,8 @@ export async function autolinkingProblems(platform: Platform) {
     .map(library => `${library} is not linked`);
 }
 
-export const codegenProblems = (platform: Platform) =>
-  inScratchFolder(async folder => {
+export const findCodegenProblems = (platform: Platform) =>
+  runInScratchFolder(async folder => {
     await runReactNativeScript(
       'scripts/generate-codegen-artifacts.js',
       `--path=${process.cwd()}`,

@@ -16,7 +16,7 @@ const readText = (file: string) => readFileSync(file, 'utf8');
 const listFiles = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file => join(folder, file));
 
-export function xmlProblems(platform: Platform) {
+export function findXmlProblems(platform: Platform) {
   const files = XML_FOLDERS[platform].flatMap(listFiles).filter(file => XML_FILE.test(file));
   return files.flatMap(file => {
     const verdict = XMLValidator.validate(readText(file));
@@ -25,29 +25,38 @@ export function xmlProblems(platform: Platform) {
 }
 
 /** Leaves out what comes from the SDK, from CocoaPods or from the build. */
-function filesInXcodeProject() {
+function listXcodeFiles() {
   const project = xcode.project('ios/Linnet.xcodeproj/project.pbxproj').parseSync();
   const { PBXFileReference, PBXGroup, PBXVariantGroup } = project.hash.project.objects;
 
-  function filesUnder(id: string, folder: string): string[] {
+  function listFilesUnder(id: string, folder: string): string[] {
     const entry = PBXFileReference[id] ?? PBXGroup[id] ?? PBXVariantGroup[id];
     if (typeof entry !== 'object') throw new Error(`The Xcode project has no object ${id}`);
     if (entry.sourceTree !== '"<group>"' || entry.path === 'Pods') return [];
     const path = join(folder, entry.path?.replaceAll('"', '') ?? '');
-    return entry.children?.flatMap(child => filesUnder(child.value, path)) ?? [path];
+    return entry.children?.flatMap(child => listFilesUnder(child.value, path)) ?? [path];
   }
-  return filesUnder(project.getFirstProject().firstProject.mainGroup, 'ios');
+  return listFilesUnder(project.getFirstProject().firstProject.mainGroup, 'ios');
 }
 
-function promptProblems(file: string) {
+function findPromptProblems(file: string) {
   const keys = readText('ios/Linnet/Info.plist').match(PERMISSION_KEY) ?? [];
   return keys
     .filter(key => !new RegExp(`^"${key}" = "[^"]+";$`, 'm').test(readText(file)))
     .map(key => `${file} has no well-formed ${key}`);
 }
 
-export function xcodeProblems() {
-  const named = filesInXcodeProject();
+/** iOS shows the prompts in Info.plist to a phone whose language we do not speak. */
+function findStalePrompts() {
+  const plist = readText('ios/Linnet/Info.plist');
+  const english = readText('ios/Linnet/en.lproj/InfoPlist.strings').matchAll(/"(\w+)" = "(.+)";/g);
+  return [...english]
+    .filter(([, , prompt]) => !plist.includes(prompt))
+    .map(([, key]) => `${key} in Info.plist differs from the one in en.lproj`);
+}
+
+export function findXcodeProblems() {
+  const named = listXcodeFiles();
   const fonts = listFiles('assets/fonts').filter(file => file.endsWith('.ttf'));
   const prompts = LANGUAGES.map(language =>
     join('ios/Linnet', `${language}.lproj/InfoPlist.strings`),
@@ -57,6 +66,7 @@ export function xcodeProblems() {
     ...[...fonts, ...prompts]
       .filter(file => !named.includes(file))
       .map(file => `${file} is not in the Xcode project`),
-    ...prompts.filter(existsSync).flatMap(promptProblems),
+    ...prompts.filter(existsSync).flatMap(findPromptProblems),
+    ...findStalePrompts(),
   ];
 }

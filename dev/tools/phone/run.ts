@@ -14,7 +14,7 @@ export const run = (program: string, ...options: string[]) =>
 export const runReactNativeScript = (script: string, ...options: string[]) =>
   run(process.execPath, join('node_modules/react-native', script), ...options);
 
-export async function inScratchFolder<Result>(work: (folder: string) => Promise<Result>) {
+export async function runInScratchFolder<Result>(work: (folder: string) => Promise<Result>) {
   const folder = await mkdtemp(join(tmpdir(), 'linnet-'));
   try {
     return await work(folder);

@@ -19,8 +19,9 @@
     <!-- The React Native Gradle plugin allows plain HTTP in debug builds only. -->
     <application
         android:name=".MainApplication"
-        android:allowBackup="false"
-        android:dataExtractionRules="@xml/data_extraction_rules"
+        android:allowBackup="true"
+        android:backupAgent=".LinnetBackupAgent"
+        android:fullBackupOnly="true"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:supportsRtl="true"
