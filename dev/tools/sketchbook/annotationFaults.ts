@@ -16,7 +16,7 @@ import { getOwnLevel, getSentences, openFile, planEveryLine, type SketchFile } f
 /** A line is too much for one go when it is longer than this, in canvas units, and has more bends. */
 const ONE_GO = { length: 700, bends: 5 };
 /** These are one small movement done again and again, however long the line. */
-const RHYTHMIC: Movement[] = ['cloud', 'star', 'spiral', 'dot', 'fingers'];
+const RHYTHMIC: Movement[] = ['cog', 'cloud', 'star', 'spiral', 'dot', 'fingers'];
 /** In an instruction these words say where, and name no part. */
 const PLACE_WORDS = ['top', 'middle', 'base', 'outline', 'ground', 'sky'];
 const SIMILE = /\b(like|as) [^.,!]*/g;

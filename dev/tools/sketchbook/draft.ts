@@ -84,8 +84,11 @@ export function draftFile({ path, folder }: SketchFile) {
 }
 
 function suitPart(line: PencilLine): PencilLine {
-  const better = !line.stated && BETTER_FOR_PART[line.part ?? '']?.[line.movement];
-  return better ? { ...line, movement: better } : line;
+  const { stated, part = '', movement, continues, shape } = line;
+  if (stated) return line;
+  const hangsFromBody = part === 'body' && continues && ['loopDown', 'boxDown'].includes(movement);
+  if (hangsFromBody && /legs/i.test(shape.step)) return { ...line, part: 'legs', movement: 'foot' };
+  return { ...line, movement: BETTER_FOR_PART[part]?.[movement] ?? movement };
 }
 
 /** The `data-move` that gives these lines of one element. */

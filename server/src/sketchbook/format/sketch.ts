@@ -84,7 +84,15 @@ export function moveSketch<S extends Sketch>(sketch: S, move: (point: Point) => 
 }
 
 /** The box around what is drawn in line, leaving out construction and shadows. */
-export const measureExtent = ({ shapes }: Pick<Sketch, 'shapes'>) =>
-  measureBounds(
-    shapes.filter(shape => shape.role === 'line' && shape.width > 0).flatMap(shape => shape.points),
-  );
+export function measureExtent({ shapes }: Pick<Sketch, 'shapes'>) {
+  const outlines = shapes.filter(shape => shape.role === 'line' && shape.width > 0);
+  // A layout calls this often, and joining the boxes is much quicker than joining the points.
+  const corners = outlines.flatMap(({ points }) => {
+    const { x, y, width, height } = measureBounds(points);
+    return [
+      { x, y },
+      { x: x + width, y: y + height },
+    ];
+  });
+  return measureBounds(corners);
+}

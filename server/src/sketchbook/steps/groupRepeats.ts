@@ -6,32 +6,51 @@ import type { PencilLine } from './planLines';
 
 /** Marks no bigger than this across, in canvas units, are taught together. */
 const SMALL_MARK = 150;
-/** This many of a kind are taught together whatever their size, as petals are. */
-const MANY = 5;
+/** This many of a kind are taught together whatever their size, as petals and strings are. */
+const MANY = { shapes: 5, lines: 3 };
+const MOST_LENGTH_RATIO = 3;
 /** Two lines cross when their middles are within this share of their length. */
 const CROSSING_SHARE = 0.12;
 
 /** Gathers the lines into cues: one line each, or one mark repeated. A group's lines share a movement. */
 export function groupRepeats(lines: PencilLine[]): PencilLine[][] {
-  const whole = new Set(lines.filter((line, index) => !line.continues && !lines[index + 1]?.continues));
-  return groupNeighbours(lines, (a, b) => whole.has(a) && whole.has(b) && areAlike(a, b)).flatMap(group => {
-    if (!isOneCue(group)) return group.map(line => [line]);
-    const movement = findSharedMovement(group);
-    return [group.map(line => ({ ...line, movement }))];
-  });
+  const whole = new Set(
+    lines.filter((line, index) => !line.continues && !lines[index + 1]?.continues),
+  );
+  return groupNeighbours(lines, (a, b) => whole.has(a) && whole.has(b) && areAlike(a, b)).flatMap(
+    group => {
+      if (!isOneCue(group)) return group.map(line => [line]);
+      const movement = findSharedMovement(group);
+      return [group.map(line => ({ ...line, movement }))];
+    },
+  );
 }
 
 function areAlike(a: PencilLine, b: PencilLine) {
   const isStated = a.movement === a.stated || b.movement === b.stated;
-  const moveAlike = isStated ? a.movement === b.movement : getFamily(a.movement) === getFamily(b.movement);
-  return moveAlike && a.part === b.part && a.shape.step === b.shape.step && a.isInside === b.isInside && a.shape.label === b.shape.label;
+  const moveAlike = isStated
+    ? a.movement === b.movement
+    : getFamily(a.movement) === getFamily(b.movement) && isOfLikeLength(a, b);
+  return (
+    moveAlike &&
+    a.part === b.part &&
+    a.shape.step === b.shape.step &&
+    a.isInside === b.isInside &&
+    a.shape.label === b.shape.label
+  );
+}
+
+function isOfLikeLength(a: PencilLine, b: PencilLine) {
+  const ratio = measureLength(a.points) / measureLength(b.points);
+  return Math.max(ratio, 1 / ratio) < MOST_LENGTH_RATIO;
 }
 
 function isOneCue(group: PencilLine[]) {
   const [{ shape, isInside, movement }] = group;
   if (shape.label) return shape.label !== 'one';
-  const isSameDetail = isInside && group.every(line => line.movement === movement);
-  return isSameDetail || movement === 'cross' || group.length >= MANY || group.every(isSmall);
+  if (movement === 'cross' || group.every(isSmall)) return true;
+  if (isInside && group.every(line => line.movement === movement)) return true;
+  return group.length >= (shape.fill === 'white' ? MANY.shapes : MANY.lines);
 }
 
 function isSmall({ points }: PencilLine) {

@@ -52,8 +52,8 @@ function chooseLabel(group: PencilLine[], ofPart: PencilLine[], statedCount?: nu
 
 /** Whether each opening line starts one of several things. It does not when a leg is two lines, or one zigzag is all the teeth. */
 export function drawsOneEach(openers: PencilLine[], statedCount?: number) {
-  if (openers.length < 2) return false;
   if (statedCount) return openers.length === statedCount;
+  if (openers.length < 2) return false;
   const [{ shape }] = openers;
   return openers.every(
     line => line.shape.fill === shape.fill && MOVEMENTS[line.movement].path !== 'winding',

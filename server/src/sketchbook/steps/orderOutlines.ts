@@ -45,11 +45,12 @@ export function createOutlines(marks: Mark[]): Outline[] {
   });
 }
 
+const measureSolidSize = ({ shape }: Outline) =>
+  shape.fill === 'white' ? measureLength(shape.points) : 0;
+
 /** One step's outlines with the main part first, and each part before the details on it. */
 export function sortOutlines(outlines: Outline[]): Outline[] {
-  const sizes = outlines.map(({ shape }) =>
-    shape.fill === 'white' ? measureLength(shape.points) : 0,
-  );
+  const sizes = outlines.map(measureSolidSize);
   const main = outlines[sizes.findIndex(size => size >= Math.max(...sizes) * MAIN_SHAPE_SHARE)];
   const parts = uniq(outlines.map(({ shape }) => shape.part));
   return sortBy(outlines, [
@@ -60,7 +61,7 @@ export function sortOutlines(outlines: Outline[]): Outline[] {
   ]);
 }
 
-/** The first of the sorted outlines, unless it would hang in the air until a later one is drawn. */
+/** The first of the sorted outlines, unless it would hang in the air until a bigger one is drawn. */
 export function pickNextOutline(waiting: Outline[], drawn: LineIndex): Outline {
   const inTurn = waiting.filter(({ shape }) => (shape.turn ?? 0) === (waiting[0].shape.turn ?? 0));
 
@@ -69,9 +70,8 @@ export function pickNextOutline(waiting: Outline[], drawn: LineIndex): Outline {
     if (isInside) return supports.some(other => other.shape.part === shape.part);
     const ends = lines.flatMap(line => (isClosed(line) ? [] : [line[0], getEnd(line)]));
     if (ends.some(end => drawn.touches(end))) return false;
-    return supports.some(
-      other => other.shape.fill === 'white' && ends.some(end => other.ink.touches(end)),
-    );
+    const bigger = supports.filter(other => measureSolidSize(other) > measureLength(shape.points));
+    return bigger.some(other => ends.some(end => other.ink.touches(end)));
   }
   return inTurn.find(outline => !mustWait(outline)) ?? waiting[0];
 }

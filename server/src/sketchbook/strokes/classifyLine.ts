@@ -1,22 +1,26 @@
-import type { Point } from '../../../../common/geometry';
+import { distance, type Point } from '../../../../common/geometry';
 import type { Movement } from '../format/movements';
 import { classifyCornered } from './classifyCornered';
 import { classifyRing } from './classifyRing';
 import { classifySmooth } from './classifySmooth';
 import { classifyLoop, goesOutAndBack, pickByRise } from './headings';
-import { isClosed, measureTraits, type LineTraits } from './lineTraits';
+import { getEnd, getMiddle, isClosed, measureTraits, type LineTraits } from './lineTraits';
 import { measureArea } from './regions';
 
 // The classifier's limits, here and in the files that it calls, were chosen by eye on cue sheets.
 
 /** In canvas units. */
-const LONGEST = { dash: 45, stubbyLimb: 480, limb: 950 };
+const LONGEST = { dash: 45, stubbyLimb: 500, fingers: 750, limb: 950 };
 /** How far a straight line may stray, as a share of the gap between its ends. */
 const STRAIGHT_DEPTH = 0.05;
 /** Degrees from level. */
 const RISE = { level: 14, upright: 74 };
-/** A limb's line is at most this many reaches long. A slender one's area is at most this share of its reach squared. */
-const LIMB = { mostLengthPerReach: 3.3, slenderArea: 0.5 };
+const LIMB = {
+  mostLengthPerReach: 3.3,
+  leastSidePerReach: 0.95,
+  /** As a share of its reach squared. */
+  slenderArea: 0.45,
+};
 const FEWEST_BENDS = { wave: 3, fingers: 6 };
 
 /** The movement that draws a line in its own direction. `follow` and `outline` mean that none does. */
@@ -39,9 +43,13 @@ function classifyStraight({ length, rise }: LineTraits): Movement {
 /** A narrow line that goes out and comes back is one movement, whatever is at its end. */
 function classifyLimb(traits: LineTraits): Movement | undefined {
   const { line, length, reach, bends } = traits;
-  const longest =
-    measureArea(line) < reach ** 2 * LIMB.slenderArea ? LONGEST.limb : LONGEST.stubbyLimb;
-  if (!goesOutAndBack(traits) || length > Math.min(longest, reach * LIMB.mostLengthPerReach))
-    return undefined;
-  return bends.length >= FEWEST_BENDS.fingers ? 'fingers' : classifyLoop(traits);
+  if (!goesOutAndBack(traits) || length > reach * LIMB.mostLengthPerReach) return undefined;
+  const middle = getMiddle(line);
+  const [out, back] = [line[0], getEnd(line)].map(end => distance(end, middle));
+  const isEven = Math.min(out, back) > reach * LIMB.leastSidePerReach;
+  const isSlender = measureArea(line) < reach ** 2 * LIMB.slenderArea;
+  if (length > (isEven && isSlender ? LONGEST.limb : LONGEST.stubbyLimb)) return undefined;
+
+  if (bends.length < FEWEST_BENDS.fingers) return classifyLoop(traits);
+  return length < LONGEST.fingers ? 'fingers' : undefined;
 }

@@ -30,7 +30,7 @@ const TURNING = { dent: 40, deepDents: 110, sides: 200 };
 const ROUNDED_CORNER_SHARE = 0.025;
 /** A corner within this share of the shape's size from a line is on that line. */
 const NEAR_SHARE = 0.22;
-/** A star's longest side over its shortest. */
+/** A regular shape's longest side over its shortest. */
 const MOST_UNEVENNESS = 3;
 const MOST_CORNERS = 8;
 
@@ -104,8 +104,10 @@ function classifyRectangle({ line, box, dents }: Ring): Movement | undefined {
 function classifyByCorners(ring: Ring): Movement | undefined {
   const { tips, notches, dents, curving } = ring;
   if (dents.length >= 4 && tips.length === dents.length && ring.isRegular) return 'star';
-  if (notches.length >= 3 && tips.length === 0) return 'cloud';
-  if (isHeart(ring)) return 'heart';
+  if (dents.length > MOST_CORNERS && tips.length > dents.length) return 'cog';
+  if (notches.length >= 3 && tips.length === 0 && ring.isRegular) return 'cloud';
+  if (tips.length === 1 && notches.length === 1 && dents.length === 1 && ring.isRegular)
+    return 'heart';
   if (hasTipAtEachEnd(ring) && notches.length === 0 && dents.length <= 1)
     return classifyTwoTips(ring);
   if (notches.length > 0 || sumTurning(dents.flat()) > TURNING.deepDents) return undefined;
@@ -123,11 +125,6 @@ const hasTipAtEachEnd = ({ tips, span }: Ring) =>
 const isNear = (a: number, b: number, size: number) => Math.abs(a - b) < size * NEAR_SHARE;
 
 const isOnUprightAxis = ({ x }: Point, box: Box) => isNear(x, getCentre(box).x, box.width / 2);
-
-function isHeart({ line, box, tips, notches }: Ring) {
-  if (tips.length !== 1 || notches.length !== 1) return false;
-  return [tips[0], line[notches[0].index]].every(point => isOnUprightAxis(point, box));
-}
 
 const isDiamond = ({ tips, box }: Ring) =>
   tips.filter(tip => isOnUprightAxis(tip, box)).length === 2;

@@ -16,6 +16,8 @@ const MOST_STOPS_IN_PIECE = 20;
 
 /** Each piece costs 1, and these are added. The cheapest way to cut a line wins. */
 const STOP_COST = { corner: 0, changeOfBend: 0.45, midBend: 0.6, elsewhere: 1 };
+/** A piece of this length costs 1 more, and one twice as long 4 more. */
+const TIRING_LENGTH = 520;
 const SHORT_PIECE_COST = 0.8;
 const FAMILY_COST: Partial<Record<Movement, number>> = {
   follow: 5,
@@ -52,8 +54,9 @@ export function splitLine<P extends Point>(points: P[]): P[][] {
 }
 
 function estimateCost(piece: Point[]) {
-  const shortness = measureLength(piece) < SHORTEST_PIECE ? SHORT_PIECE_COST : 0;
-  return 1 + shortness + (FAMILY_COST[getFamily(classifyLine(piece))] ?? 0);
+  const length = measureLength(piece);
+  const lengthCost = length < SHORTEST_PIECE ? SHORT_PIECE_COST : (length / TIRING_LENGTH) ** 2;
+  return 1 + lengthCost + (FAMILY_COST[getFamily(classifyLine(piece))] ?? 0);
 }
 
 /** A hand starts a closed outline at its highest corner, or else at its top. */
