@@ -1,4 +1,4 @@
-import type { Language } from '../../../../common/languages';
+import { capitalise, type Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { parsePartKey } from '../../../../common/parts';
 import type { CuePlan, Label, LineCue } from '../../sketchbook/steps/cuePlan';
@@ -32,7 +32,7 @@ export function findPartText(language: Language, key = ''): PartText | undefined
 export const joinSentences = (language: Language, sentences: (string | undefined)[]) =>
   sentences
     .filter(sentence => sentence !== undefined)
-    .map(sentence => sentence.charAt(0).toLocaleUpperCase(language) + sentence.slice(1))
+    .map(sentence => capitalise(sentence, language))
     .join(' ');
 
 /** What the coach says for a cue: the part and the movement, and for older learners a check. */

@@ -5,7 +5,13 @@ import { isClosed } from '../strokes/lineTraits';
 import { getFigureKey, type Label } from './cuePlan';
 import type { PencilLine } from './planLines';
 
-const PLACES = { quarter: 1 / 4, third: 1 / 3, half: 1 / 2, twoThirds: 2 / 3, threeQuarters: 3 / 4 };
+const PLACES = {
+  quarter: 1 / 4,
+  third: 1 / 3,
+  half: 1 / 2,
+  twoThirds: 2 / 3,
+  threeQuarters: 3 / 4,
+};
 const SIZES = { third: 1 / 3, half: 1 / 2, same: 1, oneAndAHalf: 1.5, twice: 2 };
 const PROPORTIONS = { oneAndAHalf: 1.5, twice: 2, thrice: 3 };
 /** How far a measure may be from the fraction that is said, as a share of that fraction. */
@@ -16,8 +22,13 @@ const PAIR_OFFSET = { level: 8, clear: 20 };
 type Ruler = { name: 'head' | 'body' | 'first'; box: Box };
 
 /** A measured fact that places a cue's lines against what is already drawn, if a simple one is true. */
-export function findCheck(group: PencilLine[], label: Label, lines: PencilLine[]): string | undefined {
-  if (label === 'inside' || label === 'onward' || label === 'more' || label === 'next') return undefined;
+export function findCheck(
+  group: PencilLine[],
+  label: Label,
+  lines: PencilLine[],
+): string | undefined {
+  if (label === 'inside' || label === 'onward' || label === 'more' || label === 'next')
+    return undefined;
   const [first] = group;
   const earlier = lines.slice(0, lines.indexOf(first)).filter(line => !line.isInside);
   const isUnfinished = lines.some(
@@ -25,11 +36,13 @@ export function findCheck(group: PencilLine[], label: Label, lines: PencilLine[]
   );
   if (isUnfinished || earlier.length === 0) {
     const whole = lines.filter(line => line.shape === first.shape);
-    return isClosed(first.shape.points) ? checkProportions(measureLines(whole)) : undefined;
+    const isRing = isClosed(whole.flatMap(line => line.points));
+    return isRing ? checkProportions(measureLines(whole)) : undefined;
   }
 
   const box = measureLines(group);
-  if (label === 'other') return checkPair(box, measureLines(earlier.filter(line => line.part === first.part)));
+  if (label === 'other')
+    return checkPair(box, measureLines(earlier.filter(line => line.part === first.part)));
 
   const rulers = listRulers(first, earlier);
   const around = rulers.find(ruler => contains(ruler.box, box));
@@ -46,10 +59,14 @@ export function checkProportions({ width, height }: Box) {
 
 /** The finished shapes of the same figure that a learner can measure against. */
 function listRulers({ shape }: PencilLine, earlier: PencilLine[]): Ruler[] {
-  const finished = earlier.filter(line => line.shape !== shape && getFigureKey(line.shape) === getFigureKey(shape));
+  const finished = earlier.filter(
+    line => line.shape !== shape && getFigureKey(line.shape) === getFigureKey(shape),
+  );
   const named = (['head', 'body'] as const).flatMap(name => {
     const lines = finished.filter(line => line.part === nameOtherPart(shape, name));
-    return lines.length > 0 && lines[0].part !== shape.part ? [{ name, box: measureLines(lines) }] : [];
+    return lines.length > 0 && lines[0].part !== shape.part
+      ? [{ name, box: measureLines(lines) }]
+      : [];
   });
   const firstShape = finished.filter(line => line.shape === earlier[0].shape);
   if (named.length > 0 || firstShape.length === 0) return named;

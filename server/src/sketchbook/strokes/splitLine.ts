@@ -15,7 +15,7 @@ const POINTS_BETWEEN_STOPS = 60;
 const MOST_STOPS_IN_PIECE = 20;
 
 /** Each piece costs 1, and these are added. The cheapest way to cut a line wins. */
-const STOP_COST = { corner: 0, changeOfBend: 0.45, midBend: 0.6, elsewhere: 1 };
+const STOP_COST = { corner: 0, changeOfBend: 0.45, midBend: 0.6, elsewhere: 0.7 };
 /** A piece of this length costs 1 more, and one twice as long 4 more. */
 const TIRING_LENGTH = 520;
 const SHORT_PIECE_COST = 0.8;
@@ -23,7 +23,7 @@ const FAMILY_COST: Partial<Record<Movement, number>> = {
   follow: 5,
   outline: 5,
   bend: 0.5,
-  loop: 0.4,
+  loop: 0.2,
   hook: 0.6,
   wave: 0.6,
   swerve: 0.3,
