@@ -1,8 +1,15 @@
 import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import type { Figure, Idea, ItemUse, Relation } from '../../sketchbook/scene/idea';
-import { ACTIONS, MOODS, SIZES } from '../../sketchbook/scene/idea';
-import { getId, type IdeaMention } from './mentions';
+import {
+  ACTIONS,
+  MOODS,
+  SIZES,
+  type Figure,
+  type Idea,
+  type ItemUse,
+  type Relation,
+} from '../../sketchbook/scene/idea';
+import { getId, listIds, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 
 /** An idea while it is put together. Whatever an idea has no room for is named in `missing`. */
@@ -43,6 +50,24 @@ export class IdeaDraft {
     if (action) {
       figure.action ??= action;
       if (figure.action !== action) this.missing.push(nameEntry('actions', action, this.language));
+    }
+  }
+
+  /** An item has no mood or action of its own. */
+  leaveOutMoodAndAction(word: IdeaMention) {
+    this.missing.push(
+      ...listIds(word, 'mood').map(mood => nameEntry('moods', mood, this.language)),
+      ...listIds(word, 'action').map(action => nameEntry('actions', action, this.language)),
+    );
+  }
+
+  /** It is the dragon that flies in "a girl flying on a dragon". */
+  passFlyingToHosts() {
+    for (const [guest, host] of this.hosts) {
+      if (guest.action !== 'fly' || guest.relation === 'above' || guest.relation === 'under')
+        continue;
+      delete guest.action;
+      host.action ??= 'fly';
     }
   }
 

@@ -2,9 +2,10 @@ import { partition, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { ME, RELATIONS, type Figure, type Relation } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
+import { getGrammar } from '../words/grammar';
 import { findCountWord, readCount, readExactNumber } from './counts';
 import { IdeaDraft } from './IdeaDraft';
-import { hasPart, isCreature } from './kinds';
+import { findDrawnPart, hasPart, isCreature } from './kinds';
 import {
   getId,
   is,
@@ -43,17 +44,15 @@ export class SceneReader {
   }
 
   read() {
-    const { mentions, groups } = this.sentence;
+    const { mentions, groups, language } = this.sentence;
     for (const group of groups) {
       const { actor } = this;
-      // Figures come first, so that their hosts, items and details have someone to belong to.
-      const [subjects, details] = partition(group.nouns, noun => isSubject(noun));
-      const [objects, others] = partition(subjects, noun => noun === group.object);
-      for (const noun of [...others, ...objects, ...details]) this.readNoun(noun, group);
+      for (const noun of orderForReading(group, language)) this.readNoun(noun, group);
       this.readTwists(group, actor);
       this.readUseWithoutObject(group);
     }
     this.placeCompanions();
+    this.draft.passFlyingToHosts();
     const figures = [this.main.noun, ...mentions].flatMap(noun => this.figures.get(noun) ?? []);
     const impliedSetting = getId(mentions.find(is('action')), 'setting');
     return { idea: this.draft.toIdea(uniq(figures), impliedSetting), missing: this.draft.missing };
@@ -132,21 +131,28 @@ export class SceneReader {
   /** Eyes are drawn as counted. Any other detail comes as its drawing has it. */
   private readDetailCount(noun: IdeaMention, owner: Figure) {
     const { mentions, language } = this.sentence;
-    const count = readExactNumber(findCountWord(noun, mentions, language));
-    if (!count) return;
-    if (listIds(noun, 'part').some(part => EYE_PARTS.includes(part))) owner.eyeCount = count;
-    else if (count > 1) this.draft.missing.push(translate(language, 'guide:askedNumber'));
+    const countWord = findCountWord(noun, mentions, language);
+    if (countWord && listIds(noun, 'part').some(part => EYE_PARTS.includes(part))) {
+      owner.eyeCount = readCount(noun, mentions, language);
+      return;
+    }
+    // "One" is often just the word for "a".
+    const asked = readExactNumber(countWord) ?? 1;
+    if (asked > 1 && asked !== findDrawnPart(owner.subject, noun)?.count)
+      this.draft.missing.push(translate(language, 'guide:askedNumber'));
   }
 
   private readTwists(group: NounGroup, actor: Figure) {
     const { mentions } = this.sentence;
-    const figures = group.nouns.filter(noun => this.figures.has(noun));
     for (const twist of group.mentions.filter(isTwist)) {
-      const noun = findDescribedNoun(twist, { ...group, figures }, mentions);
+      const noun = findDescribedNoun(twist, group, mentions);
       const described = noun && this.figures.get(noun);
       if (described) this.draft.setSize(described, twist);
       if (isNoun(twist)) continue;
-
+      if (noun && !described) {
+        this.draft.leaveOutMoodAndAction(twist);
+        continue;
+      }
       const doer = described ?? actor;
       const companions = isSharedAction(twist, group, mentions) ? this.listCompanions(doer) : [];
       for (const figure of [doer, ...companions]) this.draft.setMoodAndAction(figure, twist);
@@ -180,3 +186,10 @@ export class SceneReader {
 
 /** A link to anything but the setting. */
 const hasBelongings = ({ object }: NounGroup) => object !== undefined && !is('setting')(object);
+
+/** Subjects come before their details, and an actor before what it rides or holds. */
+function orderForReading({ nouns }: NounGroup, language: Language) {
+  const [subjects, details] = partition(nouns, noun => isSubject(noun));
+  const actorComesLast = getGrammar(language).mainSubjectComesLast;
+  return [...(actorComesLast ? subjects.toReversed() : subjects), ...details];
+}

@@ -29,11 +29,16 @@ export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) 
 export const isCreature = (subject: string | undefined) =>
   isInGroup('animals', subject) || isInGroup('people', subject);
 
-/** The subject's drawing already shows the part that this mention names. */
-export function hasPart(subject: string, mention: IdeaMention) {
-  const named = listIds(mention, 'part', 'pattern');
-  return loadSubject(subject).shapes.some(({ part }) => part && named.includes(part));
+/** What the subject's drawing says of the part that a mention names, if it shows that part. */
+export function findDrawnPart(subject: string, mention: IdeaMention) {
+  const named = listIds(mention, 'part', 'pattern', 'unwantedPart');
+  return loadSubject(subject)
+    .shapes.flatMap(({ part, facts, holds = [] }) => [{ name: part, ...facts }, ...holds])
+    .find(({ name }) => name && named.includes(name));
 }
+
+export const hasPart = (subject: string, mention: IdeaMention) =>
+  findDrawnPart(subject, mention) !== undefined;
 
 export const isPartOfAnyCreature = (mention: IdeaMention) =>
   listIds(mention, 'part').some(part => KINDS.partsOfAnyCreature.includes(part));

@@ -7,6 +7,7 @@ export const GRAMMAR_KINDS = [
   'many',
   'and',
   'with',
+  'beside',
   'dressedAs',
   'me',
   'my',
@@ -29,7 +30,7 @@ export type Kind =
   | ('setting' | 'nearSetting' | 'accessory' | 'mood' | 'action' | 'size' | 'style')
   | ('use' | 'relation' | 'hostFirst')
   // The id is a key in parts.json.
-  | ('part' | 'pattern')
+  | ('part' | 'pattern' | 'unwantedPart')
   // The id is the number, the famous character's key, or the listed phrase itself.
   | ('number' | 'famous' | 'undrawable' | 'undrawnDetail');
 export type Meaning = { kind: Kind; id: string };
@@ -71,7 +72,7 @@ export const isDrawable = is('subject', 'near', 'setting', 'accessory');
 /** A listed thing, whether or not the sketchbook has it. */
 export const isThing = is('subject', 'near', 'undrawable', 'famous');
 /** It ties one noun to another: "with", "under", "eating". */
-export const isLink = is('with', 'relation', 'use');
+export const isLink = is('with', 'beside', 'relation', 'use');
 export const isTwist = is('mood', 'action', 'size');
 /** A word such as "tail", which names nothing but a part. */
 export const isOnlyPart = ({ meanings }: IdeaMention) =>

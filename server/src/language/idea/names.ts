@@ -43,7 +43,7 @@ export function nameMention(mention: IdeaMention, language: Language): string {
   if (accessory) return nameEntry('accessories', accessory, language);
   const entry = getId(mention, 'undrawable', 'undrawnDetail');
   if (entry && !entry.includes('*')) return translate(language, 'guide:quoted', { words: entry });
-  const part = getId(mention, 'part', 'pattern');
+  const part = getId(mention, 'part', 'pattern', 'unwantedPart');
   if (part) return lookUp(loadTexts(language, 'parts'), part).name;
   return translate(language, 'guide:unnamed');
 }

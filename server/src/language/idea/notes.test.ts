@@ -49,6 +49,14 @@ test.each([
   expect(getNote(text)).toContain(name);
 });
 
+test('a mood on an item is named, and not given to its holder', () => {
+  expect(getNote('a pig holding a sad pear')).toContain('a sad face');
+});
+
+test('a part that was not wanted is to be skipped', () => {
+  expect(getNote('a fox without ears')).toBe('Just skip this part when we get to it: the ears.');
+});
+
 test('a child is invited to add something harmless', () => {
   expect(getNote('a pig with a stapler')).toContain(INVITATION);
 });

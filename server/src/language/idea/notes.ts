@@ -22,6 +22,8 @@ export function buildNote(reading: SceneReading, picture: Picture, language: Lan
     reading.isPlaceOnly &&
       translate(language, 'guide:placeOnly', { subject: nameFigure(main, language) }),
     buildStyleNote(reading.style, drawnStyle, language),
+    reading.unwanted.length > 0 &&
+      translate(language, 'guide:unwanted', { things: joinNames(reading.unwanted, language) }),
     ...describeMissing(reading, picture.drawn, language),
   ];
   return compact(sentences).join(' ') || undefined;
@@ -32,14 +34,17 @@ function describeMissing(reading: SceneReading, drawn: Idea, language: Language)
   if (names.length === 0)
     return reading.hasUnknownWords ? [translate(language, 'guide:notUnderstood')] : [];
 
-  const spoken = names.slice(0, MOST_NAMES);
-  if (names.length > MOST_NAMES) spoken.push(translate(language, 'guide:unnamed'));
-  const things = new Intl.ListFormat(language).format(uniq(spoken));
   return [
-    translate(language, 'guide:missing', { things }),
+    translate(language, 'guide:missing', { things: joinNames(names, language) }),
     // An unknown word may be a harmful one, so the child is not invited to draw it.
     translate(language, reading.hasUnknownWords ? 'guide:notUnderstood' : 'guide:addYourOwn'),
   ];
+}
+
+function joinNames(names: string[], language: Language) {
+  const spoken = names.slice(0, MOST_NAMES);
+  if (names.length > MOST_NAMES) spoken.push(translate(language, 'guide:unnamed'));
+  return new Intl.ListFormat(language).format(uniq(spoken));
 }
 
 /** A scene keeps its figures in order, and drops them only from the end. */

@@ -3,6 +3,7 @@ import type { Language } from '../../../../common/languages';
 import { getUsualSubject } from '../../sketchbook/library/props';
 import type { Idea } from '../../sketchbook/scene/idea';
 import { isUnknownWord } from '../words/phraseMatcher';
+import { hasPart } from './kinds';
 import { belongsToUnknown, findMainSubject } from './mainSubject';
 import { getId, getSubjectId, is, isUnknown, type IdeaMention } from './mentions';
 import { nameMention } from './names';
@@ -21,6 +22,8 @@ export type SceneReading = {
   isPlaceOnly: boolean;
   /** Our own names for what was understood but is not in the idea. */
   missing: string[];
+  /** Parts that a drawing has although it was asked for without them. */
+  unwanted: string[];
   /** Some words were not understood. They may be anything, so they are never repeated. */
   hasUnknownWords: boolean;
 };
@@ -34,6 +37,7 @@ export const createPlainReading = (subject: string, setting?: string): SceneRead
   hasStandIn: false,
   isPlaceOnly: false,
   missing: [],
+  unwanted: [],
   hasUnknownWords: false,
 });
 
@@ -47,13 +51,18 @@ export function readIdea(text: string, language: Language): Reading {
 
   const reader = new SceneReader({ mentions, groups, language }, { noun, subject });
   const { idea, missing } = reader.read();
+  const unwanted = mentions
+    .filter(is('unwantedPart'))
+    .filter(part => idea.figures.some(figure => hasPart(figure.subject, part)));
   return {
     kind: 'scene',
     idea,
     style: readStyle(mentions),
-    hasStandIn: !is('subject')(noun) || mentions.some(other => other !== noun && isStandIn(other)),
+    hasStandIn:
+      !is('subject', 'size')(noun) || mentions.some(other => other !== noun && isStandIn(other)),
     isPlaceOnly: false,
     missing: uniq([...missing, ...nameEach(mentions.filter(is('undrawnDetail')), language)]),
+    unwanted: nameEach(unwanted, language),
     hasUnknownWords: mentions.some(isUnknownWord),
   };
 }
@@ -77,7 +86,8 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
 
 function isStandIn(mention: IdeaMention) {
   if (is('setting')(mention)) return getId(mention, 'setting') === getId(mention, 'nearSetting');
-  return is('near')(mention) && !is('subject', 'accessory')(mention);
+  // A foal is drawn as what it is: a horse of a baby's size.
+  return is('near')(mention) && !is('subject', 'accessory', 'size')(mention);
 }
 
 const nameEach = (mentions: IdeaMention[], language: Language) =>

@@ -5,6 +5,8 @@ import { getId, getSubjectId, is, type IdeaMention } from './mentions';
 
 /** On the sketchbook's scale of 1 to 5. A child flies a kite by hand, and an aeroplane from inside. */
 const LARGEST_TOY_SIZE = 2;
+/** On the same scale. Apples decorate a tree, and a house stands beside it. */
+const LARGEST_DECORATION_SIZE = 2;
 
 /** What a noun is in the picture. A `host` is the bed of "a cat on a bed". */
 export type Role =
@@ -42,14 +44,22 @@ function chooseSubjectRole(
   if (relation) return { kind: 'host', subject, relation };
   if (use === 'play' && isCreature(subject)) return { kind: 'figure', subject };
   if (use === 'play' || use === 'eat') return { kind: 'item', subject, use };
+  if (links.some(is('beside'))) return { kind: 'figure', subject };
 
   const accessory = getId(noun, 'accessory');
   if (accessory && isCreature(owner)) return { kind: 'accessory', id: accessory };
   if (use) return { kind: 'item', subject, use };
   if (hasPart(owner, noun)) return { kind: 'drawnPart' };
-  const isDecoration = isInGroup('decorated', owner) && subject !== owner && !isCreature(subject);
-  return isDecoration ? { kind: 'missing' } : { kind: 'figure', subject };
+  if (links.length > 0 && canDecorate(subject, owner)) return { kind: 'missing' };
+  return { kind: 'figure', subject };
 }
+
+/** The mushrooms of "a pizza with mushrooms" belong on the pizza, where no scene can put them. */
+const canDecorate = (subject: string, owner: string) =>
+  isInGroup('decorated', owner) &&
+  subject !== owner &&
+  !isCreature(subject) &&
+  loadSubject(subject).size <= LARGEST_DECORATION_SIZE;
 
 function readLink(links: IdeaMention[], object: string): { relation?: Relation; use?: ItemUse } {
   const link = links.find(is('relation', 'use'));

@@ -1,17 +1,13 @@
 import { isCreature } from './kinds';
-import { getSubjectId, is, isLink, type IdeaMention } from './mentions';
+import { getSubjectId, is, isLink, isThing, type IdeaMention } from './mentions';
 import type { NounGroup } from './nounGroups';
 
 // A twist is a word for a mood, an action or a size. `mentions` are in the order in which they were said.
 
-/** The noun that a twist describes, among its group's figures. With none, it is about the actor. */
-export function findDescribedNoun(
-  twist: IdeaMention,
-  group: NounGroup & { figures: IdeaMention[] },
-  mentions: IdeaMention[],
-) {
+/** The thing in its group that a twist describes. With none, it is about the actor. */
+export function findDescribedNoun(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
   const candidates = mentions
-    .filter(mention => group.figures.includes(mention))
+    .filter(mention => group.nouns.includes(mention) && isThing(mention) && !is('setting')(mention))
     .filter(noun => noun !== group.object || !comesBeforeLink(twist, group));
   const next = candidates.find(noun => mentions.indexOf(noun) >= mentions.indexOf(twist));
   if (next) return next;

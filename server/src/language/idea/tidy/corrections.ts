@@ -11,6 +11,8 @@ import {
   isSubject,
   isThing,
   isUnknown,
+  listIds,
+  markAs,
   type IdeaMention,
 } from '../mentions';
 
@@ -63,5 +65,10 @@ export function dropNegated(mentions: IdeaMention[], language: Language): IdeaMe
           other === mention || (isSubject(other) && getSubjectId(other) === getSubjectId(mention)),
       ),
   );
-  return kept.some(isDrawable) || kept.some(is('undrawable', 'surprise')) ? kept : mentions;
+  if (!kept.some(isDrawable) && !kept.some(is('undrawable', 'famous', 'surprise'))) return mentions;
+  return [...kept, ...negated.filter(is('part')).map(markAsUnwanted)];
+}
+
+function markAsUnwanted(part: IdeaMention) {
+  return markAs(part, ...listIds(part, 'part').map(id => ({ kind: 'unwantedPart' as const, id })));
 }

@@ -19,7 +19,9 @@ import { findGroup, splitNounGroups } from '../nounGroups';
 import { KINDS } from '../tables';
 
 const BABY_SIZE: Meaning = { kind: 'size', id: 'baby' };
+const PARENT: Meaning = { kind: 'parent', id: 'parent' };
 
+const hasBabySize = (mention: IdeaMention) => getId(mention, 'size') === BABY_SIZE.id;
 const isAnimal = namesOneOf('animals');
 const isBaby = (mention: IdeaMention) => getSubjectId(mention) === 'baby';
 
@@ -59,32 +61,39 @@ export function fillInSecondSize(mentions: IdeaMention[], language: Language): I
   );
 }
 
-/** A baby animal's mum is that animal, and so is "its baby". */
-export function resolveAnimalFamily(mentions: IdeaMention[]): IdeaMention[] {
-  const resolved = [...mentions];
-  for (const [at, mention] of mentions.entries()) {
-    const earlier = mentions.slice(0, at);
-    const animal = earlier.findLast(isSubject);
-    const subject = getSubjectId(animal);
-    if (!animal || !subject || !isAnimal(animal) || is('my')(earlier.at(-1))) continue;
-
-    const isItsOwn = is('its')(earlier.at(-1)) || is('its')(mention);
-    const otherParent = findEntry(KINDS.parents, animal);
+/** In "a whale and her baby" and "a lion and his cub", the young one is the same animal. */
+export function resolveOffspring(mentions: IdeaMention[]): IdeaMention[] {
+  return mentions.map((mention, at) => {
+    const subject = getSubjectId(findAnimalBefore(at, mentions));
+    if (!subject || !is('its')(mentions[at - 1])) return mention;
     const isYoung =
-      otherParent !== undefined || earlier.some(word => getId(word, 'size') === 'baby');
-    if (isBaby(mention) && isItsOwn) {
-      resolved[at] = markAs(mention, { kind: 'subject', id: subject }, BABY_SIZE);
-    } else if (is('parent')(mention) && (isItsOwn || isYoung)) {
-      resolved[at] = markAs(
-        mention,
-        { kind: 'subject', id: otherParent ?? subject },
-        { kind: 'parent', id: 'parent' },
-      );
-      if (!otherParent)
-        resolved[mentions.indexOf(animal)] = markAs(animal, ...animal.meanings, BABY_SIZE);
-    }
+      isBaby(mention) || (hasBabySize(mention) && !mentions.slice(at).some(isSubject));
+    return isYoung ? markAs(mention, { kind: 'subject', id: subject }, BABY_SIZE) : mention;
+  });
+}
+
+/** A baby animal's mum is that animal. "My mum" is always a person. */
+export function resolveAnimalParents(mentions: IdeaMention[]): IdeaMention[] {
+  const resolved = [...mentions];
+  for (const [at, parent] of mentions.entries()) {
+    const young = findAnimalBefore(at, mentions);
+    const subject = getSubjectId(young);
+    if (!young || !subject || !is('parent')(parent) || is('my')(mentions[at - 1])) continue;
+
+    const grownForm = findEntry(KINDS.parents, young);
+    const isItsOwn = is('its')(mentions[at - 1]) || is('its')(parent);
+    if (!isItsOwn && !grownForm && !mentions.slice(0, at).some(hasBabySize)) continue;
+
+    resolved[at] = markAs(parent, { kind: 'subject', id: grownForm ?? subject }, PARENT);
+    if (!grownForm) resolved[mentions.indexOf(young)] = markAs(young, ...young.meanings, BABY_SIZE);
   }
   return resolved;
+}
+
+/** The last subject before a position, parents aside, if it is an animal. */
+function findAnimalBefore(at: number, mentions: IdeaMention[]) {
+  const last = mentions.slice(0, at).findLast(word => isSubject(word) && !is('parent')(word));
+  return last && isAnimal(last) ? last : undefined;
 }
 
 /** The family drawing stands in for more kinds of people than a scene can hold. */

@@ -43,7 +43,7 @@ export function resolveOwnParts(mentions: IdeaMention[], language: Language): Id
     const subject = getSubjectId(mention);
     if (!subject || !canBePart(mention)) return mention;
     // A leaf that is eaten or sat on is a thing of its own.
-    const link = findGroup(mention, groups)?.links.find(is('relation', 'use'));
+    const link = findGroup(mention, groups)?.links.find(is('relation', 'use', 'beside'));
     const isWearing = isWorn(mention) && getId(link, 'relation') === 'in';
     const isOwn = isWearing || is('its')(mentions[mentions.indexOf(mention) - 1]);
     if (link && isObject(mention, groups) && !isOwn) return mention;

@@ -3,7 +3,13 @@ import { dropMeanings, is, isDrawable, isTwist, type IdeaMention } from '../ment
 import { matchMentions } from '../matchMentions';
 import { dropOwners, resolveCompounds, splitGluedMixes } from './compounds';
 import { applyCorrections, dropNegated, dropRestated } from './corrections';
-import { fillInSecondSize, groupFamily, resolveAnimalFamily, resolveBabies } from './family';
+import {
+  fillInSecondSize,
+  groupFamily,
+  resolveAnimalParents,
+  resolveBabies,
+  resolveOffspring,
+} from './family';
 import { resolveMe } from './me';
 import {
   correctSoundAlikes,
@@ -32,7 +38,8 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   resolveMe,
   dropWhereabouts,
   fillInSecondSize,
-  resolveAnimalFamily,
+  resolveOffspring,
+  resolveAnimalParents,
   groupFamily,
   dropActionProps,
   resolveOwnParts,
