@@ -3,35 +3,48 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Size } from '../common/geometry';
+import type { LensName } from '../common/paper/sheetAspect';
 import { SPACE } from '../constants/theme';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useServices } from '../hooks/useServices';
-import { CAMERA_FRAME, type CameraControls, type LensName } from '../services/camera';
-import { Button } from './Button';
+import { CAMERA_FRAME, type CameraControls, type CameraViewProps } from '../services/camera';
 import { AspectFitBox } from './AspectFitBox';
+import { Button } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
 
 const START_WITHIN_MS = 5000;
-const TRIES = 2;
+const MAX_TRIES = 2;
 
 type Props = {
   lens?: LensName;
   torch?: boolean;
+  wantsFrames?: boolean;
   /** Gets the controls each time that the camera starts, and nothing when it stops. */
   onControls(controls: CameraControls | undefined): void;
+  /** Lets the caller enlarge the camera's picture. */
+  wrapPicture?(picture: ReactNode, frame: Size): ReactNode;
   /** Drawn over the picture, in a box of exactly its size. */
   children(frame: Size): ReactNode;
 };
 
 /** The camera's whole frame. It runs only while its screen is in front, and starts afresh on return. */
-export function LiveCamera({ lens = 'main', torch = false, onControls, children }: Props) {
-  const { t } = useTranslation();
-  const isInFront = useIsScreenVisible();
-  const [failures, setFailures] = useState(0);
-  useEffect(() => setFailures(0), [isInFront, lens]);
+export function LiveCamera(props: Props) {
+  const isVisible = useIsScreenVisible();
+  return (
+    <AspectFitBox shape={CAMERA_FRAME}>
+      {frame => isVisible && <RetryingCamera {...props} frame={frame} />}
+    </AspectFitBox>
+  );
+}
 
-  if (failures >= TRIES) {
+function RetryingCamera(props: Props & { frame: Size }) {
+  const { lens = 'main', torch = false, wantsFrames = false, frame } = props;
+  const { t } = useTranslation();
+  const { logError } = useServices();
+  const [failures, setFailures] = useState(0);
+
+  if (failures >= MAX_TRIES) {
     return (
       <View style={[layout.fill, layout.centred, styles.failed]}>
         <Text centred role="alert">
@@ -46,33 +59,36 @@ export function LiveCamera({ lens = 'main', torch = false, onControls, children 
       </View>
     );
   }
+
+  const picture = (
+    <CameraRun
+      key={`${lens} ${failures}`}
+      lens={lens}
+      torch={torch}
+      // Some cameras cannot give frames and stills together, so a second try goes without frames.
+      hasFrames={wantsFrames && failures === 0}
+      onControls={props.onControls}
+      onError={error => {
+        logError('running the camera', error);
+        setFailures(failures + 1);
+      }}
+    />
+  );
   return (
-    <AspectFitBox shape={CAMERA_FRAME}>
-      {frame => (
-        <>
-          {isInFront && (
-            <CameraRun
-              key={`${lens} ${failures}`}
-              lens={lens}
-              torch={torch}
-              onControls={onControls}
-              onFailure={() => setFailures(failures + 1)}
-            />
-          )}
-          {children(frame)}
-        </>
-      )}
-    </AspectFitBox>
+    <>
+      {props.wrapPicture?.(picture, frame) ?? picture}
+      {props.children(frame)}
+    </>
   );
 }
 
-type RunProps = Required<Omit<Props, 'children'>> & { onFailure(): void };
+type RunProps = Omit<CameraViewProps, 'ref' | 'onReady'> & Pick<Props, 'onControls'>;
 
-function CameraRun({ lens, torch, onControls, onFailure }: RunProps) {
+function CameraRun({ lens, torch, hasFrames, onControls, onError }: RunProps) {
   const { camera } = useServices();
   const controls = useRef<CameraControls>(null);
   const [isReady, setIsReady] = useState(false);
-  const giveUp = useEffectEvent(onFailure);
+  const giveUp = useEffectEvent(() => onError(new Error('It did not start in time')));
 
   useEffect(() => {
     if (isReady) {
@@ -90,8 +106,9 @@ function CameraRun({ lens, torch, onControls, onFailure }: RunProps) {
         lens={lens}
         // A torch that is lit before the camera runs goes out again.
         torch={torch && isReady}
+        hasFrames={hasFrames}
         onReady={() => setIsReady(true)}
-        onError={onFailure}
+        onError={onError}
       />
       {!isReady && <ActivityIndicator />}
     </View>

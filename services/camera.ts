@@ -1,18 +1,21 @@
 import type { ComponentType, Ref } from 'react';
-import type { Pixels } from '../common/paper/pixels';
+import type { Quad } from '../common/paper/quad';
+import type { LensName } from '../common/paper/sheetAspect';
+import type { SheetTracker } from '../common/paper/trackSheet';
 import type { Photo } from './photo';
 
 /** The camera's whole upright frame, in units of its width. */
 export const CAMERA_FRAME = { width: 1, height: 4 / 3 };
 
-export type LensName = 'main' | 'ultraWide';
 export type Lens = { name: LensName; hasTorch: boolean };
 
-/** Usable once the view has called `onReady`. */
+/** Usable once the view has called `onReady`. A stalled camera settles none of these promises. */
 export type CameraControls = {
   takePhoto(): Promise<Photo>;
-  /** A silent still, for finding the sheet of paper. */
-  takePixels(): Promise<Pixels>;
+  /** Shows the tracker the next frame, on the camera's own thread. The view needs `hasFrames`. */
+  trackSheet(tracker: SheetTracker): Promise<SheetTracker>;
+  /** For a phone whose frames fail. It may make the shutter's sound. */
+  findSheetInStill(): Promise<Quad | undefined>;
   /** Focuses on the middle of the frame, then holds focus and exposure. */
   holdFocus(): Promise<void>;
   releaseFocus(): Promise<void>;
@@ -22,8 +25,9 @@ export type CameraViewProps = {
   ref: Ref<CameraControls>;
   lens: LensName;
   torch: boolean;
+  hasFrames: boolean;
   onReady(): void;
-  onError(): void;
+  onError(error: unknown): void;
 };
 
 export type Camera = {

@@ -1,18 +1,20 @@
+'worklet';
+
 import { clamp } from '../geometry';
+import type { SmallImage } from './downscale';
 import type { Line } from './line';
-import type { SmallCopy } from './smallCopy';
 
 /** Sobel's answer to a step of four levels in 255: a sheet on a light desk shows little more. */
-const LEAST_GRADIENT = 16;
+const MIN_GRADIENT = 16;
 /** A steeper step counts no more, or a bold tablecloth would outvote the sheet. */
 const CLEAR_GRADIENT = 80;
 /** The light side is read at three depths, since a patterned cloth is not white at them all. */
-const NEAR = 2;
-const MIDDLE = 5;
-const FAR = 9;
-/** Paper may be a little darker than what it lies on, such as a white desk. */
-const DARKEST_AGAINST_DESK = 0.85;
-const WHITEST_QUANTILE = 0.95;
+const NEAR_PX = 2;
+const MIDDLE_PX = 5;
+const FAR_PX = 9;
+/** Paper may be this much as light as what it lies on, such as a white desk. */
+const MIN_SHARE_OF_DESK_LEVEL = 0.85;
+const LIGHTEST_QUANTILE = 0.95;
 
 /** One pixel of a boundary, heading along it with the lighter side on its right. */
 export type Edge = Line & {
@@ -22,39 +24,11 @@ export type Edge = Line & {
   isReversible: boolean;
 };
 
-/** The boundaries in the small copy, thinned to one pixel. */
-export function edgesOf(small: SmallCopy): Edge[] {
-  const { width, height, whiteness } = small;
-  const { rightward, downward, squared } = gradientsOf(small);
-  const whitest = whiteness.slice().sort()[Math.floor(whiteness.length * WHITEST_QUANTILE)] + 1;
-  const whitenessAt = (x: number, y: number) =>
-    whiteness[clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1)];
-
-  const edges: Edge[] = [];
-  for (let i = width, end = width * (height - 1); i < end; i++) {
-    if (squared[i] < LEAST_GRADIENT * LEAST_GRADIENT) continue;
-    const stride = Math.abs(rightward[i]) > Math.abs(downward[i]) ? 1 : width;
-    if (squared[i] < squared[i - stride] || squared[i] <= squared[i + stride]) continue;
-
-    const x = i % width;
-    const y = (i - x) / width;
-    const gradient = Math.sqrt(squared[i]);
-    const dx = downward[i] / gradient;
-    const dy = -rightward[i] / gradient;
-    const dark = whitenessAt(x + dy * NEAR, y - dx * NEAR);
-    const light = whitenessAt(x - dy * NEAR, y + dx * NEAR);
-    const middle = whitenessAt(x - dy * MIDDLE, y + dx * MIDDLE);
-    const far = whitenessAt(x - dy * FAR, y + dx * FAR);
-    const likeness = Math.min(light, middle, far, whitest) / whitest;
-    const weight = likeness * likeness * Math.sqrt(Math.min(1, gradient / CLEAR_GRADIENT));
-    const isReversible = dark >= light * DARKEST_AGAINST_DESK;
-    edges.push({ x: x + 0.5, y: y + 0.5, dx, dy, weight, isReversible });
-  }
-  return edges;
-}
+/** A `coloured` page is yellow, or has been coloured in up to its edge. */
+export type PageKind = 'white' | 'coloured';
 
 /** Sobel's gradient at each pixel, from whichever plane changes more there. */
-function gradientsOf({ width, height, whiteness, brightness }: SmallCopy) {
+function measureGradients({ width, height, whiteness, brightness }: SmallImage) {
   const rightward = new Int16Array(width * height);
   const downward = new Int16Array(width * height);
   const squared = new Int32Array(width * height);
@@ -74,4 +48,38 @@ function gradientsOf({ width, height, whiteness, brightness }: SmallCopy) {
     }
   }
   return { rightward, downward, squared };
+}
+
+/** The boundaries in the small image, thinned to one pixel. */
+export function detectEdges(small: SmallImage, kind: PageKind): Edge[] {
+  const { width, height } = small;
+  const { rightward, downward, squared } = measureGradients(small);
+  const levels = kind === 'white' ? small.whiteness : small.brightness;
+  const lightest = levels.slice().sort()[Math.floor(levels.length * LIGHTEST_QUANTILE)] + 1;
+  const readLevel = (x: number, y: number) =>
+    levels[clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1)];
+
+  const edges: Edge[] = [];
+  for (let i = width, end = width * (height - 1); i < end; i++) {
+    if (squared[i] < MIN_GRADIENT * MIN_GRADIENT) continue;
+    const stride = Math.abs(rightward[i]) > Math.abs(downward[i]) ? 1 : width;
+    const isLocalMaximum = squared[i] >= squared[i - stride] && squared[i] > squared[i + stride];
+    if (!isLocalMaximum) continue;
+
+    const x = i % width;
+    const y = (i - x) / width;
+    const gradient = Math.sqrt(squared[i]);
+    const dx = downward[i] / gradient;
+    const dy = -rightward[i] / gradient;
+    const dark = readLevel(x + dy * NEAR_PX, y - dx * NEAR_PX);
+    const light = readLevel(x - dy * NEAR_PX, y + dx * NEAR_PX);
+    const middle = readLevel(x - dy * MIDDLE_PX, y + dx * MIDDLE_PX);
+    const far = readLevel(x - dy * FAR_PX, y + dx * FAR_PX);
+    const paperLikeness = Math.min(light, middle, far, lightest) / lightest;
+    const clarity = Math.sqrt(Math.min(1, gradient / CLEAR_GRADIENT));
+    const weight = paperLikeness * paperLikeness * clarity;
+    const isReversible = kind === 'coloured' || dark >= light * MIN_SHARE_OF_DESK_LEVEL;
+    edges.push({ x: x + 0.5, y: y + 0.5, dx, dy, weight, isReversible });
+  }
+  return edges;
 }

@@ -1,19 +1,17 @@
+'worklet';
+
 import type { Point } from '../geometry';
 import type { Quad } from './quad';
-
-// These also run on the phone's UI thread, where a worklet sees only what is defined above it.
 
 /** A perspective map from one plane to another: a 3×3 matrix, row by row. */
 export type Homography = [number, number, number, number, number, number, number, number, number];
 
 export function project(h: Homography, { x, y }: Point): Point {
-  'worklet';
   const depth = h[6] * x + h[7] * y + h[8];
   return { x: (h[0] * x + h[1] * y + h[2]) / depth, y: (h[3] * x + h[4] * y + h[5]) / depth };
 }
 
 export function invert(h: Homography): Homography {
-  'worklet';
   const determinant =
     h[0] * (h[4] * h[8] - h[5] * h[7]) +
     h[1] * (h[5] * h[6] - h[3] * h[8]) +
@@ -32,8 +30,7 @@ export function invert(h: Homography): Homography {
 }
 
 /** The map that applies `b`, then `a`. */
-function multiply(a: Homography, b: Homography): Homography {
-  'worklet';
+export function multiply(a: Homography, b: Homography): Homography {
   return [
     a[0] * b[0] + a[1] * b[3] + a[2] * b[6],
     a[0] * b[1] + a[1] * b[4] + a[2] * b[7],
@@ -47,8 +44,7 @@ function multiply(a: Homography, b: Homography): Homography {
   ];
 }
 
-function fromUnitSquare(quad: Quad): Homography {
-  'worklet';
+function mapFromUnitSquare(quad: Quad): Homography {
   const [a, b, c, d] = quad;
   // How far the quad is from a parallelogram decides how depth grows across and down it.
   const skewX = a.x - b.x + c.x - d.x;
@@ -71,6 +67,5 @@ function fromUnitSquare(quad: Quad): Homography {
 
 /** The map that takes each corner of `from` to the same corner of `to`. Both must be convex. */
 export function homographyBetween(from: Quad, to: Quad): Homography {
-  'worklet';
-  return multiply(fromUnitSquare(to), invert(fromUnitSquare(from)));
+  return multiply(mapFromUnitSquare(to), invert(mapFromUnitSquare(from)));
 }

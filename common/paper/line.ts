@@ -1,5 +1,7 @@
-import { mean } from 'es-toolkit';
+'worklet';
+
 import { distance, type Point } from '../geometry';
+import { mean } from './lists';
 
 /** An endless line through a point, with a heading of length 1. The sheet lies to its right. */
 export type Line = Point & { dx: number; dy: number };
@@ -31,6 +33,8 @@ export const dotProduct = (a: Line, b: Line) => a.dx * b.dx + a.dy * b.dy;
 export const intersectLines = (a: Line, b: Line) =>
   offsetPoint(a, signedDistance(b, a) / crossProduct(a, b));
 
+export const reverseLine = ({ x, y, dx, dy }: Line): Line => ({ x, y, dx: -dx, dy: -dy });
+
 /** The least-squares line through the points, heading the same way as `rough`. */
 export function fitLine(points: readonly Point[], rough: Line): Line {
   const x = mean(points.map(point => point.x));
@@ -47,5 +51,3 @@ export function fitLine(points: readonly Point[], rough: Line): Line {
   const line = { x, y, dx: Math.cos(angle), dy: Math.sin(angle) };
   return dotProduct(line, rough) < 0 ? reverseLine(line) : line;
 }
-
-export const reverseLine = ({ x, y, dx, dy }: Line): Line => ({ x, y, dx: -dx, dy: -dy });

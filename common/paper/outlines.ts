@@ -1,56 +1,75 @@
+'worklet';
+
 import { distance, type Point, type Size } from '../geometry';
-import { distanceAlong, intersectLines, crossProduct } from './line';
+import { crossProduct, distanceAlong, intersectLines } from './line';
 import type { Quad } from './quad';
 import { isInView, isSheetShaped } from './sheetShape';
-import type { Track } from './tracks';
+import type { SideCandidate } from './sideCandidates';
 
-// Lengths are in the small copy's pixels.
-const SHORTEST_SIDE = 22;
-const LEAST_SEEN = 0.4;
-const LEAST_TURN = Math.sin(Math.PI / 4);
-/** What a pixel of outline costs when no edge lies under it. */
+// Pixels are the small image's.
+const MIN_SIDE_PX = 22;
+/** The share of a side that must have an edge under it. */
+const MIN_COVERAGE = 0.4;
+const MIN_CORNER_SINE = Math.sin(Math.PI / 4);
+/** What a pixel of outline costs when no edge lies under it. A clear edge earns 1. */
 const GAP_COST = 0.5;
 /** A sheet's sides end at its corners, so an edge in this stretch beyond one counts against it. */
-const OVERRUN = { from: 3, to: 13 };
-const SAME_CORNER = 4;
-const MOST_OUTLINES = 3;
+const OVERRUN_PX = { from: 3, to: 13 };
+const SAME_CORNER_PX = 4;
+const MAX_OUTLINES = 4;
 
-/** A right turn from one track on to the next, and its place along each. */
+/** A right turn on to the candidate numbered `next`, and its distance along both lines. */
 type Corner = { point: Point; next: number; arrives: number; leaves: number; overrun: number };
 type Side = { end: Corner; score: number };
 type Outline = { quad: Quad; score: number };
 
-/** The few sheet-shaped loops of four tracks that the edges bear out best, best first. */
-export function likelyOutlines(tracks: Track[], frame: Size): Quad[] {
-  const likely: Quad[] = [];
-  for (const { quad } of loopsOf(tracks, frame).sort((a, b) => b.score - a.score)) {
-    if (!likely.some(other => isSame(quad, other)) && isSheetShaped(quad, frame)) likely.push(quad);
-    if (likely.length === MOST_OUTLINES) break;
-  }
-  return likely;
+function findCorners(candidate: SideCandidate, all: SideCandidate[], frame: Size): Corner[] {
+  const corners: Corner[] = [];
+  all.forEach((onward, next) => {
+    if (crossProduct(candidate.line, onward.line) < MIN_CORNER_SINE) return;
+    const point = intersectLines(candidate.line, onward.line);
+    if (!isInView(point, frame)) return;
+    const arrives = distanceAlong(candidate.line, point);
+    const leaves = distanceAlong(onward.line, point);
+    const overrun =
+      candidate.measureWeight(arrives + OVERRUN_PX.from, arrives + OVERRUN_PX.to) +
+      onward.measureWeight(leaves - OVERRUN_PX.to, leaves - OVERRUN_PX.from);
+    corners.push({ point, next, arrives, leaves, overrun });
+  });
+  return corners;
 }
 
-const isSame = (a: Quad, b: Quad) =>
-  a.every(corner => b.some(other => distance(corner, other) < SAME_CORNER));
-
-function loopsOf(tracks: Track[], frame: Size): Outline[] {
-  const corners = tracks.map(track => cornersOn(track, tracks, frame));
-  const known = new Map<Corner, Side[]>();
-  function sidesAfter(corner: Corner) {
-    const sides = known.get(corner) ?? sidesFrom(corner, tracks[corner.next], corners[corner.next]);
-    known.set(corner, sides);
-    return sides;
+function scoreSides(start: Corner, candidate: SideCandidate, ends: Corner[]): Side[] {
+  const sides: Side[] = [];
+  for (const end of ends) {
+    const length = end.arrives - start.leaves;
+    if (length < MIN_SIDE_PX) continue;
+    const covered = candidate.measureCoverage(start.leaves, end.arrives);
+    if (covered < length * MIN_COVERAGE) continue;
+    const weight = candidate.measureWeight(start.leaves, end.arrives);
+    sides.push({ end, score: weight - (length - covered) * GAP_COST - end.overrun });
   }
+  return sides;
+}
 
-  // Each loop is walked once: from the corner that turns on to its lowest-numbered track.
+/** Every way to come back to a corner along four sides. */
+function findLoops(candidates: SideCandidate[], frame: Size): Outline[] {
+  const corners = candidates.map(candidate => findCorners(candidate, candidates, frame));
+  const sidesByStart = new Map<Corner, Side[]>();
+  for (const corner of corners.flat()) {
+    sidesByStart.set(corner, scoreSides(corner, candidates[corner.next], corners[corner.next]));
+  }
+  const getSides = (corner: Corner) => sidesByStart.get(corner) ?? [];
+
+  // Each loop is walked once: from the corner that turns on to its lowest-numbered candidate.
   const loops: Outline[] = [];
   for (const start of corners.flat()) {
-    const onwardFrom = (corner: Corner) =>
-      sidesAfter(corner).filter(side => side.end.next > start.next);
-    for (const first of onwardFrom(start)) {
-      for (const second of onwardFrom(first.end)) {
-        for (const third of onwardFrom(second.end)) {
-          const last = sidesAfter(third.end).find(side => side.end === start);
+    const getOnwardSides = (corner: Corner) =>
+      getSides(corner).filter(side => side.end.next > start.next);
+    for (const first of getOnwardSides(start)) {
+      for (const second of getOnwardSides(first.end)) {
+        for (const third of getOnwardSides(second.end)) {
+          const last = getSides(third.end).find(side => side.end === start);
           if (!last) continue;
           loops.push({
             quad: [start.point, first.end.point, second.end.point, third.end.point],
@@ -63,31 +82,16 @@ function loopsOf(tracks: Track[], frame: Size): Outline[] {
   return loops;
 }
 
-function cornersOn(track: Track, tracks: Track[], frame: Size): Corner[] {
-  const corners: Corner[] = [];
-  tracks.forEach((onward, next) => {
-    if (crossProduct(track.line, onward.line) < LEAST_TURN) return;
-    const point = intersectLines(track.line, onward.line);
-    if (!isInView(point, frame)) return;
-    const arrives = distanceAlong(track.line, point);
-    const leaves = distanceAlong(onward.line, point);
-    const overrun =
-      track.weight(arrives + OVERRUN.from, arrives + OVERRUN.to) +
-      onward.weight(leaves - OVERRUN.to, leaves - OVERRUN.from);
-    corners.push({ point, next, arrives, leaves, overrun });
-  });
-  return corners;
-}
+const isSameOutline = (a: Quad, b: Quad) =>
+  a.every(corner => b.some(other => distance(corner, other) < SAME_CORNER_PX));
 
-function sidesFrom(start: Corner, track: Track, ends: Corner[]): Side[] {
-  const sides: Side[] = [];
-  for (const end of ends) {
-    const length = end.arrives - start.leaves;
-    if (length < SHORTEST_SIDE) continue;
-    const seen = track.seen(start.leaves, end.arrives);
-    if (seen < length * LEAST_SEEN) continue;
-    const weight = track.weight(start.leaves, end.arrives);
-    sides.push({ end, score: weight - (length - seen) * GAP_COST - end.overrun });
+/** The few sheet-shaped outlines that the edges bear out best, best first. */
+export function proposeOutlines(candidates: SideCandidate[], frame: Size): Quad[] {
+  const outlines: Quad[] = [];
+  for (const { quad } of findLoops(candidates, frame).sort((a, b) => b.score - a.score)) {
+    const isNew = !outlines.some(other => isSameOutline(quad, other));
+    if (isNew && isSheetShaped(quad, frame)) outlines.push(quad);
+    if (outlines.length === MAX_OUTLINES) break;
   }
-  return sides;
+  return outlines;
 }

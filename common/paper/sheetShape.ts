@@ -1,25 +1,27 @@
+'worklet';
+
 import type { Point, Size } from '../geometry';
-import { measureQuadArea, isClockwiseConvex, type Quad } from './quad';
-import { measureSheetAspect, measureSheetSkew } from './sheetAspect';
+import { getLongEdge } from './pixels';
+import { isClockwiseConvex, measureQuadArea, type Quad } from './quad';
+import { FOCAL_LENGTHS, unproject } from './sheetAspect';
 
 /** A corner that grazes the frame is still in view. A share of the frame's long edge. */
-const GRAZE = 0.015;
-const LEAST_FILL = 0.08;
-const LONGEST_ASPECT = 1.9;
-/** In radians. Leaves room for other lenses, and for paper that does not lie flat. */
-const MOST_SKEW = 0.2;
+const FRAME_TOLERANCE = 0.015;
+const MIN_SHARE_OF_FRAME = 0.08;
+/** Long side over short side. */
+const MAX_ASPECT = 1.9;
+/** Leaves room for other lenses, and for paper that does not lie flat. */
+const MAX_SKEW_RADIANS = 0.2;
 
-export function isInView({ x, y }: Point, { width, height }: Size) {
-  const graze = GRAZE * Math.max(width, height);
-  return x >= -graze && y >= -graze && x <= width + graze && y <= height + graze;
+export function isInView({ x, y }: Point, frame: Size) {
+  const margin = FRAME_TOLERANCE * getLongEdge(frame);
+  return x >= -margin && y >= -margin && x <= frame.width + margin && y <= frame.height + margin;
 }
 
 /** Whether a camera could see a whole sheet of paper as this quad. */
 export function isSheetShaped(quad: Quad, frame: Size) {
-  if (measureQuadArea(quad) < LEAST_FILL * frame.width * frame.height) return false;
+  if (measureQuadArea(quad) < MIN_SHARE_OF_FRAME * frame.width * frame.height) return false;
   if (!isClockwiseConvex(quad) || !quad.every(corner => isInView(corner, frame))) return false;
-  const aspect = measureSheetAspect(quad, frame);
-  return (
-    Math.max(aspect, 1 / aspect) <= LONGEST_ASPECT && measureSheetSkew(quad, frame) <= MOST_SKEW
-  );
+  const { aspect, skew } = unproject(quad, frame, FOCAL_LENGTHS.main);
+  return Math.max(aspect, 1 / aspect) <= MAX_ASPECT && skew <= MAX_SKEW_RADIANS;
 }

@@ -7,14 +7,16 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { getAllStrokes } from '../../common/guide';
-import { STILL_EDGE } from '../../common/paper/findSheet';
+import { SEARCH_EDGE_PX } from '../../common/paper/findSheet';
+import type { Pixels } from '../../common/paper/pixels';
+import { findSheetInFrame, trackSheet } from '../../common/paper/trackSheet';
 import { useStorage } from '../../hooks/useDbQuery';
 import type { Camera, CameraViewProps } from '../../services/camera';
 import type { Database } from '../../services/storage/Database';
 import { readGuide } from '../../services/storage/guides';
 import { listUnfinishedSessions } from '../../services/storage/sessions';
 import { controls, onControlsChange } from './controls';
-import { drawDesk, type DeskScene } from './desk';
+import { drawDesk, drawHand, drawTeapot, type DeskScene } from './desk';
 import { getContext, encodePhoto, shrink } from './photos';
 
 const FRAME = { width: 768, height: 1024 };
@@ -22,6 +24,14 @@ const SUITED_TO: Partial<Record<string, DeskScene>> = {
   Review: 'pencilled',
   PhotoSource: 'object',
 };
+
+const waitForever = () => new Promise<never>(() => {});
+
+function readPixels(canvas: HTMLCanvasElement): Pixels {
+  const small = shrink(canvas, SEARCH_EDGE_PX);
+  const { width, height } = small.canvas;
+  return { data: small.getImageData(0, 0, width, height).data, width, height, channels: 4 };
+}
 
 function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
   const { db } = useStorage();
@@ -34,22 +44,28 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
 
   const start = useEffectEvent(() => {
     if (scene === 'webcam') return showWebcam(canvas, onReady, onError);
-    drawDesk(getContext(canvas), scene, openPicture(db));
+    const strokes = readOpenGuideStrokes(db);
+    const draw = () => {
+      const context = getContext(canvas);
+      if (scene === 'object') drawTeapot(context);
+      else drawDesk(context, { ...controls(), scene }, strokes);
+      drawHand(context, controls().handPercent / 100);
+    };
+    draw();
     onReady();
+    return onControlsChange(draw);
   });
   useEffect(() => start(), [scene]);
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => encodePhoto(canvas),
-    async takePixels() {
-      const still = shrink(canvas, STILL_EDGE);
-      const { data, width, height } = still.getImageData(
-        0,
-        0,
-        still.canvas.width,
-        still.canvas.height,
-      );
-      return { data, width, height, channels: 4 };
+    async trackSheet(tracker) {
+      if (controls().cameraFault !== 'none') return waitForever();
+      return trackSheet(tracker, readPixels(canvas));
+    },
+    async findSheetInStill() {
+      if (controls().cameraFault === 'noFramesOrStills') return waitForever();
+      return findSheetInFrame(readPixels(canvas));
     },
     holdFocus: async () => {},
     releaseFocus: async () => {},
@@ -63,13 +79,17 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
   );
 }
 
-function openPicture(db: Database) {
+function readOpenGuideStrokes(db: Database) {
   const session = listUnfinishedSessions(db).at(0);
   return session ? getAllStrokes(readGuide(db, session.guideId)) : [];
 }
 
 /** A webcam is wide, so its middle stands in for a phone's upright frame. */
-function showWebcam(canvas: HTMLCanvasElement, onReady: () => void, onError: () => void) {
+function showWebcam(
+  canvas: HTMLCanvasElement,
+  onReady: () => void,
+  onError: (error: unknown) => void,
+) {
   const video = document.createElement('video');
   const opening = navigator.mediaDevices.getUserMedia({ video: true });
   opening

@@ -1,6 +1,6 @@
 import { createEmitter } from '../../services/createEmitter';
 import type { FakeBilling } from '../FakeBilling';
-import type { DeskScene } from './desk';
+import type { DeskScene, PaperKind } from './desk';
 
 // The panel and the app are two pages, which share these through local storage.
 
@@ -12,6 +12,12 @@ export const DEFAULTS = {
   idea: 'a fox in the snow',
   question: 'How big is the tail?',
   scene: 'auto' as DeskScene | 'auto' | 'webcam',
+  paper: 'white' as PaperKind,
+  bumpMm: 0,
+  turnDegrees: 0,
+  /** From 0 to 100. At either end the hand is out of view. */
+  handPercent: 0,
+  cameraFault: 'none' as 'none' | 'noFrames' | 'noFramesOrStills',
   purchase: 'purchased' as FakeBilling['outcome'],
   /** Seconds. The app's next start takes this, and clears it. */
   newBalance: null as number | null,

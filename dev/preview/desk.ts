@@ -4,28 +4,38 @@ import { mapQuad, rectangle } from '../../common/paper/quad';
 import { parsePath, toPath } from '../../common/path';
 import { CAMERA_FRAME } from '../../services/camera';
 
-/** Lengths are in widths of an A4 sheet, and angles in degrees. */
+// Lengths on the desk are in widths of an A4 sheet, and angles in degrees.
+export const SHEET_WIDTH_MM = 210;
 const POSES = {
-  flat: { tilt: 0, turn: -3, away: 1.3, x: 0, y: -0.02 },
-  pencilled: { tilt: 6, turn: 2, away: 1.36, x: 0, y: -0.02 },
-  tilted: { tilt: 20, turn: -10, away: 1.47, x: -0.05, y: -0.1 },
-  bumped: { tilt: 20, turn: 10, away: 1.47, x: 0.06, y: -0.15 },
+  flat: { tilt: 0, turn: -3, away: 1.55, x: 0, y: -0.02 },
+  pencilled: { tilt: 6, turn: 2, away: 1.6, x: 0, y: -0.02 },
+  tilted: { tilt: 20, turn: -10, away: 1.7, x: -0.05, y: -0.1 },
 };
-const SHEET = { width: 1, height: 297 / 210 };
+const PAPERS = {
+  white: { height: 297 / 210, colour: '#efece3' },
+  square: { height: 1, colour: '#efece3' },
+  yellow: { height: 297 / 210, colour: '#f4e266' },
+  halfColoured: { height: 297 / 210, colour: '#efece3' },
+};
+/** In frame widths. */
 const FOCAL_LENGTH = 1.05;
 const DRAWN_WIDTH = 0.9;
 
 type SheetScene = keyof typeof POSES;
 export type DeskScene = SheetScene | 'object';
+export type PaperKind = keyof typeof PAPERS;
+export type Desk = { scene: SheetScene; paper?: PaperKind; bumpMm?: number; turnDegrees?: number };
 
-const radians = (degrees: number) => (degrees * Math.PI) / 180;
+const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** Where a point on the sheet, measured from its centre, shows in the camera frame. */
-function seen(scene: SheetScene, point: Point): Point {
+function projectToFrame({ scene, bumpMm = 0, turnDegrees = 0 }: Desk, point: Point): Point {
   const pose = POSES[scene];
-  const [turn, tilt] = [radians(pose.turn), radians(pose.tilt)];
-  const x = pose.x + point.x * Math.cos(turn) - point.y * Math.sin(turn);
-  const y = pose.y + point.x * Math.sin(turn) + point.y * Math.cos(turn);
+  const turn = toRadians(pose.turn + turnDegrees);
+  const tilt = toRadians(pose.tilt);
+  const bump = bumpMm / SHEET_WIDTH_MM;
+  const x = pose.x + bump + point.x * Math.cos(turn) - point.y * Math.sin(turn);
+  const y = pose.y + bump / 2 + point.x * Math.sin(turn) + point.y * Math.cos(turn);
   const nearness = FOCAL_LENGTH / (pose.away - y * Math.sin(tilt));
   return {
     x: CAMERA_FRAME.width / 2 + x * nearness,
@@ -33,38 +43,58 @@ function seen(scene: SheetScene, point: Point): Point {
   };
 }
 
-export const getSheetCorners = (scene: SheetScene) =>
-  mapQuad(rectangle(SHEET.width, SHEET.height), ({ x, y }) =>
-    seen(scene, { x: x - SHEET.width / 2, y: y - SHEET.height / 2 }),
+/** The corners of the sheet, or of as much of it from the top as `share` says, in frame widths. */
+export function getSheetCorners(desk: Desk, share = 1) {
+  const { height } = PAPERS[desk.paper ?? 'white'];
+  return mapQuad(rectangle(1, height * share), ({ x, y }) =>
+    projectToFrame(desk, { x: x - 1 / 2, y: y - height / 2 }),
   );
+}
 
-export function drawDesk(context: CanvasRenderingContext2D, scene: DeskScene, pencilled: Stroke[]) {
+export function drawDesk(context: CanvasRenderingContext2D, desk: Desk, pencilled: Stroke[]) {
   const { width, height } = context.canvas;
-  context.reset();
   context.fillStyle = '#94693f';
   context.fillRect(0, 0, width, height);
   context.fillStyle = '#865d36';
   for (let x = 40; x < width; x += 150) context.fillRect(x, 0, 6, height);
-  Object.assign(context, { lineCap: 'round', lineJoin: 'round' });
-  if (scene === 'object') return drawTeapot(context);
 
   const toCanvasPath = (points: Point[]) =>
     new Path2D(toPath(points.map(point => scalePoint(point, width))));
-  context.fillStyle = '#efece3';
-  context.fill(toCanvasPath(getSheetCorners(scene)));
-  if (scene !== 'pencilled') return;
+  context.fillStyle = PAPERS[desk.paper ?? 'white'].colour;
+  context.fill(toCanvasPath(getSheetCorners(desk)));
+  if (desk.paper === 'halfColoured') {
+    context.fillStyle = '#3f9be8';
+    context.fill(toCanvasPath(getSheetCorners(desk, 1 / 2)));
+  }
+  if (desk.scene !== 'pencilled') return;
 
-  context.strokeStyle = '#4a4a50';
+  Object.assign(context, { lineCap: 'round', lineJoin: 'round', strokeStyle: '#4a4a50' });
   for (const stroke of pencilled) {
     const onSheet = parsePath(stroke.d).map(({ x, y }) =>
       scalePoint({ x: x - CANVAS / 2, y: y - CANVAS / 2 }, DRAWN_WIDTH / CANVAS),
     );
     context.lineWidth = stroke.width * 0.4;
-    context.stroke(toCanvasPath(onSheet.map(point => seen(scene, point))));
+    context.stroke(toCanvasPath(onSheet.map(point => projectToFrame(desk, point))));
   }
 }
 
-function drawTeapot(context: CanvasRenderingContext2D) {
+/** An arm from the bottom of the picture, which crosses it from the left as `share` goes to 1. */
+export function drawHand(context: CanvasRenderingContext2D, share: number) {
+  const halfWidth = 180;
+  const stroke = (lineWidth: number, path: string) => {
+    Object.assign(context, { lineWidth, lineCap: 'round', strokeStyle: '#dba583' });
+    context.stroke(new Path2D(path));
+  };
+  context.save();
+  context.translate(share * (context.canvas.width + 2 * halfWidth) - halfWidth, 560);
+  stroke(150, 'M0 60 L40 600');
+  stroke(200, 'M0 0 V40');
+  stroke(42, 'M-70 -40 L-95 -190 M-25 -60 L-30 -225 M25 -60 L35 -215 M70 -40 L95 -165');
+  stroke(48, 'M-70 50 L-150 -40');
+  context.restore();
+}
+
+export function drawTeapot(context: CanvasRenderingContext2D) {
   const fill = (colour: string, path: string) => {
     context.fillStyle = colour;
     context.fill(new Path2D(path));

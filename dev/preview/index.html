@@ -28,7 +28,7 @@
       }
       form {
         display: grid;
-        gap: 12px;
+        gap: 8px;
         width: 270px;
       }
       h1 {
@@ -44,6 +44,9 @@
       button {
         padding: 6px;
         font: inherit;
+      }
+      [type='range'] {
+        padding: 0;
       }
     </style>
   </head>
@@ -69,10 +72,29 @@
           <option value="auto">What suits the screen</option>
           <option value="flat">A blank sheet, flat</option>
           <option value="tilted">A blank sheet, tilted</option>
-          <option value="bumped">The tilted sheet, after a bump</option>
           <option value="pencilled">The open guide, pencilled</option>
           <option value="object">An object</option>
           <option value="webcam">My webcam</option>
+        </select>
+      </label>
+      <label
+        >The paper is
+        <select name="paper">
+          <option value="white">White A4</option>
+          <option value="square">A square pad</option>
+          <option value="yellow">Yellow</option>
+          <option value="halfColoured">Half coloured in</option>
+        </select>
+      </label>
+      <label>Bump the paper <input type="range" name="bumpMm" min="-25" max="25" /></label>
+      <label>Turn the paper <input type="range" name="turnDegrees" min="-180" max="180" /></label>
+      <label>Pass a hand over it <input type="range" name="handPercent" /></label>
+      <label
+        >The camera gives
+        <select name="cameraFault">
+          <option value="none">Frames and stills</option>
+          <option value="noFrames">Only stills</option>
+          <option value="noFramesOrStills">Neither</option>
         </select>
       </label>
       <label

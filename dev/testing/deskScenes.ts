@@ -1,5 +1,5 @@
 import { measureBounds, distance, type Size } from '../../common/geometry';
-import { STILL_EDGE } from '../../common/paper/findSheet';
+import { SEARCH_EDGE_PX } from '../../common/paper/findSheet';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
 import { randomView } from './deskScenesCamera';
 import { chanceFrom } from './deskScenesChance';
@@ -9,7 +9,7 @@ import { clutter, hand, lighting, pageContent, paper, pencils } from './deskScen
 
 export const A4 = { width: 210, height: 297 };
 const LETTER = { width: 216, height: 279 };
-export const PORTRAIT = { width: STILL_EDGE * 0.75, height: STILL_EDGE };
+export const PORTRAIT = { width: SEARCH_EDGE_PX * 0.75, height: SEARCH_EDGE_PX };
 const LANDSCAPE = { width: PORTRAIT.height, height: PORTRAIT.width };
 export const PAPER = '#e9e6df';
 const FILL = { least: 0.15, most: 0.9 };

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { Images, type Image, type PixelFormat } from 'react-native-nitro-image';
 import { LIMITS } from '../../common/api';
-import { STILL_EDGE } from '../../common/paper/findSheet';
+import { SEARCH_EDGE_PX } from '../../common/paper/findSheet';
 import type { Pixels } from '../../common/paper/pixels';
 import { shrinkToFit, type Photo } from '../photo';
 
@@ -27,7 +27,7 @@ export async function encodePhoto(image: Image): Promise<Photo> {
 }
 
 export async function readPixels(image: Image): Promise<Pixels> {
-  const small = await shrink(image, STILL_EDGE);
+  const small = await shrink(image, SEARCH_EDGE_PX);
   // Kept off the GPU, the rows have four bytes a pixel and no padding.
   const { buffer, width, height, pixelFormat } = await small.toRawPixelDataAsync(false);
   const data = new Uint8Array(buffer);

@@ -1,34 +1,41 @@
-import { useSyncExternalStore } from 'react';
-import { VisionCamera, type CameraDevice } from 'react-native-vision-camera';
-import type { Lens, LensName } from '../camera';
+import type { CameraDevice } from 'react-native-vision-camera';
+import type { Lens } from '../camera';
 import { createEmitter } from '../createEmitter';
 
-type DeviceLens = Lens & { device: CameraDevice };
+type DeviceFacts = Pick<CameraDevice, 'position' | 'type' | 'hasTorch'>;
+type DeviceFactory<Device> = {
+  cameraDevices: Device[];
+  getDefaultCamera(position: 'back'): Device | undefined;
+};
+type DeviceLens<Device> = Lens & { device: Device };
 
-const lensIfThere = (name: LensName, device?: CameraDevice): DeviceLens[] =>
-  device ? [{ name, device, hasTorch: device.hasTorch }] : [];
-
-async function listLenses() {
-  const factory = await VisionCamera.createDeviceFactory();
-  const ultraWide = factory.cameraDevices.find(
+function chooseLenses<Device extends DeviceFacts>(factory: DeviceFactory<Device>) {
+  // The main lens is not looked up by type: Android also calls some macro lenses wide-angle.
+  const main = factory.getDefaultCamera('back');
+  const wide = factory.cameraDevices.find(
     ({ position, type }) => position === 'back' && type === 'ultra-wide-angle',
   );
-  // The main lens is not looked up by type: Android also calls some macro lenses wide-angle.
-  return [
-    ...lensIfThere('main', factory.getDefaultCamera('back')),
-    ...lensIfThere('ultraWide', ultraWide),
-  ];
+  const lenses: DeviceLens<Device>[] = [];
+  if (main) lenses.push({ name: 'main', device: main, hasTorch: main.hasTorch });
+  if (wide) lenses.push({ name: 'ultraWide', device: wide, hasTorch: wide.hasTorch });
+  return lenses;
 }
 
-const changes = createEmitter();
-let lenses: DeviceLens[] | undefined;
-
-// Listed once: each listing makes new device objects, and a new object restarts a running camera.
-void listLenses()
-  .catch(() => [])
-  .then(listed => {
-    lenses = listed;
-    changes.notify();
-  });
-
-export const useLenses = () => useSyncExternalStore(changes.subscribe, () => lenses);
+/** The phone's back lenses. A listing that fails leaves them unknown, and can be tried again. */
+export function createLensList<Device extends DeviceFacts>(library: {
+  createDeviceFactory(): Promise<DeviceFactory<Device>>;
+}) {
+  const changes = createEmitter();
+  let lenses: DeviceLens<Device>[] | undefined;
+  return {
+    subscribe: changes.subscribe,
+    get: () => lenses,
+    async load() {
+      // Each listing makes new device objects, and a new object restarts a running camera.
+      if (lenses) return;
+      const factory = await library.createDeviceFactory();
+      lenses ??= chooseLenses(factory);
+      changes.notify();
+    },
+  };
+}

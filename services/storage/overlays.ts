@@ -1,6 +1,6 @@
 import type { Size } from '../../common/geometry';
 import type { Quad } from '../../common/paper/quad';
-import type { LensName } from '../camera';
+import type { LensName } from '../../common/paper/sheetAspect';
 import type { Database } from './Database';
 
 /** A sheet of paper: its size with the short side as 1, and its corners in the camera frame. */

@@ -25,7 +25,7 @@ const grip = fc.array(fc.tuple(finger, finger), { minLength: 1, maxLength: 4 }).
 }));
 const anySurface = fc.constantFrom(
   PLAIN,
-  createSurface(createSheet(getSheetCorners('tilted'), 'GB')),
+  createSurface(createSheet(getSheetCorners({ scene: 'tilted' }), 'GB')),
 );
 
 type Move = { before: Placement; after: Placement; from: Point[]; to: Point[]; surface: Surface };

@@ -5,7 +5,7 @@ import { getSheetCorners } from '../../dev/preview/desk';
 import { createSurface, createViewTransform } from './placement';
 import { canBeSheet, fitToSheet, createSheet, sheetMovedTo } from './sheet';
 
-const TILTED = getSheetCorners('tilted');
+const TILTED = getSheetCorners({ scene: 'tilted' });
 
 test('a fitted circle is round and centred on a tilted sheet, inside its margin', () => {
   const sheet = createSheet(TILTED, 'GB');
@@ -36,7 +36,7 @@ test('a sheet that lies sideways is wider than tall', () => {
 });
 
 test('a moved sheet keeps its top, whichever corner is found first', () => {
-  const [a, b, c, d] = getSheetCorners('bumped');
+  const [a, b, c, d] = getSheetCorners({ scene: 'tilted', turnDegrees: 20 });
   expect(sheetMovedTo([c, d, a, b], createSheet(TILTED, 'GB')).corners).toEqual([a, b, c, d]);
 });
 

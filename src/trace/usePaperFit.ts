@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { measureBounds, scalePoint } from '../../common/geometry';
+import { measureBounds } from '../../common/geometry';
 import { getAllStrokes, type Guide } from '../../common/guide';
-import { findSheet } from '../../common/paper/findSheet';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
 import { parsePath } from '../../common/path';
 import { useTimedValue } from '../../hooks/useTimedValue';
@@ -42,10 +41,7 @@ export function usePaperFit(
 
   const [find, isFinding] = useAsyncAction(async () => {
     showHint(undefined);
-    const still = await controls?.takePixels().catch(() => undefined);
-    if (!still) return showHint('stillFailed');
-    const found = findSheet(still);
-    const outline = found && mapQuad(found, corner => scalePoint(corner, 1 / still.width));
+    const outline = await controls?.findSheetInStill();
     const isFound = outline !== undefined && canBeSheet(outline);
     setHasMissed(!isFound);
     if (isFound) layOn(outline);
