@@ -4,12 +4,13 @@ import {
   GestureDetector,
   GestureStateManager,
   useManualGesture,
-  type GestureTouchEvent,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scalePoint, type Point } from '../common/geometry';
+import type { Point } from '../common/geometry';
+import { landContacts, liftContacts, moveContacts, type Contact } from './restingTouches';
 
-type Finger = Point & { id: number };
+/** `id` stays the same from landing to lifting. `hasMoved` is false while it only wobbles. */
+export type Touch = Point & { id: number; hasMoved: boolean };
 
 type Props = {
   testID: string;
@@ -17,16 +18,29 @@ type Props = {
   enabled?: boolean;
   /** Positions are given in units of this many points. */
   unit?: number;
-  /** A worklet, called when a finger lands or lifts, with those now down. */
-  onTouchesChange(fingers: Point[]): void;
-  /** A worklet, called when the same fingers move. */
-  onMove(fingers: Point[]): void;
+  /** A worklet, called when a touch joins or leaves, with those that now count. */
+  onTouchesChange(touches: Touch[]): void;
+  /** A worklet, called when the same touches move. */
+  onMove(touches: Touch[]): void;
 };
 
+function listActiveTouches(contacts: Contact[], unit: number): Touch[] {
+  'worklet';
+  return contacts
+    .filter(contact => !contact.isResting)
+    .map(({ id, x, y, hasMoved }) => ({ id, x: x / unit, y: y / unit, hasMoved }));
+}
+
+function readClockMs() {
+  'worklet';
+  return performance.now();
+}
+
 /**
- * A clear pane that follows raw touches on the UI thread, in the order that they landed. The
- * library's pan and pinch ignore the first pixels of a movement, and jump when a finger lifts.
- * Keep the props stable: a render hooks the gesture up afresh, and can miss a touch meanwhile.
+ * A clear pane that follows raw touches on the UI thread, in the order that they landed, and leaves
+ * out a resting thumb or palm. The library's pan and pinch ignore the first pixels of a movement,
+ * and jump when a finger lifts. Keep the props stable: a render hooks the gesture up afresh, and can
+ * miss a touch meanwhile.
  */
 export const MultiTouchArea = memo(function MultiTouchArea({
   testID,
@@ -36,20 +50,19 @@ export const MultiTouchArea = memo(function MultiTouchArea({
   onTouchesChange,
   onMove,
 }: Props) {
-  const down = useSharedValue<Finger[]>([]);
+  const down = useSharedValue<Contact[]>([]);
 
   // A finger that is down when the gesture is turned off never reports its lift.
   useEffect(() => down.set([]), [down, enabled]);
 
-  const updateTouches = (event: GestureTouchEvent, landed: Finger[]) => {
+  const update = (contacts: Contact[]) => {
     'worklet';
-    const others = down
-      .get()
-      .filter(finger => !event.changedTouches.some(touch => touch.id === finger.id));
-    const fingers = [...others, ...landed];
-    down.set(fingers);
-    onTouchesChange(fingers.map(finger => scalePoint(finger, 1 / unit)));
-    return fingers.length;
+    const before = listActiveTouches(down.get(), unit);
+    const now = listActiveTouches(contacts, unit);
+    down.set(contacts);
+    const areSame = now.length === before.length && now.every(({ id }, i) => id === before[i].id);
+    if (!areSame) onTouchesChange(now);
+    else if (now.length > 0) onMove(now);
   };
 
   const gesture = useManualGesture({
@@ -57,26 +70,22 @@ export const MultiTouchArea = memo(function MultiTouchArea({
     enabled,
     onTouchesDown: event => {
       'worklet';
-      updateTouches(event, event.changedTouches);
+      update(landContacts(down.get(), event.changedTouches, readClockMs()));
       GestureStateManager.activate(event.handlerTag);
     },
     onTouchesMove: event => {
       'worklet';
-      const fingers = down
-        .get()
-        .map(finger => event.allTouches.find(touch => touch.id === finger.id) ?? finger);
-      down.set(fingers);
-      if (fingers.length > 0) onMove(fingers.map(finger => scalePoint(finger, 1 / unit)));
+      update(moveContacts(down.get(), event.allTouches));
     },
     onTouchesUp: event => {
       'worklet';
-      if (updateTouches(event, []) === 0) GestureStateManager.deactivate(event.handlerTag);
+      const contacts = liftContacts(down.get(), event.changedTouches);
+      update(contacts);
+      if (contacts.length === 0) GestureStateManager.deactivate(event.handlerTag);
     },
     onTouchesCancel: () => {
       'worklet';
-      if (down.get().length === 0) return;
-      down.set([]);
-      onTouchesChange([]);
+      update([]);
     },
   });
 

@@ -5,14 +5,12 @@ import { findSheet } from './findSheet';
 import { correlateInk, INK_ROWS, readInkMap, readInkRow, type InkMap } from './inkMap';
 import { isSceneStill, takeThumbnail } from './motion';
 import type { Pixels } from './pixels';
-import { measureCornerShift, scaleQuad, type Quad } from './quad';
+import { scaleQuad, type Quad } from './quad';
 import { matchSheet } from './sameSheet';
 import type { LensName } from './sheetAspect';
 
 /** A still scene that shows no sheet is searched again only after this many looks. */
 const LOOKS_BETWEEN_SEARCHES = 10;
-/** In frame widths. Two searches of a sheet that has not moved differ by less. */
-const MIN_MOVE = 0.0015;
 
 /** Where the sheet lay in one frame, and just where its edge showed. */
 type Sighting = { corners: Quad; edges: EdgeOffsets };
@@ -53,8 +51,13 @@ export function findSheetInFrame(pixels: Pixels) {
 
 const toPixels = (corners: Quad, pixels: Pixels) => scaleQuad(corners, pixels.width);
 
+const recordSighting = (corners: Quad, pixels: Pixels): Sighting => ({
+  corners,
+  edges: measureEdgeOffsets(toPixels(corners, pixels), pixels),
+});
+
 const isStillThere = ({ corners, edges }: Sighting, pixels: Pixels) =>
-  areEdgesInPlace(edges, measureEdgeOffsets(toPixels(corners, pixels), pixels));
+  areEdgesInPlace(edges, recordSighting(corners, pixels).edges);
 
 /** The drawing grows, so each look reads one row of it again. */
 function refreshInk({ ink, looks }: SheetTracker, corners: Quad, pixels: Pixels) {
@@ -76,15 +79,7 @@ function orderCorners({ corners: last, ink, lens }: SheetTracker, found: Quad, p
 function search(tracker: SheetTracker, pixels: Pixels): Sighting | null {
   const found = findSheetInFrame(pixels);
   const corners = found && orderCorners(tracker, found, pixels);
-  if (!corners) return null;
-  return { corners, edges: measureEdgeOffsets(toPixels(corners, pixels), pixels) };
-}
-
-function moveTo(tracker: SheetTracker, found: Quad, pixels: Pixels): SheetTracker {
-  const last = tracker.corners;
-  const corners = last && measureCornerShift(last, found) < MIN_MOVE ? last : found;
-  const edges = measureEdgeOffsets(toPixels(corners, pixels), pixels);
-  return { ...tracker, corners, edges };
+  return corners ? recordSighting(corners, pixels) : null;
 }
 
 /**
@@ -101,11 +96,9 @@ export function trackSheet(before: SheetTracker, pixels: Pixels): SheetTracker {
   if (corners && edges && isStillThere({ corners, edges }, pixels)) {
     if (before.unsureLooks === 0) return { ...sure, ink: refreshInk(before, corners, pixels) };
     // It may have come back to the same place the other way up.
-    return moveTo(sure, orderCorners(before, corners, pixels) ?? corners, pixels);
+    return { ...sure, ...recordSighting(orderCorners(before, corners, pixels) ?? corners, pixels) };
   }
-  if (candidate && isStillThere(candidate, pixels)) {
-    return moveTo(sure, candidate.corners, pixels);
-  }
+  if (candidate && isStillThere(candidate, pixels)) return { ...sure, ...candidate };
   if (before.thumbnail && !isSceneStill(before.thumbnail, thumbnail)) return unsure;
   if (before.looksUntilSearch > 0) {
     return { ...unsure, looksUntilSearch: before.looksUntilSearch - 1 };

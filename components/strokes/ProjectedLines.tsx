@@ -8,7 +8,10 @@ import { getStrokeStyle } from './strokeStyle';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-export type LineStyle = { colour: string; opacity?: number; getWidth(line: GuideLine): number };
+export type LineStyle = {
+ colour: string; opacity?: number; getWidth(line: GuideLine): number;
+/** Chooses which of the lines are drawn at all. */
+ pickLines?(lines: GuideLine[]): GuideLine[] };
 
 type Props = LineStyle & {
   testID?: string;
@@ -20,10 +23,10 @@ type Props = LineStyle & {
 };
 
 /** Lines that follow a view. Those that look alike share one native path. */
-export function ProjectedLines({ lines, ...props }: Props) {
+export function ProjectedLines({ lines, pickLines, ...props }: Props) {
   const groups = useMemo(
-    () => Object.entries(groupBy(lines, ({ role, width }) => `${role} ${width}`)),
-    [lines],
+    () => Object.entries(groupBy(pickLines?.(lines) ?? lines, ({ role, width }) => `${role} ${width}`)),
+    [lines, pickLines],
   );
   return groups.map(([key, group]) => <LineGroup key={key} lines={group} {...props} />);
 }

@@ -7,13 +7,29 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { interpolatePoint, type Point } from '../../common/geometry';
 import { layout } from '../../components/layout';
 import { getStrokeStyle } from '../../components/strokes/strokeStyle';
-import { MultiTouchArea } from '../../components/MultiTouchArea';
+import { MultiTouchArea, type Touch } from '../../components/MultiTouchArea';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const WAX_WIDTH = 9;
 const NO_LINE = 'M0 0';
 
 type Mark = { d: string; colour: string };
+/** `tip` is the touch that is drawing it, until that lifts. */
+type GrowingLine = { d: string; tip?: Touch };
+
+function startLine(tip: Touch): GrowingLine {
+  'worklet';
+  // The tiny first step is what makes a tap leave a dot.
+  return { d: `M${tip.x} ${tip.y}l0.1 0`, tip };
+}
+
+function extendLine(d: string, from: Point, tip: Touch): GrowingLine {
+  'worklet';
+  // Curving through the midpoints smooths the corners between touch samples.
+  const middle = interpolatePoint(from, tip, 0.5);
+  const curve = [from.x, from.y, middle.x, middle.y].map(number => number.toFixed(1)).join(' ');
+  return { d: `${d}Q${curve}`, tip };
+}
 
 /** The line under the finger grows on the UI thread. React hears of it only when the finger lifts. */
 export function Doodle({ colour }: { colour: string }) {
@@ -39,25 +55,26 @@ const KeptMark = memo(function KeptMark({ d, colour }: Mark) {
 
 function GrowingMark({ colour, onLift }: { colour: string; onLift(d: string): void }) {
   const { t } = useTranslation();
-  const line = useSharedValue({ d: NO_LINE, tip: { x: 0, y: 0 }, isDown: false });
+  const line = useSharedValue<GrowingLine>({ d: NO_LINE });
 
   const gesture = useMemo(
     () => ({
-      onTouchesChange: ([finger]: Point[]) => {
+      onTouchesChange: (touches: Touch[]) => {
         'worklet';
-        if (line.get().isDown) scheduleOnRN(onLift, line.get().d);
-        // The lifted line stays until the next begins, so that it cannot blink before React has it.
-        if (!finger) line.set({ ...line.get(), isDown: false });
-        // The tiny first step is what makes a tap leave a dot.
-        else line.set({ d: `M${finger.x} ${finger.y}l0.1 0`, tip: finger, isDown: true });
-      },
-      onMove: ([finger]: Point[]) => {
-        'worklet';
-        // Curving through the midpoints smooths the corners between touch samples.
         const { d, tip } = line.get();
-        const middle = interpolatePoint(tip, finger, 0.5);
-        const curve = [tip.x, tip.y, middle.x, middle.y].map(number => number.toFixed(1)).join(' ');
-        line.set({ d: `${d}Q${curve}`, tip: finger, isDown: true });
+        if (touches.some(touch => touch.id === tip?.id)) return;
+        // A still touch that gives way to another is a resting palm, and leaves no dot.
+        if (tip && (tip.hasMoved || touches.length === 0)) scheduleOnRN(onLift, d);
+        // The lifted line stays until the next begins, so that it cannot blink before React has it.
+        line.set(touches.length === 0 ? { d } : startLine(touches[0]));
+      },
+      onMove: (touches: Touch[]) => {
+        'worklet';
+        const { d, tip } = line.get();
+        const own = touches.find(touch => touch.id === tip?.id);
+        const moving = touches.find(touch => touch.hasMoved);
+        if (!tip || !own) return;
+        line.set(moving && !own.hasMoved ? startLine(moving) : extendLine(d, tip, own));
       },
     }),
     [line, onLift],

@@ -2,24 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp, distance, type Point, type Size } from '../../common/geometry';
+import useLatestCallback from 'use-latest-callback';
+import type { Point, Size } from '../../common/geometry';
 import type { Quad } from '../../common/paper/quad';
 import { MultiTouchArea } from '../../components/MultiTouchArea';
-import { CAMERA_FRAME } from '../../services/camera';
+import { dragNearestCorner } from './handles';
 import { SheetOutline } from './SheetOutline';
-
-/** Moves the corner nearest to where the finger landed, so that the finger need not cover it. */
-function withCornerDragged(corners: Quad, from: Point, to: Point): Quad {
-  'worklet';
-  const distances = corners.map(corner => distance(corner, from));
-  const nearest = distances.indexOf(Math.min(...distances));
-  const dragged: Quad = [...corners];
-  dragged[nearest] = {
-    x: clamp(corners[nearest].x + to.x - from.x, 0, CAMERA_FRAME.width),
-    y: clamp(corners[nearest].y + to.y - from.y, 0, CAMERA_FRAME.height),
-  };
-  return dragged;
-}
 
 export function CornerHandles({
   corners,
@@ -33,6 +21,7 @@ export function CornerHandles({
   const { t } = useTranslation();
   const current = useSharedValue(corners);
   const start = useSharedValue({ corners, finger: corners[0] });
+  const reportChange = useLatestCallback(onChange);
 
   const gesture = useMemo(
     () => ({
@@ -42,11 +31,11 @@ export function CornerHandles({
       },
       onMove: (fingers: Point[]) => {
         'worklet';
-        current.set(withCornerDragged(start.get().corners, start.get().finger, fingers[0]));
-        scheduleOnRN(onChange, current.get());
+        current.set(dragNearestCorner(start.get().corners, start.get().finger, fingers[0]));
+        scheduleOnRN(reportChange, current.get());
       },
     }),
-    [current, onChange, start],
+    [current, reportChange, start],
   );
 
   return (

@@ -6,13 +6,13 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
-import { canBeSheet } from './sheet';
-import type { PaperFit } from './usePaperFit';
+import { canBeSheet } from './pose';
+import type { Trace } from './useTrace';
 
-export function CornerPanel({ corners, paper }: { corners: Quad; paper: PaperFit }) {
+export function CornerPanel({ trace: { corners }, handles }: { trace: Trace; handles: Quad }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const isSheet = canBeSheet(corners);
+  const isSheet = canBeSheet(handles);
   return (
     <>
       <View style={[layout.fill, layout.centred]}>
@@ -24,14 +24,14 @@ export function CornerPanel({ corners, paper }: { corners: Quad; paper: PaperFit
         <Button
           kind="neutral"
           label={t('common.cancel')}
-          onPress={() => paper.setHandles(undefined)}
+          onPress={corners.cancel}
           style={layout.share}
         />
         <Button
           icon={Check}
           label={t('common.done')}
           disabled={!isSheet}
-          onPress={paper.acceptHandles}
+          onPress={corners.accept}
           style={layout.share}
         />
       </View>

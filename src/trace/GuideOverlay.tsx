@@ -1,60 +1,43 @@
-import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import Svg, { G } from 'react-native-svg';
+import type { SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../common/geometry';
-import { MultiTouchArea } from '../../components/MultiTouchArea';
+import { multiply } from '../../common/paper/homography';
 import { layout } from '../../components/layout';
-import type { GuideLine } from '../../components/strokes/lines';
-import { TRACE_LINES } from '../../constants/theme';
-import { StepLines } from '../session/StepLines';
-import { createViewTransform } from './placement';
-import { usePlacingGesture } from './usePlacingGesture';
+import { useServices } from '../../hooks/useServices';
+import { mapFrameToView } from './magnifier';
+import { resolveLayers } from './photoLayers';
+import { PhotoOverlay } from './PhotoOverlay';
+import { mapCanvasToFrame } from './placement';
+import { TraceLines } from './TraceLines';
 import type { Trace } from './useTrace';
 
-/** In points, at every scale: a line must stay thin enough to see the pencil under it. */
-const LINE_WIDTHS = { construction: 1.25, line: 2.25, shade: 1 };
-const FAINT = { earlier: 0.45, later: 0.3 };
+type Props = { trace: Trace; frame: Size; opacity: SharedValue<number> };
 
-const getWidth = (line: GuideLine) => LINE_WIDTHS[line.role];
-
-/** The guide over the camera. The `Svg` stays still and its points move, which keeps lines sharp. */
-export function GuideOverlay({ trace, frame }: { trace: Trace; frame: Size }) {
-  const { overlay, isHidden, openSheet } = trace;
-
-  const { t } = useTranslation();
-  const { pose, liveOpacity } = overlay;
+/** The guide over the camera: its lines, its photo or both. */
+export function GuideOverlay({ trace, frame, opacity }: Props) {
+  const { files } = useServices();
+  const { guide } = trace.drawing;
+  const { placement, plane } = trace.live;
+  const { zoom } = trace.magnifier;
   const { width } = frame;
-  // A guide that is hidden, or under a sheet, must not be moved by mistake.
-  const canMove = !overlay.locked && !isHidden && !openSheet;
-  const gesture = usePlacingGesture(overlay);
-  const view = useDerivedValue(() =>
-    createViewTransform(pose.get().placement, pose.get().surface, width),
-  );
-  const seeThrough = useAnimatedStyle(() => ({ opacity: isHidden ? 0 : liveOpacity.get() }));
+  const isHidden = trace.isHidden && !trace.corners.handles && !trace.isAdjusting;
+  const layers = resolveLayers(guide, trace.overlay.layers);
 
-  const look = { getWidth, colour: TRACE_LINES[overlay.lineColour] };
+  const view = useDerivedValue(() =>
+    multiply(mapFrameToView(zoom.get(), width), mapCanvasToFrame(placement.get(), plane.get())),
+  );
+  const seeThrough = useAnimatedStyle(() => ({ opacity: isHidden ? 0 : opacity.get() }));
 
   return (
-    <>
-      <Animated.View testID="guide" style={[layout.overlay, seeThrough]}>
-        <Svg {...frame}>
-          <StepLines
-            drawing={trace.drawing}
-            view={view}
-            earlier={{ ...look, opacity: FAINT.earlier }}
-            drawn={look}
-            current={look}
-            upcoming={{ ...look, opacity: FAINT.later }}
-          />
-        </Svg>
-      </Animated.View>
-      <MultiTouchArea
-        testID="overlay"
-        label={t('trace.overlay')}
-        enabled={canMove}
-        unit={width}
-        {...gesture}
-      />
-    </>
+    <Animated.View testID="guide" style={[layout.overlay, { overflow: 'hidden' }, seeThrough]}>
+      {layers !== 'lines' && guide.sourcePhotoPath && (
+        <PhotoOverlay
+          uri={files.getUri(guide.sourcePhotoPath)}
+          corners={guide.photoCorners}
+          view={view}
+        />
+      )}
+      {layers !== 'photo' && <TraceLines trace={trace} frame={frame} view={view} />}
+    </Animated.View>
   );
 }

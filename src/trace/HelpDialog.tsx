@@ -19,8 +19,8 @@ export function HelpDialog({ trace }: { trace: Trace }) {
 
   function close() {
     void updateProfile({ hasSeenTraceHelp: true });
-    trace.setOpenSheet(undefined);
-    // This sheet covered it.
+    trace.setDialog(undefined);
+    // This dialog covered the safety hint when the screen opened.
     trace.showHint('safety');
   }
 

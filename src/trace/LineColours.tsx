@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { PAPER, RADIUS, TOUCH, TRACE_LINES } from '../../constants/theme';
 
-type LineColour = keyof typeof TRACE_LINES;
+const COLOURS = ['blue', 'pink', 'green'] as const;
+type LineColour = (typeof COLOURS)[number];
 
 export function LineColours({
   chosen,
@@ -17,17 +19,18 @@ export function LineColours({
 }) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" style={layout.wrap}>
-      {(Object.keys(TRACE_LINES) as LineColour[]).map(colour => (
+    <View role="radiogroup" style={[layout.row, styles.row]}>
+<Text variant="label" style={layout.fill}>{t('trace.lineColour')}</Text>
+      {COLOURS.map(colour => (
         <Touchable
           key={colour}
           role="radio"
           aria-checked={colour === chosen}
           label={`${t('trace.lineColour')}: ${t(`crayons.${colour}`)}`}
           onPress={() => onChoose(colour)}
-          style={[layout.centred, styles.swatch, { backgroundColor: TRACE_LINES[colour] }]}
-        >
-          {colour === chosen && <Icon icon={Check} colour={PAPER.white} />}
+          style={[layout.centred, styles.target]}
+>
+<View style={[layout.centred, styles.swatch, { backgroundColor: TRACE_LINES[colour] }]}>{colour === chosen && <Icon icon={Check} colour={PAPER.white} />}</View>
         </Touchable>
       ))}
     </View>
@@ -35,5 +38,7 @@ export function LineColours({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: TOUCH.least, height: TOUCH.least, borderRadius: RADIUS.pill },
+  row: { gap: 0 },
+  target: { width: TOUCH.least, height: TOUCH.least },
+  swatch: { width: 38, height: 38, borderRadius: RADIUS.pill },
 });

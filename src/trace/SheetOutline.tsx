@@ -6,7 +6,8 @@ import { toPath } from '../../common/path';
 import { layout } from '../../components/layout';
 import { CRAYONS, PAPER } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { canBeSheet } from './sheet';
+import { locateHandle } from './handles';
+import { canBeSheet } from './pose';
 
 const HANDLE_RADIUS = 20;
 
@@ -22,6 +23,7 @@ export function SheetOutline({
   const theme = useTheme();
   const colour = canBeSheet(corners) ? CRAYONS.green : theme.danger;
   const points = corners.map(corner => scalePoint(corner, frame.width));
+  const handles = corners.map(corner => scalePoint(locateHandle(corner), frame.width));
   return (
     <View style={layout.overlay}>
       <Svg {...frame}>
@@ -34,7 +36,7 @@ export function SheetOutline({
           strokeLinejoin="round"
         />
         {hasHandles &&
-          points.map(({ x, y }, corner) => (
+          handles.map(({ x, y }, corner) => (
             <Circle
               key={corner}
               cx={x}

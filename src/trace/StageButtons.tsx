@@ -1,43 +1,43 @@
+import Expand from 'lucide-react-native/icons/expand';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Scan from 'lucide-react-native/icons/scan';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { SPACE } from '../../constants/theme';
+import { layout } from '../../components/layout';
+import { SPACE, TOUCH } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
-import { SourcePhoto } from '../session/SourcePhoto';
+import { MAX_MAGNIFICATION } from './magnifier';
 import type { Trace } from './useTrace';
 
 /** On a short screen the camera leaves room at its side, so there the buttons keep off the paper. */
-export function StageButtons({ trace: { drawing, overlay, camera, paper } }: { trace: Trace }) {
+export function StageButtons({ trace }: { trace: Trace }) {
   const { t } = useTranslation();
   const { isShort } = useContentSize();
-  const shape = isShort ? 'round' : 'pill';
-  // A first fit would move a locked guide. Lining up again only puts it back.
-  const canFind = overlay.sheet !== null || !overlay.locked;
-
+  const { overlay, store, camera, canUndo } = trace;
   return (
-    <View
-      style={[StyleSheet.absoluteFill, styles.buttons, isShort ? styles.atSide : styles.atFoot]}
-    >
-      <SourcePhoto guide={drawing.guide} />
-      {canFind && (
+    <View style={[StyleSheet.absoluteFill, styles.buttons, isShort ? styles.atSide : styles.atFoot]}>
+      {canUndo && (
         <Button
-          shape={shape}
+          isRepeatable
+          shape="round"
           kind="neutral"
-          icon={Scan}
-          label={t(overlay.sheet ? 'trace.lineUp' : 'trace.fit')}
-          disabled={!camera.controls}
-          isBusy={paper.isFinding}
-          onPress={paper.find}
-          style={styles.fit}
+          icon={Undo2}
+          label={t('common.undo')}
+          onPress={store.undo}
+          style={!isShort && styles.apart}
         />
       )}
+      <PaperButton trace={trace} />
+      {overlay.locked && <MagnifyButton trace={trace} />}
       {camera.hasTorch && (
         <Button
           role="switch"
           aria-checked={camera.torch}
-          shape={shape}
+          shape="round"
           kind={camera.torch ? 'chosen' : 'neutral'}
           icon={Flashlight}
           label={t('trace.light')}
@@ -48,9 +48,59 @@ export function StageButtons({ trace: { drawing, overlay, camera, paper } }: { t
   );
 }
 
+/** The one thing that is worth doing with the paper just now, if any. */
+function choosePaperAction({ overlay, followStatus }: Trace) {
+  if (!overlay.locked) return overlay.plane && overlay.paper ? 'fill' : 'fit';
+  return followStatus === 'following' ? undefined : 'lineUp';
+}
+
+function PaperButton({ trace }: { trace: Trace }) {
+  const { t } = useTranslation();
+  const { isShort } = useContentSize();
+  const action = choosePaperAction(trace);
+  if (!action) return null;
+  return (
+    <Button
+      shape={isShort ? 'round' : 'pill'}
+      kind="neutral"
+      icon={action === 'fill' ? Expand : Scan}
+      label={t(`trace.${action}`)}
+      disabled={!trace.camera.controls}
+      isBusy={trace.paper.isFinding}
+      onPress={trace.paper[action]}
+      style={layout.shrink}
+    />
+  );
+}
+
+function MagnifyButton({ trace: { magnifier } }: { trace: Trace }) {
+  const { t } = useTranslation();
+  const { isShort } = useContentSize();
+  const { factor } = magnifier;
+  const label = t('trace.magnification', { factor });
+  return (
+    <Button
+      isRepeatable
+      shape={isShort ? 'tile' : 'pill'}
+      kind={factor > 1 ? 'chosen' : 'neutral'}
+      icon={factor === MAX_MAGNIFICATION ? ZoomOut : ZoomIn}
+      label={label}
+      accessibilityLabel={`${t('trace.magnify')}, ${label}`}
+      onPress={magnifier.stepUp}
+      style={isShort && styles.narrow}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  buttons: { alignItems: 'flex-end', gap: SPACE.s, padding: SPACE.xs, pointerEvents: 'box-none' },
-  atFoot: { flexDirection: 'row', justifyContent: 'center' },
-  atSide: { justifyContent: 'flex-end' },
-  fit: { flexShrink: 1 },
+  buttons: {
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  atFoot: { flexDirection: 'row', padding: SPACE.m },
+  atSide: { padding: SPACE.xs },
+  apart: { marginEnd: 'auto' },
+  narrow: { minWidth: TOUCH.least, borderRadius: TOUCH.least / 2 },
 });

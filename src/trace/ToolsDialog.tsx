@@ -1,98 +1,103 @@
-import Aperture from 'lucide-react-native/icons/aperture';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Crop from 'lucide-react-native/icons/crop';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Expand from 'lucide-react-native/icons/expand';
 import Focus from 'lucide-react-native/icons/focus';
+import Gauge from 'lucide-react-native/icons/gauge';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Dialog } from '../../components/Dialog';
-import { Button, type ButtonProps } from '../../components/Button';
 import { layout } from '../../components/layout';
-import { ADJUSTMENTS, type Adjustment } from './adjustments';
-import { FineControls } from './FineControls';
+import { SwitchRow } from '../../components/SwitchRow';
 import { LineColours } from './LineColours';
-import { FIRST_PLACEMENT } from './placement';
+import { ToolTile } from './ToolTile';
 import type { Trace } from './useTrace';
 
-export function ToolsDialog({
-  trace: { drawing, overlay, camera, paper, setOpenSheet },
-}: {
-  trace: Trace;
-}) {
+/** It offers only what can be done just now, so that it all fits a small phone without scrolling. */
+export function ToolsDialog({ trace }: { trace: Trace }) {
   const { t } = useTranslation();
-  const { locked, pose } = overlay;
-  const isWide = overlay.lens === 'ultraWide';
-
-  const adjust = (adjustment: Adjustment) =>
-    overlay.change({ placement: adjustment(pose.get().placement, pose.get().surface) });
-  const closeAnd = (act?: () => void) => () => {
-    setOpenSheet(undefined);
-    act?.();
-  };
-
+  const { drawing, overlay, store, camera, paper, setDialog } = trace;
+  const hasSteps = drawing.guide.steps.length > 0;
   return (
-    <Dialog title={t('trace.tools')} isClear onClose={closeAnd()}>
-      {!locked && <FineControls onAdjust={adjust} />}
-      <View style={layout.wrap}>
-        {!locked && (
+    <Dialog title={t('trace.tools')} onClose={() => setDialog(undefined)}>
+      <ToolTiles trace={trace} />
+      <View>
+        {overlay.locked && (
+          <SwitchRow
+            label={t('trace.follow')}
+            isOn={overlay.followsPaper}
+            onChange={followsPaper => store.setOptions({ followsPaper })}
+          />
+        )}
+        {!overlay.locked && camera.hasUltraWide && (
+          <SwitchRow
+            label={t('trace.wideLens')}
+            isOn={overlay.lens === 'ultraWide'}
+            onChange={isWide => paper.changeLens(isWide ? 'ultraWide' : 'main')}
+          />
+        )}
+        {hasSteps && (
           <>
-            <Tool
-              icon={Undo2}
-              label={t('trace.reset')}
-              onPress={() => overlay.change({ sheet: null, placement: FIRST_PLACEMENT })}
+            <SwitchRow
+              label={t('trace.showDrawn')}
+              isOn={overlay.showsDrawnLines}
+              onChange={showsDrawnLines => store.setOptions({ showsDrawnLines })}
             />
-            <Tool
-              icon={ArrowLeftRight}
-              label={t('trace.mirror')}
-              onPress={() => adjust(ADJUSTMENTS.mirror)}
+            <LineColours
+              chosen={overlay.lineColour}
+              onChoose={lineColour => store.setOptions({ lineColour })}
             />
           </>
         )}
-        {(!locked || overlay.sheet) && (
-          <Tool icon={Crop} label={t('trace.corners')} onPress={closeAnd(paper.showHandles)} />
-        )}
-        {locked && (
-          <Tool icon={Focus} label={t('trace.refocus')} onPress={closeAnd(camera.refocus)} />
-        )}
-        <LineColours
-          chosen={overlay.lineColour}
-          onChoose={lineColour => overlay.change({ lineColour })}
-        />
-        <Tool
-          icon={CircleQuestionMark}
-          label={t('trace.help')}
-          onPress={() => setOpenSheet('help')}
-        />
-        {!locked && camera.hasUltraWide && (
-          <Tool
-            role="switch"
-            aria-checked={isWide}
-            kind={isWide ? 'chosen' : 'neutral'}
-            icon={Aperture}
-            label={t('trace.wideLens')}
-            onPress={() => overlay.change({ lens: isWide ? 'main' : 'ultraWide' })}
-          />
-        )}
-        <Tool
-          icon={Pencil}
-          label={t('trace.paperInstead')}
-          onPress={closeAnd(() => drawing.switchTo('paper'))}
-        />
-
-        <Tool
-          icon={KeyboardIcon}
-          label={t('trace.typeQuestion')}
-          disabled={!drawing.coach.isAvailable}
-          onPress={closeAnd(() => drawing.questions.setIsTyping(true))}
-        />
       </View>
     </Dialog>
   );
 }
 
-function Tool(props: ButtonProps) {
-  return <Button shape="pill" kind="neutral" style={layout.share} {...props} />;
+function ToolTiles({ trace }: { trace: Trace }) {
+  const { t } = useTranslation();
+  const { drawing, overlay, camera, paper, corners, setDialog } = trace;
+  const whileLocked = [
+    { icon: Scan, label: t('trace.lineUp'), act: paper.lineUp },
+    { icon: Focus, label: t('trace.refocus'), act: camera.holdFocus },
+  ];
+  const whilePlacing = [
+    { icon: Move, label: t('trace.fineTune'), act: () => trace.setIsAdjusting(true) },
+    { icon: Scan, label: t('trace.fit'), act: paper.fit },
+    { icon: Expand, label: t('trace.fill'), act: paper.fill },
+  ];
+  const withSteps = [
+    { icon: Gauge, label: t('session.lines'), act: () => setDialog('cues') },
+    {
+      icon: KeyboardIcon,
+      label: t('trace.typeQuestion'),
+      disabled: !drawing.coach.isAvailable,
+      act: () => drawing.questions.setIsTyping(true),
+    },
+    { icon: Pencil, label: t('trace.paperInstead'), act: () => drawing.switchTo('paper') },
+  ];
+  const tools = [
+    ...(overlay.locked ? whileLocked : whilePlacing),
+    { icon: Crop, label: t('trace.corners'), act: corners.start },
+    { icon: CircleQuestionMark, label: t('trace.help'), act: () => setDialog('help') },
+    ...(drawing.guide.steps.length > 0 ? withSteps : []),
+  ];
+
+  return (
+    <View style={layout.wrap}>
+      {tools.map(({ act, ...tool }) => (
+        <ToolTile
+          key={tool.label}
+          {...tool}
+          onPress={() => {
+            setDialog(undefined);
+            void act();
+          }}
+        />
+      ))}
+    </View>
+  );
 }

@@ -1,73 +1,59 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
-import { Slider } from '../../components/Slider';
 import { SPACE } from '../../constants/theme';
 import { CueCaption } from '../session/CueCaption';
 import { NextStepButton, PreviousStepButton } from '../session/StepButtons';
 import type { Drawing } from '../session/useDrawing';
+import { AdjustPanel } from './AdjustPanel';
 import { CornerPanel } from './CornerPanel';
 import { LockButton } from './LockButton';
-import { OPACITY } from './useOverlay';
+import { OpacityRow } from './OpacityRow';
+import { useCaptionHeight } from './useCaptionHeight';
 import type { Trace } from './useTrace';
 
-/** The panel's height never changes, or the camera above it would resize from step to step. */
-export function TracePanel({ trace }: { trace: Trace }) {
-  const { drawing, paper } = trace;
+/** The slider, the buttons and the padding. */
+const CONTROLS_HEIGHT = 120;
+
+type Props = { trace: Trace; opacity: SharedValue<number> };
+
+/** Its height is the same for the whole guide, or the camera above it would resize as words change. */
+export function TracePanel(props: Props) {
+  const minHeight = CONTROLS_HEIGHT + useCaptionHeight(props.trace.drawing);
   return (
-    <View style={[layout.column, styles.panel]}>
-      {paper.handles ? (
-        <CornerPanel corners={paper.handles} paper={paper} />
-      ) : (
-        <>
-          <CueCaption isCompact drawing={drawing} />
-          <OpacityRow trace={trace} />
-          <View style={styles.buttons}>
-            <PreviousStepButton
-              drawing={drawing}
-              shape="tile"
-              kind="neutral"
-              style={layout.share}
-            />
-            <LockButton trace={trace} />
-            <AskButton drawing={drawing} />
-            <NextStepButton drawing={drawing} shape="tile" style={styles.next} />
-          </View>
-        </>
-      )}
+    <View style={[layout.column, styles.panel, { minHeight }]}>
+      <PanelContent {...props} />
     </View>
   );
 }
 
-function OpacityRow({ trace: { overlay, isHidden, setIsHidden } }: { trace: Trace }) {
-  const { t } = useTranslation();
+function PanelContent({ trace, opacity }: Props) {
+  const { drawing, corners } = trace;
+  if (corners.handles) return <CornerPanel trace={trace} handles={corners.handles} />;
+  if (trace.isAdjusting) return <AdjustPanel trace={trace} />;
+
+  const hasSteps = drawing.guide.steps.length > 0;
   return (
-    <View style={[layout.row, { gap: SPACE.xs }]}>
-      <Button
-        shape="round"
-        kind={isHidden ? 'chosen' : 'quiet'}
-        icon={isHidden ? EyeOff : Eye}
-        label={t(isHidden ? 'trace.show' : 'trace.hide')}
-        onPress={() => setIsHidden(!isHidden)}
-      />
-      <Slider
-        label={t('trace.opacity')}
-        range={OPACITY}
-        step={0.05}
-        initialValue={overlay.opacity}
-        onSlide={opacity => overlay.liveOpacity.set(opacity)}
-        onRelease={opacity => overlay.change({ opacity })}
-      />
-    </View>
+    <>
+      {hasSteps && <CueCaption isCompact drawing={drawing} />}
+      <OpacityRow trace={trace} opacity={opacity} />
+      <View style={styles.buttons}>
+        {hasSteps && (
+          <PreviousStepButton drawing={drawing} shape="tile" kind="neutral" style={layout.share} />
+        )}
+        <LockButton trace={trace} />
+        {hasSteps && <AskButton drawing={drawing} />}
+        <NextStepButton drawing={drawing} shape="tile" style={styles.next} />
+      </View>
+    </>
   );
 }
 
-/** Tapped to start and tapped to stop, since holding a button shakes the phone. */
+/** One tap, since holding a button shakes the phone. It stops by itself when the speaker does. */
 function AskButton({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
   const { isListening, byTapping } = drawing.questions.talk;
@@ -84,7 +70,7 @@ function AskButton({ drawing }: { drawing: Drawing }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { height: 192, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+  panel: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACE.xs, paddingBottom: SPACE.s },
   buttons: { flexDirection: 'row', gap: 6 },
   next: { flexGrow: 2.5, flexShrink: 1 },
 });

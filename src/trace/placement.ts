@@ -1,70 +1,86 @@
+'worklet';
+
 import {
-  getDirection,
-  interpolatePoint,
   clamp,
   distance,
-  scalePoint,
+  getDirection,
+  interpolatePoint,
   type Point,
-  type Size,
 } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
-import { homographyBetween, invert, project, type Homography } from '../../common/paper/homography';
-import { mapQuad, rectangle } from '../../common/paper/quad';
+import {
+  homographyBetween,
+  invert,
+  multiply,
+  project,
+  type Homography,
+} from '../../common/paper/homography';
+import { rectangle } from '../../common/paper/quad';
 import { CAMERA_FRAME } from '../../services/camera';
-import type { Placement, Sheet } from '../../services/storage/overlays';
+import type { Placement, Plane } from '../../services/storage/overlays';
 
-// These run on the UI thread, where a worklet sees only what is defined above it.
-
-/** The plane that the guide lies in: a sheet of paper, or else the camera frame itself. */
-export type Surface = Size & { toFrame: Homography };
+// This file runs on the UI thread, where a worklet sees only what is defined above it.
 
 export const SCALE = { min: 0.2, max: 2.5 };
-
+export const FRAME_CENTRE = { x: CAMERA_FRAME.width / 2, y: CAMERA_FRAME.height / 2 };
+export const FRAME_PLANE: Plane = {
+  ...CAMERA_FRAME,
+  corners: rectangle(CAMERA_FRAME.width, CAMERA_FRAME.height),
+};
 export const FIRST_PLACEMENT: Placement = {
-  x: CAMERA_FRAME.width / 2,
-  y: CAMERA_FRAME.height / 2,
-  scale: 0.75,
+  ...FRAME_CENTRE,
+  scale: 0.7,
   rotation: 0,
   mirrored: false,
 };
 
-/** Fingers nearer than this are one touch, and say nothing about size or turn. */
-const LEAST_SPREAD = 1e-4;
+/** In the plane's units. Fingers nearer than this say nothing about size or turn. */
+const MIN_SPREAD = 1e-4;
+const QUARTER_TURN = Math.PI / 2;
+const SNAP_RADIANS = (4 * Math.PI) / 180;
 
-export function createSurface(sheet: Sheet | null): Surface {
-  const { width, height } = sheet ?? CAMERA_FRAME;
-  const flat = rectangle(width, height);
-  return { width, height, toFrame: homographyBetween(flat, sheet?.corners ?? flat) };
-}
+export const mapPlaneToFrame = ({ width, height, corners }: Plane) =>
+  homographyBetween(rectangle(width, height), corners);
 
-/** Keeps the guide's centre on the surface, so that it cannot be lost. */
-export function withinLimits(placement: Placement, surface: Surface): Placement {
-  'worklet';
-  return {
-    ...placement,
-    x: clamp(placement.x, 0, surface.width),
-    y: clamp(placement.y, 0, surface.height),
-    scale: clamp(placement.scale, SCALE.min, SCALE.max),
-  };
-}
-
-/** `origin`, plus `offset` turned by `angle` and stretched by `factor`. */
-function reach(origin: Point, offset: Point, angle: number, factor: number): Point {
-  'worklet';
+/** The point, turned by `angle` about a pivot and moved `factor` times as far from it. */
+export function rotateAbout(point: Point, pivot: Point, angle: number, factor = 1): Point {
   const cos = Math.cos(angle) * factor;
   const sin = Math.sin(angle) * factor;
-  return {
-    x: origin.x + offset.x * cos - offset.y * sin,
-    y: origin.y + offset.x * sin + offset.y * cos,
-  };
+  const x = point.x - pivot.x;
+  const y = point.y - pivot.y;
+  return { x: pivot.x + x * cos - y * sin, y: pivot.y + x * sin + y * cos };
 }
 
-/** The first two fingers on the surface, as their midpoint, spread and direction. */
-function measureTouches(fingers: Point[], surface: Surface) {
-  'worklet';
-  const toSurface = invert(surface.toFrame);
-  const first = project(toSurface, fingers[0]);
-  const second = project(toSurface, fingers[1] ?? fingers[0]);
+export const clampToFrame = ({ x, y }: Point, margin = 0): Point => ({
+  x: clamp(x, margin, CAMERA_FRAME.width - margin),
+  y: clamp(y, margin, CAMERA_FRAME.height - margin),
+});
+
+/**
+ * The guide cannot be lost. Its centre may go anywhere in the frame, and beyond that for as far as
+ * it takes to bring the guide's corner to the middle.
+ */
+export function keepInReach(placement: Placement, plane: Plane): Placement {
+  const toFrame = mapPlaneToFrame(plane);
+  const toPlane = invert(toFrame);
+  const middle = project(toPlane, FRAME_CENTRE);
+  const reach = placement.scale * Math.SQRT1_2;
+  const inFrame = project(toPlane, clampToFrame(project(toFrame, placement)));
+  const share = Math.min(1, reach / distance(middle, placement));
+  const inReach = interpolatePoint(middle, placement, share);
+  const isFrameNearer = distance(inFrame, placement) < distance(inReach, placement);
+  return { ...placement, ...(isFrameNearer ? inFrame : inReach) };
+}
+
+/** A change of plane can leave a scale past a limit, and then it may stay there. */
+export const resizeWithinLimits = (scale: number, factor: number) =>
+  clamp(scale * factor, Math.min(scale, SCALE.min), Math.max(scale, SCALE.max));
+
+/** The first two fingers in the plane, as their midpoint, spread and direction. */
+export function measureGrip(fingers: Point[], plane: Plane) {
+  const toPlane = invert(mapPlaneToFrame(plane));
+  const first = project(toPlane, fingers[0]);
+  const second = project(toPlane, fingers[1] ?? fingers[0]);
   return {
     middle: interpolatePoint(first, second, 0.5),
     spread: distance(first, second),
@@ -74,45 +90,35 @@ function measureTouches(fingers: Point[], surface: Surface) {
 
 /**
  * Drag, pinch and turn as one gesture: the placement that keeps under the fingers whatever was
- * under them at the start. Fingers are in the camera frame's units.
+ * under them before. Fingers are in the camera frame's units.
  */
-export function applyGesture(
-  start: Placement,
-  from: Point[],
-  to: Point[],
-  surface: Surface,
-): Placement {
-  'worklet';
-  const before = measureTouches(from, surface);
-  const now = measureTouches(to, surface);
-  const isPinch = before.spread > LEAST_SPREAD && now.spread > LEAST_SPREAD;
+export function applyGesture(start: Placement, from: Point[], to: Point[], plane: Plane) {
+  const before = measureGrip(from, plane);
+  const now = measureGrip(to, plane);
+  const isPinch = before.spread > MIN_SPREAD && now.spread > MIN_SPREAD;
   const turn = isPinch ? now.angle - before.angle : 0;
-  const scale = isPinch
-    ? clamp((start.scale * now.spread) / before.spread, SCALE.min, SCALE.max)
-    : start.scale;
+  const scale = resizeWithinLimits(start.scale, isPinch ? now.spread / before.spread : 1);
 
-  const offset = { x: start.x - before.middle.x, y: start.y - before.middle.y };
-  const centre = reach(now.middle, offset, turn, scale / start.scale);
-  return withinLimits({ ...start, ...centre, scale, rotation: start.rotation + turn }, surface);
+  const turned = rotateAbout(start, before.middle, turn, scale / start.scale);
+  const x = turned.x + now.middle.x - before.middle.x;
+  const y = turned.y + now.middle.y - before.middle.y;
+  return keepInReach({ ...start, x, y, scale, rotation: start.rotation + turn }, plane);
 }
 
-/** The map from the guide's canvas to a view of the camera frame that is `viewWidth` wide. */
-export function createViewTransform(
-  placement: Placement,
-  surface: Surface,
-  viewWidth: number,
-): Homography {
-  'worklet';
-  // A patch at the centre fixes the whole map, and always lies in front of the lens.
-  const patch = rectangle(CANVAS / 20, CANVAS / 20);
-  const onCanvas = mapQuad(patch, ({ x, y }) => ({ x: CANVAS / 2 + x, y: CANVAS / 2 + y }));
-  const inView = mapQuad(patch, ({ x, y }) => {
-    const offset = { x: placement.mirrored ? -x : x, y };
-    const inFrame = project(
-      surface.toFrame,
-      reach(placement, offset, placement.rotation, placement.scale / CANVAS),
-    );
-    return scalePoint(inFrame, viewWidth);
-  });
-  return homographyBetween(onCanvas, inView);
+/** A guide that is nearly upright, or nearly on its side, made exactly so. Otherwise nothing. */
+export function snapUpright(placement: Placement, pivot: Point): Placement | undefined {
+  const rotation = Math.round(placement.rotation / QUARTER_TURN) * QUARTER_TURN;
+  const turn = rotation - placement.rotation;
+  if (Math.abs(turn) > SNAP_RADIANS) return undefined;
+  return { ...placement, ...rotateAbout(placement, pivot, turn), rotation };
+}
+
+export function mapCanvasToFrame(placement: Placement, plane: Plane): Homography {
+  const { x, y, scale, rotation, mirrored } = placement;
+  const cos = (Math.cos(rotation) * scale) / CANVAS;
+  const sin = (Math.sin(rotation) * scale) / CANVAS;
+  const flip = mirrored ? -1 : 1;
+  const centre: Homography = [flip, 0, (-flip * CANVAS) / 2, 0, 1, -CANVAS / 2, 0, 0, 1];
+  const place: Homography = [cos, -sin, x, sin, cos, y, 0, 0, 1];
+  return multiply(mapPlaneToFrame(plane), multiply(place, centre));
 }

@@ -1,68 +1,87 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { measureBounds } from '../../common/geometry';
-import { getAllStrokes, type Guide } from '../../common/guide';
-import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { parsePath } from '../../common/path';
-import { useTimedValue } from '../../hooks/useTimedValue';
+import type { Box } from '../../common/geometry';
+import type { Quad } from '../../common/paper/quad';
+import { matchSheet } from '../../common/paper/sameSheet';
+import type { LensName } from '../../common/paper/sheetAspect';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
-import type { CameraControls } from '../../services/camera';
-import { canBeSheet, fitToSheet, createSheet, sheetMovedTo } from './sheet';
+import { useTimedValue } from '../../hooks/useTimedValue';
+import { CAMERA_FRAME } from '../../services/camera';
+import type { OverlayStore } from './OverlayStore';
+import { FIRST_PLACEMENT } from './placement';
+import { canBeSheet, fillPage, layOnPaper } from './pose';
+import type { SheetWatcher } from './SheetWatcher';
 import type { ShowHint } from './useHints';
-import type { LiveOverlay } from './useOverlay';
-
-export type PaperFit = ReturnType<typeof usePaperFit>;
 
 const OUTLINE_MS = 1500;
-const FIRST_CORNERS = mapQuad(rectangle(0.7, 0.94), ({ x, y }) => ({ x: x + 0.15, y: y + 0.2 }));
 
-/** Lays the guide on the sheet of paper, found by the camera or marked with four handles. */
+/** What the user can ask to be done with the paper. `picture` is the guide's box on its canvas. */
 export function usePaperFit(
-  guide: Guide,
-  overlay: LiveOverlay,
-  controls: CameraControls | undefined,
+  store: OverlayStore,
+  watcher: SheetWatcher,
+  picture: Box,
   showHint: ShowHint,
 ) {
-  const { phone } = useServices();
+  const { logError } = useServices();
   const [foundOutline, showOutline] = useTimedValue<Quad>(OUTLINE_MS);
-  const [handles, setHandles] = useState<Quad>();
   const [hasMissed, setHasMissed] = useState(false);
+  const readOverlay = () => store.getState().overlay;
 
-  function layOn(outline: Quad) {
-    if (overlay.sheet) {
-      overlay.change({ sheet: sheetMovedTo(outline, overlay.sheet) });
-    } else {
-      const sheet = createSheet(outline, phone.region);
-      const picture = measureBounds(getAllStrokes(guide).flatMap(stroke => parsePath(stroke.d)));
-      overlay.change({ sheet, placement: fitToSheet(sheet, picture) });
-    }
-    showOutline(outline);
-  }
-
-  const [find, isFinding] = useAsyncAction(async () => {
+  const [findPaper, isFinding] = useAsyncAction(async (onFound: (outline: Quad) => void) => {
     showHint(undefined);
-    const outline = await controls?.findSheetInStill();
-    const isFound = outline !== undefined && canBeSheet(outline);
-    setHasMissed(!isFound);
-    if (isFound) layOn(outline);
+    setHasMissed(false);
+    try {
+      const outline = await watcher.findSheet();
+      if (!outline || !canBeSheet(outline)) return setHasMissed(true);
+      showOutline(outline);
+      onFound(outline);
+    } catch (error) {
+      logError('looking for the paper', error);
+      showHint('stillFailed');
+    }
   });
 
+  /** Moves the guide only if it is tied to this very sheet, and the sheet has moved. */
+  function lineUp(outline: Quad) {
+    const { paper, isTied, lens } = readOverlay();
+    const corners =
+      paper && isTied ? matchSheet(outline, paper, { frame: CAMERA_FRAME, lens }) : outline;
+    if (corners) store.seePaper(corners);
+  }
+
+  function fill(outline: Quad) {
+    const overlay = readOverlay();
+    // It may have been locked while the camera looked.
+    if (!overlay.locked) store.place(fillPage(overlay, outline, overlay.lens, picture));
+  }
+
+  function fit(outline: Quad) {
+    const { placement, paper, locked, lens } = readOverlay();
+    const isUntouched = !paper && isEqual(placement, FIRST_PLACEMENT);
+    lineUp(outline);
+    if (locked) return;
+    if (isUntouched) fill(outline);
+    else store.place(layOnPaper(readOverlay(), outline, lens));
+    lineUp(outline);
+  }
+
+  async function changeLens(lens: LensName) {
+    await watcher.tie();
+    store.changeLens(lens);
+  }
+
   return {
-    find,
     isFinding,
     foundOutline,
     hasMissed,
+    changeLens,
     forgetMiss: () => setHasMissed(false),
-    handles,
-    setHandles,
-    showHandles() {
-      setHasMissed(false);
-      showHint(undefined);
-      setHandles(overlay.sheet?.corners ?? FIRST_CORNERS);
-    },
-    acceptHandles() {
-      if (handles) layOn(handles);
-      setHandles(undefined);
+    fit: () => findPaper(fit),
+    lineUp: () => findPaper(lineUp),
+    fill() {
+      const { paper } = readOverlay();
+      return paper ? fill(paper) : findPaper(fill);
     },
   };
 }

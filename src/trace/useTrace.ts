@@ -1,44 +1,108 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { CANVAS } from '../../common/guide';
+import { measureLines } from '../../components/strokes/lines';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
 import type { Drawing } from '../session/useDrawing';
+import { useCornerMarking } from './useCornerMarking';
+import { useGestureLesson } from './useGestureLesson';
 import { useHints } from './useHints';
-import { useOverlay } from './useOverlay';
+import { useLivePose } from './useLivePose';
+import { useMagnifier } from './useMagnifier';
+import { useOverlayStore } from './useOverlayStore';
 import { usePaperFit } from './usePaperFit';
+import { useSheetWatcher } from './useSheetWatcher';
 import { useTraceCamera } from './useTraceCamera';
 
 export type Trace = ReturnType<typeof useTrace>;
+type DialogName = 'tools' | 'help' | 'cues';
+
+const WHOLE_CANVAS = { x: 0, y: 0, width: CANVAS, height: CANVAS };
 
 /** All that the parts of the AR screen share. */
 export function useTrace(drawing: Drawing) {
-  const [hint, showHint] = useHints();
-  const overlay = useOverlay(drawing.session.id);
-  const camera = useTraceCamera(overlay, showHint);
-  const paper = usePaperFit(drawing.guide, overlay, camera.controls, showHint);
+  const { phone } = useServices();
+  const { hasSeenTraceHelp } = useProfile();
+  const [dialog, setDialog] = useState<DialogName | undefined>(
+    hasSeenTraceHelp ? undefined : 'help',
+  );
   const [isHidden, setIsHidden] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'tools' | 'help' | undefined>(
-    useProfile().hasSeenTraceHelp ? undefined : 'help',
-  );
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const [hint, showHint] = useHints();
 
-  // On Android a hand that brushes the screen's edge means "back".
-  const holdsBack = useIsFocused() && (overlay.locked || paper.handles !== undefined);
-  useBackButton(
-    holdsBack
-      ? () => (paper.handles ? paper.setHandles(undefined) : showHint('holdToUnlock'))
-      : undefined,
-  );
+  const { lines, cue } = drawing.playback;
+  const picture = useMemo(() => (lines.length > 0 ? measureLines(lines) : WHOLE_CANVAS), [lines]);
+  const { store, overlay, history, movedBy } = useOverlayStore(drawing.session.id);
+  const camera = useTraceCamera(overlay, showHint);
+  const { watcher, followStatus } = useSheetWatcher(store, overlay, camera.controls);
+  const paper = usePaperFit(store, watcher, picture, showHint);
+  const corners = useCornerMarking(store);
+
+  // A guide that is hidden, or under a dialog, must not be moved by mistake.
+  const canPlace = !overlay.locked && !isHidden && !dialog && !corners.handles;
+  const live = useLivePose(corners.pose ?? overlay, {
+    canPlace,
+    glides: movedBy === 'paper' && !corners.pose,
+    onPlace: placement => store.place({ placement }),
+  });
+  const magnifier = useMagnifier(overlay.locked && !corners.handles, overlay, cue);
+  const lesson = useGestureLesson(canPlace && !isAdjusting);
+
+  function lock() {
+    // A finger may still be down, with its placement not yet handed in.
+    store.place({ placement: live.placement.get() });
+    store.lock();
+    if (followStatus === 'off') void watcher.tie();
+    phone.hapticTick();
+    camera.holdFocus();
+    paper.forgetMiss();
+    lesson.finish();
+    showHint(undefined);
+  }
+
+  function unlock() {
+    store.unlock();
+    phone.hapticTick();
+    camera.releaseFocus();
+    magnifier.reset();
+    showHint(undefined);
+  }
+
+  /** What the back arrow and Android's back gesture do instead of leaving, if anything. */
+  function chooseBackAction() {
+    if (corners.handles) return corners.cancel;
+    if (isAdjusting) return () => setIsAdjusting(false);
+    if (overlay.locked) return () => showHint('unlockFirst');
+    return undefined;
+  }
+  const onBack = chooseBackAction();
+  useBackButton(useIsFocused() && !dialog ? onBack : undefined);
 
   return {
     drawing,
+    store,
     overlay,
+    live,
     camera,
     paper,
+    corners,
+    magnifier,
+    lesson,
+    followStatus,
+    canPlace,
+    canUndo: history.length > 0,
+    lock,
+    unlock,
+    onBack,
     hint,
     showHint,
     isHidden,
     setIsHidden,
-    openSheet,
-    setOpenSheet,
+    isAdjusting,
+    setIsAdjusting,
+    dialog,
+    setDialog,
   };
 }

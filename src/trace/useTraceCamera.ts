@@ -1,30 +1,37 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../hooks/useServices';
 import type { CameraControls } from '../../services/camera';
+import type { Overlay } from '../../services/storage/overlays';
 import type { ShowHint } from './useHints';
-import type { LiveOverlay } from './useOverlay';
 
-/** The torch, the lenses, and a focus that is held for as long as the overlay is locked. */
-export function useTraceCamera({ locked, lens }: LiveOverlay, showHint: ShowHint) {
-  const lenses = useServices().camera.useLenses() ?? [];
+/** The running camera's controls, its torch, its lenses and its focus. */
+export function useTraceCamera({ locked, lens }: Overlay, showHint: ShowHint) {
+  const { camera, logError } = useServices();
+  const lenses = camera.useLenses() ?? [];
   const [controls, setControls] = useState<CameraControls>();
   const [torch, setTorch] = useState(false);
 
-  const refocus = () =>
-    void (locked ? controls?.holdFocus() : controls?.releaseFocus())?.catch(
-      () => locked && showHint('focusFailed'),
-    );
+  const holdFocus = (running: CameraControls | undefined) =>
+    running?.holdFocus().catch(error => {
+      logError('holding the focus', error);
+      showHint('focusFailed');
+    });
 
-  // New controls mean a camera that has started afresh, and has forgotten its focus.
-  const applyFocus = useEffectEvent(refocus);
-  useEffect(() => applyFocus(), [controls, locked]);
+  const onControls = useLatestCallback((started: CameraControls | undefined) => {
+    setControls(started);
+    // A camera that has started afresh has forgotten its focus.
+    if (locked) void holdFocus(started);
+  });
 
   return {
     controls,
-    setControls,
+    onControls,
     torch,
     toggleTorch: () => setTorch(!torch),
-    refocus,
+    holdFocus: () => void holdFocus(controls),
+    releaseFocus: () =>
+      void controls?.releaseFocus().catch(error => logError('releasing the focus', error)),
     hasTorch: lenses.some(({ name, hasTorch }) => name === lens && hasTorch),
     hasUltraWide: lenses.some(({ name }) => name === 'ultraWide'),
   };
