@@ -33,7 +33,7 @@ function listActiveTouches(contacts: Contact[], unit: number): Touch[] {
 
 function readClockMs() {
   'worklet';
-  return performance.now();
+  return Date.now();
 }
 
 /**

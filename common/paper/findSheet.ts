@@ -8,7 +8,7 @@ import { trimMat } from './mat';
 import { proposeOutlines } from './outlines';
 import type { Pixels } from './pixels';
 import { listSides, mapQuad, measureQuadArea, orderFromTopLeft, type Quad } from './quad';
-import { refit, type Fit } from './refit';
+import { refit } from './refit';
 import { scoreRim } from './rim';
 import { sampleSide } from './rimSamples';
 import { spansTwoSheets } from './secondSheet';

@@ -2,7 +2,13 @@
 
 import type { Size } from '../geometry';
 import { pickBest } from './lists';
-import { listCornerOrders, measureCornerShift, measureQuadArea, measureTurn, type Quad } from './quad';
+import {
+  listCornerOrders,
+  measureCornerShift,
+  measureQuadArea,
+  measureTurn,
+  type Quad,
+} from './quad';
 import { measureSheetAspect, type LensName } from './sheetAspect';
 
 /** One sheet's aspect measures the same within this factor, however it lies. */

@@ -9,9 +9,12 @@ import { getStrokeStyle } from './strokeStyle';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export type LineStyle = {
- colour: string; opacity?: number; getWidth(line: GuideLine): number;
-/** Chooses which of the lines are drawn at all. */
- pickLines?(lines: GuideLine[]): GuideLine[] };
+  colour: string;
+  opacity?: number;
+  getWidth(line: GuideLine): number;
+  /** Chooses which of the lines are drawn at all. */
+  pickLines?(lines: GuideLine[]): GuideLine[];
+};
 
 type Props = LineStyle & {
   testID?: string;
@@ -25,7 +28,8 @@ type Props = LineStyle & {
 /** Lines that follow a view. Those that look alike share one native path. */
 export function ProjectedLines({ lines, pickLines, ...props }: Props) {
   const groups = useMemo(
-    () => Object.entries(groupBy(pickLines?.(lines) ?? lines, ({ role, width }) => `${role} ${width}`)),
+    () =>
+      Object.entries(groupBy(pickLines?.(lines) ?? lines, ({ role, width }) => `${role} ${width}`)),
     [lines, pickLines],
   );
   return groups.map(([key, group]) => <LineGroup key={key} lines={group} {...props} />);

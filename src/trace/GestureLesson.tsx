@@ -59,7 +59,12 @@ export function GestureLesson({ gesture, width }: { gesture: Gesture; width: num
 }
 
 const styles = StyleSheet.create({
-  box: { borderWidth: 2, borderStyle: 'dashed', borderColor: PAPER.ink, borderRadius: RADIUS.inner },
+  box: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: PAPER.ink,
+    borderRadius: RADIUS.inner,
+  },
   fingertip: {
     width: FINGERTIP_POINTS,
     height: FINGERTIP_POINTS,

@@ -20,7 +20,9 @@ export function LineColours({
   const { t } = useTranslation();
   return (
     <View role="radiogroup" style={[layout.row, styles.row]}>
-<Text variant="label" style={layout.fill}>{t('trace.lineColour')}</Text>
+      <Text variant="label" style={layout.fill}>
+        {t('trace.lineColour')}
+      </Text>
       {COLOURS.map(colour => (
         <Touchable
           key={colour}
@@ -29,8 +31,10 @@ export function LineColours({
           label={`${t('trace.lineColour')}: ${t(`crayons.${colour}`)}`}
           onPress={() => onChoose(colour)}
           style={[layout.centred, styles.target]}
->
-<View style={[layout.centred, styles.swatch, { backgroundColor: TRACE_LINES[colour] }]}>{colour === chosen && <Icon icon={Check} colour={PAPER.white} />}</View>
+        >
+          <View style={[layout.centred, styles.swatch, { backgroundColor: TRACE_LINES[colour] }]}>
+            {colour === chosen && <Icon icon={Check} colour={PAPER.white} />}
+          </View>
         </Touchable>
       ))}
     </View>

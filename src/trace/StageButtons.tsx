@@ -19,7 +19,9 @@ export function StageButtons({ trace }: { trace: Trace }) {
   const { isShort } = useContentSize();
   const { overlay, store, camera, canUndo } = trace;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.buttons, isShort ? styles.atSide : styles.atFoot]}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.buttons, isShort ? styles.atSide : styles.atFoot]}
+    >
       {canUndo && (
         <Button
           isRepeatable

@@ -14,10 +14,13 @@ export function TraceHeader({ trace: { drawing, corners, onBack, setDialog } }: 
   const { t } = useTranslation();
   const progress = (
     <>
-<View style={[layout.wrap, layout.centred, styles.labels]}><Text variant="caption" role="heading" numberOfLines={1} adjustsFontSizeToFit>
-{drawing.stepLabel}
-</Text><MinutesPill isBare /></View>
-<StepProgress step={drawing.playback.stepIndex} steps={drawing.guide.steps.length} />
+      <View style={[layout.wrap, layout.centred, styles.labels]}>
+        <Text variant="caption" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {drawing.stepLabel}
+        </Text>
+        <MinutesPill isBare />
+      </View>
+      <StepProgress step={drawing.playback.stepIndex} steps={drawing.guide.steps.length} />
     </>
   );
   return (
@@ -28,7 +31,7 @@ export function TraceHeader({ trace: { drawing, corners, onBack, setDialog } }: 
         icon={SlidersHorizontal}
         label={t('trace.tools')}
         onPress={() => setDialog('tools')}
- disabled={corners.handles !== undefined}
+        disabled={corners.handles !== undefined}
       />
     </Header>
   );

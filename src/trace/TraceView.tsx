@@ -43,7 +43,9 @@ function Tracing({ drawing }: { drawing: Drawing }) {
       <TracePanel trace={trace} opacity={opacity} />
       {trace.dialog === 'tools' && <ToolsDialog trace={trace} />}
       {trace.dialog === 'help' && <HelpDialog trace={trace} />}
-{trace.dialog === 'cues' && <CueListDialog drawing={drawing} onClose={() => trace.setDialog(undefined)} />}
+      {trace.dialog === 'cues' && (
+        <CueListDialog drawing={drawing} onClose={() => trace.setDialog(undefined)} />
+      )}
     </CameraScreen>
   );
 }

@@ -16,6 +16,9 @@ export function dragNearestCorner(corners: Quad, from: Point, to: Point): Quad {
   const nearest = distances.indexOf(Math.min(...distances));
   const { x, y } = corners[nearest];
   const dragged: Quad = [...corners];
-  dragged[nearest] = clampToFrame({ x: x + to.x - from.x, y: y + to.y - from.y }, -MAX_BEYOND_FRAME);
+  dragged[nearest] = clampToFrame(
+    { x: x + to.x - from.x, y: y + to.y - from.y },
+    -MAX_BEYOND_FRAME,
+  );
   return dragged;
 }

@@ -1,12 +1,6 @@
 'worklet';
 
-import {
-  clamp,
-  distance,
-  getDirection,
-  interpolatePoint,
-  type Point,
-} from '../../common/geometry';
+import { clamp, distance, getDirection, interpolatePoint, type Point } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import {
   homographyBetween,
