@@ -8,7 +8,7 @@ import {
 import { box, oval } from '../../dev/testing/deskScenesPaint';
 import { findSheet } from './findSheet';
 import type { Pixels } from './pixels';
-import { mapQuad, type Quad } from './quad';
+import { mapQuad, rectangle, type Quad } from './quad';
 
 const corners: Quad = [
   { x: 130.3, y: 110.6 },
@@ -17,14 +17,15 @@ const corners: Quad = [
   { x: 70.1, y: 500.7 },
 ];
 const SHEET_CENTRE = { x: 105, y: 148 };
+const TOP_SHEET = { points: rectangle(210, 297), colour: PAPER };
 
-function errorIn(pixels: Pixels) {
+function measureError(pixels: Pixels) {
   const found = findSheet(pixels);
   return found ? cornerError(found, corners) : Infinity;
 }
 
 test('finds the corners of a tilted sheet to within half a pixel', async () => {
-  expect(errorIn(await plainDeskScene({ corners }))).toBeLessThan(0.5);
+  expect(measureError(await plainDeskScene({ corners }))).toBeLessThan(0.5);
 });
 
 test('starts from the top left when the sheet lies upside down', async () => {
@@ -35,17 +36,17 @@ test('starts from the top left when the sheet lies upside down', async () => {
 
 test('finds a corner that lies under a hand', async () => {
   const hand = { points: oval({ x: 210, y: 297 }, 130), colour: '#d9a584' };
-  expect(errorIn(await plainDeskScene({ corners, marks: [hand] }))).toBeLessThan(1);
+  expect(measureError(await plainDeskScene({ corners, marks: [hand] }))).toBeLessThan(1);
 });
 
 test('does not take the edge of a shadow for a side', async () => {
   const points = box({ x: 105, y: 330 }, 600, 200);
   const shadow = { points, colour: 'black', opacity: 0.45, blur: 1 };
-  expect(errorIn(await plainDeskScene({ corners, marks: [shadow] }))).toBeLessThan(1);
+  expect(measureError(await plainDeskScene({ corners, marks: [shadow] }))).toBeLessThan(1);
 });
 
 test('finds a sheet on a desk that is nearly as light', async () => {
-  expect(errorIn(await plainDeskScene({ corners, desk: '#dcd8d0' }))).toBeLessThan(2);
+  expect(measureError(await plainDeskScene({ corners, desk: '#dcd8d0' }))).toBeLessThan(2);
 });
 
 test('reads BGRA pixels as it reads RGB', async () => {
@@ -69,8 +70,43 @@ test('does not take a drawn rectangle for a sheet', async () => {
 
 test('does not take the edge of a painted sky for a side', async () => {
   const sky = { points: box({ x: 105, y: 25 }, 210, 50), colour: '#6af' };
-  const scene = await plainDeskScene({ corners, marks: [sky] });
-  expect(verdictOn(findSheet(scene), corners, scene)).not.toBe('wrong');
+  expect(measureError(await plainDeskScene({ corners, marks: [sky] }))).toBeLessThan(1);
+});
+
+test('finds a page that is half coloured in', async () => {
+  const crayon = { points: box({ x: 105, y: 75 }, 210, 150), colour: '#1a9c40' };
+  expect(measureError(await plainDeskScene({ corners, marks: [crayon] }))).toBeLessThan(1);
+});
+
+test('finds a yellow page', async () => {
+  const page = { points: rectangle(210, 297), colour: '#f2df55' };
+  expect(measureError(await plainDeskScene({ corners, marks: [page] }))).toBeLessThan(1);
+});
+
+test('finds the sheet, and not the pale mat under it', async () => {
+  const mat = { points: box(SHEET_CENTRE, 260, 350, 0.03), colour: '#dcdcd2' };
+  expect(measureError(await plainDeskScene({ corners, marks: [mat, TOP_SHEET] }))).toBeLessThan(2);
+});
+
+test.each([
+  ['shifted', box({ x: 117, y: 160 }, 210, 297)],
+  ['askew', box({ x: 110, y: 153 }, 210, 297, 0.09)],
+])('finds nothing when a second sheet lies %s underneath', async (_, points) => {
+  const marks = [{ points, colour: PAPER }];
+  expect(findSheet(await plainDeskScene({ corners, marks }))).toBeUndefined();
+});
+
+test('finds a sheet that is taped down at its corners', async () => {
+  const marks = rectangle(210, 297).map((corner, i) => ({
+    points: box(corner, 50, 19, i % 2 === 0 ? -0.8 : 0.8),
+    colour: '#e6dcc0',
+  }));
+  expect(measureError(await plainDeskScene({ corners, marks }))).toBeLessThan(1);
+});
+
+test('finds a corner under a hand that has the colour of the desk', async () => {
+  const hand = { points: oval({ x: 210, y: 297 }, 100), colour: '#7a5230' };
+  expect(measureError(await plainDeskScene({ corners, marks: [hand] }))).toBeLessThan(1);
 });
 
 test('does not take a coloured book for a sheet', async () => {

@@ -1,7 +1,7 @@
-import fc from 'fast-check';
 import { A4, PORTRAIT } from '../../dev/testing/deskScenes';
 import { randomView } from '../../dev/testing/deskScenesCamera';
-import { chanceFrom } from '../../dev/testing/deskScenesChance';
+import { chanceFrom, times } from '../../dev/testing/deskScenesChance';
+import { quantile } from '../statistics';
 import { rectangle } from './quad';
 import { measureSheetAspect } from './sheetAspect';
 
@@ -9,10 +9,17 @@ test('a sheet seen from straight above has the aspect of its outline', () => {
   expect(measureSheetAspect(rectangle(300, 200), PORTRAIT)).toBeCloseTo(1.5);
 });
 
-test('a tilted A4 sheet keeps its aspect to within a tenth, on any main lens', () => {
-  const property = fc.property(fc.nat(), seed => {
-    const aspect = measureSheetAspect(randomView(chanceFrom(seed), A4, PORTRAIT, 0.25), PORTRAIT);
-    expect(Math.abs(aspect / (A4.width / A4.height) - 1)).toBeLessThan(0.1);
+test.each([
+  ['A4', A4],
+  ['a square pad', { width: 200, height: 200 }],
+  ['a narrow sketchbook', { width: 130, height: 210 }],
+])('%s keeps its aspect within two per cent in 19 tilted views of 20', (_, sheet) => {
+  const errors = times(100, seed => {
+    const aspect = measureSheetAspect(
+      randomView(chanceFrom(seed), sheet, PORTRAIT, 0.25),
+      PORTRAIT,
+    );
+    return Math.abs(aspect / (sheet.width / sheet.height) - 1);
   });
-  fc.assert(property, { seed: 1 });
+  expect(quantile(errors, 0.95)).toBeLessThan(0.02);
 });

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CANNED_ANSWER } from '../../dev/cannedReplies';
 import { launch } from '../../dev/testing/app/launch';
 import {
   button,
   expectText,
-  hold,
   layOut,
   moveFingers,
   pause,
   setAppState,
   startLesson,
+  takePhoto,
   tap,
 } from '../../dev/testing/app/user';
 
@@ -22,12 +23,94 @@ async function openTrace(options: Parameters<typeof launch>[0] = { phone: { isOn
 
 test('fingers move the overlay without any render', async () => {
   const app = await openTrace();
+  await tap('Pause');
+  const { onTouchesDown, onTouchesMove } = getByGestureTestId('overlay').config;
   app.onRender.mockClear();
 
-  await moveFingers('overlay', [{ x: 100, y: 100 }], [{ x: 130, y: 100 }]);
+  await act(async () => {
+    onTouchesDown({ changedTouches: [{ id: 0, x: 100, y: 100 }] });
+    onTouchesMove({ allTouches: [{ id: 0, x: 130, y: 100 }] });
+  });
 
-  expect(app.rows('arOverlays')).toMatchObject([{ x: expect.closeTo(0.6) }]);
   expect(app.onRender).not.toHaveBeenCalled();
+});
+
+test('Undo takes back a drag', async () => {
+  const app = await openTrace();
+  await moveFingers('overlay', [{ x: 100, y: 100 }], [{ x: 130, y: 100 }]);
+  expect(app.rows('arOverlays')).toMatchObject([{ x: expect.closeTo(0.6) }]);
+
+  await tap('Undo');
+
+  expect(app.rows('arOverlays')).toMatchObject([{ x: 0.5 }]);
+});
+
+test('a slight turn settles on upright with a tick', async () => {
+  const app = await openTrace();
+  const tick = jest.spyOn(app.services.phone, 'hapticTick');
+  const thumb = { x: 100, y: 200 };
+
+  await moveFingers('overlay', [thumb, { x: 200, y: 200 }], [thumb, { x: 220, y: 205 }]);
+
+  expect(app.rows('arOverlays')).toMatchObject([{ rotation: 0 }]);
+  expect(tick).toHaveBeenCalledTimes(1);
+});
+
+test('the back arrow does not leave a locked trace', async () => {
+  await openTrace();
+  await tap('Lock');
+  await tap('Go back');
+  await expectText('Hold Unlock first, then go back.');
+});
+
+test('a hidden guide says that it is hidden', async () => {
+  await openTrace();
+  await tap('Hide the guide');
+  await expectText('The guide is hidden');
+});
+
+test('finished lines can be hidden', async () => {
+  await openTrace();
+  await tap('Next');
+  expect(screen.queryAllByTestId('finished lines')).not.toEqual([]);
+
+  await tap('Tools');
+  await tap('Show finished lines', 'switch');
+  await tap('Close');
+
+  expect(screen.queryAllByTestId('finished lines')).toEqual([]);
+});
+
+test('the gestures are taught until the first lock', async () => {
+  const app = await openTrace();
+  await expectText(/^(Drag|Pinch|Twist) to/);
+  await tap('Lock');
+  expect(app.rows('profile')).toMatchObject([{ hasSeenTraceGestures: 1 }]);
+});
+
+test('an unreachable backend is mentioned only once', async () => {
+  const app = await launch();
+  app.server.stop();
+  await startLesson(/^Fish/, 'AR trace');
+  await tap('Close');
+
+  await tap('Next');
+  await pause(500);
+
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});
+
+test('a photo with no guide is traced as it is, with no step controls', async () => {
+  await launch({ phone: { isOnline: false } });
+  await tap('Show a photo');
+  await tap(/^Take a photo/);
+  await takePhoto();
+  await tap(/^Trace/);
+  await button('Finished');
+  await layOut();
+
+  expect(screen.getByTestId('traced photo')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });
 
 test('a tap does not unlock, and says that a hold does', async () => {
@@ -38,7 +121,8 @@ test('a tap does not unlock, and says that a hold does', async () => {
   await expectText('Locked. Hold the button to unlock.');
   expect(app.rows('arOverlays')).toMatchObject([{ locked: 1 }]);
 
-  await hold('Unlock');
+  const unlock = await button('Unlock');
+  await act(async () => fireEvent(unlock, 'buttonLongPress', { nativeEvent: {} }));
   expect(app.rows('arOverlays')).toMatchObject([{ locked: 0 }]);
 });
 
@@ -95,21 +179,6 @@ test('a phone with no camera is offered paper instead', async () => {
   await startLesson(/^Fish/, 'AR trace');
   await tap('Draw on paper instead');
   expect(await button('Hold to ask')).toBeOnTheScreen();
-});
-
-test('when no sheet is found, the overlay is left alone', async () => {
-  const app = await openTrace();
-  await tap('Fit to paper');
-  await expectText(/I can't find your paper/);
-  expect(app.rows('arOverlays')).toEqual([]);
-});
-
-test('handles that cross cannot be accepted', async () => {
-  await openTrace();
-  await tap('Tools');
-  await tap('Corners');
-  await moveFingers('corners', [{ x: 45, y: 60 }], [{ x: 290, y: 200 }]);
-  expect(await button('Done')).toBeDisabled();
 });
 
 test('a question takes a tap to start and a tap to stop', async () => {

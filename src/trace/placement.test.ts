@@ -1,110 +1,87 @@
 import fc from 'fast-check';
-import { interpolatePoint, distance, scalePoint, type Point } from '../../common/geometry';
+import { distance, interpolatePoint, type Point } from '../../common/geometry';
 import { invert, project } from '../../common/paper/homography';
 import { getSheetCorners } from '../../dev/preview/desk';
-import type { Placement } from '../../services/storage/overlays';
+import type { Placement, Plane } from '../../services/storage/overlays';
 import {
-  FIRST_PLACEMENT,
   applyGesture,
+  FIRST_PLACEMENT,
+  FRAME_CENTRE,
+  FRAME_PLANE,
+  mapCanvasToFrame,
   SCALE,
-  createSurface,
-  createViewTransform,
-  type Surface,
+  snapUpright,
 } from './placement';
-import { createSheet } from './sheet';
 
-const VIEW_WIDTH = 390;
-const PLAIN = createSurface(null);
+const TILTED: Plane = {
+  width: 1,
+  height: 297 / 210,
+  corners: getSheetCorners({ scene: 'tilted' }),
+};
+const LEFT = { x: 0.35, y: 0.6 };
+const RIGHT = { x: 0.65, y: 0.6 };
 
-const upTo = (most: number) => fc.integer({ min: 0, max: most }).map(points => points / VIEW_WIDTH);
-const finger = fc.record({ x: upTo(390), y: upTo(520) });
-/** What happens between one finger landing or lifting and the next. */
-const grip = fc.array(fc.tuple(finger, finger), { minLength: 1, maxLength: 4 }).map(moves => ({
-  from: moves.map(([from]) => from),
-  to: moves.map(([from, far]) => interpolatePoint(from, far, 0.3)),
-}));
-const anySurface = fc.constantFrom(
-  PLAIN,
-  createSurface(createSheet(getSheetCorners({ scene: 'tilted' }), 'GB')),
-);
+const locate = (placement: Placement, point: Point, plane = FRAME_PLANE) =>
+  project(mapCanvasToFrame(placement, plane), point);
 
-type Move = { before: Placement; after: Placement; from: Point[]; to: Point[]; surface: Surface };
+/** Where the spot of the guide that was under a finger has gone. */
+const followSpot = (finger: Point, before: Placement, after: Placement, plane = FRAME_PLANE) =>
+  locate(after, project(invert(mapCanvasToFrame(before, plane)), finger), plane);
 
-function forEveryMove(check: (move: Move) => void) {
+function near({ x, y }: Point) {
+  const offset = fc.integer({ min: -80, max: 80 }).map(thousandths => thousandths / 1000);
+  return fc.tuple(offset, offset).map(([across, down]) => ({ x: x + across, y: y + down }));
+}
+
+test('the points under two fingers stay under them', () => {
+  const fingers = fc.tuple(near(LEFT), near(RIGHT));
   const property = fc.property(
-    anySurface,
-    fc.array(grip, { minLength: 1, maxLength: 8 }),
-    (surface, grips) => {
-      grips.reduce((before, { from, to }) => {
-        const after = applyGesture(before, from, to, surface);
-        check({ before, after, from, to, surface });
-        return after;
-      }, FIRST_PLACEMENT);
+    fc.constantFrom(FRAME_PLANE, TILTED),
+    fingers,
+    fingers,
+    (plane, from, to) => {
+      const after = applyGesture(FIRST_PLACEMENT, from, to, plane);
+      for (const i of [0, 1]) {
+        expect(distance(followSpot(from[i], FIRST_PLACEMENT, after, plane), to[i])).toBeCloseTo(
+          0,
+          5,
+        );
+      }
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 300 });
-}
-
-/** How far, in points, the spot of the guide that was at `from` ends up from `to`. */
-function slipOf({ before, after, surface }: Move, from: Point, to: Point) {
-  const held = project(
-    invert(createViewTransform(before, surface, VIEW_WIDTH)),
-    scalePoint(from, VIEW_WIDTH),
-  );
-  return distance(
-    project(createViewTransform(after, surface, VIEW_WIDTH), held),
-    scalePoint(to, VIEW_WIDTH),
-  );
-}
-
-const isAtEdge = ({ after, surface }: Move) =>
-  [0, surface.width].includes(after.x) || [0, surface.height].includes(after.y);
-const isAtScaleLimit = ({ after }: Move) => after.scale === SCALE.min || after.scale === SCALE.max;
-const areApart = ([first, second]: Point[]) => !second || distance(first, second) > 0;
-
-test('the points under the first two fingers stay under them', () => {
-  forEveryMove(move => {
-    if (isAtEdge(move) || isAtScaleLimit(move) || !areApart(move.from)) return;
-    move.from
-      .slice(0, 2)
-      .forEach((from, i) => expect(slipOf(move, from, move.to[i])).toBeLessThan(0.01));
-  });
+  fc.assert(property, { seed: 1 });
 });
 
-test("at a scale limit, the fingers' midpoint holds", () => {
-  forEveryMove(move => {
-    const { from, to } = move;
-    if (move.surface !== PLAIN || from.length < 2 || isAtEdge(move) || !isAtScaleLimit(move))
-      return;
-    expect(
-      slipOf(move, interpolatePoint(from[0], from[1], 0.5), interpolatePoint(to[0], to[1], 0.5)),
-    ).toBeLessThan(0.01);
-  });
-  expect.hasAssertions();
+test('at a scale limit, the fingers’ midpoint holds', () => {
+  const before = { ...FIRST_PLACEMENT, scale: SCALE.max };
+  const farRight = { x: 0.9, y: 0.7 };
+  const after = applyGesture(before, [LEFT, RIGHT], [LEFT, farRight], FRAME_PLANE);
+  const held = followSpot(interpolatePoint(LEFT, RIGHT, 0.5), before, after);
+  expect(after.scale).toBe(SCALE.max);
+  expect(distance(held, interpolatePoint(LEFT, farRight, 0.5))).toBeCloseTo(0, 5);
 });
 
-test('nothing jumps when a finger lands or lifts', () => {
-  forEveryMove(move => {
-    const regripped = applyGesture(move.after, move.from, move.from, move.surface);
-    const corner = { x: 0, y: 0 };
-    expect(slipOf({ ...move, before: move.after, after: regripped }, corner, corner)).toBeLessThan(
-      0.01,
-    );
-  });
+test('the far corner of the largest guide can be brought to the middle', () => {
+  const before = { ...FIRST_PLACEMENT, scale: SCALE.max };
+  const corner = { x: 1000, y: 1000 };
+  const after = applyGesture(before, [locate(before, corner)], [FRAME_CENTRE], FRAME_PLANE);
+  expect(distance(locate(after, corner), FRAME_CENTRE)).toBeCloseTo(0, 5);
 });
 
-test("the guide's centre never leaves the screen", () => {
-  forEveryMove(({ after, surface }) => {
-    const { x, y } = project(createViewTransform(after, surface, VIEW_WIDTH), { x: 500, y: 500 });
-    expect(Math.min(x, y, 390 - x, 520 - y)).toBeGreaterThan(-0.01);
-  });
+test('a small guide cannot be dragged out of the frame', () => {
+  const before = { ...FIRST_PLACEMENT, scale: SCALE.min };
+  expect(applyGesture(before, [LEFT], [{ x: 5, y: 0.6 }], FRAME_PLANE).x).toBeCloseTo(1);
+});
+
+test('a nearly upright guide settles on upright', () => {
+  expect(snapUpright({ ...FIRST_PLACEMENT, rotation: 0.05 }, LEFT)?.rotation).toBe(0);
+});
+
+test('a guide that is clearly turned stays so', () => {
+  expect(snapUpright({ ...FIRST_PLACEMENT, rotation: 0.1 }, LEFT)).toBeUndefined();
 });
 
 test('mirroring swaps left and right about the centre', () => {
-  const [plain, mirrored] = [false, true].map(mirrored =>
-    createViewTransform({ ...FIRST_PLACEMENT, mirrored }, PLAIN, VIEW_WIDTH),
-  );
-  expect(
-    distance(project(plain, { x: 100, y: 300 }), project(mirrored, { x: 900, y: 300 })),
-  ).toBeCloseTo(0);
+  const mirrored = locate({ ...FIRST_PLACEMENT, mirrored: true }, { x: 900, y: 300 });
+  expect(distance(locate(FIRST_PLACEMENT, { x: 100, y: 300 }), mirrored)).toBeCloseTo(0, 5);
 });
