@@ -21,6 +21,14 @@ describe('stated facts', () => {
     expect(askCoach('how many legs are there', { level: 'adult' }).reply).toBe('Four of them.');
   });
 
+  test('an uncoloured figure does not take the colour of its nose', () => {
+    const parts = [
+      { key: 'head', subject: 'fox' },
+      { key: 'nose', subject: 'fox', colour: 'black' },
+    ];
+    expect(askCoach('what colour', { guide: { ...CAT_AND_DOG, parts } }).reply).toContain('orange');
+  });
+
   test('a count that the drawing does not state is not guessed', () => {
     expect(askCoach('how many noses').kind).toBe('unsure');
   });
@@ -48,6 +56,17 @@ describe('measured facts', () => {
 
   test("a part inside another's outline is not measured, and not denied", () => {
     expect(askCoach('how long are the legs').reply).toContain('a bigger outline: the body');
+  });
+
+  test('pieces that lie in different places are shown, not described', () => {
+    const steps = CAT_AND_DOG.steps.map(step => ({
+      ...step,
+      strokes: step.strokes.map(stroke =>
+        stroke.part === 'nose' ? { ...stroke, part: 'ears' } : stroke,
+      ),
+    }));
+    const { reply } = askCoach('where do the ears go', { guide: { ...CAT_AND_DOG, steps } });
+    expect(reply).toBe("Look, I've lit up the place.");
   });
 
   test('a toddler hears no left or right', () => {

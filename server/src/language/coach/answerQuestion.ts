@@ -7,7 +7,7 @@ import { GUIDE_ANSWERS } from './guideQuestions';
 import { canName, type Phrase } from './names';
 import { OPEN_ANSWERS, type PartAnswers } from './partQuestions';
 import { findCurrentPart, findEntry, type Part, type Picture } from './picture';
-import { readRemark, type Remark } from './readRemark';
+import { hasStrangeWord, readRemark, type Remark } from './readRemark';
 import {
   createAnswer,
   createUnsureReply,
@@ -38,6 +38,9 @@ const TWO_PART_QUESTIONS = [
   'isLonger',
   'isPlace',
 ];
+
+/** With no name found, these are about something that the coach has no word for. */
+const QUESTIONS_THAT_NEED_A_NAME = ['has', 'when', 'term', 'followUp'];
 
 /** Nothing if the remark is no question about the picture. */
 export function answerQuestion(remark: Remark, picture: Picture, turns: Turns) {
@@ -79,14 +82,14 @@ function answerWithNoName(
 ) {
   const { language, cue, figures } = picture;
   const saysIt = phrases.some(phrase => canName('it', phrase));
-  // These are about something that the coach has no word for.
-  if (['has', 'when', 'term', 'followUp'].includes(intent)) return undefined;
+  if (QUESTIONS_THAT_NEED_A_NAME.includes(intent)) return undefined;
   if (intent === 'isThat') return GUIDE_ANSWERS.drawingNow(picture);
   if (intent === 'start') return createAnswer(translate(language, 'coach:start.ring', { cue }));
   if (intent === 'colour' && !(saysIt && implied?.colour)) {
     const figure = figures.find(one => one.figure === implied?.figure) ?? figures.at(0);
     return createAnswer(describeColours(figure, picture));
   }
+  if (!saysIt && hasStrangeWord(phrases, language)) return undefined;
   if (!implied) return describeLineAtHand(picture);
 
   const answer = PART_ANSWERS[intent]({ part: implied, phrases, picture });

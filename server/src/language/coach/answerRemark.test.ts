@@ -31,7 +31,7 @@ test('the same remark twice does not get the same words', () => {
   expect(askCoach('oops', { turns: [{ role: 'coach', text: reply }] }).reply).not.toBe(reply);
 });
 
-test.each(['what is the capital of Peru', 'quarterly invoices reconciled'])(
+test.each(['what is the capital of Peru', 'where is Norway', 'quarterly invoices reconciled'])(
   '%j is not understood, and help with the line at hand is offered',
   text => {
     expect(askCoach(text)).toEqual({

@@ -41,6 +41,8 @@ export function describeColours(part: Part | undefined, picture: Picture) {
 /** A whole figure has the colours of its largest parts. */
 export function listColours(part: Part, picture: Picture) {
   const parts = part.name ? [part] : listPartsBySize(part, picture);
+  // Black eyes alone do not make an uncoloured fox black.
+  if (!parts.at(0)?.colour) return [];
   return uniq(parts.flatMap(({ colour }) => colour ?? [])).slice(0, MOST_COLOURS_NAMED);
 }
 

@@ -9,6 +9,7 @@ import {
   measureBox,
   measurePlace,
   measureSize,
+  surrounds,
   touches,
 } from './measure';
 import { isSameFigure, type Part, type Picture } from './picture';
@@ -40,7 +41,7 @@ const PAGE_SHARES = [
 export function describeSize(part: Part, picture: Picture) {
   const size = measureSize(part);
   const others = listLandmarks(part, picture);
-  const yardstick = findUsualLandmark(others) ?? others.at(0);
+  const yardstick = findUsualLandmark(others) ?? maxBy(others, measureArea);
   if (!yardstick?.label) {
     const share = findNearest(PAGE_SHARES, size.length / CANVAS);
     return translate(picture.language, `coach:size.${share}`);
@@ -57,7 +58,9 @@ export function describePlace(
   landmark = pickLandmark(part, picture),
 ) {
   if (landmark?.label) {
-    const place = simplifySide(measurePlace(part, landmark), picture);
+    const measured = measurePlace(part, landmark);
+    if (!measured) return translate(picture.language, 'coach:litUp');
+    const place = simplifySide(measured, picture);
     return translate(picture.language, `coach:where.${place}`, { other: landmark.label });
   }
   const centre = getCentre(measureBox(part));
@@ -71,16 +74,17 @@ export function describeStart(part: Part, picture: Picture) {
   return translate(picture.language, `coach:start.${simplifySide(side, picture)}`);
 }
 
-/** A part that is on the paper by then: the one that this part lies on, or else is joined to. */
+/** A part that is on the paper by then: the one that this part lies on, goes round, or joins. */
 export function pickLandmark(part: Part, picture: Picture) {
-  const getArea = (other: Part) => measureSize(other).area;
   const drawnBefore = picture.parts.slice(0, picture.parts.indexOf(part));
   const earlier = listLandmarks(part, picture).filter(other => drawnBefore.includes(other));
 
   const holders = earlier.filter(other => liesInside(part, other));
-  if (holders.length > 0) return findUsualLandmark(holders) ?? minBy(holders, getArea);
+  if (holders.length > 0) return findUsualLandmark(holders) ?? minBy(holders, measureArea);
+  const surrounded = findUsualLandmark(earlier.filter(other => surrounds(part, other)));
+  if (surrounded) return surrounded;
   const joined = earlier.filter(other => touches(part, other) || touches(other, part));
-  return maxBy(joined.length > 0 ? joined : earlier, getArea);
+  return maxBy(joined.length > 0 ? joined : earlier, measureArea);
 }
 
 /** A whole figure is placed on the page instead, and so is scenery. */
@@ -91,6 +95,8 @@ function listLandmarks(part: Part, { parts, figures }: Picture) {
     other => other !== part && other.label && other.lines.length > 0 && isSameFigure(other, part),
   );
 }
+
+const measureArea = (part: Part) => measureSize(part).area;
 
 const findUsualLandmark = (parts: Part[]) =>
   USUAL_LANDMARKS.flatMap(name => parts.filter(part => part.name === name)).at(0);

@@ -1,8 +1,9 @@
 import { polygonArea, polygonContains, polygonHull } from 'd3-polygon';
-import { maxBy, meanBy } from 'es-toolkit';
+import { maxBy, meanBy, windowed } from 'es-toolkit';
 import {
   distance,
   getCentre,
+  interpolatePoint,
   measureBounds,
   type Box,
   type Point,
@@ -35,25 +36,35 @@ export function measureSize(part: Part): Record<Dimension, number> {
   };
 }
 
+/** Nothing when no one place is true of all its pieces, as of windows in both wall and roof. */
 export function measurePlace(part: Part, landmark: Part) {
-  const [centre, box] = [getCentre(measureBox(part)), measureBox(landmark)];
+  const [ownBox, box] = [measureBox(part), measureBox(landmark)];
+  const centre = getCentre(ownBox);
   if (liesInside(part, landmark)) {
     if (liesTowards('top', centre, box)) return 'insideTop';
     return liesTowards('bottom', centre, box) ? 'insideBottom' : 'inside';
   }
-  if (measureShareInside(landmark, part.lines.flat()) >= INSIDE_SHARE) return 'around';
+  if (surrounds(part, landmark)) return 'around';
 
-  const pieceSides = new Set(
-    splitIntoPieces(part).map(piece => findSide(getCentre(measureBounds(piece)), box)),
-  );
+  const pieceCentres = splitIntoPieces(part).map(piece => getCentre(measureBounds(piece)));
+  const sides = new Set(pieceCentres.map(point => findSide(point, box)));
+  if (sides.size === 2 && sides.has('left') && sides.has('right')) return 'bothSides';
+
   const side = findSide(centre, box);
-  if (pieceSides.has('left') && pieceSides.has('right') && pieceSides.size === 2)
-    return 'bothSides';
+  const areAllThere = pieceCentres.every(point => liesTowards(side, point, box));
+  if (!areAllThere || !reachesEdge(side, ownBox, box)) return undefined;
   return side === 'top' && touches(part, landmark) ? 'onTop' : side;
 }
 
-export const liesInside = (part: Part, other: Part) =>
-  measureShareInside(part, findLargestPiece(other)) >= INSIDE_SHARE;
+export function liesInside(part: Part, other: Part) {
+  // What lies between two wheels is not on the wheels.
+  const isSeveral = other.count !== undefined && other.count > 1;
+  const outlines = isSeveral ? splitIntoPieces(other) : [findLargestPiece(other)];
+  return measureShareInside(part, outlines) >= INSIDE_SHARE;
+}
+
+export const surrounds = (part: Part, other: Part) =>
+  measureShareInside(other, [part.lines.flat()]) >= INSIDE_SHARE;
 
 export const liesTowards = (side: Side, point: Point, box: Box) =>
   measureOffsets(point, box)[side] > OFF_CENTRE_SHARE;
@@ -65,12 +76,23 @@ export function findSide(point: Point, box: Box): Side {
 }
 
 /** A part that is tucked behind another ends on that one's outline. */
-export function touches(part: Part, other: Part) {
-  const ends = part.lines.flatMap(line => [line[0], line[line.length - 1]]);
-  return other.lines.some(line => line.some(point => ends.some(end => areNear(point, end))));
+export const touches = (part: Part, other: Part) =>
+  part.lines.some(line => other.lines.some(outline => endsOn(line, outline)));
+
+function endsOn(line: Point[], points: Point[]) {
+  const ends = [line[0], line[line.length - 1]];
+  return points.some(point => ends.some(end => distance(point, end) < TOUCHING_DISTANCE));
 }
 
-const areNear = (a: Point, b: Point) => distance(a, b) < TOUCHING_DISTANCE;
+function reachesEdge(side: Side, own: Box, box: Box) {
+  const gaps = {
+    top: own.y - box.y,
+    bottom: box.y + box.height - (own.y + own.height),
+    left: own.x - box.x,
+    right: box.x + box.width - (own.x + own.width),
+  };
+  return gaps[side] < TOUCHING_DISTANCE;
+}
 
 function measureOffsets(point: Point, box: Box): Record<Side, number> {
   const right = (point.x - getCentre(box).x) / (box.width + 1);
@@ -78,19 +100,19 @@ function measureOffsets(point: Point, box: Box): Record<Side, number> {
   return { top: -bottom, bottom, left: -right, right };
 }
 
-/** The points of each ear, each leg. One outline may be taught as several lines, end to end. */
+/** The points of each ear, each leg. One outline may be taught as several lines that meet. */
 function splitIntoPieces({ lines, count, name }: Part): Point[][] {
   const isWholeFigure = name === undefined;
   if (count === 1 || isWholeFigure) return [lines.flat()];
 
   const pieces: Point[][] = [];
   for (const line of lines) {
-    const last = pieces.at(-1);
-    if (last && areNear(last[last.length - 1], line[0])) last.push(...line);
+    const joined = pieces.find(piece => endsOn(line, piece));
+    if (joined) joined.push(...line);
     else pieces.push([...line]);
   }
-  // Petals also run end to end, but each is a piece.
-  return count && pieces.length < count && lines.length >= count ? lines : pieces;
+  // Petals also meet, but each is a piece.
+  return count && pieces.length === 1 && lines.length >= count ? lines : pieces;
 }
 
 const findLargestPiece = (part: Part) => maxBy(splitIntoPieces(part), measureArea) ?? [];
@@ -102,7 +124,11 @@ function measureArea(points: Point[]) {
   return hull ? Math.abs(polygonArea(hull)) : 0;
 }
 
-function measureShareInside(part: Part, outline: Point[]) {
-  const hull = findHull(outline);
-  return hull ? meanBy(part.lines.flat(), ({ x, y }) => Number(polygonContains(hull, [x, y]))) : 0;
+function measureShareInside({ lines }: Part, outlines: Point[][]) {
+  const hulls = outlines.map(findHull).filter(hull => hull !== null);
+  // A stripe ends on the outline itself, so the points between its ends are tested.
+  const points = lines.flatMap(line =>
+    windowed(line, 2).map(([from, to]) => interpolatePoint(from, to, 0.5)),
+  );
+  return meanBy(points, ({ x, y }) => Number(hulls.some(hull => polygonContains(hull, [x, y]))));
 }

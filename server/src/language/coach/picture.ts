@@ -8,8 +8,9 @@ import { parsePartKey } from '../../../../common/parts';
 import { parsePath } from '../../../../common/path';
 import { loadTexts } from '../text/texts';
 
-/** Enough to measure any part. It bounds the work that one question can cause. */
-const MOST_LINES_IN_A_PART = 60;
+/** Enough to measure any part. These two bound the work that one question can cause. */
+const MOST_LINES_IN_A_PART = 40;
+const MOST_POINTS_IN_A_LINE = 60;
 /** What the tracer calls a photo's lines when it does not know what they show. */
 const TRACED_PARTS = ['outline', 'pattern', 'spots'];
 
@@ -110,11 +111,16 @@ function listParts({ steps, parts: facts = [] }: Guide, language: Language): Par
       label: isTraced ? undefined : findEntry(loadTexts(language, 'parts'), name)?.name,
       figure,
       keys: uniq([key, first.key]),
-      lines: own.map(outline => parsePath(outline.d)),
+      lines: own.map(outline => thinLine(parsePath(outline.d))),
       step: first.step,
       cue: first.cue,
     };
   });
+}
+
+function thinLine(line: Point[]) {
+  const stride = Math.ceil(line.length / MOST_POINTS_IN_A_LINE);
+  return line.filter((_, at) => at % stride === 0 || at === line.length - 1);
 }
 
 function listFigures(parts: Part[], language: Language): Part[] {

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
-import { createPhraseMatcher } from '../words/phraseMatcher';
+import { createPhraseMatcher, isUnknownWord } from '../words/phraseMatcher';
 import { splitList, tokenise } from '../words/words';
 import { trainClassifier } from './classifier';
 import { readWholeCommand } from './commands';
@@ -10,6 +10,8 @@ import { canName, namesThing, splitIntoPhrases, type NameKind, type Phrase } fro
 
 /** Under this chance, the classifier's guess is more often wrong than right. */
 const LOWEST_CHANCE = 0.2;
+/** Words that start with this many of the same letters are taken for forms of one word. */
+const STEM_LETTERS = 4;
 
 /** What the examples write in place of a name. The first that fits is used: "orange" is a colour. */
 const PLACEHOLDERS: [NameKind, string][] = [
@@ -29,14 +31,22 @@ export type Remark = {
   phrases: Phrase[];
 };
 
-const getClassifier = memoize((language: Language) => {
+const learnLanguage = memoize((language: Language) => {
   const { commands, questions, talk } = loadTexts(language, 'remarks');
-  return trainClassifier(
-    Object.entries({ ...commands, ...questions, ...talk }).map(([label, { words }]) => ({
-      label,
-      sentences: splitList(words).map(example => extractFeatures(parseExample(example, language))),
-    })),
-  );
+  const intents = Object.entries({ ...commands, ...questions, ...talk }).map(([id, { words }]) => ({
+    id,
+    examples: splitList(words).map(example => parseExample(example, language)),
+  }));
+  return {
+    classify: trainClassifier(
+      intents.map(({ id, examples }) => ({ label: id, sentences: examples.map(extractFeatures) })),
+    ),
+    drawingStems: new Set(
+      intents
+        .filter(({ id }) => id !== 'offTopic')
+        .flatMap(({ examples }) => examples.flat().map(getStem)),
+    ),
+  };
 });
 
 const getClauseStartMatcher = memoize((language: Language) =>
@@ -58,11 +68,21 @@ export function readRemark(text: string, language: Language): Remark {
   return { intent: label, chance, phrases: mainClause ?? phrases };
 }
 
+/** True of "where is Portugal", which has a word that no talk of drawing has. */
+export function hasStrangeWord(phrases: Phrase[], language: Language) {
+  const { drawingStems } = learnLanguage(language);
+  return phrases
+    .filter(isUnknownWord)
+    .some(({ words }) => !drawingStems.has(getStem(words[0].plain)));
+}
+
+const getStem = (word: string) => word.normalize('NFD').slice(0, STEM_LETTERS);
+
 /** A name may be meant as an ordinary word, as in "my hand hurts", so it counts both ways. */
 function classifyPhrases(phrases: Phrase[], language: Language) {
   const asSaid = extractFeatures(phrases.flatMap(spellOut));
   const withPlaceholders = extractFeatures(phrases.flatMap(replaceName));
-  return getClassifier(language)(withPlaceholders, asSaid);
+  return learnLanguage(language).classify(withPlaceholders, asSaid);
 }
 
 const parseExample = (example: string, language: Language) =>
