@@ -11,6 +11,7 @@ import { pageRoutes } from './routes/pages';
 import { reviewRoute } from './routes/review';
 import type { Config } from './config';
 import { speakRoute } from './routes/speak';
+import { subjectRoutes } from './routes/subjects';
 import { transcribeRoute } from './routes/transcribe';
 
 export async function buildApp(models: ReadyModels, config: Config) {
@@ -32,6 +33,7 @@ export async function buildApp(models: ReadyModels, config: Config) {
     coachRoute,
     speakRoute,
     reviewRoute,
+    subjectRoutes,
     pageRoutes,
   ]) {
     app.register(async scope => route(scope, models));
