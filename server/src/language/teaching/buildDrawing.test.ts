@@ -14,7 +14,7 @@ const BALL_WITH_EAR = `
   <circle data-step="ball" fill="white" data-shade="round" cx="500" cy="500" r="200"/>
   <line data-step="ground" x1="100" y1="800" x2="900" y2="800"/>
   <line data-step="ground" data-part="detail" data-level="kid" x1="100" y1="850" x2="900" y2="850"/>
-  <circle data-role="construction" cx="500" cy="500" r="200"/>`;
+  <circle data-step="construct" data-role="construction" cx="500" cy="500" r="200"/>`;
 const teachBall = (level: Level) => ({
   steps: teachSteps(level, 'ball ear ground', BALL_WITH_EAR),
 });
