@@ -54,5 +54,6 @@ export function createWavesUnder(figure: Sketch): Shape[] {
   const crests = getBottom(extent) - WAVE.depth - extent.height * SUNK_SHARE_OF_HEIGHT;
   const row = `M${left} ${crests}${` q${length / 2} ${WAVE.depth * 2} ${length} 0`.repeat(count)}`;
   const [water] = flattenPath(`${row} V${getBottom(extent) + 1} H${left} Z`);
-  return [createMask(water, 'waves'), createLine(flattenPath(row)[0], 'waves', 'waves')];
+  const trough: Shape = { ...createMask(water, 'waves'), colour: 'water' };
+return [trough, createLine(flattenPath(row)[0], 'waves', 'waves')];
 }

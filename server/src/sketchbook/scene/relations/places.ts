@@ -1,13 +1,14 @@
 import type { AnchorName } from '../../format/sketch';
 import { loadAccessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
-import { listShapes } from '../geometry/measure';
 import { removeCastShadow } from '../geometry/transform';
 import type { Figure, Relation } from '../idea';
 import type { SceneFigure } from '../sceneFigure';
-import { putBehindRim, putInWindow } from './inside';
+import { joinInFront } from './guests';
 import { seatRiders } from './ride';
+import { putBehindRim } from './rim';
 import { hoverAbove, standBelow, standInBox, standOnHead } from './stack';
+import { putInWindow } from './window';
 
 /** Where a guest goes: at one of its host's anchors, or in the open air over or under the host. */
 export type Place = 'window' | 'rim' | 'perch' | 'seat' | 'hat' | 'under' | 'overhead' | 'beneath';
@@ -86,12 +87,3 @@ export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place
   }
 }
 
-/** The guests hide part of their host, so they are taught first. */
-function joinInFront(host: SceneFigure, guests?: SceneFigure[]): SceneFigure | undefined {
-  if (!guests) return undefined;
-  return {
-    ...host,
-    shapes: listShapes([host, ...guests]),
-    steps: [...guests, host].flatMap(figure => figure.steps),
-  };
-}

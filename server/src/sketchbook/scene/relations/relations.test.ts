@@ -10,7 +10,7 @@ import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
 import { buildFigure } from '../figure/buildFigure';
 import { getBottom } from '../geometry/measure';
 import { numberFigure } from '../parts';
-import { putInWindow } from './inside';
+import { putInWindow } from './window';
 
 const measureSubject = ({ shapes }: Sketch, subject: string) =>
   measureExtent({ shapes: shapes.filter(shape => shape.subject === subject) });

@@ -6,7 +6,7 @@ import { placeSketch } from '../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { readTraits } from '../traits';
-import { chooseGuestScale, lineUp } from './lineUp';
+import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
 import { poseSitting, poseStanding } from './posture';
 
 /** Riders may be this many times as wide as the seat: only their middles rest on it. */
@@ -15,12 +15,11 @@ const MOST_OVERHANG = 2.4;
 const WIDTH_THAT_ALWAYS_FITS = 480;
 /** The share of the way from the seat to the host's bottom that feet may reach. */
 const LEG_ROOM_SHARE = 0.9;
-/** At a smaller scale, a rider is too small to draw. */
-const LEAST_SCALE = 0.24;
 
 // To get clear of the host's face, riders slide back along the seat, and then shrink.
 const SHARES_ALONG_SEAT = [0.5, 0.65, 0.8, 0.95];
 const SHRINKING = [1, 0.85, 0.7, 0.6, 0.5, 0.4];
+const LEAST_SHARE_FOR_WHOLE_HEAD = 0.7;
 
 /** The riders on the host's seat, in the host's own canvas. Nothing if they do not fit. */
 export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
@@ -29,9 +28,13 @@ export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Ancho
   const shares = SHRINKING.filter(share => smallestScale * share >= LEAST_SCALE);
 
   // Where the whole head cannot stay in view, its features will do.
-  for (const inView of [['head', 'face', ...PART_GROUPS.features], PART_GROUPS.features]) {
+  const demands = [
+    { inView: ['head', 'face', ...PART_GROUPS.features], leastShare: LEAST_SHARE_FOR_WHOLE_HEAD },
+    { inView: PART_GROUPS.features, leastShare: 0 },
+  ];
+  for (const { inView, leastShare } of demands) {
     const face = traceSilhouette(findPartShapes(host, inView));
-    for (const share of shares) {
+    for (const share of shares.filter(one => one >= leastShare)) {
       const row = lineUp(riders.map(rider => poseRider(rider, host, seat, share)));
       if (measureGroup(row).width > widest) continue;
       const silhouette = traceSilhouette(listShapes(row));

@@ -13,13 +13,11 @@ import {
 import { isTouching, traceSilhouette } from '../geometry/silhouette';
 import { placeSketch } from '../geometry/transform';
 import type { SceneFigure } from '../sceneFigure';
-import { chooseGuestScale, lineUp } from './lineUp';
+import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
 import { poseStanding } from './posture';
 
 // Each function here gives the guests in their places, in the host's own canvas.
 
-/** At a smaller scale, a whole figure is too small to draw. */
-const LEAST_SCALE = 0.2;
 const SCALE_ON_HEAD = 0.36;
 /** In open air a guest needs no place to fit, so it is drawn this many times larger. */
 const OPEN_AIR_GROWTH = 1.15;

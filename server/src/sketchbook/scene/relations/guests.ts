@@ -1,12 +1,15 @@
 import { clamp } from '../../../../../common/geometry';
-import { measureExtent } from '../../format/sketch';
-import { ORIGIN } from '../geometry/measure';
+import { measureExtent, type Shape } from '../../format/sketch';
+import { listShapes, ORIGIN } from '../geometry/measure';
 import { measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
 import { placeSketch } from '../geometry/transform';
 import type { SceneFigure } from '../sceneFigure';
 
 /** A guest's scale beside its host: that of an equal, and the limits that keep both drawable. */
 const GUEST_SCALE = { ofEqualSize: 0.88, least: 0.45, most: 1.1 };
+
+/** However it has to shrink to fit, a guest at a smaller scale is too small to draw. */
+export const LEAST_SCALE = 0.21;
 
 export function chooseGuestScale(guest: SceneFigure, host: SceneFigure) {
   const { ofEqualSize, least, most } = GUEST_SCALE;
@@ -29,3 +32,21 @@ export function lineUp(figures: SceneFigure[]): SceneFigure[] {
     placeSketch(figure, ORIGIN, { x: places[index] - middle, y: 0 }),
   );
 }
+
+/** The guests hide part of their host, so they are taught first. */
+export function joinInFront(host: SceneFigure, guests?: SceneFigure[]): SceneFigure | undefined {
+  if (!guests) return undefined;
+  return {
+    ...host,
+    shapes: listShapes([host, ...guests]),
+    steps: [...guests, host].flatMap(figure => figure.steps),
+  };
+}
+
+/** The host hides part of its passengers, so it is taught first. */
+export const joinInside = (host: SceneFigure, aboard: SceneFigure[], shapes: Shape[]): SceneFigure => ({
+  ...host,
+  shapes,
+  steps: [host, ...aboard].flatMap(figure => figure.steps),
+});
+

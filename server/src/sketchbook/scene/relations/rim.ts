@@ -1,0 +1,54 @@
+import { clamp, distance, getCentre, measureBounds } from '../../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
+import { removeTail } from '../figure/mixing';
+import { createAreaAbove, cropSketch } from '../geometry/crop';
+import { findShapesAround, getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../geometry/measure';
+import { placeSketch } from '../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../parts';
+import type { SceneFigure } from '../sceneFigure';
+import { chooseGuestScale, joinInside, LEAST_SCALE, lineUp } from './guests';
+
+/** Passengers may be this many times as wide as a rim, since their arms hang over it. */
+const MOST_OVERHANG = 1.25;
+/** One passenger is never shrunk below this scale to fit a narrow rim. */
+const SCALE_THAT_ALWAYS_FITS = 0.36;
+/** This share of what is below a passenger's face shows above the rim. */
+const SHARE_ABOVE_RIM = 0.45;
+/** The near wall is the shape that lies this far under the rim. Passengers end there, unseen. */
+const WALL_DEPTH = 40;
+
+/** The host with passengers behind its near wall, as in a boat or a cup. */
+export function putBehindRim(passengers: SceneFigure[], host: SceneFigure, rim: Anchor) {
+  const middle = getMidpoint(rim);
+  const wall = findShapesAround({ ...middle, y: middle.y + WALL_DEPTH }, host.shapes).at(-1);
+  const scales = passengers.map(passenger => chooseGuestScale(passenger, host));
+  // The tip of a land animal's tail would poke up by itself, and look like a mistake.
+  const tucked = passengers.map(one => (one.lives === 'land' ? removeTail(one) : one));
+  const row = lineUp(
+    tucked.map((one, index) => placeSketch(one, findChest(one), ORIGIN, scales[index])),
+  );
+  const toFit = (distance(...rim) * MOST_OVERHANG) / measureGroup(row).width;
+  const share = clamp(toFit, row.length === 1 ? SCALE_THAT_ALWAYS_FITS / scales[0] : 0, 1);
+  if (!wall || Math.min(...scales) * share < LEAST_SCALE) return undefined;
+
+  const [left, right] = rim.map(({ x, y }) => ({ x, y: y + WALL_DEPTH }));
+  const aboard = row.map(one =>
+    cropSketch(placeSketch(one, ORIGIN, middle, share), createAreaAbove(left, right)),
+  );
+  // Portholes are on the wall and stay in front. A sail rises above it, so it goes behind.
+  const wallTop = measureBounds(wall.points).y;
+  const onWall = host.shapes
+    .slice(host.shapes.indexOf(wall) + 1)
+    .filter(shape => measureBounds(shape.points).y >= wallTop);
+  const farSide = host.shapes.filter(shape => shape !== wall && !onWall.includes(shape));
+  const solidWall: Shape = { ...wall, fill: 'white' };
+  return joinInside(host, aboard, [...farSide, ...listShapes(aboard), solidWall, ...onWall]);
+}
+
+/** The point of a passenger that comes level with the rim. */
+function findChest(figure: SceneFigure) {
+  const extent = measureExtent(figure);
+  const features = findPartShapes(figure, PART_GROUPS.features).flatMap(shape => shape.points);
+  const chin = features.length > 0 ? getBottom(measureBounds(features)) : getCentre(extent).y;
+  return { x: getCentre(extent).x, y: chin + (getBottom(extent) - chin) * SHARE_ABOVE_RIM };
+}

@@ -1,0 +1,86 @@
+import { distance, getCentre, measureBounds, type Box } from '../../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
+import { createRegion, densify } from '../../strokes/regions';
+import { cropSketch, keepShapes } from '../geometry/crop';
+import { createFilledRegion, findShapesAround, getBottom, getBottomCentre, getLongerSide, getMidpoint, listShapes, measureFit } from '../geometry/measure';
+import { placeSketch } from '../geometry/transform';
+import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
+import type { SceneFigure } from '../sceneFigure';
+import { joinInside, LEAST_SCALE } from './guests';
+
+/** Heads fill this share of a window, and this share of their height in shoulders shows too. */
+const WINDOW = { filledShare: 0.9, shoulderShare: 0.18 };
+
+/** How finely an opening is measured. */
+const SAMPLE_GAP = 4;
+
+/** The host with its passengers' heads and shoulders seen through a window or a doorway. */
+export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across: Anchor) {
+  const opening = findShapesAround(getMidpoint(across), host.shapes).findLast(
+    shape => measureBounds(shape.points).width >= distance(...across),
+  );
+  if (!opening) return undefined;
+  const cleared = clearOpening(host, opening);
+const depth = host.shapes.indexOf(opening);
+const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
+
+  const paneWidth = room.width / passengers.length;
+  const panes = passengers.map((passenger, index) => {
+    const pane = { ...room, x: room.x + index * paneWidth, width: paneWidth };
+    const bust = measureBust(passenger);
+    return { passenger, pane, bust, scale: measureFit(bust, pane) * WINDOW.filledShare };
+  });
+  if (panes.some(({ scale }) => scale < LEAST_SCALE)) return undefined;
+  const aboard = panes.map(({ passenger, pane, bust, scale }) => {
+    const placed = placeSketch(passenger, getBottomCentre(bust), getBottomCentre(pane), scale);
+    return cropSketch(placed, opening.points);
+  });
+
+  
+  // The frame's line is drawn over the passengers, whose cut edges would nibble at it.
+  const { step } = cleared.shapes[depth];
+  const glass: Shape = { ...opening, step, width: 0, shade: undefined };
+  const outline: Shape = { ...glass, width: opening.width, fill: 'none', colour: undefined };
+  const shapes = cleared.shapes.toSpliced(depth, 1, glass, ...listShapes(aboard), outline);
+  return joinInside(cleared, aboard, shapes);
+}
+
+/** The room in an opening: as wide as its anchor, and as high as no wheel or hull hides it. */
+function measureOpening(opening: Shape, across: Anchor, inFront: Shape[]): Box {
+  const [isInOpening, isHidden] = [createRegion(opening.points), createFilledRegion(inFront)];
+  const [{ x }, frame] = [getMidpoint(across), measureBounds(opening.points)];
+  const upright = densify([{ x, y: frame.y }, { x, y: getBottom(frame) }], SAMPLE_GAP);
+  return measureBounds([...across, ...upright.filter(point => isInOpening(point) && !isHidden(point))]);
+}
+
+/** Removes what is drawn on the glass, such as bars and glints. */
+function clearOpening(host: SceneFigure, opening: Shape) {
+  const isInOpening = createRegion(opening.points);
+  const size = getLongerSide(measureBounds(opening.points));
+  const onGlass = host.shapes.slice(host.shapes.indexOf(opening) + 1).filter(shape => {
+    const box = measureBounds(shape.points);
+    return getLongerSide(box) <= size + shape.width && isInOpening(getCentre(box));
+  });
+  return keepShapes(
+    host,
+    host.shapes.filter(shape => !onGlass.includes(shape)),
+  );
+}
+
+/** The head with its ears and hat. A thing, or a creature that is all body, counts whole. */
+function measureHead(figure: SceneFigure): Box {
+  const own = { ...figure, shapes: figure.shapes.filter(shape => shape.subject === figure.id) };
+  const whole = measureExtent(own);
+  if (!hasPart(own, PART_GROUPS.eyes)) return whole;
+  const head = measureExtent({ shapes: findPartShapes(own, PART_GROUPS.head) });
+  if (findPartShapes(own, ['head', 'face']).length > 0) return head;
+  const crown = figure.anchors.hat ?? [];
+  return measureBounds([head, { x: head.x + head.width, y: getBottom(head) }, ...crown]);
+}
+
+function measureBust(figure: SceneFigure): Box {
+  const head = measureHead(figure);
+  const withShoulders = head.height * (1 + WINDOW.shoulderShare);
+  return { ...head, height: Math.min(withShoulders, getBottom(measureExtent(figure)) - head.y) };
+}
+
