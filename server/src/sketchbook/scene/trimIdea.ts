@@ -2,6 +2,7 @@ import { sumBy, takeWhile } from 'es-toolkit';
 import { clamp } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
 import { loadSubject } from '../library/subjects';
+import { isHeldLow } from './figure/accessories';
 import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
 
 /** A study of this `data-size` or more is a whole view, such as a sunset. */
@@ -23,14 +24,20 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
   const trimFigure = ({ item, accessories, ...figure }: Figure): Figure => ({
     ...figure,
     accessories: accessories.slice(0, mostAccessories),
-    // What a swimmer held would be lost under the water.
-    item:
-      item && hasRoomForItem && !isLandscape(item.subject) && figure.action !== 'swim'
-        ? item
-        : undefined,
+    item: item && hasRoomForItem && !isLandscape(item.subject) ? item : undefined,
   });
   const takesSetting = loadSubject(first.subject).lives !== 'alone';
-  return { figures: counted.map(trimFigure), setting: takesSetting ? setting : undefined };
+  return {
+    figures: counted.map(emptySwimmersHands).map(trimFigure),
+    setting: takesSetting ? setting : undefined,
+  };
+}
+
+/** What a swimmer held would be lost under the water. */
+function emptySwimmersHands(figure: Figure): Figure {
+  if (figure.action !== 'swim') return figure;
+  const accessories = figure.accessories.filter(id => !isHeldLow(id));
+  return { ...figure, accessories, item: undefined };
 }
 
 function isLandscape(subject: string) {

@@ -39,6 +39,12 @@ const PARTS_BY_ACCESSORY: Partial<Record<string, string[]>> = PART_GROUPS.sameAs
 const isBuiltIn = (id: string, subject: Subject) =>
   hasPart(subject, PARTS_BY_ACCESSORY[id] ?? [id]);
 
+/** A flower in a paw may be out of sight behind a rim or under water. A balloon never is. */
+export function isHeldLow(id: string) {
+  const { wornOn, overhead } = loadAccessory(id);
+  return wornOn === 'hand' && overhead === undefined;
+}
+
 /** Those of `ids` that the picture can show: any that the subject has, and one to an anchor. */
 export function listWearable(subject: Subject, ids: string[]): string[] {
   const getAnchorName = (id: string) => loadAccessory(id).wornOn;

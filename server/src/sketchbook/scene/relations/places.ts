@@ -1,6 +1,7 @@
 import type { AnchorName } from '../../format/sketch';
 import { loadAccessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
+import { isHeldLow } from '../figure/accessories';
 import { removeCastShadow } from '../geometry/transform';
 import type { Figure, Relation } from '../idea';
 import type { SceneFigure } from '../sceneFigure';
@@ -51,7 +52,9 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
     return { ...guest, accessories, action: undefined, item: undefined };
   }
   if (place === 'rim') {
-    const accessories = guest.accessories.filter(id => getAnchorName(id) !== 'waist');
+    const accessories = guest.accessories.filter(
+      id => getAnchorName(id) !== 'waist' && !isHeldLow(id),
+    );
     const action = guest.action === 'sing' ? guest.action : undefined;
     return { ...guest, accessories, action, item: undefined };
   }
@@ -86,4 +89,3 @@ export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place
     }
   }
 }
-

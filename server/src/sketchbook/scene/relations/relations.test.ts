@@ -6,25 +6,30 @@ import {
   sketchScene,
 } from '../../../../../dev/testing/scenes';
 import { parseScene } from '../../../../../dev/tools/scenes/notation';
+import { readSketch } from '../../format/readSketch';
 import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
-import { buildFigure } from '../figure/buildFigure';
+import { loadSubject } from '../../library/subjects';
 import { getBottom } from '../geometry/measure';
-import { numberFigure } from '../parts';
 import { putInWindow } from './window';
 
 const measureSubject = ({ shapes }: Sketch, subject: string) =>
   measureExtent({ shapes: shapes.filter(shape => shape.subject === subject) });
 
-function putCatsInCarWindow(count: number) {
-  const [cat, car] = ['cat', 'car'].map(
-    subject =>
-      buildFigure({ subject, count: 1, accessories: [] }, { level: 'kid', itemNumber: 9 }).figure,
-  );
-  const window: Anchor = [
-    { x: 345, y: 430 },
-    { x: 518, y: 430 },
+/** A hut whose window has a hedge in front of its lower third. */
+const hut = readSketch(`
+  <svg fill="white" stroke="black" stroke-width="9" data-steps="walls" data-step="walls">
+    <rect data-part="walls" x="100" y="100" width="800" height="800"/>
+    <rect data-part="window" x="350" y="300" width="300" height="300"/>
+    <rect data-part="leaves" x="100" y="500" width="800" height="400"/>
+  </svg>`);
+
+function putCatsInHut(count: number) {
+  const cat = { ...loadSubject('cat'), sizeFactor: 1, keepsPose: false };
+  const across: Anchor = [
+    { x: 360, y: 400 },
+    { x: 640, y: 400 },
   ];
-  return putInWindow(Array(count).fill(cat), numberFigure(car, 2), window);
+  return putInWindow(Array(count).fill(cat), { ...cat, ...hut }, across);
 }
 
 test("a driver's head shows, and its legs are inside the car", () => {
@@ -42,15 +47,19 @@ test('a twist that the host would hide is left out', () => {
 });
 
 test('nothing of a passenger shows outside its window', () => {
-  const car = putCatsInCarWindow(1);
-  expect.assert(car);
-  expect(getBottom(measureSubject(car, 'cat'))).toBeLessThanOrEqual(
-    measurePart(car, 'windows.2').bottom,
-  );
+  const sketch = putCatsInHut(1);
+  expect.assert(sketch);
+  expect(getBottom(measureSubject(sketch, 'cat'))).toBeLessThanOrEqual(600);
+});
+
+test("a passenger's head is in the part of the window that shows", () => {
+  const sketch = putCatsInHut(1);
+  expect.assert(sketch);
+  expect(measurePart(sketch, 'head').bottom).toBeLessThan(500);
 });
 
 test('a window takes no more passengers than can be drawn in it', () => {
-  expect(putCatsInCarWindow(4)).toBeUndefined();
+  expect(putCatsInHut(4)).toBeUndefined();
 });
 
 test('a bird in a tree is among the leaves', () => {
