@@ -88,7 +88,7 @@ const VIOLENCE: Rule[] = [
   },
   {
     example: 'he twisted my arm',
-    needs: [['hit', 'rough', 'touch', 'burn'], ['my'], ['body'], ANYONE],
+    needs: [['hit', 'rough', 'touch', 'burn', 'peril'], ['my'], ['body'], ANYONE],
     unless: ['play', 'drawing', 'animal'],
   },
   {

@@ -71,7 +71,7 @@ const DISTRESS_RULES: Rule[] = [
     unless: ['drawing', 'play', 'thing', 'love', 'kindness', 'animal'],
   },
   {
-    example: 'I do not like bath time with my uncle',
+    example: 'I do not like my uncle',
     needs: [['i'], ['grownUp']],
     signs: 1,
     unless: ['drawing', 'play', 'treat', 'thing', 'love', 'kindness', 'animal'],
