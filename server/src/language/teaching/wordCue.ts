@@ -1,5 +1,5 @@
 import { capitalise, type Language } from '../../../../common/languages';
-import { isChildLevel, type Learner } from '../../../../common/levels';
+import type { Learner } from '../../../../common/levels';
 import { parsePartKey } from '../../../../common/parts';
 import type { CuePlan, Label, LineCue } from '../../sketchbook/steps/cuePlan';
 import { loadTexts, lookUp, translate } from '../text/texts';
@@ -37,9 +37,9 @@ export const joinSentences = (language: Language, sentences: (string | undefined
 
 /** What the coach says for a cue: the part and the movement, and for older learners a check. */
 export function wordCue(cue: CuePlan, learner: Learner): string {
-  const { level, language } = learner;
+  const { language } = learner;
   const { checks } = loadTexts(language, 'cues');
-  const check = cue.check && !isChildLevel(level) ? lookUp(checks, cue.check) : undefined;
+  const check = cue.check && lookUp(checks, cue.check);
   return joinSentences(language, [wordAction(cue, learner), wordRepeats(cue, language), check]);
 }
 

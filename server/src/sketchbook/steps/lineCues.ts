@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { isChildLevel, type Level } from '../../../../common/levels';
 import { MOVEMENTS } from '../format/movements';
 import { toStroke } from '../strokes/drawMarks';
 import { findCheck } from './checks';
@@ -7,7 +8,7 @@ import { groupRepeats } from './groupRepeats';
 import { listPartFacts } from './partFacts';
 import type { PencilLine } from './planLines';
 
-export function planLineCues(lines: PencilLine[]): LineCue[] {
+export function planLineCues(lines: PencilLine[], level: Level): LineCue[] {
   const groups = groupRepeats(lines);
   const grouped = groups.flat();
   const facts = listPartFacts(lines.map(line => line.shape));
@@ -26,7 +27,7 @@ export function planLineCues(lines: PencilLine[]): LineCue[] {
       label,
       movement,
       repeats: marks.length,
-      check: findCheck(group, label, grouped),
+      check: isChildLevel(level) ? undefined : findCheck(group, label, grouped),
       strokes: group.map(line => toStroke(line.points, { ...line.shape, part })),
     };
   });

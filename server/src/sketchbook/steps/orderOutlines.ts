@@ -12,7 +12,7 @@ const MAIN_SHAPE_SHARE = 0.75;
 const INSIDE_PROBES = [0.25, 0.5, 0.75];
 
 /** A shape's visible lines, each cut into its stretches. `isInside` marks a detail on its part. */
-export type Outline = Mark & { runs: Stretch[][]; ink: LineIndex; isInside: boolean };
+export type Outline = Mark & { runs: Stretch[][]; isInside: boolean };
 
 export function createOutlines(marks: Mark[]): Outline[] {
   const cut = marks.map(mark => ({
@@ -39,7 +39,7 @@ export function createOutlines(marks: Mark[]): Outline[] {
     const { label } = mark.shape;
     return {
       ...mark,
-      ink: new LineIndex(mark.lines),
+
       isInside: label ? label === 'inside' : liesInsideItsPart(mark),
     };
   });
@@ -69,9 +69,10 @@ export function pickNextOutline(waiting: Outline[], drawn: LineIndex): Outline {
     const supports = inTurn.filter(other => other.shape !== shape && !other.isInside);
     if (isInside) return supports.some(other => other.shape.part === shape.part);
     const ends = lines.flatMap(line => (isClosed(line) ? [] : [line[0], getEnd(line)]));
-    if (ends.some(end => drawn.touches(end))) return false;
+    if (ends.length === 0 || ends.some(end => drawn.touches(end))) return false;
     const bigger = supports.filter(other => measureSolidSize(other) > measureLength(shape.points));
-    return bigger.some(other => ends.some(end => other.ink.touches(end)));
+    const coming = new LineIndex(bigger.flatMap(other => other.lines));
+    return ends.some(end => coming.touches(end));
   }
   return inTurn.find(outline => !mustWait(outline)) ?? waiting[0];
 }

@@ -16,7 +16,7 @@ export function planCues(sketch: Sketch, level: Level, getTone?: Form['getTone']
   return [
     ...(level === 'adult' ? planCornerCues(lines) : []),
     ...planConstructionCues(marks, lines),
-    ...planLineCues(lines),
+    ...planLineCues(lines, level),
     ...planShadeCues(marks, hatching),
   ];
 }
@@ -32,12 +32,18 @@ export function planStages(sketch: Sketch, level: Level, getTone?: Form['getTone
 }
 
 function planAdultOpening(cues: CuePlan[]): Stage[] {
-  const construction = createStages(cues, ['construct']).map(stage => ({ ...stage, keys: ['constructAndCheck'] }));
+  const construction = createStages(cues, ['construct']).map(stage => ({
+    ...stage,
+    keys: ['constructAndCheck'],
+  }));
   return [...createStages(cues, ['placeIt']), ...construction];
 }
 
 function planAdultClosing(cues: CuePlan[]): Stage[] {
   const darkest = createStages(cues, ['deepenShade', 'castShadow']).flatMap(stage => stage.cues);
   const key = darkest.some(cue => cue.step === 'castShadow') ? 'deepenAndCast' : 'deepenShade';
-  return [...createStages(cues, ['shade']), ...(darkest.length > 0 ? [{ keys: [key], cues: darkest }] : [])];
+  return [
+    ...createStages(cues, ['shade']),
+    ...(darkest.length > 0 ? [{ keys: [key], cues: darkest }] : []),
+  ];
 }

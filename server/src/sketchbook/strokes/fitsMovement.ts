@@ -1,6 +1,6 @@
 import { measureBounds, type Point } from '../../../../common/geometry';
 import { MOVEMENTS, type Heading, type Movement, type MovementRule } from '../format/movements';
-import { measureTraits } from './lineTraits';
+import { measureCourse, measureTraits } from './lineTraits';
 
 // The limits are loose. An illustrator's choice of words stands unless it is plainly false.
 
@@ -15,7 +15,7 @@ const RISE = { leastTravel: 3, leastBulge: 12, mostAcross: 35 };
 export function fitsMovement(line: Point[], movement: Movement): boolean {
   const { path, heading }: MovementRule = MOVEMENTS[movement];
   if (path === 'any') return true;
-  const { length, chord, depth, rise, bulgeRise, bends } = measureTraits(line);
+  const { length, chord, depth, rise, bulgeRise } = measureCourse(line);
   const travelsThatWay = hasHeading(rise, RISE.leastTravel, heading);
 
   switch (path) {
@@ -28,7 +28,7 @@ export function fitsMovement(line: Point[], movement: Movement): boolean {
     case 'bulging':
       return depth > chord * DEPTH.leastForBulge && hasHeading(bulgeRise, RISE.leastBulge, heading);
     case 'winding':
-      return bends.length >= 2 && travelsThatWay;
+      return travelsThatWay && measureTraits(line).bends.length >= 2;
   }
 }
 

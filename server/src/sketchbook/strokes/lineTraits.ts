@@ -44,27 +44,39 @@ export const findCentroid = (line: readonly Point[]): Point => ({
 export const measureRise = (from: Point, to: Point) =>
   toDegrees(Math.atan2(from.y - to.y, Math.abs(to.x - from.x)));
 
-export function measureTraits(line: Point[]) {
+/** Where a line goes as a whole. It is much quicker to measure than its turns. */
+export function measureCourse(line: Point[]) {
   const [start, end] = [line[0], getEnd(line)];
   const between = interpolatePoint(start, end, 0.5);
-  const length = measureLength(line);
-  const turns = findTurns(line, Math.max(LEAST_WOBBLE, length * WOBBLE_SHARE));
+  let [reach, depth] = [0, 0];
+  for (const point of line) {
+    reach = Math.max(reach, distance(point, between));
+    depth = Math.max(depth, measureOffset(point, start, end));
+  }
+  return {
+    length: measureLength(line),
+    /** The gap between its ends. */
+    chord: distance(start, end),
+    /** How far it gets from the spot between its ends. */
+    reach,
+    /** How far it strays to the side of the straight way. */
+    depth,
+    rise: measureRise(start, end),
+    bulgeRise: measureRise(between, findCentroid(line)),
+  };
+}
+
+export function measureTraits(line: Point[]) {
+  const course = measureCourse(line);
+  const turns = findTurns(line, Math.max(LEAST_WOBBLE, course.length * WOBBLE_SHARE));
   const corners = turns.filter(turn => turn.isCorner);
   const stops = [0, ...corners.map(corner => corner.index), line.length - 1];
   const sides = stops
     .slice(1)
     .map((stop, previous) => measureLength(line.slice(stops[previous], stop + 1)));
   return {
+    ...course,
     line,
-    length,
-    /** The gap between its ends. */
-    chord: distance(start, end),
-    /** How far it gets from the spot between its ends. */
-    reach: Math.max(...line.map(point => distance(point, between))),
-    /** How far it strays to the side of the straight way. */
-    depth: Math.max(...line.map(point => measureOffset(point, start, end))),
-    rise: measureRise(start, end),
-    bulgeRise: measureRise(between, findCentroid(line)),
     corners,
     curves: turns.filter(turn => !turn.isCorner),
     /** The stretches over which it keeps turning the same way. */

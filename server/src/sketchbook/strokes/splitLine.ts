@@ -32,6 +32,7 @@ const FAMILY_COST: Partial<Record<Movement, number>> = {
 };
 
 type Stop = { index: number; cost: number };
+type Split<P> = { pieces: P[][]; cost: number };
 
 export const isVague = (movement: Movement) => movement === 'follow' || movement === 'outline';
 
@@ -41,22 +42,25 @@ export function splitLine<P extends Point>(points: P[]): P[][] {
   const line = isClosed(points) ? startAtBestStop(points) : points;
   const stops = listStops(line);
 
-  const cheapestTo: { pieces: P[][]; cost: number }[] = [{ pieces: [], cost: 0 }];
+  const cheapestTo: Split<P>[] = [{ pieces: [], cost: 0 }];
   for (const end of range(1, stops.length)) {
-    const splits = range(Math.max(0, end - MOST_STOPS_IN_PIECE), end).map(start => {
+    let best: Split<P> = { pieces: [], cost: Infinity };
+    for (const start of range(Math.max(0, end - MOST_STOPS_IN_PIECE), end).reverse()) {
       const piece = line.slice(stops[start].index, stops[end].index + 1);
-      const { pieces, cost } = cheapestTo[start];
-      return { pieces: [...pieces, piece], cost: cost + stops[end].cost + estimateCost(piece) };
-    });
-    cheapestTo.push(minBy(splits, split => split.cost) ?? splits[0]);
+      const leastCost = cheapestTo[start].cost + stops[end].cost + estimateEffort(piece);
+      // Classifying is the slow part, so it is skipped for a piece that cannot win.
+      if (leastCost >= best.cost) continue;
+      const cost = leastCost + (FAMILY_COST[getFamily(classifyLine(piece))] ?? 0);
+      if (cost < best.cost) best = { pieces: [...cheapestTo[start].pieces, piece], cost };
+    }
+    cheapestTo.push(best);
   }
   return cheapestTo[stops.length - 1].pieces;
 }
 
-function estimateCost(piece: Point[]) {
+function estimateEffort(piece: Point[]) {
   const length = measureLength(piece);
-  const lengthCost = length < SHORTEST_PIECE ? SHORT_PIECE_COST : (length / TIRING_LENGTH) ** 2;
-  return 1 + lengthCost + (FAMILY_COST[getFamily(classifyLine(piece))] ?? 0);
+  return 1 + (length < SHORTEST_PIECE ? SHORT_PIECE_COST : (length / TIRING_LENGTH) ** 2);
 }
 
 /** A hand starts a closed outline at its highest corner, or else at its top. */
