@@ -6,8 +6,8 @@ import {
   type Point,
 } from '../../common/geometry';
 import type { Stroke, StrokeRole } from '../../common/guide';
-import { project, type Homography } from '../../common/paper/homography';
-import { parsePath, toPath } from '../../common/path';
+import type { Homography } from '../../common/paper/homography';
+import { parsePath } from '../../common/path';
 
 /**
  * A stroke, parsed for animation. The pencil's position is one number: how far it has travelled
@@ -59,14 +59,23 @@ function listDrawnPoints({ points, start, end }: GuideLine, travelled: number): 
 /** Path data for as much of the lines as the pencil has drawn, with every point taken through `view`. */
 export function buildPath(lines: GuideLine[], travelled: number, view: Homography) {
   'worklet';
+  // It runs for thousands of points a frame without a JIT, so the projection is written out here.
+  const [a, b, c, d, e, f, g, h, i] = view;
+  const { round } = Math;
   let path = '';
   for (const line of lines) {
-    const projected: Point[] = [];
-    for (const point of listDrawnPoints(line, travelled)) {
-      const depth = view[6] * point.x + view[7] * point.y + view[8];
-      if (depth > LEAST_DEPTH) projected.push(project(view, point));
+    const points = listDrawnPoints(line, travelled);
+    let command = 'M';
+    for (let index = 0; index < points.length; index++) {
+      const { x, y } = points[index];
+      const depth = g * x + h * y + i;
+      if (depth <= LEAST_DEPTH) continue;
+      const toTenths = 10 / depth;
+      const viewX = round((a * x + b * y + c) * toTenths) / 10;
+      const viewY = round((d * x + e * y + f) * toTenths) / 10;
+      path += command + viewX + ' ' + viewY;
+      command = 'L';
     }
-    path += toPath(projected);
   }
   return path || EMPTY_PATH;
 }

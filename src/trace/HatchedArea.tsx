@@ -5,6 +5,7 @@ import { distance } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import { project, type Homography } from '../../common/paper/homography';
 import { buildPath, type GuideLine } from '../../components/strokes/lines';
+import { keepHatching } from './hatching';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -16,7 +17,7 @@ type Props = { lines: GuideLine[]; view: DerivedValue<Homography>; colour: strin
 
 /** An even wash over the area that the hatching among these lines covers. */
 export function HatchedArea({ lines, view, colour }: Props) {
-  const hatching = useMemo(() => lines.filter(line => line.role === 'shade'), [lines]);
+  const hatching = useMemo(() => keepHatching(lines), [lines]);
   const wash = useAnimatedProps(() => {
     const centre = project(view.get(), { x: CANVAS / 2, y: CANVAS / 2 });
     const beside = project(view.get(), { x: CANVAS / 2 + BRUSH_WIDTH, y: CANVAS / 2 });

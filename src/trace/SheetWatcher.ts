@@ -1,10 +1,9 @@
-import { isEqual, withTimeout } from 'es-toolkit';
+import { delay, isEqual, withTimeout } from 'es-toolkit';
 import type { Quad } from '../../common/paper/quad';
 import { createTracker, type SheetTracker } from '../../common/paper/trackSheet';
 import type { CameraControls } from '../../services/camera';
 import { createEmitter } from '../../services/createEmitter';
 import type { LogError } from '../../services/logError';
-import { sleep } from '../../services/waitForAbort';
 import type { OverlayStore } from './OverlayStore';
 
 export const BETWEEN_LOOKS_MS = 130;
@@ -39,7 +38,7 @@ export class SheetWatcher {
       if (!seen) return this.tie();
       // A look that began before the user changed things says nothing about them.
       if (this.store.getState().overlay.paper === paperBefore) this.report(seen);
-      await sleep(BETWEEN_LOOKS_MS, signal);
+      await delay(BETWEEN_LOOKS_MS);
       tracker = this.keepOrRestart(seen);
     }
   }

@@ -10,23 +10,16 @@ import { ProjectedLines } from '../../components/strokes/ProjectedLines';
 import { PAPER, TRACE_LINES } from '../../constants/theme';
 import { StepLines } from '../session/StepLines';
 import { HatchedArea } from './HatchedArea';
+import { dropHatching, thinHatching } from './hatching';
 import type { Trace } from './useTrace';
 
 /** In points, at every magnification: a line must stay thin enough to see the pencil under it. */
 const CURRENT_WIDTHS = { construction: 1.75, line: 2.5, shade: 1.25 };
 const OTHER_WIDTHS = { construction: 1, line: 1.5, shade: 0.75 };
 const OPACITY = { drawn: 0.75, upcoming: 0.4, later: 0.3 };
-/** Only one hatching line in this many is drawn, to give the direction. A wash gives the area. */
-const HATCHING_KEPT_ONE_IN = 3;
 
 const getCurrentWidth = (line: GuideLine) => CURRENT_WIDTHS[line.role];
 const getOtherWidth = (line: GuideLine) => OTHER_WIDTHS[line.role];
-
-/** Hatching that is not being drawn would only be a haze over the pencil's own. */
-export const dropHatching = (lines: GuideLine[]) => lines.filter(line => line.role !== 'shade');
-
-export const thinHatching = (lines: GuideLine[]) =>
-  lines.filter((line, i) => line.role !== 'shade' || i % HATCHING_KEPT_ONE_IN === 0);
 
 type Props = { trace: Trace; frame: Size; view: DerivedValue<Homography> };
 
