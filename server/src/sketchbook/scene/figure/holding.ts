@@ -8,8 +8,10 @@ import {
   getBottom,
   getMidpoint,
   getSide,
+  isOutline,
   ORIGIN,
   sampleOutlines,
+  samplePoints,
 } from '../geometry/measure';
 import { isTouching, measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
 import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
@@ -90,7 +92,9 @@ export function findEdge(thing: Sketch, side: Point): Point {
   const extent = measureExtent(thing);
   const middle = getCentre(extent);
   const outside = { x: middle.x + side.x * extent.width, y: middle.y + side.y * extent.height };
+  // Sparkles and steam round a thing are nothing to hold it by.
   const solids = thing.shapes.filter(shape => shape.fill === 'white');
-  const points = sampleOutlines(solids.length > 0 ? solids : thing.shapes);
+  const edges = solids.length > 0 ? solids : thing.shapes.filter(isOutline);
+  const points = edges.flatMap(samplePoints);
   return sortBy(points, [point => distance(point, outside)])[0];
 }

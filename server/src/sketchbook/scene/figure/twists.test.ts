@@ -121,6 +121,10 @@ describe('actions', () => {
     expect(apple.x + apple.width).toBeGreaterThan(mouth.left);
   });
 
+  test('a thing whose fill has no line of its own can be held', () => {
+    expect(reportScene('girl+hold:heart')).toEqual(parseScene('girl+hold:heart'));
+  });
+
   test('a thing with no hand holds nothing', () => {
     expect(reportScene('bus+hold:apple')).toEqual(parseScene('bus'));
   });

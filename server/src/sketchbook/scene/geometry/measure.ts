@@ -38,8 +38,8 @@ export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width 
 export const isClosed = ({ points }: Shape) =>
   distance(points[0], points[points.length - 1]) <= CLOSING_GAP;
 
-export const sampleOutlines = (shapes: Shape[]) =>
-  shapes.filter(isOutline).flatMap(shape => densify(shape.points, SAMPLE_GAP));
+export const samplePoints = (shape: Shape) => densify(shape.points, SAMPLE_GAP);
+export const sampleOutlines = (shapes: Shape[]) => shapes.filter(isOutline).flatMap(samplePoints);
 
 export function measureFeet(sketch: Sketch): Box {
   const ankles = getBottom(measureExtent(sketch)) - FOOT_HEIGHT;

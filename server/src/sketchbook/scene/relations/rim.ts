@@ -2,7 +2,14 @@ import { clamp, distance, getCentre, measureBounds } from '../../../../../common
 import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
 import { removeTail } from '../figure/mixing';
 import { createAreaAbove, cropSketch } from '../geometry/crop';
-import { findShapesAround, getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../geometry/measure';
+import {
+  findShapesAround,
+  getBottom,
+  getMidpoint,
+  listShapes,
+  measureGroup,
+  ORIGIN,
+} from '../geometry/measure';
 import { placeSketch } from '../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
@@ -10,12 +17,14 @@ import { chooseGuestScale, joinInside, LEAST_SCALE, lineUp } from './guests';
 
 /** Passengers may be this many times as wide as a rim, since their arms hang over it. */
 const MOST_OVERHANG = 1.25;
-/** One passenger is never shrunk below this scale to fit a narrow rim. */
-const SCALE_THAT_ALWAYS_FITS = 0.36;
+/** However narrow the rim, one passenger is drawn at this scale, and two at this one. */
+const SCALES_THAT_ALWAYS_FIT = [0.36, 0.3];
 /** This share of what is below a passenger's face shows above the rim. */
 const SHARE_ABOVE_RIM = 0.45;
 /** The near wall is the shape that lies this far under the rim. Passengers end there, unseen. */
 const WALL_DEPTH = 40;
+/** A hull slopes in under its ends, so this much of each end hides no one. */
+const WALL_END_WIDTH = 20;
 
 /** The host with passengers behind its near wall, as in a boat or a cup. */
 export function putBehindRim(passengers: SceneFigure[], host: SceneFigure, rim: Anchor) {
@@ -27,19 +36,28 @@ export function putBehindRim(passengers: SceneFigure[], host: SceneFigure, rim: 
   const row = lineUp(
     tucked.map((one, index) => placeSketch(one, findChest(one), ORIGIN, scales[index])),
   );
-  const toFit = (distance(...rim) * MOST_OVERHANG) / measureGroup(row).width;
-  const share = clamp(toFit, row.length === 1 ? SCALE_THAT_ALWAYS_FITS / scales[0] : 0, 1);
+  const extent = measureGroup(row);
+  const toFit = (distance(...rim) * MOST_OVERHANG) / extent.width;
+  const leastShare = (SCALES_THAT_ALWAYS_FIT[row.length - 1] ?? 0) / Math.min(...scales);
+  const share = clamp(toFit, leastShare, 1);
   if (!wall || Math.min(...scales) * share < LEAST_SCALE) return undefined;
+
+  // Passengers slide towards the wall's middle until none hangs off its end. One may spread its arms.
+  const wallBox = measureBounds(wall.points);
+  const slack = (wallBox.width - extent.width * share) / 2 - WALL_END_WIDTH;
+  if (slack < 0 && row.length > 1) return undefined;
+  const [wallX, reach] = [getCentre(wallBox).x, Math.max(slack, 0)];
+  const from = { x: getCentre(extent).x, y: 0 };
+  const to = { x: clamp(middle.x, wallX - reach, wallX + reach), y: middle.y };
 
   const [left, right] = rim.map(({ x, y }) => ({ x, y: y + WALL_DEPTH }));
   const aboard = row.map(one =>
-    cropSketch(placeSketch(one, ORIGIN, middle, share), createAreaAbove(left, right)),
+    cropSketch(placeSketch(one, from, to, share), createAreaAbove(left, right)),
   );
   // Portholes are on the wall and stay in front. A sail rises above it, so it goes behind.
-  const wallTop = measureBounds(wall.points).y;
   const onWall = host.shapes
     .slice(host.shapes.indexOf(wall) + 1)
-    .filter(shape => measureBounds(shape.points).y >= wallTop);
+    .filter(shape => measureBounds(shape.points).y >= wallBox.y);
   const farSide = host.shapes.filter(shape => shape !== wall && !onWall.includes(shape));
   const solidWall: Shape = { ...wall, fill: 'white' };
   return joinInside(host, aboard, [...farSide, ...listShapes(aboard), solidWall, ...onWall]);
