@@ -10,9 +10,16 @@ import { bundled, network, permissions, phone } from './browser';
 import { camera } from './camera';
 import { controls, onControlsChange, setControls } from './controls';
 import { photos } from './photos';
+import { treatChoicesAsButtons } from './pressableRoles';
 import { files, openSqlite } from './storage';
 
-const billing = new FakeBilling();
+treatChoicesAsButtons();
+
+// Like a real store, it remembers purchases across restarts.
+const billing = new FakeBilling(JSON.parse(localStorage.purchases ?? '{"packs":[]}'));
+billing.onEntitlementChange(() =>
+  localStorage.setItem('purchases', JSON.stringify(billing.purchases)),
+);
 billing.outcome = controls().purchase;
 onControlsChange(() => (billing.outcome = controls().purchase));
 

@@ -11,17 +11,13 @@ const SHORTEST_HOLD_MS = 450;
 
 /** The props that make a button talk to the coach: while it is held, or from a tap until a pause. */
 export function useTalk(coach: ScreenCoach, { onStart, onHeard, onNothingHeard }: Handlers) {
-  const { permissions, phone, logError } = useServices();
+  const { permissions, phone } = useServices();
   const microphone = usePermission('microphone');
   const pressedAtMs = useRef(0);
   const isListening = coach.state === 'listening';
 
   async function listen() {
-    if (microphone !== 'granted') {
-      return permissions
-        .request('microphone')
-        .catch(error => logError('asking for the microphone', error));
-    }
+    if (microphone !== 'granted') return permissions.request('microphone');
     phone.hapticTick();
     onStart?.();
     const text = await coach.listen();

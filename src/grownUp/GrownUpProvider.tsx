@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
+import { useOnBackground } from '../../hooks/useOnBackground';
 import { useTimedValue } from '../../hooks/useTimedValue';
 import { useToast } from '../../hooks/useToast';
 import { GrownUpCheck } from './GrownUpCheck';
@@ -22,6 +23,7 @@ export function GrownUpProvider({ children }: { children: ReactNode }) {
     [isLockedOut, toast],
   );
   const close = () => setPending(undefined);
+  useOnBackground(close);
 
   function finish(hasPassed: boolean) {
     close();

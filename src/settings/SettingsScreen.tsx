@@ -20,6 +20,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { version } from '../../package.json';
 import { GrownUpLinks } from '../grownUp/GrownUpLinks';
 import { useAskGrownUp } from '../grownUp/GrownUpProvider';
+import { RestoreRow } from '../minutes/RestoreRow';
 import { useVisitStore } from '../minutes/useVisitStore';
 import { useBalanceInWords } from './useBalanceInWords';
 import { VoiceSpeed } from './VoiceSpeed';
@@ -73,7 +74,9 @@ export function SettingsScreen() {
         <Text variant="label" role="heading">
           {t('grownUp.title')}
         </Text>
-        <GrownUpLinks />
+        <GrownUpLinks>
+          <RestoreRow />
+        </GrownUpLinks>
         <Menu>
           <MenuRow
             icon={Trash}

@@ -22,7 +22,7 @@ const PAGES = ['welcome', 'languages', 'level', 'permissions'] as const;
 
 export function SetupScreen() {
   const { t } = useTranslation();
-  const { permissions, logError } = useServices();
+  const { permissions } = useServices();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [index, setIndex] = useState(0);
@@ -33,9 +33,8 @@ export function SetupScreen() {
 
   const [finish, isFinishing] = useAsyncAction(async () => {
     // The phone shows one prompt at a time. However each ends, Home offers a way on.
-    for (const name of ['microphone', 'camera'] as const) {
-      await permissions.request(name).catch(error => logError(`asking for the ${name}`, error));
-    }
+    await permissions.request('microphone');
+    await permissions.request('camera');
     await updateProfile({ setupDone: true });
   });
 
