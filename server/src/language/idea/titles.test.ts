@@ -5,6 +5,11 @@ import { buildTitle } from './titles';
 test.each([
   ['three kinds are a list', 'pig and hen and owl', 'A pig, a hen and an owl'],
   ['guests share their host', 'pig and hen inside the bus', 'A pig and a hen in a bus'],
+  [
+    'a guest elsewhere is not said to be with the first',
+    'a pig on a bus and a hen under it',
+    'A pig on a bus and a hen',
+  ],
   ['a count above three takes its own word', '5 pigs', 'Five pigs'],
   ['figures that differ only in size are counted together', 'a piglet with its dad', 'Two pigs'],
   [

@@ -1,4 +1,4 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, omit, partition } from 'es-toolkit';
 import { capitalise, type Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
@@ -17,25 +17,33 @@ export function buildTitle(idea: Idea, language: Language): string {
 }
 
 function describeIdea({ figures, setting }: Idea, describe: Describe, language: Language) {
-  const { relations, settings } = loadTexts(language, 'scenes');
   const described: string[] = [];
   let guests: Figure[] = [];
   for (const figure of mergeAlike(figures)) {
     if (figure.relation) {
       guests.push(figure);
-      continue;
+    } else {
+      described.push(...describeHost(figure, guests, describe, language));
+      guests = [];
     }
-    const relation = guests.at(0)?.relation;
-    const first = joinNames(
-      guests.map(guest => describe(guest, language)),
-      language,
-    );
-    const second = describe(figure, language);
-    described.push(relation ? fillSlots(relations[relation].title, { first, second }) : second);
-    guests = [];
   }
   const subject = joinNames(described, language);
-  return setting ? fillSlots(lookUp(settings, setting).title, { subject }) : subject;
+  if (!setting) return subject;
+  return fillSlots(lookUp(loadTexts(language, 'scenes').settings, setting).title, { subject });
+}
+
+/** A title has room for one relation to a host. Guests that are elsewhere on it are only listed. */
+function describeHost(host: Figure, guests: Figure[], describe: Describe, language: Language) {
+  const describeEach = (figures: Figure[]) => figures.map(figure => describe(figure, language));
+  const relation = guests.at(0)?.relation;
+  if (!relation) return describeEach([host]);
+
+  const [together, elsewhere] = partition(guests, guest => guest.relation === relation);
+  const withGuests = fillSlots(loadTexts(language, 'scenes').relations[relation].title, {
+    first: joinNames(describeEach(together), language),
+    second: describe(host, language),
+  });
+  return [withGuests, ...describeEach(elsewhere)];
 }
 
 function describeFigure(figure: Figure, language: Language) {
