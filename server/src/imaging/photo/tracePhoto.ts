@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { Step } from '../../../../common/guide';
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Level } from '../../../../common/levels';
@@ -32,7 +33,7 @@ export async function tracePhoto(
   // A photo has its own `shade` sentence: the general one says where the light comes from.
   const sentences = {
     ...loadTexts(language, 'steps'),
-    ...loadTexts(language, 'photo'),
+    ...omit(loadTexts(language, 'photo'), ['titles', 'portraitChild', 'portraitOlder']),
   };
   const { steps } = buildDrawing(sketchOf(tracing, level), {
     level,
