@@ -19,6 +19,7 @@ test.each<[string, string, Level, string]>([
 test.each<[string, string, Level]>([
   ['a child who names a subject', 'a lighthouse', 'kid'],
   ['someone who asks for cute', 'a cute lighthouse', 'adult'],
+
   ['an idea with a mood', 'a sad wolf', 'teen'],
   ['an idea with a setting', 'a wolf in the snow', 'teen'],
   ['an idea with more in it than the lesson', 'a seal with a sphere', 'teen'],
@@ -28,6 +29,11 @@ test.each<[string, string, Level]>([
 
 test('"Try again" moves on from the last study to the sketchbook', () => {
   expect(choose('a lighthouse', 'adult', 1)).toBeUndefined();
+});
+
+test('another level’s manga study does not come unasked', () => {
+  const offered = [0, 1, 2].map(attempt => choose('an eye', 'adult', attempt)?.lessonId);
+  expect(offered).not.toContain('mangaEye');
 });
 
 test('a study that stands in for something else says so', () => {

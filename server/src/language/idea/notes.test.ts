@@ -57,6 +57,12 @@ test('a part that was not wanted is to be skipped', () => {
   expect(getNote('a fox without ears')).toBe('Just skip this part when we get to it: the ears.');
 });
 
+test('a long list of what is missing is cut short', () => {
+  const note = getNote('a pig with a stapler, a whisk, a spanner, a magnet and a toaster');
+  expect(note).toContain('something else');
+  expect(note).not.toContain('toaster');
+});
+
 test('a child is invited to add something harmless', () => {
   expect(getNote('a pig with a stapler')).toContain(INVITATION);
 });

@@ -100,6 +100,8 @@ describe('recogniser spellings and emoji', () => {
     ['in an aside it keeps its meaning', 'oh dear, a doughnut', 'doughnut'],
     ['a night that rides is a knight', 'a night riding a dragon', 'knight on, dragon'],
     ['any other night is the setting', 'a dragon at night', 'dragon @night'],
+    ['a letter alone is drawn', 'K.', 'letterK'],
+    ['a number alone is drawn', 'seven', 'digit7'],
     ['emoji side by side are no compound', '🐸🐢', 'frog, seaTurtle'],
     ['an emoji’s skin tone and gender make no difference', '🧜🏽‍♀️', 'mermaid'],
   ]);

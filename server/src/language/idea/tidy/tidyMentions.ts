@@ -53,7 +53,7 @@ export function readMentions(text: string, language: Language): IdeaMention[] {
 }
 
 /** A phrase that is listed both as something we draw and as something we lack is drawn. */
-function preferWhatIsDrawn(mentions: IdeaMention[]): IdeaMention[] {
+export function preferWhatIsDrawn(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map(mention =>
     isDrawable(mention) || isTwist(mention) || is('use', 'relation')(mention)
       ? dropMeanings(mention, 'undrawable', 'undrawnDetail', 'remindsOf', 'famous')
