@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAllStrokes } from '../../../../common/guide';
+import { getAllStrokes, getNewStrokes } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
 import { parsePath } from '../../../../common/path';
 import { createSketch, teachSketch } from '../../../../dev/testing/sketches';
@@ -164,4 +164,19 @@ test.each([
 
 test('no cue says left or right, since pictures get mirrored', () => {
   expect(JSON.stringify(loadTexts('en', 'cues'))).not.toMatch(/\b(left|right)\b/);
+});
+
+test('steps are merged within a figure before two figures share one', () => {
+  const steps = ['a', 'b', 'c', 'a.2', 'b.2'];
+  const drawLines = (step: string, row: number) =>
+    `<path data-step="${step}" data-part="${step.endsWith('.2') ? 'legs.2' : 'legs'}" d="M100 ${100 + row * 100}H900"/>`;
+  // The two lightest steps are the last of one figure and the first of the next.
+  const rows = ['a', 'a', 'b', 'b', 'c', 'a.2', 'b.2', 'b.2'];
+  const sketch = createSketch(rows.map(drawLines).join(''), { steps: steps.join(' ') });
+  const shapes = sketch.shapes.map(shape => ({ ...shape, subject: 'cat' }));
+  const taught = teachSketch({ ...sketch, shapes }, 'toddler').steps;
+  const figureCounts = taught.map(
+    step => new Set(getNewStrokes(step).map(stroke => stroke.part)).size,
+  );
+  expect(figureCounts).toEqual([1, 1, 1, 1]);
 });
