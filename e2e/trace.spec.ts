@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { measureBounds, type Point } from '../common/geometry';
+import { getCentre, measureBounds, type Point } from '../common/geometry';
 import { control, expectText, setPanel, tap } from './phone';
 import {
   drag,
@@ -7,6 +7,7 @@ import {
   locateOnSheet,
   openTouchscreen,
   openTrace,
+  readBox,
   readLandmarks,
   readLine,
 } from './traceHelpers';
@@ -54,6 +55,16 @@ test('a drag beside a resting thumb is only a drag', async ({ page }) => {
 
   const dragged = before.map(({ x, y }) => ({ x: x - 40, y: y + 60 }));
   await expectLandmarksAt(page, dragged);
+});
+
+test('Lock works while a palm rests on the guide', async ({ page }) => {
+  const palm = { x: 300, y: 400 };
+  const lock = getCentre(await readBox(control(page, 'Lock')));
+  const touchscreen = await openTouchscreen(page);
+  await touchscreen.land([palm]);
+  await touchscreen.land([palm, lock]);
+  await touchscreen.lift();
+  await expect(control(page, 'Unlock')).toBeVisible();
 });
 
 test('a guide keeps its shape within 2% on a tilted square pad', async ({ page }) => {

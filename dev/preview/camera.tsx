@@ -6,7 +6,6 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { getAllStrokes } from '../../common/guide';
 import { SEARCH_EDGE_PX } from '../../common/paper/findSheet';
 import type { Pixels } from '../../common/paper/pixels';
 import { findSheetInFrame, trackSheet } from '../../common/paper/trackSheet';
@@ -81,7 +80,8 @@ function CameraView({ ref, torch, onReady, onError }: CameraViewProps) {
 
 function readOpenGuideStrokes(db: Database) {
   const session = listUnfinishedSessions(db).at(0);
-  return session ? getAllStrokes(readGuide(db, session.guideId)) : [];
+  const lastStep = session && readGuide(db, session.guideId).steps.at(-1);
+  return lastStep?.strokes ?? [];
 }
 
 /** A webcam is wide, so its middle stands in for a phone's upright frame. */

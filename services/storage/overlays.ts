@@ -4,7 +4,11 @@ import type { LensName } from '../../common/paper/sheetAspect';
 import { parseJsonColumn, type Database } from './Database';
 
 /** A rectangle in the plane that the guide lies in: its size there, and its corners in the frame. */
-export type Plane = Size & { corners: Quad };
+export type Plane = Size & {
+  corners: Quad;
+  /** Set when the rectangle is not a sheet but what the frame showed as the guide was placed. */
+  isFrame?: boolean;
+};
 
 /**
  * Where the guide lies in its plane, in that plane's units. `x` and `y` are its centre, `scale` is

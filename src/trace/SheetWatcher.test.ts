@@ -44,7 +44,7 @@ test('a moment of doubt does not change the sign, and a long one does', async ()
   await waitForLooks(UNSURE_LOOKS_UNTIL_LOST - 1);
   expect(watcher.getStatus()).toBe('following');
   await waitForLooks(1);
-  expect(watcher.getStatus()).toBe('searching');
+  expect(watcher.getStatus()).toBe('lost');
 });
 
 test('no still is taken while frames come', async () => {

@@ -12,12 +12,12 @@ export const STILL_TIMEOUT_MS = 4000;
 /** About two seconds, so that the sign does not flicker as a hand passes. */
 export const UNSURE_LOOKS_UNTIL_LOST = 12;
 
-export type WatchStatus = 'searching' | 'following' | 'noFrames';
+export type WatchStatus = 'starting' | 'following' | 'lost' | 'noFrames';
 
 /** Looks for the paper through one run of the camera, and tells the overlay where it is. */
 export class SheetWatcher {
   private readonly changes = createEmitter();
-  private status: WatchStatus = 'searching';
+  private status: WatchStatus = 'starting';
   readonly subscribe = this.changes.subscribe;
   readonly getStatus = () => this.status;
 
@@ -65,8 +65,8 @@ export class SheetWatcher {
     if (corners && unsureLooks === 0) {
       this.store.seePaper(corners);
       this.setStatus('following');
-    } else if (!corners || unsureLooks >= UNSURE_LOOKS_UNTIL_LOST) {
-      this.setStatus('searching');
+    } else if (unsureLooks >= UNSURE_LOOKS_UNTIL_LOST) {
+      this.setStatus('lost');
     }
   }
 

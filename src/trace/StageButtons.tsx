@@ -11,6 +11,7 @@ import { layout } from '../../components/layout';
 import { SPACE, TOUCH } from '../../constants/theme';
 import { useContentSize } from '../../hooks/useContentSize';
 import { MAX_MAGNIFICATION } from './magnifier';
+import { getFittedCorners } from './pose';
 import type { Trace } from './useTrace';
 
 /** On a short screen the camera leaves room at its side, so there the buttons keep off the paper. */
@@ -52,8 +53,8 @@ export function StageButtons({ trace }: { trace: Trace }) {
 
 /** The one thing that is worth doing with the paper just now, if any. */
 function choosePaperAction({ overlay, followStatus }: Trace) {
-  if (!overlay.locked) return overlay.plane && overlay.paper ? 'fill' : 'fit';
-  return followStatus === 'following' ? undefined : 'lineUp';
+  if (!overlay.locked) return getFittedCorners(overlay) ? 'fill' : 'fit';
+  return followStatus === 'lost' || followStatus === 'off' ? 'lineUp' : undefined;
 }
 
 function PaperButton({ trace }: { trace: Trace }) {

@@ -10,24 +10,33 @@ import { Text } from '../../components/Text';
 import { CRAYONS, RADIUS, SPACE, THEMES } from '../../constants/theme';
 import type { Trace } from './useTrace';
 
-const ICONS = {
-  following: { icon: Check, colour: THEMES.dark.success },
-  searching: { icon: ScanSearch, colour: CRAYONS.yellow },
-  off: { icon: Pin, colour: THEMES.dark.hint },
-  hidden: { icon: EyeOff, colour: CRAYONS.yellow },
-};
+const SIGNS = {
+  starting: { words: 'searching', icon: ScanSearch, colour: THEMES.dark.hint },
+  following: { words: 'following', icon: Check, colour: THEMES.dark.success },
+  lost: { words: 'searching', icon: ScanSearch, colour: CRAYONS.yellow },
+  off: { words: 'off', icon: Pin, colour: THEMES.dark.hint },
+  hidden: { words: 'hidden', icon: EyeOff, colour: CRAYONS.yellow },
+} as const;
 
 /** Says that the guide is hidden, or whether a locked one is following the paper. */
-export function StatusSign({ trace: { overlay, isHidden, followStatus } }: { trace: Trace }) {
+export function StatusSign({ trace }: { trace: Trace }) {
   const { t } = useTranslation();
+  const { isShort } = useContentSize();
+  const { overlay, magnifier, isHidden, followStatus } = trace;
   if (!overlay.locked && !isHidden) return null;
-  const status = isHidden ? 'hidden' : followStatus;
+
+  const { words, icon, colour } = SIGNS[isHidden ? 'hidden' : followStatus];
+  const text = t(`trace.status.${words}`);
+  // On a small screen the words would cover magnified lines.
+  const isIconOnly = isShort && magnifier.factor > 1 && words === 'following';
   return (
-    <View role="status" style={styles.sign}>
-      <Icon {...ICONS[status]} size={16} />
-      <Text variant="caption" style={layout.shrink}>
-        {t(`trace.status.${status}`)}
-      </Text>
+    <View accessible role="status" aria-label={text} style={styles.sign}>
+      <Icon icon={icon} colour={colour} size={16} />
+      {!isIconOnly && (
+        <Text variant="caption" style={layout.shrink}>
+          {text}
+        </Text>
+      )}
     </View>
   );
 }

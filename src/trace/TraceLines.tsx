@@ -10,13 +10,13 @@ import { ProjectedLines } from '../../components/strokes/ProjectedLines';
 import { PAPER, TRACE_LINES } from '../../constants/theme';
 import { StepLines } from '../session/StepLines';
 import { HatchedArea } from './HatchedArea';
-import { dropHatching, thinHatching } from './hatching';
+import { dropHatching, pickDirectionLines, thinHatching } from './hatching';
 import type { Trace } from './useTrace';
 
 /** In points, at every magnification: a line must stay thin enough to see the pencil under it. */
-const CURRENT_WIDTHS = { construction: 1.75, line: 2.5, shade: 1.25 };
+const CURRENT_WIDTHS = { construction: 2.5, line: 2.5, shade: 1.25 };
 const OTHER_WIDTHS = { construction: 1, line: 1.5, shade: 0.75 };
-const OPACITY = { drawn: 0.75, upcoming: 0.4, later: 0.3 };
+const OPACITY = { drawn: 0.65, upcoming: 0.45, whilePlacing: 0.65 };
 
 const getCurrentWidth = (line: GuideLine) => CURRENT_WIDTHS[line.role];
 const getOtherWidth = (line: GuideLine) => OTHER_WIDTHS[line.role];
@@ -24,11 +24,20 @@ const getOtherWidth = (line: GuideLine) => OTHER_WIDTHS[line.role];
 type Props = { trace: Trace; frame: Size; view: DerivedValue<Homography> };
 
 /** The `Svg` stays still and its points move, which keeps the lines sharp and thin. */
-export function TraceLines({ trace: { drawing, overlay }, frame, view }: Props) {
+export function TraceLines({ trace: { drawing, overlay, corners }, frame, view }: Props) {
   const { lines, step, cue, phase } = drawing.playback;
   const colour = TRACE_LINES[overlay.lineColour];
   const quiet = { getWidth: getOtherWidth, pickLines: dropHatching };
-  const drawn = { ...quiet, colour: PAPER.ink, opacity: OPACITY.drawn };
+  const grey = overlay.showsDrawnLines
+    ? { ...quiet, colour: PAPER.ink, opacity: OPACITY.drawn }
+    : undefined;
+  // To be matched to the pencil's lines, finished ones must not look like pencil themselves.
+  const drawn = corners.handles ? { ...quiet, colour } : grey;
+  const upcoming = {
+    ...quiet,
+    colour,
+    opacity: overlay.locked ? OPACITY.upcoming : OPACITY.whilePlacing,
+  };
 
   const stepLines = useMemo(() => step?.cues.flatMap(each => each.lines) ?? [], [step]);
   const laterLines = useMemo(
@@ -40,23 +49,21 @@ export function TraceLines({ trace: { drawing, overlay }, frame, view }: Props) 
   return (
     <View style={layout.overlay}>
       <Svg {...frame}>
-        {!overlay.locked && (
-          <ProjectedLines
-            lines={laterLines}
-            view={view}
-            colour={colour}
-            opacity={OPACITY.later}
-            {...quiet}
-          />
-        )}
+        {!overlay.locked && <ProjectedLines lines={laterLines} view={view} {...upcoming} />}
         <HatchedArea lines={phase === 'done' ? stepLines : cue.lines} view={view} colour={colour} />
+        <ProjectedLines
+          lines={cue.lines}
+          view={view}
+          {...upcoming}
+          pickLines={pickDirectionLines}
+        />
         <StepLines
           drawing={drawing}
           view={view}
-          earlier={overlay.showsDrawnLines ? drawn : undefined}
-          drawn={overlay.showsDrawnLines ? drawn : undefined}
+          earlier={drawn}
+          drawn={drawn}
           current={{ colour, getWidth: getCurrentWidth, pickLines: thinHatching }}
-          upcoming={{ ...quiet, colour, opacity: OPACITY.upcoming }}
+          upcoming={upcoming}
         />
       </Svg>
     </View>

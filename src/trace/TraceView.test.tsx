@@ -13,6 +13,7 @@ import {
   takePhoto,
   tap,
 } from '../../dev/testing/app/user';
+import { SCALE } from './placement';
 
 async function openTrace(options: Parameters<typeof launch>[0] = { phone: { isOnline: false } }) {
   const app = await launch(options);
@@ -43,6 +44,24 @@ test('Undo takes back a drag', async () => {
   await tap('Undo');
 
   expect(app.rows('arOverlays')).toMatchObject([{ x: 0.5 }]);
+});
+
+test('past the largest size, the first move back already shrinks the guide', async () => {
+  const app = await openTrace();
+  const { onTouchesDown, onTouchesMove, onTouchesUp } = getByGestureTestId('overlay').config;
+  const spreadBy = (points: number) => {
+    const touches = [0, 1].map(id => ({ id, x: 50 + id * points, y: 200 }));
+    return { changedTouches: touches, allTouches: touches };
+  };
+
+  await act(async () => {
+    onTouchesDown(spreadBy(20));
+    onTouchesMove(spreadBy(200));
+    onTouchesMove(spreadBy(180));
+    onTouchesUp(spreadBy(180));
+  });
+
+  expect(app.rows('arOverlays')).toMatchObject([{ scale: expect.closeTo(0.9 * SCALE.max) }]);
 });
 
 test('a slight turn settles on upright with a tick', async () => {

@@ -10,3 +10,5 @@ export const dropHatching = (lines: GuideLine[]) => lines.filter(line => line.ro
 
 export const thinHatching = (lines: GuideLine[]) =>
   lines.filter((line, i) => line.role !== 'shade' || i % HATCHING_KEPT_ONE_IN === 0);
+
+export const pickDirectionLines = (lines: GuideLine[]) => keepHatching(thinHatching(lines));

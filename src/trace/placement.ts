@@ -19,6 +19,7 @@ export const SCALE = { min: 0.2, max: 2.5 };
 export const FRAME_CENTRE = { x: CAMERA_FRAME.width / 2, y: CAMERA_FRAME.height / 2 };
 export const FRAME_PLANE: Plane = {
   ...CAMERA_FRAME,
+  isFrame: true,
   corners: rectangle(CAMERA_FRAME.width, CAMERA_FRAME.height),
 };
 export const FIRST_PLACEMENT: Placement = {

@@ -31,6 +31,9 @@ const SHORT_STEP = 0.01;
 
 export const getPlane = (pose: Pose) => pose.plane ?? FRAME_PLANE;
 
+/** The corners of the sheet that the guide was fitted to, if it was. */
+export const getFittedCorners = ({ plane }: Pose) => (plane?.isFrame ? undefined : plane?.corners);
+
 /** The sheet's own plane, in its true shape, with the short side as 1. */
 function createSheetPlane(paper: Quad, lens: LensName): Plane {
   const corners = orderFromTopLeft(paper);

@@ -5,8 +5,8 @@ import type { Drawing } from '../session/useDrawing';
 
 // Lengths are in points, for a caption's small type.
 /** An average letter, with its share of the room that wrapping wastes. */
-const LETTER_WIDTH = 7.8;
-const LINE_HEIGHT = 20;
+const LETTER_WIDTH = 7.4;
+const LINE_HEIGHT = 19;
 /** The bird, the pause button and the gaps beside them. */
 const BESIDE_WORDS = 120;
 const MIN_HEIGHT = 64;

@@ -7,7 +7,7 @@ const LOCK_TIP_MS = 8000;
 export type Gesture = 'drag' | 'pinch' | 'turn';
 const NEXT_STAGE = { drag: 'pinch', pinch: 'turn', turn: 'lock', lock: undefined } as const;
 
-/** The first time, shows each gesture and then points to Lock. It ends for good at the first lock. */
+/** The first time, shows each gesture and then points to Lock. Locking then ends it for good. */
 export function useGestureLesson(isOnView: boolean) {
   const { hasSeenTraceGestures } = useProfile();
   const updateProfile = useUpdateProfile();
@@ -25,7 +25,8 @@ export function useGestureLesson(isOnView: boolean) {
     gesture: stage === 'lock' ? undefined : stage,
     pointsToLock: stage === 'lock',
     finish() {
-      if (!hasSeenTraceGestures) void updateProfile({ hasSeenTraceGestures: true });
+      const hasBegun = stage !== undefined || reached !== 'drag';
+      if (hasBegun && !hasSeenTraceGestures) void updateProfile({ hasSeenTraceGestures: true });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -47,15 +47,19 @@ export function useLivePose(pose: Pose, { glides, canPlace, onPlace }: Options) 
   const plane = useGlidingPlane(getPlane(pose), glides);
   const placement = useSharedValue(pose.placement);
   const grip = useSharedValue<Grip>({ fingers: [] });
+  const handedIn = useRef<Placement>(undefined);
 
   useEffect(() => {
     // A finger that is down when placing stops never reports its lift.
     if (!canPlace) grip.set({ fingers: [] });
-    if (!canPlace || grip.get().fingers.length === 0) placement.set(pose.placement);
+    // By the time that a gesture's own result comes back, the next gesture may have begun.
+    if (pose.placement !== handedIn.current) placement.set(pose.placement);
+    handedIn.current = undefined;
   }, [canPlace, grip, placement, pose.placement]);
 
   const finishPlacing = useLatestCallback((placed: Placement, hasSnapped: boolean) => {
     if (hasSnapped) phone.hapticTick();
+    handedIn.current = placed;
     if (canPlace) onPlace(placed);
   });
 

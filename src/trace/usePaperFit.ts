@@ -10,7 +10,7 @@ import { useTimedValue } from '../../hooks/useTimedValue';
 import { CAMERA_FRAME } from '../../services/camera';
 import type { OverlayStore } from './OverlayStore';
 import { FIRST_PLACEMENT } from './placement';
-import { canBeSheet, fillPage, layOnPaper } from './pose';
+import { canBeSheet, fillPage, getFittedCorners, layOnPaper } from './pose';
 import type { SheetWatcher } from './SheetWatcher';
 import type { ShowHint } from './useHints';
 
@@ -80,8 +80,9 @@ export function usePaperFit(
     fit: () => findPaper(fit),
     lineUp: () => findPaper(lineUp),
     fill() {
-      const { paper } = readOverlay();
-      return paper ? fill(paper) : findPaper(fill);
+      // Corners that were marked by hand must not give way to the finder's.
+      const corners = getFittedCorners(readOverlay());
+      return corners ? fill(corners) : findPaper(fill);
     },
   };
 }

@@ -5,7 +5,7 @@ import type { Overlay } from '../../services/storage/overlays';
 import type { OverlayStore } from './OverlayStore';
 import { SheetWatcher } from './SheetWatcher';
 
-export type FollowStatus = 'following' | 'searching' | 'off';
+export type FollowStatus = 'starting' | 'following' | 'lost' | 'off';
 
 /** Follows the paper once the guide is locked or fitted, for as long as the camera runs. */
 export function useSheetWatcher(store: OverlayStore, overlay: Overlay, controls?: CameraControls) {

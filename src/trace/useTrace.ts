@@ -48,7 +48,7 @@ export function useTrace(drawing: Drawing) {
     onPlace: placement => store.place({ placement }),
   });
   const magnifier = useMagnifier(overlay.locked && !corners.handles, overlay, cue);
-  const lesson = useGestureLesson(canPlace && !isAdjusting);
+  const lesson = useGestureLesson(canPlace && !isAdjusting && !hint);
 
   function lock() {
     // A finger may still be down, with its placement not yet handed in.
