@@ -2,6 +2,13 @@ import type { Box, Size } from '../../../../common/geometry';
 import { cv, withMats, type Mat, type Own } from './openCv';
 import type { Plane } from './plane';
 
+/** A Gaussian kernel reaches this many sigmas each way. */
+const KERNEL_SIGMAS = 2.5;
+/** Shrinking by more than this factor would alias, so it is preceded by a blur. */
+const MAX_UNBLURRED_SHRINK = 1.2;
+/** That blur has one pixel of sigma for a shrink by this factor. */
+const SHRINK_PER_SIGMA = 3;
+
 /** Runs an OpenCV filter on a copy of the plane, so that no other stage holds a Mat. */
 function applyFilter(plane: Plane, type: number, filter: (from: Mat, to: Mat, own: Own) => void) {
   return withMats((own): Plane => {
@@ -15,7 +22,7 @@ function applyFilter(plane: Plane, type: number, filter: (from: Mat, to: Mat, ow
 }
 
 export function gaussianBlur(plane: Plane, sigma: number) {
-  const side = 2 * Math.ceil(2.5 * sigma) + 1;
+  const side = 2 * Math.ceil(KERNEL_SIGMAS * sigma) + 1;
   return applyFilter(plane, cv.CV_32F, (from, to) =>
     cv.GaussianBlur(from, to, new cv.Size(side, side), sigma),
   );
@@ -39,7 +46,9 @@ export const dilate = createMorphology(cv.MORPH_DILATE);
 
 /** How far each pixel of a mask is from the nearest one outside it. */
 export const distanceTransform = (mask: Plane) =>
-  applyFilter(mask, cv.CV_8U, (from, to) => cv.distanceTransform(from, to, cv.DIST_L2, 5));
+  applyFilter(mask, cv.CV_8U, (from, to) =>
+    cv.distanceTransform(from, to, cv.DIST_L2, cv.DIST_MASK_5),
+  );
 
 export const resizePlane = (plane: Plane, { width, height }: Size) =>
   applyFilter(plane, cv.CV_32F, (from, to) => {
@@ -50,7 +59,8 @@ export const resizePlane = (plane: Plane, { width, height }: Size) =>
 /** A box of the plane, stretched to a size. Where the box overhangs, the edge repeats. */
 export function cropPlane(plane: Plane, box: Box, { width, height }: Size) {
   const [stepX, stepY] = [box.width / width, box.height / height];
-  const softened = stepX > 1.2 ? gaussianBlur(plane, stepX / 3) : plane;
+  const softened =
+    stepX > MAX_UNBLURRED_SHRINK ? gaussianBlur(plane, stepX / SHRINK_PER_SIGMA) : plane;
   return applyFilter(softened, cv.CV_32F, (from, to, own) => {
     const toSource = own(cv.matFromArray(2, 3, cv.CV_64F, [stepX, 0, box.x, 0, stepY, box.y]));
     const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;

@@ -1,20 +1,26 @@
 import { polygonHull } from 'd3-polygon';
 import { mean } from 'es-toolkit';
-import { getDirection, distance, type Point } from '../../../../common/geometry';
+import { clamp, getDirection, distance, type Point } from '../../../../common/geometry';
 
 /** Points in order, about a pixel apart. */
 export type Polyline = Point[];
 
-const SQUIGGLE = 0.11;
+/** Wobble compares a line's turn over these two spans, in points to either side. */
+const WOBBLE_REACH = { short: 6, long: 12 };
+/** The wobble that counts as a squiggle, chosen on lines traced from photos. */
+const SQUIGGLE_RADIANS = 0.11;
+/** A line is closed when its ends are this near. */
+const RING_GAP_PX = 0.01;
+/** A heading is taken between the points this many places to either side. */
+const HEADING_REACH = 3;
 
 export const getLastPoint = (line: Polyline) => line[line.length - 1];
 
-export const isRing = (line: Polyline) => distance(line[0], getLastPoint(line)) < 0.01;
+export const isRing = (line: Polyline) => distance(line[0], getLastPoint(line)) < RING_GAP_PX;
 
 export const longestFirst = (lines: Polyline[]) => lines.toSorted((a, b) => b.length - a.length);
 
-/** In radians, like every angle here. */
-
+/** The point that lies `length` away. The direction is in radians, like every angle here. */
 export const stepFrom = ({ x, y }: Point, direction: number, length: number): Point => ({
   x: x + Math.cos(direction) * length,
   y: y + Math.sin(direction) * length,
@@ -27,10 +33,12 @@ export const angleDifference = (from: number, to: number) =>
 /** The point `index` places along. A ring wraps round; an open line stops at its ends. */
 export function pointAlong(line: Polyline, index: number) {
   const last = line.length - 1;
-  return line[isRing(line) ? ((index % last) + last) % last : Math.min(last, Math.max(0, index))];
+  if (!isRing(line)) return line[clamp(index, 0, last)];
+  // Adding `last` keeps the remainder of a negative index positive.
+  return line[((index % last) + last) % last];
 }
 
-export const measureHeading = (line: Polyline, index: number, reach = 3) =>
+export const measureHeading = (line: Polyline, index: number, reach = HEADING_REACH) =>
   getDirection(pointAlong(line, index - reach), pointAlong(line, index + reach));
 
 /** How sharply a line turns at a point, judged from the points `reach` places either side. */
@@ -47,9 +55,14 @@ export const offsetLine = (line: Polyline, offset: number) =>
   line.map((point, i) => stepFrom(point, measureHeading(line, i) + Math.PI / 2, offset));
 
 /** 0 on a straight line or an arc, which turns half as much over half the reach. 1 is a squiggle. */
-export const measureWobble = (line: Polyline) =>
-  mean(line.map((_, i) => Math.abs(measureTurn(line, i, 6) - measureTurn(line, i, 12) / 2))) /
-  SQUIGGLE;
+export function measureWobble(line: Polyline) {
+  const unevenTurns = line.map((_, i) => {
+    const short = measureTurn(line, i, WOBBLE_REACH.short);
+    const long = measureTurn(line, i, WOBBLE_REACH.long);
+    return Math.abs(short - long / 2);
+  });
+  return mean(unevenTurns) / SQUIGGLE_RADIANS;
+}
 
 /** The ring that a rubber band round the points would make. */
 export function convexHull(points: Polyline): Polyline {

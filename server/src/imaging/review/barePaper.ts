@@ -1,115 +1,88 @@
-import { clamp } from '../../../../common/geometry';
+import { maxBy } from 'es-toolkit';
 import {
   getBrightness,
   medianColour,
   tintDistance,
-  getWhiteness,
   type Colour,
 } from '../../../../common/paper/colour';
-import { gaussianBlur, morphClose, dilate, morphOpen, resizePlane } from '../raster/filters';
-import { threshold, createPlane, type Plane } from '../raster/plane';
-import { quantiles } from '../../../../common/statistics';
-import { colourOf, whitenessIn, type Channels } from './channels';
+import { quantile } from '../../../../common/statistics';
+import { dilate, morphClose } from '../raster/filters';
+import { createPlane, type Plane } from '../raster/plane';
 import {
-  comesFromOutside,
-  maskOf,
-  maskWhere,
-  patchesOf,
-  pixelsOf,
-  touchesBorder,
-  without,
-} from './masks';
+  extractBrightness,
+  extractWhiteness,
+  getColour,
+  mapChannels,
+  type Channels,
+} from './channels';
+import { createMask, findRegions, listPixels, paintMask } from './masks';
 
-/** Nearly the whitest pixels show the paper's colour. The very whitest may be glare. */
-const PAPER_QUANTILES = [0.85, 0.95];
-/** How far paper's tint may stray in full light, and how much further in the deepest shadow. */
-const TINT = { lit: 0.07, shaded: 0.3 };
-/** A fall in whiteness from one pixel to the next that is too steep for a change of light. */
-const CLIFF = { levels: 3, share: 0.04 };
-const DEEPEST_SHADOW = 0.35;
-const PENUMBRA = 5;
-const SMUDGE = { radius: 50, lightest: 0.88, fringe: 6 };
-/** Graphite is this many times grainier than the photo's own noise, within limits. */
-const GRAIN = { least: 1.2, most: 4, timesNoise: 2.5, narrowest: 8 };
-const NOISE = { sampleGap: 17, quantile: 0.25 };
+// The numbers were chosen on generated coloured pages, and checked on photos of real drawings.
 
-/** The colour that bare paper has where it is best lit. */
-export function paperColourOf(surface: Channels): Colour {
-  const whiteness = whitenessIn(surface);
-  const [low, high] = quantiles(whiteness.data, ...PAPER_QUANTILES);
-  const lit = maskWhere(
+/** Half the width of the broadest line, at about one pixel a millimetre. */
+const LINE_RADIUS_PX = 2;
+/** The pixels above this quantile of lightness show the paper, if only between crayon strokes. */
+const PAPER_QUANTILE = 0.98;
+/** How far paper's tint strays in a shadow, from 0 to 1. */
+const MAX_TINT_DISTANCE = 0.12;
+/** Light changes by less than this share from one pixel to the next. The edge of a fill is steeper. */
+const MAX_LIGHT_SLOPE = 0.035;
+/** Somewhere, paper has this share of the lightest colour's brightness. A grey fill never does. */
+const MIN_LIT_SHARE = 0.95;
+const DIMMEST_WHITE_LEVEL = 70;
+/** Blue over red, of white paper under the warmest lamp and in the coolest daylight. */
+const LAMP_BLUE_RATIO = { min: 0.45, max: 1.2 };
+/** Under any lamp, green over red is near this power of blue over red. Dyed paper is further off. */
+const LAMP_GREEN = { exponent: 0.42, tolerance: 0.07 };
+
+export type BarePaper = {
+  colour: Colour;
+  /** The largest stretch of paper that no fill or hard shadow interrupts. */
+  mask: Plane;
+  /** The picture's brightness with its lines closed over. */
+  brightness: Plane;
+};
+
+export function findBarePaper(picture: Channels): BarePaper {
+  const colour = measureLightestColour(picture);
+  const surface = mapChannels(picture, channel => morphClose(channel, LINE_RADIUS_PX));
+  const whiteness = extractWhiteness(surface);
+  const whitestNeighbour = dilate(whiteness, 1).data;
+  const paperLike = createMask(
     whiteness,
-    pixel => whiteness.data[pixel] >= low && whiteness.data[pixel] <= high,
+    pixel =>
+      whiteness.data[pixel] >= whitestNeighbour[pixel] * (1 - MAX_LIGHT_SLOPE) &&
+      tintDistance(getColour(surface, pixel), colour) <= MAX_TINT_DISTANCE,
   );
-  return medianColour(pixelsOf(lit).map(pixel => colourOf(surface, pixel)));
+  const brightness = extractBrightness(surface);
+  const minLitLevel = getBrightness(colour) * MIN_LIT_SHARE;
+  const lit = findRegions(paperLike).filter(region =>
+    region.some(pixel => brightness.data[pixel] >= minLitLevel),
+  );
+  const largest = maxBy(lit, region => region.length);
+  return { colour, mask: paintMask(whiteness, largest ? [largest] : []), brightness };
 }
 
-/**
- * Where a page's surface (the page without its lines) is paper, in light or in shadow. Crayon is
- * told by its tint, shading by its grain, and a smooth fill by its sharp edge.
- */
-export function barePaperOf(surface: Channels, page: Channels, paper: Colour): Plane {
-  const whiteness = whitenessIn(surface);
-  const tinted = maskWhere(whiteness, pixel => !hasTintOf(paper, colourOf(surface, pixel)));
-  const grainy = resizePlane(grainyAreasOf(whitenessIn(page)), whiteness);
-  const covered = dilate(
-    maskOf(whiteness, [pixelsOf(tinted), pixelsOf(grainy), ...smudgesOn(whiteness)]),
-    1,
+/** Crayon and paint only take light away, so bare paper is the lightest thing on a page. */
+function measureLightestColour(picture: Channels) {
+  const [red, green, blue] = picture;
+  const lightness = createPlane(
+    red,
+    pixel => red.data[pixel] + green.data[pixel] + blue.data[pixel],
   );
-
-  const patches = patchesOf(without(gentleSlopesOf(whiteness), covered));
-  const lightOn = (patch: number[]) => patch.reduce((sum, pixel) => sum + whiteness.data[pixel], 0);
-  const mostLight = Math.max(...patches.map(lightOn));
-  const isShadow = (patch: number[]) =>
-    comesFromOutside(whiteness, patch) &&
-    lightOn(patch) / patch.length >= getWhiteness(paper) * DEEPEST_SHADOW;
-  const bare = patches.filter(patch => lightOn(patch) === mostLight || isShadow(patch));
-  return without(morphClose(maskOf(whiteness, bare), PENUMBRA), covered);
+  const minLightness = quantile(lightness.data, PAPER_QUANTILE);
+  const lightest = listPixels(createMask(red, pixel => lightness.data[pixel] >= minLightness));
+  return medianColour(lightest.map(pixel => getColour(picture, pixel)));
 }
 
-function hasTintOf(paper: Colour, colour: Colour) {
-  const shade = Math.max(0, 1 - getBrightness(colour) / getBrightness(paper));
-  return tintDistance(colour, paper) <= TINT.lit + TINT.shaded * shade;
-}
-
-/** Dark pools with lighter paper all round. A shadow, however soft, comes in from the edge. */
-function smudgesOn(whiteness: Plane) {
-  const around = morphClose(whiteness, SMUDGE.radius).data;
-  const pools = maskWhere(
-    whiteness,
-    pixel => whiteness.data[pixel] < around[pixel] * SMUDGE.lightest,
-  );
-  const inner = dilate(pools, SMUDGE.fringe);
-  const darkestOf = (pixels: number[]) =>
-    pixels.reduce((darkest, pixel) => Math.min(darkest, whiteness.data[pixel]), Infinity);
-  return patchesOf(dilate(inner, 1)).filter(patch => {
-    const shore = patch.filter(pixel => inner.data[pixel] === 0);
-    return (
-      !touchesBorder(whiteness, patch) && darkestOf(patch) < darkestOf(shore) * SMUDGE.lightest
-    );
-  });
-}
-
-function gentleSlopesOf(whiteness: Plane) {
-  const highest = dilate(whiteness, 1).data;
-  return maskWhere(
-    whiteness,
-    pixel => highest[pixel] - whiteness.data[pixel] <= CLIFF.levels + CLIFF.share * highest[pixel],
-  );
-}
-
-function grainyAreasOf(whiteness: Plane) {
-  const smooth = gaussianBlur(whiteness, 1.5).data;
-  const grain = gaussianBlur(
-    createPlane(whiteness, pixel => Math.abs(whiteness.data[pixel] - smooth[pixel])),
-    1.5,
-  );
-  const [noise] = quantiles(
-    grain.data.filter((_, pixel) => pixel % NOISE.sampleGap === 0),
-    NOISE.quantile,
-  );
-  return morphOpen(
-    threshold(grain, clamp(noise * GRAIN.timesNoise, GRAIN.least, GRAIN.most)),
-    GRAIN.narrowest,
+/** Whether white paper could have this colour under some lamp or daylight. */
+export function isWhiteUnderLamp(colour: Colour) {
+  const [red, green, blue] = colour;
+  const blueRatio = blue / red;
+  return (
+    getBrightness(colour) >= DIMMEST_WHITE_LEVEL &&
+    blueRatio >= LAMP_BLUE_RATIO.min &&
+    blueRatio <= LAMP_BLUE_RATIO.max &&
+    Math.abs(green / red - blueRatio ** LAMP_GREEN.exponent) <= LAMP_GREEN.tolerance
   );
 }

@@ -1,13 +1,21 @@
 import { getBrightness, getWhiteness, type Colour } from '../../../../common/paper/colour';
-import { dilate } from '../raster/filters';
-import type { COLOURS } from '../../sketchbook/library/subjects';
-import { colourOf } from './channels';
-import type { Marks } from './marks';
 
-export type ColourName = (typeof COLOURS)[number];
+// The numbers were chosen on generated crayon marks, and checked on photos of real drawings.
+
+export const CRAYON_COLOURS = [
+  'red',
+  'orange',
+  'yellow',
+  'green',
+  'blue',
+  'purple',
+  'pink',
+  'brown',
+] as const;
+export type CrayonColour = (typeof CRAYON_COLOURS)[number];
 
 /** Hues in degrees. People disagree about those in the gaps, so they get no name. */
-const HUES: { name: ColourName; from: number; to: number }[] = [
+const HUES: { name: CrayonColour; from: number; to: number }[] = [
   { name: 'red', from: 0, to: 11 },
   { name: 'orange', from: 17, to: 40 },
   { name: 'yellow', from: 46, to: 66 },
@@ -18,47 +26,35 @@ const HUES: { name: ColourName; from: number; to: number }[] = [
   { name: 'red', from: 346, to: 360 },
 ];
 /** A mark is coloured when its channels differ by this much, and by this share of its darkness. */
-const LEAST_CHROMA = { levels: 28, share: 0.33 };
-const BRIGHTEST_BROWN = 175;
-/** Only the middle of a stroke shows its colour; its sides are mixed with the paper's. */
-const CORE = 0.8;
-const PALE = 140;
-/** Less of the marks than this may be only where two other colours overlap. */
-const LEAST_SHARE = 0.06;
-const MOST_COLOURS = 4;
+const MIN_CHROMA = { levels: 28, shareOfDarkness: 0.33 };
+/** A shadow under a lamp is yellowish, so yellow and orange need at least this much chroma. */
+const MIN_WARM_CHROMA_LEVELS = 60;
+const MAX_BROWN_BRIGHTNESS_LEVEL = 175;
+const MIN_PINK_WHITENESS_LEVEL = 140;
 
-/** The colours that were plainly used, the most used first. Grey and black are left out. */
-export function coloursOf({ channels, darkness, pixels }: Marks): ColourName[] {
-  const darkest = dilate(darkness, 2).data;
-  const cores = pixels.filter(pixel => darkness.data[pixel] >= darkest[pixel] * CORE);
-  const counts = new Map<ColourName, number>();
-  for (const pixel of cores) {
-    const name = nameOf(colourOf(channels, pixel));
-    if (name) counts.set(name, (counts.get(name) ?? 0) + 1);
-  }
-  return [...counts]
-    .filter(([, count]) => count >= cores.length * LEAST_SHARE)
-    .sort(([, a], [, b]) => b - a)
-    .slice(0, MOST_COLOURS)
-    .map(([name]) => name);
-}
+const measureChroma = (colour: Colour) => getBrightness(colour) - getWhiteness(colour);
 
 export function isColoured(colour: Colour) {
-  const chroma = getBrightness(colour) - getWhiteness(colour);
-  return chroma >= Math.max(LEAST_CHROMA.levels, (255 - getWhiteness(colour)) * LEAST_CHROMA.share);
+  const darkness = 255 - getWhiteness(colour);
+  return (
+    measureChroma(colour) >= Math.max(MIN_CHROMA.levels, darkness * MIN_CHROMA.shareOfDarkness)
+  );
 }
 
-function nameOf(colour: Colour): ColourName | undefined {
+export function nameColour(colour: Colour): CrayonColour | undefined {
   if (!isColoured(colour)) return undefined;
-  const hue = hueOf(colour);
+  const hue = computeHue(colour);
   const name = HUES.find(({ from, to }) => hue >= from && hue <= to)?.name;
-  const isDark = getBrightness(colour) <= BRIGHTEST_BROWN;
+  const isWarm = name === 'yellow' || name === 'orange';
+  if (isWarm && measureChroma(colour) < MIN_WARM_CHROMA_LEVELS) return undefined;
+  const isDark = getBrightness(colour) <= MAX_BROWN_BRIGHTNESS_LEVEL;
   if (isDark && name === 'orange') return 'brown';
   if (isDark && (name === 'yellow' || name === 'pink')) return undefined;
-  return name === 'red' && getWhiteness(colour) >= PALE ? 'pink' : name;
+  if (name === 'red' && getWhiteness(colour) >= MIN_PINK_WHITENESS_LEVEL) return 'pink';
+  return name;
 }
 
-function hueOf([red, green, blue]: Colour) {
+function computeHue([red, green, blue]: Colour) {
   const angle = Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue);
   return ((angle * 180) / Math.PI + 360) % 360;
 }

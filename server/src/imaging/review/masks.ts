@@ -1,51 +1,51 @@
-import type { Size } from '../../../../common/geometry';
-import { createPlane, indexToPoint, type Plane } from '../raster/plane';
+import type { Point, Size } from '../../../../common/geometry';
 import { cv, withMats } from '../raster/openCv';
+import { createPlane, measureMaskArea, type Plane } from '../raster/plane';
 
-export const maskWhere = (size: Size, isIn: (pixel: number) => boolean) =>
-  createPlane(size, pixel => (isIn(pixel) ? 1 : 0));
+/** The pixels of one connected component of a mask. */
+export type Region = number[];
 
-export const without = (mask: Plane, other: Plane) =>
-  createPlane(mask, pixel => (other.data[pixel] > 0 ? 0 : mask.data[pixel]));
+export const createMask = (size: Size, isInside: (pixel: number) => boolean) =>
+  createPlane(size, pixel => (isInside(pixel) ? 1 : 0));
 
-export function pixelsOf({ data }: Plane) {
+export function listPixels({ data }: Plane) {
   const pixels: number[] = [];
   for (let pixel = 0; pixel < data.length; pixel++) if (data[pixel] > 0) pixels.push(pixel);
   return pixels;
 }
 
-/** The share of the picture that a mask covers. */
-export const coverOf = (mask: Plane) => pixelsOf(mask).length / mask.data.length;
-
-/** How many pixels lie between a pixel and the picture's nearest border. */
-export function depthOf(size: Size, pixel: number) {
-  const { x, y } = indexToPoint(size, pixel);
-  return Math.min(x, y, size.width - 1 - x, size.height - 1 - y);
-}
-
-/** The pixels of each connected patch of a mask. */
-export function patchesOf(mask: Plane): number[][] {
-  return withMats(own => {
-    const labels = own(new cv.Mat());
-    const pixels = own(cv.matFromArray(mask.height, mask.width, cv.CV_8U, mask.data));
-    // Label 0 is the background.
-    const count = cv.connectedComponents(pixels, labels) - 1;
-    const patches = Array.from({ length: count }, (): number[] => []);
-    const labelOf = labels.data32S;
-    for (const pixel of pixelsOf(mask)) patches[labelOf[pixel] - 1].push(pixel);
-    return patches;
-  });
-}
-
-export function maskOf({ width, height }: Size, patches: number[][]): Plane {
+export function paintMask({ width, height }: Size, regions: Region[]): Plane {
   const data = new Float32Array(width * height);
-  for (const patch of patches) for (const pixel of patch) data[pixel] = 1;
+  for (const region of regions) {
+    for (const pixel of region) data[pixel] = 1;
+  }
   return { data, width, height };
 }
 
-export const touchesBorder = (size: Size, patch: number[]) =>
-  patch.some(pixel => depthOf(size, pixel) === 0);
+/** The share of the picture that a mask covers. */
+export const measureCoverage = (mask: Plane) => measureMaskArea(mask) / mask.data.length;
 
-/** Whether a patch enters broadly from outside the picture, as a shadow, a hand or a desk does. */
-export const comesFromOutside = (size: Size, patch: number[]) =>
-  patch.filter(pixel => depthOf(size, pixel) === 0).length >= Math.sqrt(patch.length) / 2;
+export function fillConvexPolygon({ width, height }: Size, corners: Point[]): Plane {
+  return withMats(own => {
+    const mask = own(cv.Mat.zeros(height, width, cv.CV_32F));
+    const coordinates = corners.flatMap(({ x, y }) => [Math.round(x), Math.round(y)]);
+    const polygon = own(cv.matFromArray(corners.length, 1, cv.CV_32SC2, coordinates));
+    cv.fillConvexPoly(mask, polygon, new cv.Scalar(1));
+    return { data: mask.data32F.slice(), width, height };
+  });
+}
+
+export function findRegions(mask: Plane): Region[] {
+  return withMats(own => {
+    const source = own(cv.matFromArray(mask.height, mask.width, cv.CV_8U, mask.data));
+    const labelled = own(new cv.Mat());
+    // Label 0 is the background.
+    const count = cv.connectedComponents(source, labelled) - 1;
+    const regions = Array.from({ length: count }, (): Region => []);
+    const labels = labelled.data32S;
+    for (let pixel = 0; pixel < labels.length; pixel++) {
+      if (labels[pixel] > 0) regions[labels[pixel] - 1].push(pixel);
+    }
+    return regions;
+  });
+}

@@ -1,80 +1,110 @@
-import { expect, test } from 'vitest';
-import { getAllStrokes, type Guide } from '../../../../common/guide';
+import { describe, expect, test } from 'vitest';
+import type { Point } from '../../../../common/geometry';
+import { CANVAS, type Guide, type Stroke } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
+import { rectangle } from '../../../../common/paper/quad';
+import { A4 } from '../../../../dev/testing/deskScenes';
 import { copyOf, photoOfPage, scribble } from '../../../../dev/testing/deskScenesDrawings';
-import { oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
-import { buildSubjectSteps } from '../../../../dev/tools/sketchbook/faults';
-import { pageIn } from './flatten';
-import { marksOn } from './marks';
-import { matchGuide } from './matchGuide';
-import { whiten } from './whiten';
+import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
+import { reviewDrawing } from './reviewDrawing';
 
-const guideTo = (id: string, level: Level): Guide => ({
-  title: id,
-  steps: buildSubjectSteps(level, id),
-});
-const fox = guideTo('fox', 'kid');
-const foxStrokes = getAllStrokes(fox);
-const teenFox = guideTo('fox', 'teen');
-
-async function matchOf(drawing: Mark[], guide = fox) {
-  const scan = await whiten(pageIn(await photoOfPage(drawing)));
-  const marks = scan && (await marksOn(scan, true));
-  if (!marks) throw new Error('No drawing was seen');
-  return matchGuide(marks, guide);
+function createStroke(part: string, points: Point[]): Stroke {
+  const pairs = [...points, points[0]].map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`);
+  return { part, d: `M${pairs.join('L')}`, width: 7 };
 }
 
-test("finds a careful copy's parts", async () => {
-  const match = await matchOf(copyOf(foxStrokes));
-  expect(match?.parts).toEqual(expect.arrayContaining(['head', 'ears', 'tail']));
+const createDoor = (y = 700, scale = 1) =>
+  createStroke('door', box({ x: 520, y }, 110 * scale, 170 * scale));
+const DOORLESS = [
+  createStroke('walls', box({ x: 400, y: 640 }, 560, 440)),
+  createStroke('roof', [
+    { x: 80, y: 420 },
+    { x: 400, y: 130 },
+    { x: 720, y: 420 },
+  ]),
+  createStroke('spots', oval({ x: 260, y: 560 }, 130)),
+];
+const HOUSE = [...DOORLESS, createDoor()];
+const TREES = [200, 480, 760].map(y => createStroke('trees', oval({ x: 860, y }, 170, 230)));
+
+/** A guide to the house and the trees, in which these strokes are the subject. */
+const createGuide = (subject: Stroke[]): Guide => ({
+  title: 'A house in the forest',
+  steps: [{ instruction: 'Draw.', strokes: [...HOUSE, ...TREES], newStrokeFrom: 0 }],
+  parts: subject.map(({ part = '' }) => ({ key: part, subject: 'house' })),
 });
 
-test('finds some parts of a wobbly copy', async () => {
-  const match = await matchOf(copyOf(foxStrokes, { wobble: 20 }));
-  expect(match?.parts.length).toBeGreaterThan(0);
+const review = async (marks: Mark[], level: Level = 'kid', guide = createGuide(HOUSE)) =>
+  reviewDrawing(await photoOfPage(marks), { level, language: 'en', guide });
+
+const hearFeedback = async (...given: Parameters<typeof review>) =>
+  (await review(...given))?.feedback;
+
+const COPY = copyOf([...HOUSE, ...TREES], { wobble: 2 });
+
+describe('the title', () => {
+  test("is said of a young child's wobbly copy", async () => {
+    expect(await hearFeedback(copyOf([...HOUSE, ...TREES], { wobble: 20 }))).toMatch(
+      /^A house in the forest!/,
+    );
+  });
+
+  test.each<[string, Mark[]]>([
+    [
+      'a drawing of something else',
+      copyOf([300, 500, 700].map(y => createStroke('body', oval({ x: 500, y }, y)))),
+    ],
+    ['a scribble that has lines everywhere', [scribble(1, '#333', 80)]],
+    ['a copy without the scenery that it names', copyOf(HOUSE)],
+  ])('is not said of %s', async (_, marks) => {
+    expect(await hearFeedback(marks)).not.toContain('house');
+  });
+
+  test('is not said of the scenery alone', async () => {
+    const guide = createGuide([createDoor()]);
+    expect(await hearFeedback(copyOf([...DOORLESS, ...TREES]), 'kid', guide)).not.toContain(
+      'house',
+    );
+  });
 });
 
-test('finds the parts when a sun has been added', async () => {
-  const sun = { points: oval({ x: 175, y: 35 }, 30), colour: '#444', width: 1 };
-  expect((await matchOf([...copyOf(foxStrokes), sun]))?.parts).toContain('tail');
+describe("the figure's colour", () => {
+  test('is praised when the figure is coloured in', async () => {
+    const paint = copyOf(HOUSE, { wobble: 2 }).map(({ points }) => ({ points, colour: '#ee8222' }));
+    expect(await hearFeedback([...paint, ...COPY])).toContain('you coloured it orange');
+  });
+
+  test('is not taken from the sky behind it', async () => {
+    const sky = { points: rectangle(A4.width, 190), colour: '#8fc0f0' };
+    expect(await hearFeedback([sky, ...COPY])).toMatch(/^A house.*this colour: blue/);
+  });
 });
 
-test('does not find a part that was left out', async () => {
-  const match = await matchOf(copyOf(foxStrokes.filter(stroke => stroke.part !== 'eyes')));
-  expect(match?.parts).not.toContain('eyes');
+test.each<[string, Stroke[], string]>([
+  ['is faithful', [createDoor()], 'Every part of your drawing follows the guide'],
+  ['has a part missing', [], "can't find this part of the guide in your drawing: the door."],
+  ['has a part too big', [createDoor(700, 1.45)], 'the door. Your version is bigger.'],
+  ['has a part too high', [createDoor(630)], 'the door. Your version sits higher.'],
+])('an adult is told when a copy %s', async (_, door, words) => {
+  const copy = copyOf([...DOORLESS, ...door, ...TREES], { wobble: 2 });
+  expect(await hearFeedback(copy, 'adult')).toContain(words);
 });
 
-test('measures how much narrower a copy is', async () => {
-  const match = await matchOf(copyOf(foxStrokes, { stretch: 0.8 }));
-  expect(match?.stretch).toBeCloseTo(0.8, 1);
+test('an adult is told when a whole copy is too narrow', async () => {
+  const copy = copyOf([...HOUSE, ...TREES], { wobble: 2, stretch: 0.8 });
+  expect(await hearFeedback(copy, 'adult')).toContain('taller for its width');
 });
 
-test("sees the guide's hatching in a copy that has it", async () => {
-  const match = await matchOf(copyOf(getAllStrokes(teenFox)), teenFox);
-  expect(match?.isHatched).toBe(true);
+test("the transform lays the canvas's centre on the middle of the scan, where it was copied", async () => {
+  const reviewed = await review(COPY);
+  const [a, b, c, d, e, f] = reviewed?.guideTransform ?? [];
+  const centre = { x: ((a + c) * CANVAS) / 2 + e, y: ((b + d) * CANVAS) / 2 + f };
+  const { width = 0, height = 0 } = reviewed?.scan ?? {};
+  expect(Math.hypot(centre.x - width / 2, centre.y - height / 2)).toBeLessThan(10);
 });
 
-test('sees no hatching in a copy of the outlines alone', async () => {
-  const outlines = getAllStrokes(teenFox).filter(stroke => stroke.role !== 'shade');
-  expect((await matchOf(copyOf(outlines), teenFox))?.isHatched).toBe(false);
+test.each(['M5 5L5 5', 'M0 500L1000 500'])('nothing matches a guide that is only %s', async d => {
+  const step = { instruction: 'Draw.', strokes: [{ d, width: 5 }], newStrokeFrom: 0 };
+  const reviewed = await review(COPY, 'kid', { title: 'A mark', steps: [step] });
+  expect(reviewed?.guideTransform).toBeUndefined();
 });
-
-test('does not match a drawing of something else', async () => {
-  expect(await matchOf(copyOf(getAllStrokes(guideTo('barn', 'kid'))))).toBeUndefined();
-});
-
-test('does not match a scribble that has lines everywhere', async () => {
-  expect(await matchOf([scribble(1, '#333', 80)])).toBeUndefined();
-});
-
-test.each(['M5 5L5 5', 'M0 500L1000 500'])(
-  'matches nothing to a guide that is only %s',
-  async d => {
-    const step = {
-      instruction: 'Draw.',
-      strokes: [{ d, width: 5, part: 'head' }],
-      newStrokeFrom: 0,
-    };
-    expect(await matchOf(copyOf(foxStrokes), { title: 'Mark', steps: [step] })).toBeUndefined();
-  },
-);

@@ -1,83 +1,77 @@
-import { sum } from 'es-toolkit';
-import { measureLength } from '../../../../common/geometry';
-import { getAllStrokes, type Guide, type Stroke } from '../../../../common/guide';
+import { groupBy } from 'es-toolkit';
+import type { Guide } from '../../../../common/guide';
 import { measureShare } from '../../../../common/statistics';
-import { parsePath } from '../../../../common/path';
-import { align, NINE_WAYS } from './align';
-import { dashesAlong, dashesOfDrawing, gaugeOf, type Dash, type Gauge } from './dashes';
-import type { Marks } from './marks';
+import { alignGuide, type Alignment } from './alignGuide';
+import { buildChamferDistance, type LinePoint } from './chamfer';
+import { traceAllEdges, traceOutlines, type DrawnLines } from './drawnLines';
+import type { Marks } from './findMarks';
+import { listPoints, sampleGuide, type GuidePart, type SampledGuide } from './guideParts';
+import { transformPoints, type Matrix } from './pose';
 
-const GUIDE_DASHES = 4000;
-// Distances are shares of the drawing's diagonal.
+// The numbers were chosen on generated copies of guides, each tried against its own guide and others.
+
+/** Two lines are the same one within this share of the drawing's diagonal. */
 const NEAR = 0.022;
-const ON_LINE = 0.011;
-/** A learner may put a whole part a little off its place. */
-const PART_SHIFT = 0.012;
+const MIN_SHARE_OF_GUIDE = 0.55;
+const MIN_SHARE_OF_DRAWING = 0.6;
+/** An unfinished copy matches if it adds little, and one with extras if it leaves little out. */
+const MIN_SUM_OF_SHARES = 1.5;
+/** A scribble runs every way, so it fits the guide's lines turned crosswise nearly as well. */
+const MIN_SHARE_OVER_CHANCE = 0.25;
+/** A figure, or the scenery, is there when this share of its lines is. */
+const MIN_SHARE_OF_FIGURE = 0.55;
+/** With no facts to say which lines are the subject, this share of all of them must be there. */
+const MIN_SHARE_WITHOUT_FACTS = 0.8;
 
-const LEAST_OF_GUIDE = 0.7;
-const LEAST_OF_DRAWING = 0.6;
-const LEAST_OF_PART = 0.85;
-const LEAST_OF_HATCHING = 0.5;
-/** A scribble runs every way, so it fits the guide's lines turned crosswise too. */
-const LEAST_OVER_CHANCE = 0.25;
-
-export type Match = {
-  /** The keys of the parts that are plainly there, largest first. */
-  parts: string[];
-  /** The drawing's width for its height, over the guide's. */
-  stretch: number;
-  /** Whether the guide's hatching was drawn, which may be too sparse to measure as tone. */
-  isHatched: boolean;
+export type Match = Alignment & {
+  drawn: DrawnLines;
+  /** The guide, laid on the drawn lines. */
+  guide: SampledGuide;
+  /** Whether every figure and the scenery are there, so that the guide's title is true of it. */
+  isComplete: boolean;
 };
 
-/** How the drawing compares with the guide. Nothing unless it is, overall, the same picture. */
-export function matchGuide(marks: Marks, guide: Guide): Match | undefined {
-  const strokes = dashedStrokesOf(getAllStrokes(guide));
-  const outlines = strokes.filter(({ role = 'line' }) => role === 'line');
-  const { size, dashes: drawn } = dashesOfDrawing(marks);
-  const toDrawing = gaugeOf(drawn, size);
-  if (dashesOf(outlines).length === 0) return undefined;
-  const fit = align(dashesOf(outlines), drawn, toDrawing);
-  if (!fit) return undefined;
-
-  const shareNear = (dashes: Dash[], gauge: Gauge) =>
-    measureShare(dashes, dash => gauge(dash) <= NEAR * fit.span);
-  const placed = fit.place(dashesOf(outlines));
-  const ofGuide = shareNear(placed, toDrawing);
-  const byChance = shareNear(placed.map(crosswise), toDrawing);
-  if (ofGuide < Math.max(LEAST_OF_GUIDE, byChance + LEAST_OVER_CHANCE)) return undefined;
-  const ofDrawing = shareNear(drawn, gaugeOf(fit.place(dashesOf(strokes)), size));
-  if (ofDrawing < LEAST_OF_DRAWING) return undefined;
-
-  const parts = [...new Set(outlines.flatMap(stroke => stroke.part ?? []))]
-    .map(key => ({ key, dashes: fit.place(dashesOf(outlines.filter(({ part }) => part === key))) }))
-    .filter(({ dashes }) => isDrawn(dashes, toDrawing, fit.span))
-    .sort((a, b) => b.dashes.length - a.dashes.length);
-  const hatching = fit.place(dashesOf(strokes.filter(({ role }) => role === 'shade')));
-  return {
-    parts: parts.map(({ key }) => key),
-    stretch: fit.stretch,
-    isHatched:
-      measureShare(hatching, dash => toDrawing(dash) <= ON_LINE * fit.span) >= LEAST_OF_HATCHING,
-  };
+/** The guide laid over the drawing. Nothing unless they are, overall, the same picture. */
+export function matchGuide(marks: Marks, guide: Guide, isColouredIn: boolean): Match | undefined {
+  const sampled = sampleGuide(guide);
+  const byOutlines = isColouredIn ? matchLines(traceOutlines(marks), sampled) : undefined;
+  return byOutlines ?? matchLines(traceAllEdges(marks), sampled);
 }
 
-/** The same number of dashes for any guide, so that a huge one costs no more. */
-function dashedStrokesOf(strokes: Stroke[]) {
-  const lines = strokes.map(stroke => parsePath(stroke.d));
-  const gap = Math.max(1, sum(lines.map(measureLength)) / GUIDE_DASHES);
-  return strokes.map((stroke, i) => ({ ...stroke, dashes: dashesAlong(lines[i], gap) }));
+function matchLines(drawn: DrawnLines, sampled: SampledGuide): Match | undefined {
+  if (sampled.parts.length === 0 || drawn.points.length === 0) return undefined;
+  const alignment = alignGuide(listPoints(sampled.parts), drawn);
+  if (!alignment) return undefined;
+
+  const guide = transformGuide(sampled, alignment.matrix);
+  const outlines = listPoints(guide.parts);
+  const measureShareNear = (points: LinePoint[], measureDistance = drawn.measureDistance) =>
+    measureShare(points, point => measureDistance(point) <= NEAR * alignment.diagonal);
+  const ofGuide = measureShareNear(outlines);
+  const byChance = measureShareNear(outlines.map(turnCrosswise));
+  if (ofGuide < Math.max(MIN_SHARE_OF_GUIDE, byChance + MIN_SHARE_OVER_CHANCE)) return undefined;
+
+  const allLines = [...outlines, ...guide.hatching, ...guide.construction];
+  const ofDrawing = measureShareNear(drawn.points, buildChamferDistance(allLines, drawn.size));
+  if (ofDrawing < Math.max(MIN_SHARE_OF_DRAWING, MIN_SUM_OF_SHARES - ofGuide)) return undefined;
+
+  const isThere = (parts: GuidePart[]) =>
+    measureShareNear(listPoints(parts)) >= MIN_SHARE_OF_FIGURE;
+  const subject = guide.parts.filter(part => part.belongsTo === 'subject');
+  if (subject.length === 0) {
+    return { ...alignment, drawn, guide, isComplete: ofGuide >= MIN_SHARE_WITHOUT_FACTS };
+  }
+  const figures = Object.values(groupBy(subject, part => part.figure));
+  if (!figures.some(isThere)) return undefined;
+  const scenery = guide.parts.filter(part => part.belongsTo === 'scenery');
+  const isComplete = figures.every(isThere) && (scenery.length === 0 || isThere(scenery));
+  return { ...alignment, drawn, guide, isComplete };
 }
 
-const dashesOf = (strokes: { dashes: Dash[] }[]) => strokes.flatMap(stroke => stroke.dashes);
+const transformGuide = (guide: SampledGuide, matrix: Matrix): SampledGuide => ({
+  parts: guide.parts.map(part => ({ ...part, points: transformPoints(part.points, matrix) })),
+  hatching: transformPoints(guide.hatching, matrix),
+  construction: transformPoints(guide.construction, matrix),
+});
 
-const crosswise = (dash: Dash) => ({ ...dash, angle: dash.angle + Math.PI / 2 });
-
-function isDrawn(part: Dash[], toDrawing: Gauge, span: number) {
-  const shift = PART_SHIFT * span;
-  return NINE_WAYS.some(way => {
-    const isOnLine = ({ x, y, angle }: Dash) =>
-      toDrawing({ x: x + way.x * shift, y: y + way.y * shift, angle }) <= ON_LINE * span;
-    return measureShare(part, isOnLine) >= LEAST_OF_PART;
-  });
-}
+const turnCrosswise = (point: LinePoint) => ({ ...point, angle: point.angle + Math.PI / 2 });

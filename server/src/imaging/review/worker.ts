@@ -6,7 +6,9 @@ import { encodeJpeg, readImage } from '../raster/readImage';
 const jobs = {
   async review(request: ReviewRequest) {
     const review = await reviewDrawing(await readImage(request.imageBase64), request);
-    return review && { feedback: review.feedback, scanBase64: await encodeJpeg(review.scan) };
+    if (!review) return undefined;
+    const { feedback, scan, guideTransform } = review;
+    return { feedback, scanBase64: await encodeJpeg(scan), guideTransform };
   },
 };
 export type ReviewJobs = typeof jobs;
