@@ -26,5 +26,5 @@ test.each(['Biscuit', '0123 456'])('our sentence with "%s" in it is not ours', a
 });
 
 test('a list of what users say is not ours', () => {
-  expect(isFixedText(translate('en', 'safety:words.atRisk'), 'en')).toBe(false);
+  expect(isFixedText(translate('en', 'subjects:cat.words'), 'en')).toBe(false);
 });
