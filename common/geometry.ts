@@ -52,3 +52,5 @@ export const getCentre = (box: Box): Point => ({
   x: box.x + box.width / 2,
   y: box.y + box.height / 2,
 });
+
+export const getLongerSide = ({ width, height }: Size) => Math.max(width, height);

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../hooks/usePermission';
 import { useServices } from '../hooks/useServices';
 import type { PermissionName } from '../services/Services';
-import { Notice, type NoticeAction } from './Notice';
-
-type Props = { name: PermissionName; moreActions?: NoticeAction[] };
+import { Notice } from './Notice';
 
 /** Shows only when the permission is denied. Its link is a system one, so it needs no grown-up. */
-export function PermissionNotice({ name, moreActions = [] }: Props) {
+export function PermissionNotice({ name }: { name: PermissionName }) {
   const { t } = useTranslation();
   const { permissions } = useServices();
   if (usePermission(name) !== 'denied') return null;
@@ -17,10 +15,7 @@ export function PermissionNotice({ name, moreActions = [] }: Props) {
     <Notice
       icon={name === 'camera' ? CameraOff : MicOff}
       text={t(`denied.${name}`)}
-      actions={[
-        { label: t('common.openSettings'), onPress: permissions.openSystemSettings },
-        ...moreActions,
-      ]}
+      actions={[{ label: t('common.openSettings'), onPress: permissions.openSystemSettings }]}
     />
   );
 }

@@ -22,7 +22,7 @@ for (const language of LANGUAGES) {
     language,
   );
   const reading = readIdea(heard, language);
-  const isFox = reading.kind === 'scene' && reading.idea.main.subject === 'fox';
+  const isFox = reading.kind === 'scene' && reading.idea.figures[0].subject === 'fox';
   understood += Number(isFox);
   console.log(`${isFox ? 'ok  ' : 'FAIL'} ${language}: said "${text}", heard "${heard}"`);
 }

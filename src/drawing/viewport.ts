@@ -1,5 +1,5 @@
 import { groupBy, minBy } from 'es-toolkit';
-import { type Box, clamp, getCentre } from '../../common/geometry';
+import { type Box, clamp, getCentre, getLongerSide } from '../../common/geometry';
 import { CANVAS } from '../../common/guide';
 import { measureLines } from '../../components/strokes/lines';
 import type { TimelineStep } from '../session/timeline';
@@ -12,8 +12,6 @@ const SMALLEST_SIDE = 300;
 const MARGIN = 45;
 /** An earlier part must be about this big to judge sizes by. */
 const SMALLEST_REFERENCE = 150;
-
-const measureLongSide = ({ width, height }: Box) => Math.max(width, height);
 
 /** The piece of the page to show for a cue: its part, and the nearest earlier part to judge size by. */
 export function chooseViewport(step: TimelineStep, cueIndex: number): Box {
@@ -30,9 +28,9 @@ export function chooseViewport(step: TimelineStep, cueIndex: number): Box {
   ];
 
   const views = Object.values(groupBy(drawnBefore, line => line.part ?? ''))
-    .filter(reference => measureLongSide(measureLines(reference)) >= SMALLEST_REFERENCE)
+    .filter(reference => getLongerSide(measureLines(reference)) >= SMALLEST_REFERENCE)
     .map(reference => measureLines([...partLines, ...reference]));
-  const closest = minBy(views, measureLongSide);
+  const closest = minBy(views, getLongerSide);
   // With nothing drawn yet, only the page's own edges give the size.
   return closest ? padWithinPage(closest) : WHOLE_PAGE;
 }

@@ -13,7 +13,7 @@ export type Lesson = {
   order: number;
   title: InEachLanguage;
   skill: InEachLanguage;
-  stepCount: number;
+
   thumbUrl: string;
   guideJsonUrl: string;
 };
@@ -37,7 +37,9 @@ export function loadLessonGuide(lesson: Lesson, language: Language, bundled: Bun
   const words = bundled.lessonGuide(`words.${language}.json`) as WordsFile;
 
   const wordedSteps = steps.map(({ newStrokeFrom, strokeCounts }, index) => {
-    const [instruction, ...cueTexts] = words.lessons[lesson.id][index].map(place => words.sentences[place]);
+    const [instruction, ...cueTexts] = words.lessons[lesson.id][index].map(
+      place => words.sentences[place],
+    );
     return {
       instruction,
       strokes: strokes.slice(0, steps[index + 1]?.newStrokeFrom),

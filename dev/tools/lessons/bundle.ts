@@ -16,7 +16,8 @@ const THUMBNAIL_PIXELS = 384;
 const getGuideFileName = ({ id }: Lesson) => `${id}.json`;
 export const getThumbnailFileName = ({ id }: Lesson) => `${id}.png`;
 
-export const renderLessonThumbnail = ({ sketch, level }: Lesson) => renderThumbnail(sketch, level, THUMBNAIL_PIXELS);
+export const renderLessonThumbnail = ({ sketch, level }: Lesson) =>
+  renderThumbnail(sketch, level, THUMBNAIL_PIXELS);
 
 /** Every file of the bundle but the thumbnails, by name. */
 export function buildTextFiles(lessons: Lesson[]): Record<string, string> {
@@ -44,7 +45,8 @@ export function buildTextFiles(lessons: Lesson[]): Record<string, string> {
 
 function serialiseDrawing({ id, level }: Lesson) {
   const guide = buildLessonGuide(id, 'en');
-  if (!isValidGuide(guide, level)) throw new Error(`The lesson ${id} has too many steps or leaves the canvas`);
+  if (!isValidGuide(guide, level))
+    throw new Error(`The lesson ${id} has too many steps or leaves the canvas`);
   const steps = guide.steps.map(({ newStrokeFrom, cues = [] }) => ({
     newStrokeFrom,
     strokeCounts: cues.map(cue => cue.strokeCount),
@@ -56,23 +58,31 @@ function serialiseDrawing({ id, level }: Lesson) {
 function serialiseWords(lessons: Lesson[], language: Language) {
   const scripts = lessons.map(({ id }) => ({
     id,
-    steps: buildLessonGuide(id, language).steps.map(({ instruction, cues = [] }) => [instruction, ...cues.map(cue => cue.text)]),
+    steps: buildLessonGuide(id, language).steps.map(({ instruction, cues = [] }) => [
+      instruction,
+      ...cues.map(cue => cue.text),
+    ]),
   }));
   const sentences = uniq(scripts.flatMap(script => script.steps.flat()));
-  const numbered = scripts.map(({ id, steps }) => [id, steps.map(said => said.map(sentence => sentences.indexOf(sentence)))]);
+  const numbered = scripts.map(({ id, steps }) => [
+    id,
+    steps.map(said => said.map(sentence => sentences.indexOf(sentence))),
+  ]);
   return `${JSON.stringify({ sentences, lessons: Object.fromEntries(numbered) })}\n`;
 }
 
 function buildCatalogueEntry(lesson: Lesson) {
   const collectTranslations = (field: 'title' | 'skill') =>
-    Object.fromEntries(LANGUAGES.map(language => [language, getLessonText(lesson.id, language)[field]]));
+    Object.fromEntries(
+      LANGUAGES.map(language => [language, getLessonText(lesson.id, language)[field]]),
+    );
   return {
     id: lesson.id,
     level: lesson.level,
     order: lesson.order,
     title: collectTranslations('title'),
     skill: collectTranslations('skill'),
-    stepCount: lesson.sketch.steps.length,
+
     thumbUrl: getThumbnailFileName(lesson),
     guideJsonUrl: getGuideFileName(lesson),
   };

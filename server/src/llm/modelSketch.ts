@@ -1,6 +1,12 @@
 import { attempt, sumBy } from 'es-toolkit';
 import * as z from 'zod';
-import { getCentre, measureBounds, measureLength, type Point } from '../../../common/geometry';
+import {
+  getCentre,
+  measureBounds,
+  measureLength,
+  type Point,
+  getLongerSide,
+} from '../../../common/geometry';
 import { CANVAS } from '../../../common/guide';
 import { loadTexts } from '../language/text/texts';
 import { flattenPath } from '../sketchbook/format/readSketch';
@@ -51,8 +57,12 @@ export function buildModelSketch(parts: ModelPart[]): Sketch | undefined {
   if (shapes.length > MOST_SHAPES) return undefined;
 
   const sketch = fitToCanvas({ shapes, steps: drawn.map(part => part.step), anchors: {} });
-  if (sumBy(sketch.shapes, shape => measureLength(shape.points)) > MOST_LINE_LENGTH) return undefined;
-  return fitToCanvas({ ...sketch, shapes: [...sketch.shapes, ...buildConstruction(sketch.shapes)] });
+  if (sumBy(sketch.shapes, shape => measureLength(shape.points)) > MOST_LINE_LENGTH)
+    return undefined;
+  return fitToCanvas({
+    ...sketch,
+    shapes: [...sketch.shapes, ...buildConstruction(sketch.shapes)],
+  });
 }
 
 function hasModestNumbers(parts: ModelPart[]) {
@@ -66,10 +76,7 @@ function parseLines(path: string): Point[][] {
   return (lines ?? []).filter(line => measureLongSide(line) > 0);
 }
 
-function measureLongSide(points: Point[]) {
-  const { width, height } = measureBounds(points);
-  return Math.max(width, height);
-}
+const measureLongSide = (points: Point[]) => getLongerSide(measureBounds(points));
 
 function buildShape(points: Point[], { name, step, fill }: ModelPart & { step: string }): Shape {
   const shape: Shape = { points, width: LINE_WIDTH, fill, role: 'line', step, part: name };

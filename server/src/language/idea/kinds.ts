@@ -16,14 +16,14 @@ export const namesOneOf = (group: Group) => (mention: IdeaMention) =>
 export const isRelative = namesOneOf('relatives');
 
 /** What a table of kinds.json holds for the subject that a mention names. */
-export function findEntry<Entry>(table: Record<string, Entry>, mention: IdeaMention) {
+export function findSubjectEntry<Entry>(table: Record<string, Entry>, mention: IdeaMention) {
   const subject = getSubjectId(mention);
   return subject && subject in table ? table[subject] : undefined;
 }
 
 /** "Bird" is also the everyday word for an owl. */
 export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) =>
-  findEntry(KINDS.kindsOf, general)?.some(id => id === getSubjectId(particular)) ?? false;
+  findSubjectEntry(KINDS.kindsOf, general)?.some(id => id === getSubjectId(particular)) ?? false;
 
 /** A person or an animal, which can wear and hold things as a house cannot. */
 export const isCreature = (subject: string | undefined) =>

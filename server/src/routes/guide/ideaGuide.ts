@@ -1,4 +1,5 @@
 import type { GuideReply, GuideRequest } from '../../../../common/api';
+import { MAX_STEPS } from '../../../../common/levels';
 import { Failure } from '../../Failure';
 import { chooseLesson } from '../../language/idea/chooseLesson';
 import { listSuggestions, pickFavourite } from '../../language/idea/favourites';
@@ -21,10 +22,11 @@ export async function createIdeaGuide(
 ): Promise<GuideReply> {
   refuseIfUnsafe(prompt, request);
 
-  const { language, attempt } = request;
+  const { level, language, attempt } = request;
   const reading = readIdea(prompt, language);
   const lesson = chooseLesson(prompt, reading, request);
-  if (lesson) return { ...buildLessonGuide(lesson.lessonId, language), ...lesson };
+  if (lesson)
+    return { ...buildLessonGuide(lesson.lessonId, language, MAX_STEPS[level]), ...lesson };
 
   if (reading.kind !== 'unknown') {
     const scene = reading.kind === 'scene' ? reading : createPlainReading(pickFavourite(attempt));

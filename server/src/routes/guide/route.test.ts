@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { getAllStrokes } from '../../../../common/guide';
 import { LANGUAGES } from '../../../../common/languages';
-import { LEVELS } from '../../../../common/levels';
+import { LEVELS, MAX_STEPS } from '../../../../common/levels';
 import { testBackend } from '../../../../dev/testing/backend';
 import { createPlainReading } from '../../language/idea/readIdea';
 import { buildTitle } from '../../language/idea/titles';
@@ -44,6 +44,14 @@ test('the note names a figure that a toddler’s page has no room for', async ()
   const { note } = await guideFor('a cat and a dog and a pig and an owl', { level: 'toddler' });
   expect(note).toContain('an owl');
 });
+
+test.each(['toddler', 'kid'] as const)(
+  'a study keeps to the steps that a %s may have',
+  async level => {
+    const { steps } = await guideFor('a realistic wolf', { level });
+    expect(steps).toHaveLength(MAX_STEPS[level]);
+  },
+);
 
 test('an idea that is a lesson gets that lesson’s guide', async () => {
   expect(await guideFor('a sphere')).toMatchObject({ title: 'Sphere', lessonId: 'sphere' });

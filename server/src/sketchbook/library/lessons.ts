@@ -14,7 +14,11 @@ const lessonAttributes = z
     'data-subject': wordList,
     'data-style': z.enum(STYLES).optional(),
   })
-  .transform(given => ({ order: given['data-order'], subjects: given['data-subject'], style: given['data-style'] }));
+  .transform(given => ({
+    order: given['data-order'],
+    subjects: given['data-subject'],
+    style: given['data-style'],
+  }));
 
 export const lessons = openSketchFolder('lessons');
 
@@ -27,9 +31,10 @@ export function loadLesson(id: string) {
 
 export type Lesson = ReturnType<typeof loadLesson>;
 
-export const listLessons = () => sortBy(lessons.ids.map(loadLesson), [lesson => LEVELS.indexOf(lesson.level), 'order']);
+export const listLessons = () =>
+  sortBy(lessons.ids.map(loadLesson), [lesson => LEVELS.indexOf(lesson.level), 'order']);
 
-/** A lesson's steps are never merged. They are the same for everyone, so they are planned once. */
+/** A lesson's steps are the same for everyone, so they are planned once. */
 export const planLessonStages = memoize((id: string) => {
   const { sketch, level } = loadLesson(id);
   return createStages(planCues(sketch, level), sketch.steps);

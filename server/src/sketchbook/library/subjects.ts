@@ -9,8 +9,6 @@ import { measureExtent, type Shape, type Sketch } from '../format/sketch';
 import { ellipsePath } from '../format/svgShapes';
 import { openSketchFolder } from './sketchFolder';
 
-export { COLOURS };
-
 // Lengths are in canvas units.
 const FOOT_HEIGHT = 45;
 const SHADOW = {

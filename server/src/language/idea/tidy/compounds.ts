@@ -3,7 +3,7 @@ import type { Language } from '../../../../../common/languages';
 import { getGrammar } from '../../words/grammar';
 import { isUnknownWord } from '../../words/phraseMatcher';
 import { isEmoji } from '../../words/words';
-import { findEntry, isCreature, isGeneralWordFor, isRelative, namesOneOf } from '../kinds';
+import { findSubjectEntry, isCreature, isGeneralWordFor, isRelative, namesOneOf } from '../kinds';
 import {
   dropMeanings,
   getSubjectId,
@@ -25,7 +25,7 @@ const LONGEST_FIRST_HALF = 14;
 
 /** A "tiger face" is a tiger, in any word order. */
 const isFace = (mention: IdeaMention) => getSubjectId(mention) === 'portrait';
-const findMix = (mention: IdeaMention) => findEntry(KINDS.mixes, mention);
+const findMix = (mention: IdeaMention) => findSubjectEntry(KINDS.mixes, mention);
 
 /** German, Dutch and Swedish write "unicorn cat" and "baby elephant" as one word. */
 export function splitGluedMixes(mentions: IdeaMention[], language: Language): IdeaMention[] {

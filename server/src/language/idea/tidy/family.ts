@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { MAX_KINDS } from '../../../sketchbook/scene/idea';
-import { findEntry, isRelative, namesOneOf } from '../kinds';
+import { findSubjectEntry, isRelative, namesOneOf } from '../kinds';
 import {
   getId,
   getSubjectId,
@@ -80,7 +80,7 @@ export function resolveAnimalParents(mentions: IdeaMention[]): IdeaMention[] {
     const subject = getSubjectId(young);
     if (!young || !subject || !is('parent')(parent) || is('my')(mentions[at - 1])) continue;
 
-    const grownForm = findEntry(KINDS.parents, young);
+    const grownForm = findSubjectEntry(KINDS.parents, young);
     const isItsOwn = is('its')(mentions[at - 1]) || is('its')(parent);
     if (!isItsOwn && !grownForm && !mentions.slice(0, at).some(hasBabySize)) continue;
 

@@ -1,6 +1,6 @@
 import type { Language } from '../../../../../common/languages';
 import { getGrammar, orderHeadFirst } from '../../words/grammar';
-import { findEntry, namesOneOf } from '../kinds';
+import { findSubjectEntry, namesOneOf } from '../kinds';
 import {
   dropMeanings,
   getId,
@@ -66,7 +66,7 @@ export function resolveMaterials(mentions: IdeaMention[], language: Language): I
       : mentions.slice(0, at);
     const describesPart = group.nouns.some(noun => isOnlyPart(noun) && headSide.includes(noun));
     if (!describesPart) return mention;
-    const isDrawn = findEntry(KINDS.madeWith, whole)?.includes(subject);
+    const isDrawn = findSubjectEntry(KINDS.madeWith, whole)?.includes(subject);
     return isDrawn ? markAsFiller(mention) : markAs(mention, { kind: 'omitted', id: subject });
   });
 }

@@ -5,10 +5,11 @@ import {
   getDirection,
   measureBounds,
   type Point,
+  getLongerSide,
 } from '../../../../../common/geometry';
 import type { Anchor, Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { getLongerSide, isClosed, isOutline } from '../geometry/measure';
+import { isClosed, isOutline } from '../geometry/measure';
 import { findPartShapes, PART_GROUPS } from '../parts';
 
 /** `eyeball` is the outline of an eye that has a white. A plain dot has none. */

@@ -5,6 +5,7 @@ import {
   getCentre,
   getDirection,
   measureBounds,
+  getLongerSide,
 } from '../../../../../common/geometry';
 import { flattenPath } from '../../format/readSketch';
 import { measureExtent, moveSketch, type Anchor, type Shape } from '../../format/sketch';
@@ -13,12 +14,7 @@ import type { Accessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
 import { createRegion } from '../../strokes/regions';
 import { createAreaAbove, cropSketch, keepShapes } from '../geometry/crop';
-import {
-  createFilledRegion,
-  getLongerSide,
-  getMidpoint,
-  sampleOutlines,
-} from '../geometry/measure';
+import { createFilledRegion, getMidpoint, sampleOutlines } from '../geometry/measure';
 import { removeCastShadow, rotateSketch } from '../geometry/transform';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
 import { addInFront } from './pieces';

@@ -23,7 +23,7 @@ export const ORIGIN: Point = { x: 0, y: 0 };
 export const getBottom = (box: Box) => box.y + box.height;
 export const getRight = (box: Box) => box.x + box.width;
 export const getBottomCentre = (box: Box): Point => ({ x: getCentre(box).x, y: getBottom(box) });
-export const getLongerSide = (box: Box) => Math.max(box.width, box.height);
+
 export const getMidpoint = (anchor: Anchor) => interpolatePoint(...anchor, 0.5);
 
 export const listShapes = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);

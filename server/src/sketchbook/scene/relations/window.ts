@@ -1,8 +1,22 @@
-import { distance, getCentre, measureBounds, type Box } from '../../../../../common/geometry';
+import {
+  distance,
+  getCentre,
+  measureBounds,
+  type Box,
+  getLongerSide,
+} from '../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
 import { createRegion, densify } from '../../strokes/regions';
 import { cropSketch, keepShapes } from '../geometry/crop';
-import { createFilledRegion, findShapesAround, getBottom, getBottomCentre, getLongerSide, getMidpoint, listShapes, measureFit } from '../geometry/measure';
+import {
+  createFilledRegion,
+  findShapesAround,
+  getBottom,
+  getBottomCentre,
+  getMidpoint,
+  listShapes,
+  measureFit,
+} from '../geometry/measure';
 import { placeSketch } from '../geometry/transform';
 import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
@@ -21,8 +35,8 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   );
   if (!opening) return undefined;
   const cleared = clearOpening(host, opening);
-const depth = host.shapes.indexOf(opening);
-const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
+  const depth = host.shapes.indexOf(opening);
+  const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
 
   const paneWidth = room.width / passengers.length;
   const panes = passengers.map((passenger, index) => {
@@ -36,7 +50,6 @@ const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
     return cropSketch(placed, opening.points);
   });
 
-  
   // The frame's line is drawn over the passengers, whose cut edges would nibble at it.
   const { step } = cleared.shapes[depth];
   const glass: Shape = { ...opening, step, width: 0, shade: undefined };
@@ -49,8 +62,17 @@ const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
 function measureOpening(opening: Shape, across: Anchor, inFront: Shape[]): Box {
   const [isInOpening, isHidden] = [createRegion(opening.points), createFilledRegion(inFront)];
   const [{ x }, frame] = [getMidpoint(across), measureBounds(opening.points)];
-  const upright = densify([{ x, y: frame.y }, { x, y: getBottom(frame) }], SAMPLE_GAP);
-  return measureBounds([...across, ...upright.filter(point => isInOpening(point) && !isHidden(point))]);
+  const upright = densify(
+    [
+      { x, y: frame.y },
+      { x, y: getBottom(frame) },
+    ],
+    SAMPLE_GAP,
+  );
+  return measureBounds([
+    ...across,
+    ...upright.filter(point => isInOpening(point) && !isHidden(point)),
+  ]);
 }
 
 /** Removes what is drawn on the glass, such as bars and glints. */
@@ -83,4 +105,3 @@ function measureBust(figure: SceneFigure): Box {
   const withShoulders = head.height * (1 + WINDOW.shoulderShare);
   return { ...head, height: Math.min(withShoulders, getBottom(measureExtent(figure)) - head.y) };
 }
-
