@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { CRAYONS, RADIUS, SPACE, THEMES } from '../../constants/theme';
+import { useContentSize } from '../../hooks/useContentSize';
 import type { Trace } from './useTrace';
 
 const SIGNS = {
