@@ -18,7 +18,6 @@ const MIN_SHARE_OF_CONTRAST_KEPT = 0.4;
 /** A mark is compared with the bare paper in its own square of the page, if there is enough. */
 const TILE_MM = 20;
 const MIN_BARE_MM2 = 60;
-const WHITE: Colour = [255, 255, 255];
 
 /** How many square millimetres were drawn, and how many of them the scan cut off or bleached. */
 export function measureLostMarks({ photo, blankPhoto, corners }: ColouredPage, scan: Scan) {
@@ -28,31 +27,42 @@ export function measureLostMarks({ photo, blankPhoto, corners }: ColouredPage, s
   const samples = range(A4.height).flatMap(y =>
     range(A4.width).map(x => {
       const point = project(toPhoto, { x: x + 0.5, y: y + 0.5 });
+      const [drawn, blank] = [readColour(photo, point), readColour(blankPhoto, point)];
+      const inScan = project(toScan, { x: Math.round(point.x), y: Math.round(point.y) });
+      const scanned = readColour(image, inScan);
       return {
         tile: `${Math.floor(x / TILE_MM)},${Math.floor(y / TILE_MM)}`,
-        contrast: colourDistance(readColour(photo, point), readColour(blankPhoto, point)),
-        inScan: project(toScan, { x: Math.round(point.x), y: Math.round(point.y) }),
+        contrast: colourDistance(drawn, blank),
+        inScan,
+        scanned,
+        predictedPaper: predictPaper(drawn, blank, scanned),
       };
     }),
   );
 
-  function measurePaper(chosen: typeof samples) {
-    const bare = chosen.filter(({ contrast }) => contrast <= LEVELS.maxBare);
-    if (bare.length < MIN_BARE_MM2) return undefined;
-    return medianColour(bare.map(({ inScan }) => readColour(image, inScan)));
-  }
-  const paperOfPage = measurePaper(samples) ?? WHITE;
-  const tiles = groupBy(samples, ({ tile }) => tile);
-  const paperOfTile = mapValues(tiles, tile => measurePaper(tile) ?? paperOfPage);
+  const bare = samples.filter(
+    ({ contrast, inScan }) => contrast <= LEVELS.maxBare && measureDepth(inScan, image) > 0,
+  );
+  const paperOfTile = mapValues(
+    groupBy(bare, ({ tile }) => tile),
+    tile =>
+      tile.length >= MIN_BARE_MM2 ? medianColour(tile.map(({ scanned }) => scanned)) : undefined,
+  );
 
   const marks = samples.filter(({ contrast }) => contrast >= LEVELS.minMark);
-  const shown = marks.filter(({ inScan }) => isInside(inScan, image));
-  const bleached = shown.filter(
-    ({ tile, inScan, contrast }) =>
-      colourDistance(readColour(image, inScan), paperOfTile[tile]) <
-      contrast * MIN_SHARE_OF_CONTRAST_KEPT,
-  );
+  const shown = marks.filter(({ inScan }) => measureDepth(inScan, image) >= -EDGE_TOLERANCE_PX);
+  const bleached = shown.filter(({ tile, contrast, scanned, predictedPaper }) => {
+    const paper = paperOfTile[tile] ?? predictedPaper;
+    return colourDistance(scanned, paper) < contrast * MIN_SHARE_OF_CONTRAST_KEPT;
+  });
   return { drawn: marks.length, cutOff: marks.length - shown.length, bleached: bleached.length };
+}
+
+/** Blank paper, brightened as much as the scan brightened the mark that covers it. */
+function predictPaper(drawn: Colour, blank: Colour, scanned: Colour): Colour {
+  const predict = (channel: number) =>
+    Math.min(255, (blank[channel] * scanned[channel]) / Math.max(1, drawn[channel]));
+  return [predict(0), predict(1), predict(2)];
 }
 
 /** The mean colour of the nine pixels round a point, which evens out the camera's noise. */
@@ -64,5 +74,6 @@ export function readColour(image: RgbImage, { x, y }: Point): Colour {
   return [average(0), average(1), average(2)];
 }
 
-const isInside = ({ x, y }: Point, { width, height }: Size) =>
-  Math.min(x, y, width - x, height - y) >= -EDGE_TOLERANCE_PX;
+/** How far a point is inside a picture. Outside it, that is negative. */
+const measureDepth = ({ x, y }: Point, { width, height }: Size) =>
+  Math.min(x, y, width - x, height - y);

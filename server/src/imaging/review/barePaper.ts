@@ -25,8 +25,8 @@ const LINE_RADIUS_PX = 2;
 const PAPER_QUANTILE = 0.98;
 /** How far paper's tint strays in a shadow, from 0 to 1. */
 const MAX_TINT_DISTANCE = 0.12;
-/** Light changes by less than this share from one pixel to the next. The edge of a fill is steeper. */
-const MAX_LIGHT_SLOPE = 0.035;
+/** Light changes by less than this share over this distance. The edge of a fill is steeper. */
+const MAX_LIGHT_SLOPE = { share: 0.05, overPx: 2 };
 /** Somewhere, paper has this share of the lightest colour's brightness. A grey fill never does. */
 const MIN_LIT_SHARE = 0.95;
 const DIMMEST_WHITE_LEVEL = 70;
@@ -47,11 +47,11 @@ export function findBarePaper(picture: Channels): BarePaper {
   const colour = measureLightestColour(picture);
   const surface = mapChannels(picture, channel => morphClose(channel, LINE_RADIUS_PX));
   const whiteness = extractWhiteness(surface);
-  const whitestNeighbour = dilate(whiteness, 1).data;
+  const whitestNeighbour = dilate(whiteness, MAX_LIGHT_SLOPE.overPx).data;
   const paperLike = createMask(
     whiteness,
     pixel =>
-      whiteness.data[pixel] >= whitestNeighbour[pixel] * (1 - MAX_LIGHT_SLOPE) &&
+      whiteness.data[pixel] >= whitestNeighbour[pixel] * (1 - MAX_LIGHT_SLOPE.share) &&
       tintDistance(getColour(surface, pixel), colour) <= MAX_TINT_DISTANCE,
   );
   const brightness = extractBrightness(surface);

@@ -40,6 +40,8 @@ const RUN_ON = {
 };
 /** White paper is at least this pale, and has this share of the whiteness of the page's whitest. */
 const WHITE_PAPER = { minPaleness: 0.75, minWhitenessShare: 0.9, quantile: 0.9 };
+/** A rim is marked when this share of it is so many levels from its usual colour. */
+const MARKED_RIM = { share: 0.12, levels: 70 };
 /** The step between neighbouring pixels that the faintest pencil line makes. */
 const FAINTEST_STEP_LEVELS = 8;
 
@@ -64,6 +66,16 @@ export function isWholeSheet(quad: Quad, photo: Channels, foreground: Plane) {
     !listCornerOrders(quad).some(turned => runsOnPastTop(turned, photo)) &&
     !couldBeMorePaper(desk, quad, photo)
   );
+}
+
+/** Whether colouring runs up to a quad's sides, in which case they may be the crayon's ragged edge. */
+export function isColouredToEdge(quad: Quad, photo: Channels) {
+  const rim = listSides(scaleAboutCentre(quad, JUST_INSIDE))
+    .flatMap(sampleSegment)
+    .map(point => getColour(photo, pointToIndex(photo[0], point)));
+  const usual = medianColour(rim);
+  const isMarked = (colour: Colour) => colourDistance(colour, usual) >= MARKED_RIM.levels;
+  return measureShare(rim, isMarked) >= MARKED_RIM.share;
 }
 
 /** Whether nothing at all shows outside a quad: no line, no edge and no grain. */

@@ -31,7 +31,11 @@ test('lightens the dim end of a page', async () => {
 
 test.each<[string, Mark]>([
   ['a pale grey fill', { points: box(PAGE_CENTRE, 120, 140), colour: '#d2d0cb' }],
-  ['a grey fill over most of the page', { points: box(PAGE_CENTRE, 200, 220), colour: '#b0afac' }],
+  ['a grey fill over most of the page', { points: box(PAGE_CENTRE, 200, 220), colour: '#d2d0cb' }],
+  [
+    'a broad, soft band of tone',
+    { points: box(PAGE_CENTRE, 400, 150), colour: '#b8b6b2', blur: 20 },
+  ],
   ['pale crayon', { points: oval(PAGE_CENTRE, 120), colour: '#eadf9c' }],
   ['smudged shading', { points: oval(PAGE_CENTRE, 70), colour: '#999', blur: 15 }],
 ])('keeps %s darker than the paper', async (_, mark) => {

@@ -1,7 +1,8 @@
+import { chunk, unzip } from 'es-toolkit';
 import { getBrightness, type Colour } from '../../../../common/paper/colour';
 import { quantile } from '../../../../common/statistics';
 import { gaussianBlur, resizePlane } from '../raster/filters';
-import { createPlane, multiplyPlanes, type Plane } from '../raster/plane';
+import { createPlane, indexToPoint, multiplyPlanes, type Plane } from '../raster/plane';
 import type { RgbImage } from '../raster/readImage';
 import { findBarePaper, isWhiteUnderLamp, type BarePaper } from './barePaper';
 import { splitChannels, type Channels } from './channels';
@@ -70,10 +71,23 @@ function estimateLight({ colour, mask, brightness }: BarePaper): Plane {
   const even = createPlane(grid, () => getBrightness(colour));
   const wide = blurPaper(BLUR_SIGMA.wide, even);
   const narrow = blurPaper(BLUR_SIGMA.narrow, wide);
+  const unshaded = fillValleys(wide);
   // A soft dark patch may be a shadow or smudged pencil, so it is lightened only half way.
   return createPlane(grid, cell =>
-    Math.max(narrow.data[cell], Math.sqrt(narrow.data[cell] * wide.data[cell])),
+    Math.max(narrow.data[cell], Math.sqrt(narrow.data[cell] * unshaded.data[cell])),
   );
+}
+
+/** Raises each cell to the level that it has on both sides, since a lamp's light has no dip in it. */
+function fillValleys(light: Plane) {
+  const rows = chunk([...light.data], light.width);
+  const columns = unzip(rows);
+  const findRim = (levels: number[], index: number) =>
+    Math.min(Math.max(...levels.slice(0, index + 1)), Math.max(...levels.slice(index)));
+  return createPlane(light, cell => {
+    const { x, y } = indexToPoint(light, cell);
+    return Math.max(findRim(rows[y], x), findRim(columns[x], y));
+  });
 }
 
 /** The level that the lightest marks would reach under this gain. */

@@ -38,8 +38,6 @@ async function checkQuad(quad: Quad, marks: Mark[], desk?: string) {
 test.each([
   ['white paper', []],
   ['black paper', [paintTop('#202022', A4.height)]],
-  ['a page with a band of sky', [paintTop('#6af', 40)]],
-  ['a page painted all over', [paintTop('#3c9c48', A4.height), paintTop('#6af', 200)]],
 ])('crops %s at its own corners', async (_, marks) => {
   const { crop } = await cropPage(await photograph(marks), OUTLINE);
   const nearCorners = CORNERS.map(({ x, y }) => ({
@@ -47,6 +45,16 @@ test.each([
     y: expect.closeTo(y, -1),
   }));
   expect(crop).toEqual(nearCorners);
+});
+
+test.each([
+  ['a band of sky', [paintTop('#6af', 40)]],
+  ['paint all over', [paintTop('#3c9c48', A4.height), paintTop('#6af', 200)]],
+])('crops a page with %s a little outside its edge', async (_, marks) => {
+  const { crop = CORNERS } = await cropPage(await photograph(marks), OUTLINE);
+  const marginMm = (CORNERS[0].y - crop[0].y) / PIXELS_PER_MM;
+  expect(marginMm).toBeGreaterThan(1.5);
+  expect(marginMm).toBeLessThan(5);
 });
 
 test('takes the page itself for a whole sheet', async () => {

@@ -14,14 +14,16 @@ import { cv, withMats } from '../raster/openCv';
 import type { Plane } from '../raster/plane';
 import type { RgbImage } from '../raster/readImage';
 import { splitChannels } from './channels';
-import { holdsWhitePaper, isBlankOutside, isWholeSheet } from './checkCrop';
+import { holdsWhitePaper, isBlankOutside, isColouredToEdge, isWholeSheet } from './checkCrop';
 import { fitSheet, maskForeground } from './desk';
-import { resizeQuad } from './quads';
+import { resizeQuad, scaleAboutCentre } from './quads';
 
 const WORKING_EDGE_PX = 512;
 /** The user aims to fill the outline, so a quad under this share of it may be a thing they drew. */
 const MIN_SHARE_OF_OUTLINE = 0.5;
 const SAME_CORNER_PX = 7;
+/** Leaves about two millimetres round an A4 page. */
+const MARGIN_SCALE = 1.016;
 
 export type Page = {
   /** The sheet as seen from straight above, or the whole photo when a crop might cut it. */
@@ -47,11 +49,13 @@ export async function cropPage(photo: RgbImage, outline: Box): Promise<Page> {
     return isBlankOutside(quad, small) && holdsWhitePaper(quad, small);
   }
 
-  const crop = maxBy(candidates.filter(isSafeCrop), measureQuadArea);
-  if (!crop) {
+  const safe = maxBy(candidates.filter(isSafeCrop), measureQuadArea);
+  if (!safe) {
     const sheet = maxBy(candidates.filter(fillsOutline), measureQuadArea);
     return { image: photo, sheet };
   }
+  const needsMargin = isColouredToEdge(resizeQuad(safe, photo, foreground), small);
+  const crop = needsMargin ? scaleAboutCentre(safe, MARGIN_SCALE) : safe;
   const image = undoPerspective(photo, crop);
   return { image, sheet: rectangle(image.width, image.height), crop };
 }
