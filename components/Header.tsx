@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, SPACE, TOUCH } from '../constants/theme';
+import { useContentSize } from '../hooks/useContentSize';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -16,12 +17,18 @@ type Props = {
 };
 
 export function Header({ title, leading = <BackButton />, children }: Props) {
+  const { isNarrow } = useContentSize();
   return (
     <View style={styles.header}>
       {leading}
       <View style={layout.fill}>
         {typeof title === 'string' ? (
-          <Text variant="heading" role="heading" numberOfLines={2} adjustsFontSizeToFit>
+          <Text
+            variant={isNarrow && children ? 'label' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         ) : (

@@ -16,7 +16,7 @@ test('a spoken idea is talked through, reviewed and hung', async ({ page }) => {
   await stepToTheEnd(page);
   await tap(page, 'Finished');
   await tap(page, 'Take the photo');
-  await expectText(page, /I can see these parts/);
+  await expectText(page, /^A fox in the snow! /);
   await tap(page, 'Hang it');
 
   await expect(control(page, /^A fox in the snow/)).toBeVisible();
@@ -33,7 +33,7 @@ test('a photo becomes a guide', async ({ page }) => {
 test('an idea that cannot be drawn offers others that can', async ({ page }) => {
   await setPanel(page, { idea: 'a stapler' });
   await hold(page, 'Talk');
-  await page.getByRole('alert').getByRole('button').first().click();
+  await page.getByRole('dialog').getByRole('button', { name: /^An? / }).first().click();
   await expect(control(page, 'Start on paper')).toBeVisible();
 });
 

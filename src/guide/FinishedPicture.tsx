@@ -24,18 +24,18 @@ export function FinishedPicture({ guide, photo }: GuideDraft) {
           style={styles.photo}
         />
       )}
-      <PaperCard accessible role="img" aria-label={guide.title} style={layout.fill}>
-        <AspectFitBox shape={SQUARE} style={StyleSheet.absoluteFill}>
-          {({ width }) => (
-            <Picture strokes={getAllStrokes(guide)} fills={guide.fills} size={width} />
-          )}
-        </AspectFitBox>
-      </PaperCard>
+      <AspectFitBox shape={SQUARE}>
+        {size => (
+          <PaperCard accessible role="img" aria-label={guide.title} style={size}>
+            <Picture strokes={getAllStrokes(guide)} fills={guide.fills} size={size.width} />
+          </PaperCard>
+        )}
+      </AspectFitBox>
     </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, minHeight: 190 },
+  row: { flexGrow: 1, minHeight: 150 },
   photo: { alignSelf: 'center', width: '30%', aspectRatio: 3 / 4, borderRadius: RADIUS.card },
 });

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { pictureQuery, subjectsQuery, type SubjectsReply } from '../../../common/api';
 import type { Level } from '../../../common/levels';
 import { Failure } from '../Failure';
-import { nameSubject } from '../language/idea/names';
+import { toChoice } from '../language/idea/favourites';
 import { loadTexts, lookUp } from '../language/text/texts';
 import { loadSubject, subjects } from '../sketchbook/library/subjects';
 import { renderThumbnail } from '../sketchbook/library/thumbnail';
@@ -28,7 +28,7 @@ export function subjectRoutes(app: FastifyInstance) {
     const themes = Object.entries(groupBy(subjects.ids, subjects.getGroup)).map(([theme, ids]) => ({
       id: theme,
       title: lookUp(loadTexts(language, 'guide').themes, theme),
-      subjects: ids.map(id => ({ id, title: nameSubject(id, language) })),
+      subjects: ids.map(id => toChoice(id, language)),
     }));
     return { themes };
   });
