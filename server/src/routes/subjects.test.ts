@@ -23,7 +23,7 @@ test('every subject is on one shelf', async () => {
 
 test('subjects are titled in the language asked for', async () => {
   const shelved = (await listThemes('de')).flatMap(theme => theme.subjects);
-  expect(shelved).toContainEqual({ id: 'fox', title: 'ein Fuchs' });
+  expect(shelved).toContainEqual({ id: 'fox', title: 'Ein Fuchs' });
 });
 
 test('a picture is a small PNG with no background', async () => {
