@@ -101,7 +101,7 @@ test('finished lines can be hidden', async () => {
 });
 
 test('the gestures are taught until the first lock', async () => {
-  const app = await openTrace();
+  const app = await openTrace({ profile: { hasSeenTraceGestures: false } });
   await expectText(/^(Drag|Pinch|Twist) to/);
   await tap('Lock');
   expect(app.rows('profile')).toMatchObject([{ hasSeenTraceGestures: 1 }]);
