@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import * as z from 'zod';
 import { PLAN_IDS } from '../billing';
-import type { Database } from './Database';
+import { type Database, parseJsonColumn } from './Database';
 import { timestamp } from './newRow';
 import { version1WalletSchema } from './walletMigration';
 
@@ -24,6 +24,8 @@ const currentWalletSchema = z.object({
   ),
   /** The seconds spent in each term, by its `startsAt`. They outlast the report that held it. */
   spentByTerm: z.record(z.string(), seconds),
+  /** What the packs have paid since the clock said that the plan had ended. */
+  spentAfterPlan: z.object({ planEndsAt: z.string(), seconds }).optional(),
   syncedAt: z.string(),
 });
 
@@ -45,25 +47,22 @@ const listCreditedPurchases = (db: Database) =>
   db.all<{ id: string }>('SELECT id FROM creditedPurchases').map(row => row.id);
 
 export function readWallet(db: Database): Wallet {
-  const row = db.only<{ terms: string; spentByTerm: string }>('SELECT * FROM minuteBalance');
+  const row = db.only<{ terms: string; spentByTerm: string; spentAfterPlan: string | null }>(
+    'SELECT * FROM minuteBalance',
+  );
   return currentWalletSchema.parse({
     ...row,
     terms: JSON.parse(row.terms),
     spentByTerm: JSON.parse(row.spentByTerm),
+    spentAfterPlan: parseJsonColumn(row.spentAfterPlan),
     creditedPurchaseIds: listCreditedPurchases(db),
   });
 }
 
-export function saveWallet(db: Database, wallet: Wallet) {
+export function saveWallet(db: Database, { creditedPurchaseIds, ...balance }: Wallet) {
   db.transaction(() => {
-    const newIds = difference(wallet.creditedPurchaseIds, listCreditedPurchases(db));
+    const newIds = difference(creditedPurchaseIds, listCreditedPurchases(db));
     for (const id of newIds) db.put('creditedPurchases', { id });
-    db.put('minuteBalance', {
-      id: 1,
-      packSeconds: wallet.packSeconds,
-      terms: JSON.stringify(wallet.terms),
-      spentByTerm: JSON.stringify(wallet.spentByTerm),
-      syncedAt: wallet.syncedAt,
-    });
+    db.put('minuteBalance', { id: 1, ...balance, spentAfterPlan: balance.spentAfterPlan ?? null });
   });
 }

@@ -25,6 +25,7 @@ const PLAN_CONVERSIONS = Object.entries(VERSION_1_PLANS).map(([plan, { days, sec
 export const WALLET_CHANGES = [
   "ALTER TABLE minuteBalance ADD COLUMN terms TEXT NOT NULL DEFAULT '[]'",
   "ALTER TABLE minuteBalance ADD COLUMN spentByTerm TEXT NOT NULL DEFAULT '{}'",
+  'ALTER TABLE minuteBalance ADD COLUMN spentAfterPlan TEXT',
   ...PLAN_CONVERSIONS,
   'ALTER TABLE minuteBalance DROP COLUMN plan',
   'ALTER TABLE minuteBalance DROP COLUMN subscriptionSeconds',

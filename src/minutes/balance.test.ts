@@ -131,3 +131,23 @@ describe('a wrong clock', () => {
     ]);
   });
 });
+
+describe('packs spent once the plan seems to have ended', () => {
+  const wallet = credit(EMPTY, { packs: [PACK], terms: [YEAR_1] });
+  const spent = spend(spend(wallet, 4 * MINUTE, day(400)), 6 * MINUTE, day(401));
+
+  test('come back when the clock is corrected, and the plan pays instead', () => {
+    expect(getBalance(spent, day(10))).toMatchObject({
+      planSeconds: 590 * MINUTE,
+      packSeconds: 30 * MINUTE,
+    });
+  });
+
+  test('come back only once', () => {
+    expect(countMinutes(spend(spent, MINUTE, day(10)), day(10))).toBe(619);
+  });
+
+  test('stay spent when a new plan is bought', () => {
+    expect(getBalance(reportPlan([YEAR_2], spent), day(402)).packSeconds).toBe(20 * MINUTE);
+  });
+});

@@ -18,7 +18,8 @@ export const getProductSeconds = (id: ProductId) => PRODUCT_MINUTES[id] * 60;
 export const roundUpToMinutes = (seconds: number) => Math.ceil(seconds / 60);
 
 export function getBalance(wallet: Wallet, now: number): Balance {
-  return getTermBalance(wallet, findRunningTerm(listUsableTerms(wallet), now));
+  const term = findRunningTerm(listUsableTerms(wallet), now);
+  return getTermBalance(refundPacks(wallet, now), term);
 }
 
 export function getTermBalance(wallet: Wallet, term: PlanTerm | undefined): Balance {
@@ -27,14 +28,33 @@ export function getTermBalance(wallet: Wallet, term: PlanTerm | undefined): Bala
 }
 
 /** Spends the plan's seconds first, and then the packs'. */
-export function spend(wallet: Wallet, seconds: number, now: number): Wallet {
+export function spend(stored: Wallet, seconds: number, now: number): Wallet {
+  const wallet = refundPacks(stored, now);
   const { term, planSeconds } = getBalance(wallet, now);
   const fromPlan = Math.min(seconds, planSeconds);
-  const packSeconds = Math.max(0, wallet.packSeconds - (seconds - fromPlan));
-  if (!term) return { ...wallet, packSeconds };
+  const fromPacks = Math.min(seconds - fromPlan, wallet.packSeconds);
+  const packSeconds = wallet.packSeconds - fromPacks;
+  if (!term)
+    return { ...wallet, packSeconds, spentAfterPlan: addSpentAfterPlan(wallet, fromPacks) };
 
   const spent = getSpentSeconds(wallet, term) + fromPlan;
   return { ...wallet, packSeconds, spentByTerm: { ...wallet.spentByTerm, [term.startsAt]: spent } };
+}
+
+function addSpentAfterPlan(wallet: Wallet, seconds: number): Wallet['spentAfterPlan'] {
+  const planEndsAt = last(listUsableTerms(wallet))?.endsAt;
+  if (!planEndsAt) return undefined;
+  const earlier =
+    wallet.spentAfterPlan?.planEndsAt === planEndsAt ? wallet.spentAfterPlan.seconds : 0;
+  return { planEndsAt, seconds: earlier + seconds };
+}
+
+/** If the plan has not ended after all, the clock was wrong, and the plan pays what the packs did. */
+function refundPacks(wallet: Wallet, now: number): Wallet {
+  const { spentAfterPlan } = wallet;
+  if (!spentAfterPlan || now >= Date.parse(spentAfterPlan.planEndsAt)) return wallet;
+  const packSeconds = wallet.packSeconds + spentAfterPlan.seconds;
+  return spend({ ...wallet, packSeconds, spentAfterPlan: undefined }, spentAfterPlan.seconds, now);
 }
 
 /** Adds each pack once, however often it is reported, and takes the store's word on the plan. */
