@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { A4, PORTRAIT } from '../../dev/testing/deskScenes';
-import { randomView } from '../../dev/testing/deskScenesCamera';
-import { chanceFrom } from '../../dev/testing/deskScenesChance';
+import { pickRandomView } from '../../dev/testing/deskScenesCamera';
+import { createChance } from '../../dev/testing/deskScenesChance';
 import { distance } from '../geometry';
 import { homographyBetween, invert, project } from './homography';
 
-const view = fc.nat().map(seed => randomView(chanceFrom(seed), A4, PORTRAIT, 0.2));
+const view = fc.nat().map(seed => pickRandomView(createChance(seed), A4, PORTRAIT, 0.2));
 
 test('takes each corner of one quad to the same corner of another', () => {
   const property = fc.property(view, view, (from, to) => {

@@ -1,6 +1,6 @@
 import { A4, PORTRAIT } from '../../dev/testing/deskScenes';
-import { randomView } from '../../dev/testing/deskScenesCamera';
-import { chanceFrom, times } from '../../dev/testing/deskScenesChance';
+import { pickRandomView } from '../../dev/testing/deskScenesCamera';
+import { createChance, times } from '../../dev/testing/deskScenesChance';
 import { quantile } from '../statistics';
 import { rectangle } from './quad';
 import { measureSheetAspect } from './sheetAspect';
@@ -16,7 +16,7 @@ test.each([
 ])('%s keeps its aspect within two per cent in 19 tilted views of 20', (_, sheet) => {
   const errors = times(100, seed => {
     const aspect = measureSheetAspect(
-      randomView(chanceFrom(seed), sheet, PORTRAIT, 0.25),
+      pickRandomView(createChance(seed), sheet, PORTRAIT, 0.25),
       PORTRAIT,
     );
     return Math.abs(aspect / (sheet.width / sheet.height) - 1);

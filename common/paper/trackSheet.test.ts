@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { plainDeskScene, PORTRAIT } from '../../dev/testing/deskScenes';
+import { photographPlainDesk, PORTRAIT } from '../../dev/testing/deskScenes';
 import { box, oval, type Mark } from '../../dev/testing/deskScenesPaint';
 import { runAsWorklet } from '../../dev/testing/runAsWorklet';
 import type { Pixels } from './pixels';
@@ -19,7 +19,7 @@ function laySheet({ shiftMm = 0, degrees = 0, heightMm = 297 } = {}): Quad {
   return [a, b, c, d];
 }
 
-const film = (corners: Quad, marks: Mark[] = []) => plainDeskScene({ corners, marks });
+const film = (corners: Quad, marks: Mark[] = []) => photographPlainDesk({ corners, marks });
 
 const watch = (tracker: SheetTracker, frames: Pixels[]) =>
   frames.reduce((before, frame) => trackSheet(before, frame), tracker);

@@ -1,8 +1,8 @@
 import { measureBounds, type Box, type Point } from '../../common/geometry';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
 import { A4 } from './deskScenes';
-import { turned } from './deskScenesCamera';
-import { chanceFrom, times, type Chance } from './deskScenesChance';
+import { rotatePoint } from './deskScenesCamera';
+import { createChance, times, type Chance } from './deskScenesChance';
 import { DESK_NAMES, DESKS } from './deskScenesDesks';
 import { box, oval, photograph, type Mark } from './deskScenesPaint';
 
@@ -52,7 +52,7 @@ const STYLES: Record<string, Style> = {
  * Every other page comes with the outline.
  */
 export async function generateColouredPage(seed: number) {
-  const chance = chanceFrom(seed);
+  const chance = createChance(seed);
   const [kind, style] = Object.entries(STYLES)[seed % Object.keys(STYLES).length];
   const desk = DESKS[chance.oneOf(DESK_NAMES)](chance);
   const paper = { points: rectangle(A4.width, A4.height), colour: chance.oneOf(style.papers) };
@@ -161,7 +161,10 @@ function aimAtOutline(chance: Chance): Quad {
     y: FRAME.height / 2 + chance.within(20),
   };
   return mapQuad(rectangle(A4.width, A4.height), corner => {
-    const { x, y } = turned({ x: corner.x - A4.width / 2, y: corner.y - A4.height / 2 }, angle);
+    const { x, y } = rotatePoint(
+      { x: corner.x - A4.width / 2, y: corner.y - A4.height / 2 },
+      angle,
+    );
     const scale = pixelsPerMm / (1 + y * taperPerMm);
     return { x: centre.x + x * scale, y: centre.y + y * scale };
   });

@@ -1,11 +1,11 @@
 import { homographyBetween, project } from '../../common/paper/homography';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { A4, cornerError, PORTRAIT } from './deskScenes';
-import { randomView } from './deskScenesCamera';
-import { chanceFrom, times, type Chance } from './deskScenesChance';
+import { A4, measureCornerError, PORTRAIT } from './deskScenes';
+import { pickRandomView } from './deskScenesCamera';
+import { createChance, times, type Chance } from './deskScenesChance';
 import { DESKS } from './deskScenesDesks';
-import { box, hsl, photograph, placed, type Mark } from './deskScenesPaint';
-import { hand, lighting, pageContent, paper } from './deskScenesThings';
+import { box, hsl, photograph, placePoints, type Mark } from './deskScenesPaint';
+import { paintHand, paintLighting, paintPageContent, paintPaper } from './deskScenesThings';
 
 // Lengths are in millimetres, and angles in radians.
 const pickNearCentre = (chance: Chance, reach: number) => ({
@@ -14,7 +14,7 @@ const pickNearCentre = (chance: Chance, reach: number) => ({
 });
 
 function paintOnAnotherSheet(chance: Chance): Mark[] {
-  const [shadow, top] = paper(chance, A4, 0);
+  const [shadow, top] = paintPaper(chance, A4, 0);
   const points = box(pickNearCentre(chance, 14), A4.width, A4.height, chance.within(0.16));
   return [{ points, colour: top.colour }, shadow, top];
 }
@@ -23,7 +23,7 @@ function paintOnPaleMat(chance: Chance): Mark[] {
   const [width, height] = [A4.width, A4.height].map(side => side + chance.between(15, 80));
   const points = box(pickNearCentre(chance, 10), width, height, chance.within(0.1));
   const colour = hsl(chance.between(0, 360), chance.between(0, 30), chance.between(76, 88));
-  return [{ points, colour }, ...paper(chance, A4, 0)];
+  return [{ points, colour }, ...paintPaper(chance, A4, 0)];
 }
 
 /** Crayon from the top edge down to about the middle, laid on solidly or in strokes. */
@@ -31,16 +31,16 @@ function paintHalfColoured(chance: Chance): Mark[] {
   const colour = hsl(chance.between(0, 360), chance.between(55, 90), chance.between(40, 65));
   const depth = A4.height * chance.between(0.3, 0.6);
   const strokes = times(depth / 4, row => ({
-    points: placed(rectangle(A4.width, 4.5), { x: 0, y: row * 4 }),
+    points: placePoints(rectangle(A4.width, 4.5), { x: 0, y: row * 4 }),
     colour,
     opacity: chance.between(0.6, 1),
   }));
   const crayon = chance.happens(0.5) ? strokes : [{ points: rectangle(A4.width, depth), colour }];
-  return [...paper(chance, A4, 0), ...crayon];
+  return [...paintPaper(chance, A4, 0), ...crayon];
 }
 
 function paintYellow(chance: Chance): Mark[] {
-  const [shadow, sheet] = paper(chance, A4, 0);
+  const [shadow, sheet] = paintPaper(chance, A4, 0);
   const colour = hsl(chance.between(48, 58), chance.between(75, 95), chance.between(58, 80));
   return [shadow, { ...sheet, colour }];
 }
@@ -62,14 +62,14 @@ export const AWKWARD_PAGES: AwkwardPage[] = [
 
 /** A photo of an A4 page that is hard to find. Every fourth has a hand over a corner. */
 export async function photographAwkwardPage(seed: number, page: AwkwardPage) {
-  const chance = chanceFrom(seed);
-  const corners = randomView(chance, A4, PORTRAIT, chance.between(0.3, 0.55));
+  const chance = createChance(seed);
+  const corners = pickRandomView(chance, A4, PORTRAIT, chance.between(0.3, 0.55));
   const marks = [
     ...DESKS[chance.oneOf(['darkWood', 'lightWood', 'plain'] as const)](chance),
     ...PAINTERS[page](chance),
-    ...pageContent(chance, A4),
-    ...(seed % 4 === 0 ? hand(chance, A4) : []),
-    ...lighting(chance, A4),
+    ...paintPageContent(chance, A4),
+    ...(seed % 4 === 0 ? paintHand(chance, A4) : []),
+    ...paintLighting(chance, A4),
   ];
   return { corners, pixels: await photograph(marks, { sheet: A4, frame: PORTRAIT, corners }) };
 }
@@ -78,7 +78,7 @@ export async function photographAwkwardPage(seed: number, page: AwkwardPage) {
 export function measureErrorMm(found: Quad, truth: Quad) {
   const sheet = rectangle(A4.width, A4.height);
   const toDesk = homographyBetween(truth, sheet);
-  return cornerError(
+  return measureCornerError(
     mapQuad(found, corner => project(toDesk, corner)),
     sheet,
   );

@@ -1,5 +1,5 @@
 /** Random choices that are the same for the same seed. */
-export function chanceFrom(seed: number) {
+export function createChance(seed: number) {
   let state = seed;
   // Mulberry32, which gives unrelated runs even for neighbouring seeds.
   function next() {
@@ -16,7 +16,7 @@ export function chanceFrom(seed: number) {
   };
 }
 
-export type Chance = ReturnType<typeof chanceFrom>;
+export type Chance = ReturnType<typeof createChance>;
 
 export const times = <Item>(count: number, make: (index: number) => Item) =>
   Array.from({ length: Math.round(count) }, (_, index) => make(index));

@@ -3,9 +3,9 @@ import { CANVAS, type Stroke } from '../../common/guide';
 import type { Quad } from '../../common/paper/quad';
 import { parsePath } from '../../common/path';
 import { densify } from '../../server/src/sketchbook/strokes/regions';
-import { A4, plainDeskScene } from './deskScenes';
-import { chanceFrom, times, type Chance } from './deskScenesChance';
-import { placed, type Mark } from './deskScenesPaint';
+import { A4, photographPlainDesk } from './deskScenes';
+import { createChance, times, type Chance } from './deskScenesChance';
+import { placePoints, type Mark } from './deskScenesPaint';
 
 export const PAGE_CENTRE = { x: A4.width / 2, y: A4.height / 2 };
 const MM_PER_UNIT = 0.18;
@@ -19,8 +19,8 @@ const CORNERS: Quad = [
 ];
 
 /** A photo of marks on an A4 sheet, as the app sends it for a review. */
-export const photoOfPage = (marks: Mark[], desk?: string) =>
-  plainDeskScene({ corners: CORNERS, frame: FRAME, desk, marks });
+export const photographPage = (marks: Mark[], desk?: string) =>
+  photographPlainDesk({ corners: CORNERS, frame: FRAME, desk, marks });
 
 type Hand = {
   seed?: number;
@@ -31,30 +31,30 @@ type Hand = {
 };
 
 /** A guide's strokes as a learner might copy them in pencil. */
-export function copyOf(
+export function copyInPencil(
   strokes: Stroke[],
   { seed = 1, wobble = 5, stretch = 1 }: Hand = {},
 ): Mark[] {
-  const chance = chanceFrom(seed);
-  const warp = waveOf(chance, 1.5 * wobble, 250);
+  const chance = createChance(seed);
+  const warp = createWave(chance, 1.5 * wobble, 250);
   const slant = chance.within(wobble / 150);
   return strokes.map(({ d, width, role = 'line' }) => {
     const points = densify(parsePath(d), 10)
       .map(warp)
-      .map(waveOf(chance, wobble * 0.7, 45))
+      .map(createWave(chance, wobble * 0.7, 45))
       .map(({ x, y }) => ({
         x: (x - CANVAS / 2) * MM_PER_UNIT * stretch,
         y: (y - CANVAS / 2) * MM_PER_UNIT,
       }));
     return {
-      points: placed(points, PAGE_CENTRE, slant),
+      points: placePoints(points, PAGE_CENTRE, slant),
       colour: PENCILS[role],
       width: width * MM_PER_UNIT,
     };
   });
 }
 
-function waveOf(chance: Chance, height: number, length: number) {
+function createWave(chance: Chance, height: number, length: number) {
   const [a, b] = times(2, () => chance.within(Math.PI));
   return ({ x, y }: Point) => ({
     x: x + height * Math.sin(y / length + a),
@@ -63,12 +63,12 @@ function waveOf(chance: Chance, height: number, length: number) {
 }
 
 /** One long looping line, as a toddler makes it. */
-export function scribble(seed: number, colour: string, loops = 12): Mark {
-  const chance = chanceFrom(seed);
+export function drawScribble(seed: number, colour: string, loops = 12): Mark {
+  const chance = createChance(seed);
   const [across, down] = times(2, () => chance.between(0.05, 0.3));
   const points = times(loops * 30, i => ({
     x: 35 * Math.cos(i / 5) + 45 * Math.sin((across * i) / 5),
     y: 40 * Math.sin(i / 5) + 70 * Math.cos((down * i) / 5),
   }));
-  return { points: placed(points, PAGE_CENTRE), colour, width: 1.5 };
+  return { points: placePoints(points, PAGE_CENTRE), colour, width: 1.5 };
 }

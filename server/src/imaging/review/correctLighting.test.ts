@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getWhiteness } from '../../../../common/paper/colour';
 import { rectangle } from '../../../../common/paper/quad';
-import { A4, plainDeskScene } from '../../../../dev/testing/deskScenes';
+import { A4, photographPlainDesk } from '../../../../dev/testing/deskScenes';
 import { PAGE_CENTRE } from '../../../../dev/testing/deskScenesDrawings';
 import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
 import { readColour } from '../../../../dev/testing/lostMarks';
@@ -14,7 +14,7 @@ const paintPage = (colour: string): Mark => ({ points: PAGE, colour });
 
 /** The corrected page, at one pixel a millimetre. */
 const correctPage = async (marks: Mark[]) =>
-  correctLighting(await plainDeskScene({ corners: PAGE, frame: A4, marks }));
+  correctLighting(await photographPlainDesk({ corners: PAGE, frame: A4, marks }));
 
 test.each([
   ['in dim light', '#8a8884'],

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { rectangle, type Quad } from '../../../../common/paper/quad';
-import { A4, PAPER, plainDeskScene } from '../../../../dev/testing/deskScenes';
+import { A4, PAPER, photographPlainDesk } from '../../../../dev/testing/deskScenes';
 import { times } from '../../../../dev/testing/deskScenesChance';
 import { PAGE_CENTRE } from '../../../../dev/testing/deskScenesDrawings';
 import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
@@ -28,7 +28,7 @@ const paintTop = (colour: string, height: number): Mark => ({
   colour,
 });
 const photograph = (marks: Mark[], desk = DESK) =>
-  plainDeskScene({ corners: CORNERS, marks, desk });
+  photographPlainDesk({ corners: CORNERS, marks, desk });
 
 async function checkQuad(quad: Quad, marks: Mark[], desk?: string) {
   const photo = await splitChannels(await photograph(marks, desk), 640);

@@ -4,7 +4,11 @@ import { CANVAS, type Guide, type Stroke } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
 import { rectangle } from '../../../../common/paper/quad';
 import { A4 } from '../../../../dev/testing/deskScenes';
-import { copyOf, photoOfPage, scribble } from '../../../../dev/testing/deskScenesDrawings';
+import {
+  copyInPencil,
+  photographPage,
+  drawScribble,
+} from '../../../../dev/testing/deskScenesDrawings';
 import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
 import { reviewDrawing } from './reviewDrawing';
 
@@ -35,16 +39,16 @@ const createGuide = (subject: Stroke[]): Guide => ({
 });
 
 const review = async (marks: Mark[], level: Level = 'kid', guide = createGuide(HOUSE)) =>
-  reviewDrawing(await photoOfPage(marks), { level, language: 'en', guide });
+  reviewDrawing(await photographPage(marks), { level, language: 'en', guide });
 
 const hearFeedback = async (...given: Parameters<typeof review>) =>
   (await review(...given))?.feedback;
 
-const COPY = copyOf([...HOUSE, ...TREES], { wobble: 2 });
+const COPY = copyInPencil([...HOUSE, ...TREES], { wobble: 2 });
 
 describe('the title', () => {
   test("is said of a young child's wobbly copy", async () => {
-    expect(await hearFeedback(copyOf([...HOUSE, ...TREES], { wobble: 20 }))).toMatch(
+    expect(await hearFeedback(copyInPencil([...HOUSE, ...TREES], { wobble: 20 }))).toMatch(
       /^A house in the forest!/,
     );
   });
@@ -52,17 +56,17 @@ describe('the title', () => {
   test.each<[string, Mark[]]>([
     [
       'a drawing of something else',
-      copyOf([300, 500, 700].map(y => createStroke('body', oval({ x: 500, y }, y)))),
+      copyInPencil([300, 500, 700].map(y => createStroke('body', oval({ x: 500, y }, y)))),
     ],
-    ['a scribble that has lines everywhere', [scribble(1, '#333', 80)]],
-    ['a copy without the scenery that it names', copyOf(HOUSE)],
+    ['a scribble that has lines everywhere', [drawScribble(1, '#333', 80)]],
+    ['a copy without the scenery that it names', copyInPencil(HOUSE)],
   ])('is not said of %s', async (_, marks) => {
     expect(await hearFeedback(marks)).not.toContain('house');
   });
 
   test('is not said of the scenery alone', async () => {
     const guide = createGuide([createDoor()]);
-    expect(await hearFeedback(copyOf([...DOORLESS, ...TREES]), 'kid', guide)).not.toContain(
+    expect(await hearFeedback(copyInPencil([...DOORLESS, ...TREES]), 'kid', guide)).not.toContain(
       'house',
     );
   });
@@ -70,7 +74,10 @@ describe('the title', () => {
 
 describe("the figure's colour", () => {
   test('is praised when the figure is coloured in', async () => {
-    const paint = copyOf(HOUSE, { wobble: 2 }).map(({ points }) => ({ points, colour: '#ee8222' }));
+    const paint = copyInPencil(HOUSE, { wobble: 2 }).map(({ points }) => ({
+      points,
+      colour: '#ee8222',
+    }));
     expect(await hearFeedback([...paint, ...COPY])).toContain('you coloured it orange');
   });
 
@@ -86,12 +93,12 @@ test.each<[string, Stroke[], string]>([
   ['has a part too big', [createDoor(700, 1.45)], 'the door. Your version is bigger.'],
   ['has a part too high', [createDoor(630)], 'the door. Your version sits higher.'],
 ])('an adult is told when a copy %s', async (_, door, words) => {
-  const copy = copyOf([...DOORLESS, ...door, ...TREES], { wobble: 2 });
+  const copy = copyInPencil([...DOORLESS, ...door, ...TREES], { wobble: 2 });
   expect(await hearFeedback(copy, 'adult')).toContain(words);
 });
 
 test('an adult is told when a whole copy is too narrow', async () => {
-  const copy = copyOf([...HOUSE, ...TREES], { wobble: 2, stretch: 0.8 });
+  const copy = copyInPencil([...HOUSE, ...TREES], { wobble: 2, stretch: 0.8 });
   expect(await hearFeedback(copy, 'adult')).toContain('taller for its width');
 });
 

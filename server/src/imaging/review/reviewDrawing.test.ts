@@ -3,11 +3,15 @@ import type { Level } from '../../../../common/levels';
 import { getWhiteness } from '../../../../common/paper/colour';
 import { rectangle } from '../../../../common/paper/quad';
 import { A4, PAPER } from '../../../../dev/testing/deskScenes';
-import { chanceFrom, times } from '../../../../dev/testing/deskScenesChance';
+import { createChance, times } from '../../../../dev/testing/deskScenesChance';
 import { DESKS } from '../../../../dev/testing/deskScenesDesks';
-import { PAGE_CENTRE, photoOfPage, scribble } from '../../../../dev/testing/deskScenesDrawings';
+import {
+  PAGE_CENTRE,
+  photographPage,
+  drawScribble,
+} from '../../../../dev/testing/deskScenesDrawings';
 import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
-import { hand } from '../../../../dev/testing/deskScenesThings';
+import { paintHand } from '../../../../dev/testing/deskScenesThings';
 import { readColour } from '../../../../dev/testing/lostMarks';
 import { reviewDrawing } from './reviewDrawing';
 
@@ -31,16 +35,16 @@ const RULING = times(34, row => ({
 const THUMBS = [0, A4.width].map(x => ({ points: oval({ x, y: 25 }, 60, 24), colour: '#e0ac8a' }));
 
 const review = async (marks: Mark[], level: Level = 'kid', desk?: string) =>
-  reviewDrawing(await photoOfPage(marks, desk), { level, language: 'en' });
+  reviewDrawing(await photographPage(marks, desk), { level, language: 'en' });
 
 describe('whether there is a drawing', () => {
   test.each<[string, Mark[]]>([
     ['a blank sheet under a hard shadow', [SHADOW]],
-    ['a blank sheet under a hand', hand(chanceFrom(1), A4)],
+    ['a blank sheet under a hand', paintHand(createChance(1), A4)],
     ['a blank ruled sheet', RULING],
-    ['a wooden desk', DESKS.lightWood(chanceFrom(1))],
-    ['a stone floor', DESKS.speckled(chanceFrom(1))],
-    ['a checked cloth', DESKS.checked(chanceFrom(1))],
+    ['a wooden desk', DESKS.lightWood(createChance(1))],
+    ['a stone floor', DESKS.speckled(createChance(1))],
+    ['a checked cloth', DESKS.checked(createChance(1))],
   ])('%s has none', async (_, marks) => {
     expect((await review(marks))?.feedback).toBeUndefined();
   });
@@ -50,7 +54,7 @@ describe('whether there is a drawing', () => {
   });
 
   test('a scribble on paper that fills the photo is one', async () => {
-    expect(await review([scribble(1, '#c22')], 'kid', PAPER)).toBeDefined();
+    expect(await review([drawScribble(1, '#c22')], 'kid', PAPER)).toBeDefined();
   });
 });
 
