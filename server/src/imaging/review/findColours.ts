@@ -21,7 +21,8 @@ const FIGURE_COLOUR = { minShareOfHull: 0.25, minShareOfColour: 0.7, minShareIns
 export type UsedColour = { name: CrayonColour; pixels: number[] };
 
 /** The colours that were plainly used, the most used first. Grey and black are left out. */
-export function findColours({ channels, paper, depth, coloured, all }: Marks): UsedColour[] {
+export function findColours(marks: Marks): UsedColour[] {
+  const { channels, paper, depth, coloured, all } = marks;
   const whiteness = extractWhiteness(channels).data;
   const darkness = createPlane(all, pixel => 255 - whiteness[pixel]);
   const darkest = dilate(darkness, CORE.radiusPx).data;
@@ -39,13 +40,24 @@ export function findColours({ channels, paper, depth, coloured, all }: Marks): U
     return { name, pixels: pixels.filter(pixel => objects[pixel] === 0) };
   }
 
-  return CRAYON_COLOURS.filter(name => name !== nameColour(paper))
+  const found = CRAYON_COLOURS.filter(name => name !== nameColour(paper))
     .map(name => ({ name, pixels: cores.filter((_, i) => names[i] === name) }))
-    .filter(isPlentiful)
+    .filter(isPlentiful);
+  return removePencilOnOrange(found, marks)
     .map(removeObjects)
     .filter(isPlentiful)
     .sort((a, b) => b.pixels.length - a.pixels.length)
     .slice(0, MAX_COLOURS);
+}
+
+/** Pencil over orange looks brown, so beside orange only filled areas count as brown. */
+function removePencilOnOrange(colours: UsedColour[], { lineContrast }: Marks): UsedColour[] {
+  if (!colours.some(({ name }) => name === 'orange')) return colours;
+  const isOffLines = (pixel: number) => lineContrast.data[pixel] === 0;
+  return colours.map(({ name, pixels }) => ({
+    name,
+    pixels: name === 'brown' ? pixels.filter(isOffLines) : pixels,
+  }));
 }
 
 /** The one colour that a figure was filled with. A sky behind it lies mostly outside its hull. */

@@ -81,6 +81,12 @@ describe('the feedback', () => {
     expect((await review([mark, RING]))?.feedback).not.toContain('colour');
   });
 
+  test('does not take pencil over orange for brown', async () => {
+    const fill = { points: oval(PAGE_CENTRE, 120), colour: '#ee8222' };
+    const lines = [30, 50, 70, 90, 110].map(across => drawRing('#444', 1, across));
+    expect((await review([fill, ...lines]))?.feedback).toContain('this colour: orange.');
+  });
+
   test('names the colour of a sky, and not of the thumbs on it', async () => {
     const sky = { points: rectangle(A4.width, 50), colour: '#5b9be0' };
     expect((await review([sky, RING, ...THUMBS]))?.feedback).toContain('this colour: blue.');
