@@ -4,8 +4,8 @@ import {
   type PhotoRequest,
   type ReviewReply,
 } from '../../../common/api';
-import type { Step } from '../../../common/guide';
 import type { Language } from '../../../common/languages';
+import type { TracedPhoto } from '../imaging/photo/tracePhoto';
 import type { LanguageModel } from '../llm/languageModel';
 import type { Sound } from '../speech/Sound';
 
@@ -18,7 +18,7 @@ export type Models = {
   recogniser?: (audio: Uint8Array, language: Language, clientLeft?: AbortSignal) => Promise<string>;
   voice?: Model<SpeakRequest, Sound>;
   /** Gives nothing when the photo has no clear subject. */
-  tracer?: Model<PhotoRequest, { steps: Step[]; jpegBase64: string } | undefined>;
+  tracer?: Model<PhotoRequest, (TracedPhoto & { jpegBase64: string }) | undefined>;
   /** Gives nothing when the photo shows no drawing. */
   reviewer: Model<ReviewRequest, (ReviewReply & { scanBase64: string }) | undefined>;
   languageModel?: LanguageModel;

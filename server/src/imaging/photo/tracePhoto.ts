@@ -1,65 +1,67 @@
-import { omit } from 'es-toolkit';
-import type { Step } from '../../../../common/guide';
-import type { Language } from '../../../../common/languages';
-import { isChildLevel, type Level } from '../../../../common/levels';
-import { buildDrawing } from '../../language/teaching/buildDrawing';
-import type { RgbImage } from '../raster/readImage';
-import { loadTexts, lookUp } from '../../language/text/texts';
-import type { CutOut } from './cutOut';
-import { detailFor, type Detail } from './detail';
-import { cornersOf, isOutlined, isPatterned, isSheet, marksOnPage } from './paper';
+import { measureBounds } from '../../../../common/geometry';
+import type { Learner } from '../../../../common/levels';
+import type { Drawing } from '../../language/teaching/buildDrawing';
+import { resizePlane } from '../raster/filters';
 import type { Plane } from '../raster/plane';
-import { shadowsIn } from './shadows';
-import { silhouetteIn } from './silhouette';
-import { sketchOf } from './sketchOf';
-import { closeUpOf } from './subject';
-import { traceDrawing } from './traceDrawing';
-import { traceSubject } from './traceSubject';
+import type { RgbImage } from '../raster/readImage';
+import { createCloseUp } from './closeUp';
+import { chooseDetail, type Detail } from './detail';
+import type { Detections } from './detector';
+import { findPageMarks, isOutlined, isPatterned, isSheet } from './drawing/paper';
+import { traceDrawing } from './drawing/traceDrawing';
+import { findPersonFace, identifySubject, type PhotoSubject } from './identifySubject';
+import type { PhotoModels } from './photoModels';
+import { tracePortrait } from './portrait/tracePortrait';
+import { findSilhouette } from './silhouette';
+import { teachTracing } from './teachTracing';
+import { traceThing } from './thing/traceThing';
 import type { Tracing } from './tracing';
-import { coloursOf } from './view';
+import { convertToLab, frameSubject, listCorners } from './view';
 
-type Wanted = { level: Level; language: Language; attempt: number };
+/** `subject` is set when the models are sure of what the photo shows. */
+export type TracedPhoto = Drawing & { subject?: PhotoSubject };
 
-/** The steps that draw a photo's subject, or nothing when it has no clear one. */
+/** The drawing of a photo's subject, or nothing when it has no clear one. */
 export async function tracePhoto(
   image: RgbImage,
-  cutOut: CutOut,
-  { level, language, attempt }: Wanted,
-): Promise<Step[] | undefined> {
-  const tracing = tracingOf(image, await cutOut(image), detailFor(level, attempt));
-  if (!tracing) return undefined;
-
-  const isShaded = tracing.source === 'thing' && !isChildLevel(level);
-  // A photo has its own `shade` sentence: the general one says where the light comes from.
-  const sentences = {
-    ...loadTexts(language, 'steps'),
-    ...omit(loadTexts(language, 'photo'), ['titles', 'portraitChild', 'portraitOlder']),
-  };
-  const { steps } = buildDrawing(sketchOf(tracing, level), {
-    level,
-    language,
-    getSentence: key => lookUp(sentences, key),
-    getTone: isShaded ? shadowsIn(tracing.lightness, tracing.mask) : undefined,
-  });
-  return steps;
+  { cutOut, detect }: PhotoModels,
+  request: Learner & { attempt: number },
+): Promise<TracedPhoto | undefined> {
+  const detail = chooseDetail(request.level, request.attempt);
+  const tracing = traceSubject(image, await cutOut(image), await detect(image), detail);
+  return tracing && { ...teachTracing(tracing, image, request), subject: tracing.subject };
 }
 
-function tracingOf(image: RgbImage, cut: Plane, detail: Detail): Tracing | undefined {
-  const colours = coloursOf(image);
-  const [lightness] = colours;
-  const silhouette = silhouetteIn(cut, image);
+/** Decides whether the photo shows a person, a line drawing or a thing, and traces it as that. */
+function traceSubject(
+  image: RgbImage,
+  cut: Plane,
+  detections: Detections,
+  detail: Detail,
+): Tracing | undefined {
+  const lab = convertToLab(image);
+  const silhouette = findSilhouette(cut, image);
+
+  const landmarks = findPersonFace(detections, silhouette && measureBounds(silhouette.edge));
+  if (landmarks) return tracePortrait(lab, resizePlane(cut, image), landmarks, detail);
 
   // The model cuts out a sheet of paper, and not the drawing on it.
   if (silhouette && isSheet(silhouette.edge)) {
-    const marks = marksOnPage(lightness, silhouette.edge);
+    const marks = findPageMarks(lab.lightness, silhouette.edge);
     if (marks) return traceDrawing(marks, detail);
   }
   // Where paper fills the photo, it cuts out one figure or nothing.
-  if (silhouette ? isOutlined(lightness, silhouette.edge) : !isPatterned(lightness)) {
-    const marks = marksOnPage(lightness, cornersOf(image));
+  const mayBePaper = silhouette
+    ? isOutlined(lab.lightness, silhouette.edge)
+    : !isPatterned(lab.lightness);
+  if (mayBePaper) {
+    const marks = findPageMarks(lab.lightness, listCorners(image));
     const drawing = marks && traceDrawing(marks, detail);
     if (drawing) return drawing;
   }
-  const subject = silhouette && closeUpOf(colours, silhouette);
-  return subject && traceSubject(subject, detail);
+  if (!silhouette) return undefined;
+
+  const bounds = measureBounds(silhouette.edge);
+  const closeUp = createCloseUp(lab, silhouette.likelihood, frameSubject(bounds));
+  return closeUp && traceThing(closeUp, identifySubject(detections, bounds), detail);
 }

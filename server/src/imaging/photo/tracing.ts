@@ -1,18 +1,18 @@
-import type { Polyline } from '../raster/lines';
-import type { Plane } from '../raster/plane';
-
-/** A real thing is shaded from the photo's lightness. A line drawing has no shadows. */
-type Source = { source: 'thing'; lightness: Plane } | { source: 'drawing' };
+import type { Box } from '../../../../common/geometry';
+import type { Shape } from '../../sketchbook/format/sketch';
+import type { Region } from '../../sketchbook/strokes/regions';
+import type { PhotoSubject } from './identifySubject';
 
 /** What there is to draw, in pixels of the view. */
-export type Tracing = Source & {
-  /** The lines to start with: the edge of a thing, or the longest lines of a drawing. */
-  outline: Polyline[];
-  innerLines: Polyline[];
-  /** Rings to colour in. */
-  spots: Polyline[];
-  /** Lines that are placed by the spots, and so come after them. */
-  details: Polyline[];
-  /** The area that the subject covers. */
-  mask: Plane;
+export type Tracing = {
+  /** From back to front. */
+  shapes: Shape[];
+  /** The shapes' steps, in teaching order. */
+  steps: string[];
+  /** The square of the photo that the view shows. */
+  frame: Box;
+  /** Where to hatch. A child's guide and a line drawing have no shadows. */
+  isInShadow?: Region;
+  /** Set when the models are sure of what the photo shows. */
+  subject?: PhotoSubject;
 };

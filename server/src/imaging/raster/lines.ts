@@ -18,7 +18,8 @@ export const getLastPoint = (line: Polyline) => line[line.length - 1];
 
 export const isRing = (line: Polyline) => distance(line[0], getLastPoint(line)) < RING_GAP_PX;
 
-export const longestFirst = (lines: Polyline[]) => lines.toSorted((a, b) => b.length - a.length);
+export const sortLongestFirst = (lines: Polyline[]) =>
+  lines.toSorted((a, b) => b.length - a.length);
 
 /** The point that lies `length` away. The direction is in radians, like every angle here. */
 export const stepFrom = ({ x, y }: Point, direction: number, length: number): Point => ({

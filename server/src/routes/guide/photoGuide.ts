@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { type GuideReply, type PhotoRequest } from '../../../../common/api';
+import type { GuideReply, PhotoRequest, SubjectChoice } from '../../../../common/api';
+import { isChildLevel, type Learner } from '../../../../common/levels';
 import { Failure } from '../../Failure';
 import { buildSystemPrompt } from '../../llm/systemPrompt';
 import type { LanguageModel } from '../../llm/languageModel';
 import type { Models } from '../../models/Models';
+import { nameSubject } from '../../language/idea/names';
 import { screenModelText } from '../../language/safety/screenModelText';
 import { translate } from '../../language/text/texts';
 import { retryIfInvalid } from './retryIfInvalid';
@@ -17,7 +19,7 @@ const verdict = z.object({ safeForChildren: z.boolean(), title: z.string().max(8
 export function createPhotoGuide(
   request: PhotoRequest,
   { tracer, languageModel }: Models,
- clientLeft?: AbortSignal,
+  clientLeft?: AbortSignal,
 ): Promise<GuideReply> {
   if (!tracer) throw new Failure('not_ready');
   const deadline = AbortSignal.timeout(DEADLINE_MS);
@@ -29,15 +31,29 @@ export function createPhotoGuide(
       jpegBase64,
       answer: verdict,
       deadline,
- refusal: new Failure('unsafe', 'errors:imageUnsafe', { kind: 'refusal' }),
-});
+      refusal: new Failure('unsafe', 'errors:imageUnsafe', { kind: 'refusal' }),
+    });
     return seen && screenModelText(seen.title, request);
   }
 
   return retryIfInvalid(request, async asked => {
     const traced = await tracer(asked, clientLeft);
     if (!traced) throw new Failure('no_subject');
-    const name = languageModel && (await screenAndName(traced.jpegBase64, languageModel));
-    return { title: name ?? translate(request.language, 'photo:title'), steps: traced.steps };
+    const { jpegBase64, subject, ...drawing } = traced;
+    const modelTitle = languageModel && (await screenAndName(jpegBase64, languageModel));
+    return {
+      ...drawing,
+      title:
+        modelTitle ??
+        translate(request.language, subject ? `photo:titles.${subject}` : 'photo:title'),
+      alternative: subject && offerSketchbookSubject(subject, request),
+    };
   });
 }
+
+/** A child may prefer the sketchbook's simpler drawing of the same thing. */
+const offerSketchbookSubject = (
+  id: string,
+  { level, language }: Learner,
+): SubjectChoice | undefined =>
+  isChildLevel(level) ? { id, title: nameSubject(id, language) } : undefined;

@@ -1,0 +1,115 @@
+import { maxBy } from 'es-toolkit';
+import { getCentre, measureBounds, type Box, type Point } from '../../../../common/geometry';
+import type { TextFiles } from '../../language/text/TextKey';
+import type { DetectedFace, DetectedObject, Detections } from './detector';
+
+/** What a guide can be named after. Each is also the id of a subject in the sketchbook. */
+export type PhotoSubject = keyof TextFiles['photo']['titles'];
+
+/** `subject` is set only when the detector is sure. */
+export type Identity = { kind: 'person' | 'animal' | 'object' | 'unknown'; subject?: PhotoSubject };
+
+type Label = DetectedObject['label'];
+
+/** Bears and sheep are left out, because the detector gives those names to woolly dogs. */
+const SUBJECT_BY_LABEL: Partial<Record<Label, PhotoSubject>> = {
+  dog: 'dog',
+  cat: 'cat',
+  bird: 'bird',
+  horse: 'horse',
+  cow: 'cow',
+  elephant: 'elephant',
+  zebra: 'zebra',
+  giraffe: 'giraffe',
+  'teddy bear': 'teddyBear',
+  bicycle: 'bicycle',
+  car: 'car',
+  motorcycle: 'motorbike',
+  airplane: 'aeroplane',
+  bus: 'bus',
+  train: 'train',
+  truck: 'truck',
+  boat: 'sailingBoat',
+  cup: 'cup',
+  banana: 'banana',
+  apple: 'apple',
+  pizza: 'pizza',
+  cake: 'cake',
+  chair: 'chair',
+  clock: 'clock',
+  vase: 'vase',
+};
+const ANIMAL_LABELS: Label[] = [
+  'dog',
+  'cat',
+  'bird',
+  'horse',
+  'sheep',
+  'cow',
+  'elephant',
+  'bear',
+  'zebra',
+  'giraffe',
+  'teddy bear',
+];
+
+/** Below the first score the detector is mostly wrong. A person is believed sooner, so that none gets a muzzle. */
+const MIN_OBJECT_SCORE = { sure: 0.5, person: 0.3 };
+/** A face that the object detector does not back up must be clearer than a dog's or a toy's ever was. */
+const MIN_FACE_SCORE = { onPerson: 0.5, alone: 0.85 };
+/** A detection is of the subject when their boxes share this much of their joint area. */
+const MIN_OVERLAP_SHARE = 0.4;
+/** A smaller face, as a share of the subject's longer side, belongs to a rider or a passer-by. */
+const MIN_FACE_SHARE = 0.1;
+
+/** The landmarks of the biggest human face. The face model alone also finds faces on pets and toys. */
+export function findPersonFace({ faces, objects }: Detections, subject?: Box): Point[] | undefined {
+  const minHeight = subject ? MIN_FACE_SHARE * Math.max(subject.width, subject.height) : 0;
+  const measureHeight = (face: DetectedFace) => measureBounds(face.landmarks).height;
+  const human = faces.filter(face => isHuman(face, objects) && measureHeight(face) >= minHeight);
+  return maxBy(human, measureHeight)?.landmarks;
+}
+
+function isHuman(face: DetectedFace, objects: DetectedObject[]) {
+  const centre = getCentre(measureBounds(face.landmarks));
+  const around = objects.filter(
+    ({ box, score }) => score >= MIN_OBJECT_SCORE.person && contains(box, centre),
+  );
+  // A pet in someone's arms lies inside both boxes, and its own is the smaller.
+  const [animal] = around.filter(({ label }) => ANIMAL_LABELS.includes(label));
+  const [person] = around.filter(({ label }) => label === 'person');
+  if (animal && (!person || measureArea(animal.box) < measureArea(person.box))) return false;
+  return face.score >= (person ? MIN_FACE_SCORE.onPerson : MIN_FACE_SCORE.alone);
+}
+
+/** What the object detector makes of the thing that was cut out. */
+export function identifySubject({ objects }: Detections, subject: Box): Identity {
+  const matching = objects.filter(({ box }) => measureOverlap(box, subject) >= MIN_OVERLAP_SHARE);
+  const best = maxBy(matching, ({ score }) => score);
+  if (best?.label === 'person' && best.score >= MIN_OBJECT_SCORE.person) return { kind: 'person' };
+  if (best && best.score >= MIN_OBJECT_SCORE.sure) {
+    return {
+      kind: ANIMAL_LABELS.includes(best.label) ? 'animal' : 'object',
+      subject: SUBJECT_BY_LABEL[best.label],
+    };
+  }
+  // In a group, no one person's box matches the whole cut-out.
+  const holdsPerson = objects.some(
+    ({ label, score, box }) =>
+      label === 'person' && score >= MIN_OBJECT_SCORE.person && measureOverlap(box, subject) > 0,
+  );
+  return { kind: holdsPerson ? 'person' : 'unknown' };
+}
+
+const measureArea = ({ width, height }: Box) => width * height;
+
+const contains = (box: Box, { x, y }: Point) =>
+  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+
+/** Intersection over union. */
+function measureOverlap(a: Box, b: Box) {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  const shared = Math.max(0, width) * Math.max(0, height);
+  return shared / (measureArea(a) + measureArea(b) - shared);
+}
