@@ -18,6 +18,8 @@ import { listSideCandidates } from './sideCandidates';
 /** The long edge of the pictures that the finder is tuned on. */
 export const SEARCH_EDGE_PX = 640;
 
+/** A share of the picture's long edge. */
+const ROUGH_OUTLINE_ERROR = 0.02;
 /** Colour says less about a coloured page, so more of its edge must be seen to be straight. */
 const MIN_STRAIGHTNESS: Record<PageKind, number> = { white: 0.5, coloured: 0.7 };
 /** A coloured page is taken instead of a white one when its area is this many times as large. */
@@ -38,8 +40,8 @@ function findRoughOutlines(small: SmallImage, pixels: Pixels, kind: PageKind): Q
 
 function findPage(small: SmallImage, pixels: Pixels, kind: PageKind) {
   const pages = findRoughOutlines(small, pixels, kind)
-    .flatMap(rough => refit(rough, pixels, kind) ?? [])
-    .flatMap(fit => (kind === 'white' ? (trimMat(fit, pixels) ?? []) : fit))
+    .flatMap(rough => refit(rough, pixels, kind, ROUGH_OUTLINE_ERROR) ?? [])
+    .flatMap(fit => trimMat(fit, pixels, kind) ?? [])
     .filter(fit => fit.straightness >= MIN_STRAIGHTNESS[kind] && isSheetShaped(fit.quad, pixels))
     .map(({ quad, straightness }) => {
       const sides = listSides(quad).map(({ from, to }) => sampleSide(from, to, pixels));

@@ -16,8 +16,7 @@ import { findPaperEdge } from './probe';
 import { listSides, type Quad } from './quad';
 
 const PROBES_PER_SIDE = 24;
-// These two are shares of the picture's long edge.
-const PROBE_REACH = 0.02;
+/** A share of the picture's long edge. */
 const INLIER_DISTANCE = 0.003;
 /** Pairs of points that are this many probes apart propose a line. */
 const PAIR_GAPS = [5, 12];
@@ -41,8 +40,7 @@ export function findInliers(points: Point[], tolerance: number): Point[] {
   return most;
 }
 
-function findStraightEdge(rough: Line, length: number, pixels: Pixels): Point[] {
-  const reach = Math.ceil(PROBE_REACH * getLongEdge(pixels));
+function findStraightEdge(rough: Line, length: number, reach: number, pixels: Pixels): Point[] {
   const points = spaceEvenly(PROBES_PER_SIDE, length).flatMap(ahead => {
     const offset = findPaperEdge(pixels, rough, ahead, reach);
     return offset === undefined ? [] : offsetPoint(rough, ahead, offset);
@@ -67,16 +65,19 @@ export const intersectSides = ([top, right, bottom, left]: Line[]): Quad => [
 
 /**
  * Moves each side of a rough outline on to the paper's edge in the full picture. Gives nothing
- * when there is too little straight edge near it.
+ * when there is too little straight edge within `reach`, a share of the picture's long edge.
  */
-export function refit(rough: Quad, pixels: Pixels, kind: PageKind): Fit | undefined {
+export function refit(rough: Quad, pixels: Pixels, kind: PageKind, reach: number): Fit | undefined {
+  const reachPx = Math.ceil(reach * getLongEdge(pixels));
   const sides: Line[] = [];
   let straightness = 0;
   for (const { from, to } of listSides(rough)) {
     const line = lineThrough(from, to);
     // Crayon is full of steps in colour, so a coloured page is probed from the desk inwards too.
     const directions = kind === 'white' ? [line] : [line, lineThrough(to, from)];
-    const edges = directions.map(probed => findStraightEdge(probed, distance(from, to), pixels));
+    const edges = directions.map(probed =>
+      findStraightEdge(probed, distance(from, to), reachPx, pixels),
+    );
     const inliers = pickBest(edges, points => points.length);
     if (inliers.length < MIN_INLIERS_PER_SIDE) return undefined;
     sides.push(fitWithoutOutliers(inliers, line));

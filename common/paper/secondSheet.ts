@@ -4,15 +4,15 @@ import { colourDistance, medianColour, type Colour } from './colour';
 import { offsetPoint } from './line';
 import { getLongEdge, type Pixels } from './pixels';
 import { samplePixel } from './probe';
-import type { SampledSide } from './rimSamples';
+import type { RimSample, SampledSide } from './rimSamples';
 
 // Distances are shares of the picture's long edge.
 /** A notch shows the desk this far inside a side. A curled edge strays as far, but gradually. */
 const NOTCH_DEPTH = 0.007;
 const EDGE_DEPTH = 0.003;
 const NOTCH_STEP = 0.004;
-/** A rounded corner shows the desk for less than this along a side. */
-const MIN_NOTCH_LENGTH = 0.011;
+/** A rounded or curled corner shows the desk for less than this along a side. */
+const MIN_NOTCH_LENGTH = 0.015;
 /** The desk is read this far past a notch, so that a hand is not taken for one. */
 const PAST_NOTCH = [0.03, 0.05, 0.07];
 
@@ -22,8 +22,9 @@ const MAX_NOTCH_SHARE_OF_SIDE = 0.15;
 const ALIKE_SHARE = 0.2;
 /** Longer than a strip of tape is wide. */
 const MIN_OVERHANG_SAMPLES = 3;
+const SAMPLES_NEAR_CORNER = 3;
 
-function readColours({ samples }: SampledSide) {
+function readColours(samples: RimSample[]) {
   const onEdge = samples.filter(sample => sample.isBoundary);
   const paper = medianColour(onEdge.map(sample => sample.inside));
   const desk = medianColour(onEdge.map(sample => sample.outside));
@@ -33,7 +34,10 @@ function readColours({ samples }: SampledSide) {
 
 /** Whether the desk shows inside one end of a side, until the paper starts with a square corner. */
 function hasNotch(side: SampledSide, end: 'first' | 'last', pixels: Pixels) {
-  const { paper, areAlike } = readColours(side);
+  // A shadow may lie over one end of the side.
+  const fromCorner = end === 'first' ? side.samples : [...side.samples].reverse();
+  const nearest = fromCorner.filter(sample => sample.isBoundary).slice(0, SAMPLES_NEAR_CORNER);
+  const { paper, areAlike } = readColours(nearest);
   const longEdge = getLongEdge(pixels);
   const read = (fromCorner: number, depth: number) => {
     const ahead = end === 'first' ? fromCorner * longEdge : side.length - fromCorner * longEdge;
@@ -52,7 +56,7 @@ function hasNotch(side: SampledSide, end: 'first' | 'last', pixels: Pixels) {
 
 /** Whether there is more paper just outside a stretch of the side. */
 function hasOverhang(side: SampledSide) {
-  const { paper, areAlike } = readColours(side);
+  const { paper, areAlike } = readColours(side.samples);
   let run = 0;
   for (const { inside, outside } of side.samples) {
     run = areAlike(outside, paper) && areAlike(inside, paper) ? run + 1 : 0;
