@@ -54,3 +54,11 @@ export const getCentre = (box: Box): Point => ({
 });
 
 export const getLongerSide = ({ width, height }: Size) => Math.max(width, height);
+
+/** Intersection over union: 1 for the same box, and 0 for two that do not meet. */
+export function measureOverlap(a: Box, b: Box) {
+  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+  const shared = Math.max(0, width) * Math.max(0, height);
+  return shared / (a.width * a.height + b.width * b.height - shared);
+}

@@ -18,7 +18,7 @@ const ONE_GO = { length: 700, bends: 5 };
 /** These are one small movement done again and again, however long the line. */
 const RHYTHMIC: Movement[] = ['cog', 'cloud', 'star', 'spiral', 'dot', 'fingers'];
 /** In an instruction these words say where, and name no part. */
-const PLACE_WORDS = ['top', 'middle', 'base', 'outline', 'ground', 'sky'];
+const PLACE_WORDS = ['top', 'middle', 'base', 'outline', 'line', 'ground', 'sky'];
 const SIMILE = /\b(like|as) [^.,!]*/g;
 
 /** What a file fails to say, or says falsely, of its movements, facts and colours. */

@@ -12,7 +12,7 @@ import { loadTexts } from '../text/texts';
 const MOST_LINES_IN_A_PART = 40;
 const MOST_POINTS_IN_A_LINE = 60;
 /** What the tracer calls a photo's lines when it does not know what they show. */
-const TRACED_PARTS = ['outline', 'pattern', 'spots'];
+const TRACED_PARTS = ['outline', 'innerLines', 'pattern', 'spots'];
 
 /** Something that can be asked about: one part, such as the ears, or a whole figure. */
 export type Part = Omit<PartFacts, 'key'> & {

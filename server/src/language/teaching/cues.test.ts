@@ -105,6 +105,11 @@ test('no place is given where no simple fraction is true', () => {
   );
 });
 
+test('nothing is measured against a head of which only the top is drawn', () => {
+  const crown = '<path data-part="head" d="M300 500A200 200 0 0 1 700 500"/>';
+  expect(listCues(createSketch(crown + drawEyes(400)), 'adult').at(-1)).not.toContain('the head');
+});
+
 test('a child hears no measurements', () => {
   expect(listCues(createSketch(EARS + HEAD + drawEyes(500))).at(-1)).not.toContain('the head');
 });
@@ -179,4 +184,10 @@ test('steps are merged within a figure before two figures share one', () => {
     step => new Set(getNewStrokes(step).map(stroke => stroke.part)).size,
   );
   expect(figureCounts).toEqual([1, 1, 1, 1]);
+});
+
+test('a solid patch of shade is filled in, and not hatched', () => {
+  const pupil =
+    '<circle data-part="eye" data-role="shade" data-step="shade" fill="black" cx="500" cy="500" r="30"/>';
+  expect(listCues(createSketch(EARS + HEAD + pupil), 'teen').at(-1)).toContain('fill in solid');
 });

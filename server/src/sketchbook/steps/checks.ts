@@ -1,5 +1,5 @@
-import { findKey } from 'es-toolkit';
-import { getCentre, measureBounds, type Box } from '../../../../common/geometry';
+import { findKey, sumBy } from 'es-toolkit';
+import { getCentre, measureBounds, type Box, measureLength } from '../../../../common/geometry';
 import { nameOtherPart } from '../strokes/cutPieces';
 import { isClosed } from '../strokes/lineTraits';
 import { getFigureKey, type Label } from './cuePlan';
@@ -18,6 +18,9 @@ const PROPORTIONS = { oneAndAHalf: 1.5, twice: 2, thrice: 3 };
 const TOLERANCE = 0.08;
 /** In canvas units. Between the two, a pair is neither clearly level nor clearly not. */
 const PAIR_OFFSET = { level: 8, clear: 20 };
+
+/** A circle goes 0.79 of the way round its box. A lone arch, which bounds nothing, goes 0.52. */
+const MIN_RULER_SHARE_OF_PERIMETER = 0.58;
 
 type Ruler = { name: 'head' | 'body' | 'first'; box: Box };
 
@@ -64,13 +67,20 @@ function listRulers({ shape }: PencilLine, earlier: PencilLine[]): Ruler[] {
   );
   const named = (['head', 'body'] as const).flatMap(name => {
     const lines = finished.filter(line => line.part === nameOtherPart(shape, name));
-    return lines.length > 0 && lines[0].part !== shape.part
+    return canBeRuler(lines) && lines[0].part !== shape.part
       ? [{ name, box: measureLines(lines) }]
       : [];
   });
   const firstShape = finished.filter(line => line.shape === earlier[0].shape);
-  if (named.length > 0 || firstShape.length === 0) return named;
+  if (named.length > 0 || !canBeRuler(firstShape)) return named;
   return [{ name: 'first', box: measureLines(firstShape) }];
+}
+
+function canBeRuler(lines: PencilLine[]) {
+  if (lines.length === 0) return false;
+  const { width, height } = measureLines(lines);
+  const length = sumBy(lines, line => measureLength(line.points));
+  return length >= 2 * (width + height) * MIN_RULER_SHARE_OF_PERIMETER;
 }
 
 function checkPair(box: Box, first: Box) {

@@ -1,5 +1,5 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
-import { measureBounds, type Box, type Point } from '../../../../common/geometry';
+import { measureBounds, type Point, measureOverlap } from '../../../../common/geometry';
 import { classifyLine } from '../strokes/classifyLine';
 import { toStroke, type Mark } from '../strokes/drawMarks';
 import { groupNeighbours } from '../strokes/groupNeighbours';
@@ -20,9 +20,19 @@ export function planConstructionCues(marks: Mark[], lines: PencilLine[]): CuePla
     .map(({ shape, lines: [points] }) => {
       const match = isClosed(points) ? findMatchingLine(points, lines) : undefined;
       const place = match ? lines.indexOf(match) : lines.length;
-      return { shape, points, place, part: shape.part ?? match?.shape.part, movement: classifyLine(points) };
+      return {
+        shape,
+        points,
+        place,
+        part: shape.part ?? match?.shape.part,
+        movement: classifyLine(points),
+      };
     });
-  const ordered = sortBy(guides, [({ shape }) => shape.turn ?? 0, ({ points }) => Number(!isClosed(points)), 'place']);
+  const ordered = sortBy(guides, [
+    ({ shape }) => shape.turn ?? 0,
+    ({ points }) => Number(!isClosed(points)),
+    'place',
+  ]);
   const groups = groupNeighbours(
     ordered,
     (a, b) => a.part === b.part && a.movement === b.movement && a.shape.step === b.shape.step,
@@ -37,7 +47,10 @@ export function planConstructionCues(marks: Mark[], lines: PencilLine[]): CuePla
       part,
       movement,
       repeats: group.length,
-      check: group.length === 1 && isClosed(points) ? checkProportions(measureBounds(points)) : undefined,
+      check:
+        group.length === 1 && isClosed(points)
+          ? checkProportions(measureBounds(points))
+          : undefined,
       strokes: group.map(guide => toStroke(guide.points, { role: 'construction', width: 0 })),
     };
   });
@@ -48,13 +61,6 @@ function findMatchingLine(guide: Point[], lines: PencilLine[]) {
   const measureFit = ({ shape }: PencilLine) => measureOverlap(box, measureBounds(shape.points));
   const best = maxBy(lines, measureFit);
   return best && measureFit(best) >= LEAST_OVERLAP ? best : undefined;
-}
-
-function measureOverlap(a: Box, b: Box) {
-  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  const shared = Math.max(0, width) * Math.max(0, height);
-  return shared / (a.width * a.height + b.width * b.height - shared);
 }
 
 /** Marks at the corners of the box round the drawing. Each pair names the part that reaches it. */
@@ -75,7 +81,19 @@ export function planCornerCues(lines: PencilLine[]): CuePlan[] {
   const lowest = maxBy(boxes, box => box.y + box.height);
   if (!highest || !lowest) return [];
   return [
-    { kind: 'corners', step: 'placeIt', edge: 'top', part: highest.part, strokes: drawPair(y, CORNER_MARK) },
-    { kind: 'corners', step: 'placeIt', edge: 'bottom', part: lowest.part, strokes: drawPair(y + height, -CORNER_MARK) },
+    {
+      kind: 'corners',
+      step: 'placeIt',
+      edge: 'top',
+      part: highest.part,
+      strokes: drawPair(y, CORNER_MARK),
+    },
+    {
+      kind: 'corners',
+      step: 'placeIt',
+      edge: 'bottom',
+      part: lowest.part,
+      strokes: drawPair(y + height, -CORNER_MARK),
+    },
   ];
 }

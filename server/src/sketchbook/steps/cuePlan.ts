@@ -5,7 +5,17 @@ import type { Movement } from '../format/movements';
 /** How a cue names its part: "One ear", "The ears, inside" and so on. */
 export type Label = 'all' | 'one' | 'other' | 'next' | 'both' | 'inside' | 'onward' | 'more';
 
-export type Hatch = 'round' | 'flat' | 'dark' | 'cast' | 'second' | 'level' | 'upright' | 'slanting' | 'flowing';
+export type Hatch =
+  | 'round'
+  | 'flat'
+  | 'dark'
+  | 'cast'
+  | 'second'
+  | 'level'
+  | 'upright'
+  | 'slanting'
+  | 'flowing'
+  | 'solid';
 
 type CueBase = {
   step: string;

@@ -1,5 +1,6 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { distance, measureLength, type Point } from '../../../../common/geometry';
+import type { Shape } from '../format/sketch';
 import { toStroke, type Hatching, type Mark } from '../strokes/drawMarks';
 import { getEnd, measureRise } from '../strokes/lineTraits';
 import { getFigureKey, type CuePlan, type Hatch } from './cuePlan';
@@ -22,11 +23,17 @@ export function planShadeCues(marks: Mark[], hatching: Hatching[]): CuePlan[] {
 }
 
 function planGeneratedPatches(hatching: Hatching[]): CuePlan[] {
-  const getHatch = ({ step, shape }: Hatching): Hatch => (step === 'deepenShade' ? 'second' : (shape.shade ?? 'flat'));
+  const getHatch = ({ step, shape }: Hatching): Hatch =>
+    step === 'deepenShade' ? 'second' : (shape.shade ?? 'flat');
   const patches = groupBy(hatching, layer => `${layer.shape.part} ${getHatch(layer)}`);
 
   return Object.values(patches).map(layers => {
-    const [{ step, shape: { part, subject } }] = layers;
+    const [
+      {
+        step,
+        shape: { part, subject },
+      },
+    ] = layers;
     const strokes = layers
       .flatMap(layer => layer.lines)
       .map(line => toStroke(line, { part, role: 'shade', width: HATCH_WIDTH }));
@@ -36,16 +43,26 @@ function planGeneratedPatches(hatching: Hatching[]): CuePlan[] {
 
 function planDrawnPatches(marks: Mark[]): CuePlan[] {
   const drawn = marks.filter(({ shape }) => shape.role === 'shade');
-  const patches = groupBy(drawn, ({ shape }) => `${shape.step} ${shape.part} ${shape.turn}`);
+  const patches = groupBy(
+    drawn,
+    ({ shape }) => `${shape.step} ${shape.part} ${shape.turn} ${isSolid(shape)}`,
+  );
 
   return sortBy(Object.values(patches), [([{ shape }]) => shape.turn ?? 0]).map(patch => {
     const { step, part, subject } = patch[0].shape;
-    const directions = patch.flatMap(mark => mark.lines).map(classifyHatchLine);
-    const isShared = (direction: Hatch) =>
-      directions.filter(other => other === direction).length >= directions.length * MAJORITY;
     const strokes = patch.flatMap(({ shape, lines }) => lines.map(line => toStroke(line, shape)));
-    return { kind: 'shade', hatch: DIRECTIONS.find(isShared) ?? 'flowing', step, part, subject, strokes };
+    return { kind: 'shade', hatch: classifyPatch(patch), step, part, subject, strokes };
   });
+}
+
+const isSolid = (shape: Shape) => shape.fill === 'black';
+
+function classifyPatch(patch: Mark[]): Hatch {
+  if (isSolid(patch[0].shape)) return 'solid';
+  const directions = patch.flatMap(mark => mark.lines).map(classifyHatchLine);
+  const isShared = (direction: Hatch) =>
+    directions.filter(other => other === direction).length >= directions.length * MAJORITY;
+  return DIRECTIONS.find(isShared) ?? 'flowing';
 }
 
 function classifyHatchLine(line: Point[]): Hatch {
