@@ -37,7 +37,7 @@ export function StageMessages({ trace }: { trace: Trace }) {
       )}
       {/* It stays mounted while hidden, so that it remembers what was closed. */}
       <View style={(hint || paper.hasMissed) && styles.hidden}>
-        <DrawingNotice drawing={drawing} />
+        {trace.hasSteps && <DrawingNotice drawing={drawing} />}
       </View>
     </View>
   );

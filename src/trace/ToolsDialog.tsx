@@ -19,8 +19,7 @@ import type { Trace } from './useTrace';
 /** It offers only what can be done just now, so that it all fits a small phone without scrolling. */
 export function ToolsDialog({ trace }: { trace: Trace }) {
   const { t } = useTranslation();
-  const { drawing, overlay, store, camera, paper, setDialog } = trace;
-  const hasSteps = drawing.guide.steps.length > 0;
+  const { hasSteps, overlay, store, camera, paper, setDialog } = trace;
   return (
     <Dialog title={t('trace.tools')} onClose={() => setDialog(undefined)}>
       <ToolTiles trace={trace} />
@@ -83,7 +82,7 @@ function ToolTiles({ trace }: { trace: Trace }) {
     ...(overlay.locked ? whileLocked : whilePlacing),
     { icon: Crop, label: t('trace.corners'), act: corners.start },
     { icon: CircleQuestionMark, label: t('trace.help'), act: () => setDialog('help') },
-    ...(drawing.guide.steps.length > 0 ? withSteps : []),
+    ...(trace.hasSteps ? withSteps : []),
   ];
 
   return (

@@ -10,7 +10,11 @@ import { SPACE } from '../../constants/theme';
 import { MinutesPill } from '../minutes/MinutesPill';
 import type { Trace } from './useTrace';
 
-export function TraceHeader({ trace: { drawing, corners, onBack, setDialog } }: { trace: Trace }) {
+export function TraceHeader({
+  trace: { drawing, hasSteps, corners, onBack, setDialog },
+}: {
+  trace: Trace;
+}) {
   const { t } = useTranslation();
   const progress = (
     <>
@@ -24,7 +28,10 @@ export function TraceHeader({ trace: { drawing, corners, onBack, setDialog } }: 
     </>
   );
   return (
-    <Header title={progress} leading={<BackButton onPress={onBack} />}>
+    <Header
+      title={hasSteps ? progress : drawing.guide.title}
+      leading={<BackButton onPress={onBack} />}
+    >
       <Button
         shape="round"
         kind="neutral"

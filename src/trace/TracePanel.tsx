@@ -32,11 +32,10 @@ export function TracePanel(props: Props) {
 }
 
 function PanelContent({ trace, opacity }: Props) {
-  const { drawing, corners } = trace;
+  const { drawing, hasSteps, corners } = trace;
   if (corners.handles) return <CornerPanel trace={trace} handles={corners.handles} />;
   if (trace.isAdjusting) return <AdjustPanel trace={trace} />;
 
-  const hasSteps = drawing.guide.steps.length > 0;
   return (
     <>
       {hasSteps && <CueCaption isCompact drawing={drawing} />}

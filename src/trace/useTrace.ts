@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
-import { CANVAS } from '../../common/guide';
-import { measureLines } from '../../components/strokes/lines';
+import { useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
@@ -13,13 +11,12 @@ import { useLivePose } from './useLivePose';
 import { useMagnifier } from './useMagnifier';
 import { useOverlayStore } from './useOverlayStore';
 import { usePaperFit } from './usePaperFit';
+import { usePictureBox } from './usePictureBox';
 import { useSheetWatcher } from './useSheetWatcher';
 import { useTraceCamera } from './useTraceCamera';
 
 export type Trace = ReturnType<typeof useTrace>;
 type DialogName = 'tools' | 'help' | 'cues';
-
-const WHOLE_CANVAS = { x: 0, y: 0, width: CANVAS, height: CANVAS };
 
 /** All that the parts of the AR screen share. */
 export function useTrace(drawing: Drawing) {
@@ -32,8 +29,7 @@ export function useTrace(drawing: Drawing) {
   const [isAdjusting, setIsAdjusting] = useState(false);
   const [hint, showHint] = useHints();
 
-  const { lines, cue } = drawing.playback;
-  const picture = useMemo(() => (lines.length > 0 ? measureLines(lines) : WHOLE_CANVAS), [lines]);
+  const picture = usePictureBox(drawing);
   const { store, overlay, history, movedBy } = useOverlayStore(drawing.session.id);
   const camera = useTraceCamera(overlay, showHint);
   const { watcher, followStatus } = useSheetWatcher(store, overlay, camera.controls);
@@ -47,7 +43,7 @@ export function useTrace(drawing: Drawing) {
     glides: movedBy === 'paper' && !corners.pose,
     onPlace: placement => store.place({ placement }),
   });
-  const magnifier = useMagnifier(overlay.locked && !corners.handles, overlay, cue);
+  const magnifier = useMagnifier(overlay.locked && !corners.handles, overlay, drawing.playback.cue);
   const lesson = useGestureLesson(canPlace && !isAdjusting && !hint);
 
   function lock() {
@@ -92,6 +88,8 @@ export function useTrace(drawing: Drawing) {
     lesson,
     followStatus,
     canPlace,
+    /** False for a photo that is traced as it is. */
+    hasSteps: drawing.guide.steps.length > 0,
     canUndo: history.length > 0,
     lock,
     unlock,
