@@ -44,7 +44,7 @@ export function useTrace(drawing: Drawing) {
     onPlace: placement => store.place({ placement }),
   });
   const magnifier = useMagnifier(overlay.locked && !corners.handles, overlay, drawing.playback.cue);
-  const lesson = useGestureLesson(canPlace && !isAdjusting && !hint);
+  const lesson = useGestureLesson(canPlace && !isAdjusting && !hint && !paper.hasMissed);
 
   function lock() {
     // A finger may still be down, with its placement not yet handed in.
