@@ -49,9 +49,9 @@ function createLandmarks(): Point[] {
 }
 
 /** A painted head and shoulders, with what the models would find there. `marks` are painted on top. */
-export const createPortrait = ({ skin = '#d9a47e', marks = '' } = {}): PhotoScene => ({
-  shows: `${WALL}<g fill="#17120f">${HAIR}</g><g fill="#3a7bd0">${SHIRT}</g><g fill="${skin}">${SKIN}</g>${marks}`,
-  subject: HAIR + SHIRT + SKIN,
+export const createPortrait = ({ skin = '#d9a47e', hair = HAIR, marks = '' } = {}): PhotoScene => ({
+  shows: `${WALL}<g fill="#17120f">${hair}</g><g fill="#3a7bd0">${SHIRT}</g><g fill="${skin}">${SKIN}</g>${marks}`,
+  subject: hair + SHIRT + SKIN,
   faces: [{ landmarks: createLandmarks(), score: 0.9 }],
   objects: [{ label: 'person', score: 0.8, box: { x: 40, y: 40, width: 320, height: 360 } }],
 });

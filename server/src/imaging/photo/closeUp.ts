@@ -1,12 +1,13 @@
 import { clamp, type Box, type Size } from '../../../../common/geometry';
 import { linearStep, quantile, quantiles } from '../../../../common/statistics';
 import { createRegion, type Region } from '../../sketchbook/strokes/regions';
-import { cropPlane, distanceTransform, gaussianBlur, medianBlur } from '../raster/filters';
+import { distanceTransform, gaussianBlur, medianBlur, resizePlane } from '../raster/filters';
 import type { Polyline } from '../raster/lines';
 import { createPlane, sampleWithin, threshold, type Plane } from '../raster/plane';
+import type { RgbImage } from '../raster/readImage';
 import { fillPolygons, findContours } from './lines/contours';
 import { LIKELIHOOD } from './silhouette';
-import { MAX_LEVEL, VIEW, viewToPhoto, type LabImage } from './view';
+import { cropPhoto, MAX_LEVEL, VIEW, viewToPhoto, type LabImage } from './view';
 
 /** The cut-out's edge is blurred by the first where the model is sure, and by the second where not. */
 const EDGE_SIGMA_PX = { sure: 1.6, unsure: 9 };
@@ -48,49 +49,37 @@ export type CloseUp = {
 
 export const isFurry = ({ furriness }: CloseUp) => furriness > MIN_FURRINESS;
 
-/** `likelihood` is the cut-out, at the photo's size. It gives nothing when that marks nothing in the frame. */
-export function createCloseUp(photo: LabImage, likelihood: Plane, frame: Box): CloseUp | undefined {
-  const crop = (plane: Plane) => cropPlane(plane, frame, VIEW);
-  const rings = findRings(blurUnsureEdges(crop(clearBorder(likelihood))));
+/** `likelihood` is the cut-out in the view. It gives nothing when that marks nothing. */
+export function createCloseUp(photo: RgbImage, likelihood: Plane, frame: Box): CloseUp | undefined {
+  const rings = findRings(blurUnsureEdges(likelihood));
   if (rings.length === 0) return undefined;
 
   const mask = fillPolygons(rings, VIEW);
-  const lightness = stretchContrast(crop(photo.lightness), mask);
+  const cropped = cropPhoto(photo, frame);
+  const lightness = stretchContrast(cropped.lightness, mask);
   const texture = measureTexture(lightness);
   return {
     frame,
-    lab: { lightness, hues: photo.hues.map(crop) },
+    lab: { lightness, hues: cropped.hues },
     texture,
     furriness: linearStep(quantile(sampleWithin(texture, mask), FUR.quantile), FUR.texture),
     rings,
     mask,
     depth: distanceTransform(mask),
-    isInPhoto: createPhotoRegion(likelihood, frame),
+    isInPhoto: createPhotoRegion(photo, frame),
   };
-}
-
-/** Cropping repeats the border, which would otherwise stretch a subject that touches it. */
-function clearBorder({ data, width, height }: Plane): Plane {
-  const cleared = data.slice();
-  cleared.fill(0, 0, width);
-  cleared.fill(0, (height - 1) * width);
-  for (let row = 0; row < height; row++) {
-    cleared[row * width] = 0;
-    cleared[(row + 1) * width - 1] = 0;
-  }
-  return { data: cleared, width, height };
 }
 
 /** Blurs the edge only where the model is unsure, as on whiskers, so that ears stay pointed. */
 function blurUnsureEdges(likelihood: Plane) {
   const sharp = gaussianBlur(likelihood, EDGE_SIGMA_PX.sure).data;
-  const soft = gaussianBlur(likelihood, EDGE_SIGMA_PX.unsure).data;
+  const soft = filterAtHalfSize(gaussianBlur, likelihood, EDGE_SIGMA_PX.unsure).data;
   // Doubt is 1 at a likelihood of one half, and 0 at either end.
   const doubt = createPlane(
     VIEW,
     pixel => 4 * likelihood.data[pixel] * (1 - likelihood.data[pixel]),
   );
-  const doubtAround = gaussianBlur(doubt, EDGE_SIGMA_PX.unsure).data;
+  const doubtAround = filterAtHalfSize(gaussianBlur, doubt, EDGE_SIGMA_PX.unsure).data;
   return createPlane(VIEW, pixel => {
     const softness = linearStep(doubtAround[pixel], DOUBT);
     return sharp[pixel] + (soft[pixel] - sharp[pixel]) * softness;
@@ -129,7 +118,21 @@ function stretchContrast(lightness: Plane, mask: Plane) {
 function measureTexture(lightness: Plane) {
   const smooth = medianBlur(lightness, TEXTURE_PX.grainRadius).data;
   const grain = createPlane(lightness, pixel => Math.abs(lightness.data[pixel] - smooth[pixel]));
-  return medianBlur(gaussianBlur(grain, TEXTURE_PX.sigma), TEXTURE_PX.poolingRadius);
+  return filterAtHalfSize(
+    medianBlur,
+    gaussianBlur(grain, TEXTURE_PX.sigma),
+    TEXTURE_PX.poolingRadius,
+  );
+}
+
+/** A wide filter gives much the same on a half-size copy, in a fraction of the time. */
+function filterAtHalfSize(
+  filter: (plane: Plane, sizePx: number) => Plane,
+  plane: Plane,
+  sizePx: number,
+) {
+  const half = resizePlane(plane, { width: plane.width / 2, height: plane.height / 2 });
+  return resizePlane(filter(half, sizePx / 2), plane);
 }
 
 function createPhotoRegion(photo: Size, frame: Box): Region {

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
 import simplify from 'simplify-js';
 import { distance } from '../../../../common/geometry';
 import { isChildLevel, type Level } from '../../../../common/levels';
@@ -37,7 +37,7 @@ export function blockIn(mask: Plane, level: Level): Shape[] {
 function inscribeCircles(mask: Plane): Polyline[] {
   const depth = distanceTransform(mask).data;
   const circles: Polyline[] = [];
-  let centres = [...depth.keys()].filter(pixel => depth[pixel] >= MIN_RADIUS_PX);
+  let centres = range(depth.length).filter(pixel => depth[pixel] >= MIN_RADIUS_PX);
 
   while (circles.length < MAX_CIRCLES) {
     const deepest = maxBy(centres, pixel => depth[pixel]);

@@ -19,7 +19,7 @@ async function cutOutOnWall(shapes: string) {
 test('the model cuts out a tall egg in its own proportions', async () => {
   const egg = await cutOutOnWall('<ellipse cx="250" cy="200" rx="70" ry="140" fill="#c33"/>');
 
-  const { width, height } = measureBounds(egg?.edge ?? []);
+  const { width, height } = measureBounds(egg ?? []);
   expect(width / height).toBeCloseTo(0.5, 1);
 });
 

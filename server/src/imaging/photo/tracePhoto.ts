@@ -1,7 +1,6 @@
 import { measureBounds } from '../../../../common/geometry';
 import type { Learner } from '../../../../common/levels';
 import type { Drawing } from '../../language/teaching/buildDrawing';
-import { resizePlane } from '../raster/filters';
 import type { Plane } from '../raster/plane';
 import type { RgbImage } from '../raster/readImage';
 import { createCloseUp } from './closeUp';
@@ -12,11 +11,11 @@ import { traceDrawing } from './drawing/traceDrawing';
 import { findPersonFace, identifySubject, type PhotoSubject } from './identifySubject';
 import type { PhotoModels } from './photoModels';
 import { tracePortrait } from './portrait/tracePortrait';
-import { findSilhouette } from './silhouette';
+import { cropCutOut, findSilhouette } from './silhouette';
 import { teachTracing } from './teachTracing';
 import { traceThing } from './thing/traceThing';
 import type { Tracing } from './tracing';
-import { convertToLab, frameSubject, listCorners } from './view';
+import { frameSubject, listCorners } from './view';
 
 /** `subject` is set when the models are sure of what the photo shows. */
 export type TracedPhoto = Drawing & { subject?: PhotoSubject };
@@ -39,29 +38,27 @@ function traceSubject(
   detections: Detections,
   detail: Detail,
 ): Tracing | undefined {
-  const lab = convertToLab(image);
   const silhouette = findSilhouette(cut, image);
 
-  const landmarks = findPersonFace(detections, silhouette && measureBounds(silhouette.edge));
-  if (landmarks) return tracePortrait(lab, resizePlane(cut, image), landmarks, detail);
+  const landmarks = findPersonFace(detections, silhouette && measureBounds(silhouette));
+  if (landmarks) return tracePortrait(image, cut, landmarks, detail);
 
   // The model cuts out a sheet of paper, and not the drawing on it.
-  if (silhouette && isSheet(silhouette.edge)) {
-    const marks = findPageMarks(lab.lightness, silhouette.edge);
+  if (silhouette && isSheet(silhouette)) {
+    const marks = findPageMarks(image, silhouette);
     if (marks) return traceDrawing(marks, detail);
   }
   // Where paper fills the photo, it cuts out one figure or nothing.
-  const mayBePaper = silhouette
-    ? isOutlined(lab.lightness, silhouette.edge)
-    : !isPatterned(lab.lightness);
+  const mayBePaper = silhouette ? isOutlined(image, silhouette) : !isPatterned(image);
   if (mayBePaper) {
-    const marks = findPageMarks(lab.lightness, listCorners(image));
+    const marks = findPageMarks(image, listCorners(image));
     const drawing = marks && traceDrawing(marks, detail);
     if (drawing) return drawing;
   }
   if (!silhouette) return undefined;
 
-  const bounds = measureBounds(silhouette.edge);
-  const closeUp = createCloseUp(lab, silhouette.likelihood, frameSubject(bounds));
+  const bounds = measureBounds(silhouette);
+  const frame = frameSubject(bounds);
+  const closeUp = createCloseUp(image, cropCutOut(cut, image, frame), frame);
   return closeUp && traceThing(closeUp, identifySubject(detections, bounds), detail);
 }

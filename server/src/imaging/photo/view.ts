@@ -8,7 +8,7 @@ import {
 } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
 import { cv, withMats } from '../raster/openCv';
-import { createPlane, type Plane } from '../raster/plane';
+import type { Plane } from '../raster/plane';
 import type { RgbImage } from '../raster/readImage';
 
 /**
@@ -17,7 +17,7 @@ import type { RgbImage } from '../raster/readImage';
  */
 export const VIEW = { width: 500, height: 500 };
 /** The subject's longer side takes up this share of the view. */
-export const FILLED_SHARE = 0.86;
+const FILLED_SHARE = 0.86;
 const CANVAS_UNITS_PER_PX = CANVAS / VIEW.width;
 
 export function frameSubject(subject: Box): Box {
@@ -58,14 +58,27 @@ export const MAX_LEVEL = 255;
 /** CIELAB, each channel in levels from 0 to 255. Its hues run from green to red and from blue to yellow. */
 export type LabImage = { lightness: Plane; hues: Plane[] };
 
-export function convertToLab(image: RgbImage): LabImage {
-  const lab = withMats(own => {
-    const pixels = own(cv.matFromArray(image.height, image.width, cv.CV_8UC3, image.data));
+/** What the view shows of a frame. Where the frame overhangs the photo, the photo's edge repeats. */
+export function cropPhoto(photo: RgbImage, frame: Box): LabImage {
+  const zoom = VIEW.width / frame.width;
+  // Warping alone would alias, so a big photo is first shrunk by averaging.
+  const shrink = Math.min(1, zoom);
+  const enlarge = zoom / shrink;
+  // A shift by whole pixels adds no blur.
+  const toView = [enlarge, 0, -Math.round(frame.x * zoom), 0, enlarge, -Math.round(frame.y * zoom)];
+
+  const [lightness, ...hues] = withMats(own => {
+    const pixels = own(cv.matFromArray(photo.height, photo.width, cv.CV_8UC3, photo.data));
+    const matrix = own(cv.matFromArray(2, 3, cv.CV_64F, toView));
+    const channels = own(new cv.MatVector());
+    cv.resize(pixels, pixels, new cv.Size(0, 0), shrink, shrink, cv.INTER_AREA);
+    cv.warpAffine(pixels, pixels, matrix, VIEW, cv.INTER_LINEAR, cv.BORDER_REPLICATE);
     cv.cvtColor(pixels, pixels, cv.COLOR_RGB2Lab);
-    return pixels.data.slice();
+    cv.split(pixels, channels);
+    return [0, 1, 2].map(index => ({
+      ...VIEW,
+      data: new Float32Array(own(channels.get(index)).data),
+    }));
   });
-  const [lightness, ...hues] = [0, 1, 2].map(channel =>
-    createPlane(image, pixel => lab[pixel * 3 + channel]),
-  );
   return { lightness, hues };
 }

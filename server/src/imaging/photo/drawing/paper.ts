@@ -1,17 +1,12 @@
 import simplify from 'simplify-js';
 import { measureBounds, type Box, type Point } from '../../../../../common/geometry';
 import { medianOf, quantile, quantiles } from '../../../../../common/statistics';
-import {
-  cropPlane,
-  dilate,
-  distanceTransform,
-  gaussianBlur,
-  morphClose,
-} from '../../raster/filters';
+import { dilate, distanceTransform, gaussianBlur, morphClose } from '../../raster/filters';
 import type { Polyline } from '../../raster/lines';
 import { createPlane, meanAlong, sampleWithin, threshold, type Plane } from '../../raster/plane';
+import type { RgbImage } from '../../raster/readImage';
 import { fillPolygons, findContours } from '../lines/contours';
-import { frameSubject, listCorners, photoToView, VIEW, viewToPhoto } from '../view';
+import { cropPhoto, frameSubject, listCorners, photoToView, VIEW, viewToPhoto } from '../view';
 
 /** The marks on a page, as a mask of the view, and the frame of the photo that the view shows. */
 export type PageMarks = { marks: Plane; frame: Box };
@@ -48,21 +43,21 @@ export function isSheet(edge: Polyline) {
 }
 
 /** Whether a dark line runs all round what was cut out, as it does round a cartoon. */
-export function isOutlined(lightness: Plane, edge: Polyline) {
-  const { marks, ring } = findMarksInside(lightness, edge);
+export function isOutlined(photo: RgbImage, edge: Polyline) {
+  const { marks, ring } = findMarksInside(photo, edge);
   return meanAlong(dilate(marks, OUTLINED.withinPx), ring) >= OUTLINED.minShare;
 }
 
 /** Whether marks run from one side of the photo to the other, as the joints of tiles or planks do. */
-export function isPatterned(lightness: Plane) {
-  const { marks, ring } = findMarksInside(lightness, listCorners(lightness));
+export function isPatterned(photo: RgbImage) {
+  const { marks, ring } = findMarksInside(photo, listCorners(photo));
   const marked = measureBounds(listEdgePoints(marks));
   const whole = measureBounds(ring);
   return Math.min(whole.width - marked.width, whole.height - marked.height) < PAGE_MARGIN_PX;
 }
 
 /** The marks on a page, close up. It gives nothing unless the page is light and mostly blank. */
-export function findPageMarks(lightness: Plane, page: Point[]): PageMarks | undefined {
+export function findPageMarks(photo: RgbImage, page: Point[]): PageMarks | undefined {
   const pageFrame = frameSubject(measureBounds(page));
   function maskPage(frame: Box) {
     const ring = page.map(point => photoToView(point, frame));
@@ -71,7 +66,7 @@ export function findPageMarks(lightness: Plane, page: Point[]): PageMarks | unde
   }
 
   const area = maskPage(pageFrame);
-  const { ink, paper } = separateInk(lightness, pageFrame);
+  const { ink, paper } = separateInk(photo, pageFrame);
   const isLight = medianOf(sampleWithin(paper, area)) >= MIN_PAPER_LIGHTNESS;
   const isBlank = quantile(sampleWithin(ink, area), BLANK.minShare) <= BLANK.maxInk;
   if (!isLight || !isBlank) return undefined;
@@ -81,16 +76,16 @@ export function findPageMarks(lightness: Plane, page: Point[]): PageMarks | unde
   if (Math.min(width, height) < MIN_DRAWING_SIDE_PX) return undefined;
 
   const frame = frameSubject(measureBounds(marked.map(point => viewToPhoto(point, pageFrame))));
-  return { frame, marks: thresholdInk(separateInk(lightness, frame).ink, maskPage(frame)) };
+  return { frame, marks: thresholdInk(separateInk(photo, frame).ink, maskPage(frame)) };
 }
 
 /** The marks inside a ring of the photo, and that ring, both in a view that it fills. */
-function findMarksInside(lightness: Plane, photoRing: Polyline) {
+function findMarksInside(photo: RgbImage, photoRing: Polyline) {
   const frame = frameSubject(measureBounds(photoRing));
   const ring = photoRing.map(point => photoToView(point, frame));
   return {
     ring,
-    marks: thresholdInk(separateInk(lightness, frame).ink, fillPolygons([ring], VIEW)),
+    marks: thresholdInk(separateInk(photo, frame).ink, fillPolygons([ring], VIEW)),
   };
 }
 
@@ -98,8 +93,8 @@ const listEdgePoints = (marks: Plane) =>
   findContours(marks, MIN_MARK_AREA_PX).flatMap(mark => mark.points);
 
 /** The lightness that the bare paper would have at each pixel, and the ink on it. */
-function separateInk(lightness: Plane, frame: Box) {
-  const seen = gaussianBlur(cropPlane(lightness, frame, VIEW), NOISE_SIGMA_PX);
+function separateInk(photo: RgbImage, frame: Box) {
+  const seen = gaussianBlur(cropPhoto(photo, frame).lightness, NOISE_SIGMA_PX);
   const paper = morphClose(seen, MAX_MARK_RADIUS_PX);
   // Adding one keeps black paper from dividing by zero.
   const ink = createPlane(VIEW, pixel => 1 - (seen.data[pixel] + 1) / (paper.data[pixel] + 1));

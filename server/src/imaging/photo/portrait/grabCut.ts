@@ -17,7 +17,7 @@ const CLASS_BY_HINT: Record<Hint, number> = {
 };
 /** GrabCut is slow, so it runs on a small copy of the view. */
 const GRID = { width: 125, height: 125 };
-const ITERATIONS = 3;
+const ITERATIONS = 2;
 const SMOOTHING_SIGMA_PX = 4;
 
 /** The mask of the area whose colours are like those hinted to be in, by OpenCV's GrabCut. */

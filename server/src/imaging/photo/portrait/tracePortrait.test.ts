@@ -57,6 +57,12 @@ test('dark hair is hatched', () => {
   expect(teen.strokes).toContainEqual(expect.objectContaining({ part: 'hair', role: 'shade' }));
 });
 
+test('a bald head gets no hair', async () => {
+  const { strokes } = await traceScene(createPortrait({ hair: '' }), 'teen');
+
+  expect(listPartLines(strokes, 'hair')).toEqual([]);
+});
+
 test('dark skin is not hatched as shadow', async () => {
   const { strokes } = await traceScene(createPortrait({ skin: '#5a3825' }), 'teen');
 

@@ -2,6 +2,7 @@ import type { Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import type { Shape } from '../../../sketchbook/format/sketch';
 import { meanAlong, type Plane } from '../../raster/plane';
+import type { RgbImage } from '../../raster/readImage';
 import type { CloseUp } from '../closeUp';
 import type { Detail } from '../detail';
 import { findCandidateLines } from '../lines/candidateLines';
@@ -13,7 +14,7 @@ import { maskToRegion } from '../masks';
 import { createShadowRegion } from '../shadow';
 import { createLine, UNNAMED_LINE, type StepKey, type Traits } from '../shapes';
 import type { Tracing } from '../tracing';
-import { photoToView, type LabImage } from '../view';
+import { photoToView } from '../view';
 import { drawBeard, hasBeard } from './beard';
 import { createBustCloseUp } from './bustCloseUp';
 import { drawBrows, drawEyes } from './eyes';
@@ -32,14 +33,14 @@ const MAX_INNER_LINES: Record<Level, number> = { toddler: 0, kid: 6, teen: 12, a
 const IN_HAIR: Traits = { part: 'hair', step: 'hair', label: 'inside' };
 const ON_CLOTHES: Traits = { ...UNNAMED_LINE, step: 'neckAndShoulders' };
 
-/** A head and shoulders. `landmarks` and `likelihood`, the cut-out, are in the photo's own pixels. */
+/** A head and shoulders. The landmarks are in the photo's own pixels. */
 export function tracePortrait(
-  photo: LabImage,
-  likelihood: Plane,
+  photo: RgbImage,
+  cut: Plane,
   landmarks: Point[],
   detail: Detail,
 ): Tracing | undefined {
-  const closeUp = createBustCloseUp(photo, likelihood, landmarks);
+  const closeUp = createBustCloseUp(photo, cut, landmarks);
   if (!closeUp) return undefined;
   const { level } = detail;
   const { frame, lab } = closeUp;

@@ -43,7 +43,7 @@ const TOLERANCE = {
   shareDownView: 0.6,
 };
 /** A score is a product, so each factor's weight is the power that it is raised to. */
-const POWER = { eachEye: 0.38, nose: 0.24, noseSize: 0.25, prominence: 0.7, eyeDepth: 2 };
+const POWER = { eachEye: 0.38, nose: 0.24, noseSize: 0.5, prominence: 0.7, eyeDepth: 2 };
 /** The higher it is, the flatter a score stays within its tolerance, and the faster it falls beyond. */
 const FALL_OFF_POWER = 4;
 /** Eyes gain no more from being over this many times as clear as any other spot. */
