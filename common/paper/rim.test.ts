@@ -1,4 +1,5 @@
-import { isSheetRim, type Finding, type RimSide } from './rim';
+import { isSheetRim, scoreRim, type Finding, type RimSide } from './rim';
+import type { RimSample } from './rimSamples';
 
 const FINDINGS: Record<string, Finding> = { '-': 'edge', h: 'hidden', o: 'open' };
 
@@ -50,4 +51,22 @@ test('one neighbour may run on past a clear side', () => {
 
 test('a rim is refused when one neighbour runs on past a doubtful side', () => {
   expect(isSheetRim([RUNS_ON_AFTER, side('---ooo----'), CLEAR, CLEAR])).toBe(false);
+});
+
+test('a refused rim scores nothing, however clear its edge is', () => {
+  const sample: RimSample = {
+    inside: [230, 230, 230],
+    outside: [90, 60, 40],
+    isPlain: true,
+    isBoundary: true,
+  };
+  const sampled = { line: { x: 0, y: 0, dx: 1, dy: 0 }, length: 100, samples: [sample] };
+  const score = (sides: RimSide[]) =>
+    scoreRim(
+      sides.map(each => ({ ...each, ...sampled })),
+      'white',
+    );
+
+  expect(score([CLEAR, CLEAR, CLEAR, CLEAR])).toBeGreaterThan(0);
+  expect(score([RUNS_ON_AFTER, CLEAR, RUNS_ON_BEFORE, CLEAR])).toBe(0);
 });

@@ -35,8 +35,8 @@ function readColours(samples: RimSample[]) {
 /** Whether the desk shows inside one end of a side, until the paper starts with a square corner. */
 function hasNotch(side: SampledSide, end: 'first' | 'last', pixels: Pixels) {
   // A shadow may lie over one end of the side.
-  const fromCorner = end === 'first' ? side.samples : [...side.samples].reverse();
-  const nearest = fromCorner.filter(sample => sample.isBoundary).slice(0, SAMPLES_NEAR_CORNER);
+  const samples = end === 'first' ? side.samples : [...side.samples].reverse();
+  const nearest = samples.filter(sample => sample.isBoundary).slice(0, SAMPLES_NEAR_CORNER);
   const { paper, areAlike } = readColours(nearest);
   const longEdge = getLongEdge(pixels);
   const read = (fromCorner: number, depth: number) => {

@@ -47,6 +47,18 @@ test('a moment of doubt does not change the sign, and a long one does', async ()
   expect(watcher.getStatus()).toBe('lost');
 });
 
+test('a guide that is locked again while its sheet is lost looks for any sheet', async () => {
+  const { camera, store, follow } = setUp();
+  follow();
+  camera.trackSheet.mockImplementation(seeNothing);
+  await waitForLooks(2);
+
+  store.lock();
+  await waitForLooks(1);
+
+  expect(camera.trackSheet).toHaveBeenLastCalledWith(expect.objectContaining({ corners: null }));
+});
+
 test('no still is taken while frames come', async () => {
   const { camera, watcher, follow } = setUp();
   follow();
