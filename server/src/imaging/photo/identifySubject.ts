@@ -1,5 +1,11 @@
 import { maxBy } from 'es-toolkit';
-import { getCentre, measureBounds, type Box, type Point } from '../../../../common/geometry';
+import {
+  getCentre,
+  measureBounds,
+  measureOverlap,
+  type Box,
+  type Point,
+} from '../../../../common/geometry';
 import type { TextFiles } from '../../language/text/TextKey';
 import type { DetectedFace, DetectedObject, Detections } from './detector';
 
@@ -105,11 +111,3 @@ const measureArea = ({ width, height }: Box) => width * height;
 
 const contains = (box: Box, { x, y }: Point) =>
   x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
-
-/** Intersection over union. */
-function measureOverlap(a: Box, b: Box) {
-  const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-  const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-  const shared = Math.max(0, width) * Math.max(0, height);
-  return shared / (measureArea(a) + measureArea(b) - shared);
-}
