@@ -6,6 +6,7 @@ import type { Language } from '../../../../common/languages';
 import type { Learner } from '../../../../common/levels';
 import { parsePartKey } from '../../../../common/parts';
 import { parsePath } from '../../../../common/path';
+import { findPartText } from '../teaching/partText';
 import { loadTexts } from '../text/texts';
 
 /** Enough to measure any part. These two bound the work that one question can cause. */
@@ -108,7 +109,9 @@ function listParts({ steps, parts: facts = [] }: Guide, language: Language): Par
     return {
       ...stated,
       name,
-      label: isTraced ? undefined : findEntry(loadTexts(language, 'parts'), name)?.name,
+      label: isTraced
+        ? undefined
+        : findPartText({ part: key, subject: stated?.subject }, language)?.name,
       figure,
       keys: uniq([key, first.key]),
       lines: own.map(outline => thinLine(parsePath(outline.d))),

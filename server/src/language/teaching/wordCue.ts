@@ -1,11 +1,8 @@
 import { capitalise, type Language } from '../../../../common/languages';
 import type { Learner } from '../../../../common/levels';
-import { parsePartKey } from '../../../../common/parts';
 import type { CuePlan, Label, LineCue } from '../../sketchbook/steps/cuePlan';
 import { loadTexts, lookUp, translate } from '../text/texts';
-
-/** Only a part that comes in twos or more has the labels beside its name. */
-type PartText = { name: string } & Partial<Record<'one' | 'other' | 'next' | 'both', string>>;
+import { findPartText, type PartText } from './partText';
 
 const VOICES = { toddler: 'toddler', kid: 'kid', teen: 'older', adult: 'older' } as const;
 
@@ -20,13 +17,6 @@ const FRAMES = {
   inside: 'inside',
   onward: 'onward',
 } as const;
-
-/** A language model may draw a part that the table does not know. */
-export function findPartText(language: Language, key = ''): PartText | undefined {
-  const parts = loadTexts(language, 'parts');
-  const { name } = parsePartKey(key);
-  return Object.hasOwn(parts, name) ? lookUp<PartText>(parts, name) : undefined;
-}
 
 /** Starts each sentence with a capital, as the tables leave that out, and skips those that are absent. */
 export const joinSentences = (language: Language, sentences: (string | undefined)[]) =>
@@ -45,7 +35,7 @@ export function wordCue(cue: CuePlan, learner: Learner): string {
 
 function wordAction(cue: CuePlan, { level, language }: Learner) {
   const { movements, hatches, unnamed } = loadTexts(language, 'cues');
-  const part = findPartText(language, cue.part);
+  const part = findPartText(cue, language);
 
   switch (cue.kind) {
     case 'line':
@@ -88,8 +78,7 @@ function wordLine({ label }: LineCue, part: PartText, movement: string, language
 
 function wordRepeats(cue: CuePlan, language: Language) {
   if (!('repeats' in cue) || cue.repeats === 1 || cue.movement === 'cross') return undefined;
-  const saysBoth =
-    cue.kind === 'line' && cue.label === 'both' && findPartText(language, cue.part)?.both;
+  const saysBoth = cue.kind === 'line' && cue.label === 'both' && findPartText(cue, language)?.both;
   if (saysBoth) return undefined;
   const { many, ...counted } = loadTexts(language, 'cues').repeats;
   return cue.repeats in counted ? lookUp(counted, String(cue.repeats)) : many;

@@ -6,7 +6,8 @@ import { parsePartKey } from '../../../../common/parts';
 import { getFigureKey, type CuePlan } from '../../sketchbook/steps/cuePlan';
 import { MOST_SENTENCES, type Stage } from '../../sketchbook/steps/stages';
 import { loadTexts, lookUp, translate } from '../text/texts';
-import { findPartText, joinSentences, wordCue } from './wordCue';
+import { findPartText } from './partText';
+import { joinSentences, wordCue } from './wordCue';
 
 const MOST_PARTS_LISTED = 5;
 
@@ -90,7 +91,7 @@ function listSentences({ keys, cues }: Stage, { language, getSentence }: Wording
 
 function listParts(cues: CuePlan[], language: Language) {
   const names = cues.map(
-    cue => findPartText(language, cue.part)?.name ?? translate(language, 'cues:unnamed.outline'),
+    cue => findPartText(cue, language)?.name ?? translate(language, 'cues:unnamed.outline'),
   );
   return formatList(uniq(names).slice(0, MOST_PARTS_LISTED), language);
 }

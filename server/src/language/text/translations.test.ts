@@ -6,6 +6,8 @@ const PLURAL = /_(zero|one|two|few|many|other)$/;
 /** Lists of what people say are written for each language, not translated. */
 const WORD_LIST = /^grammar\.|\.words(\.|$)|\.(near|dual|soundsLike)$/;
 
+const OPTIONAL = /\.(near|dual|soundsLike)$|\.ofAnimal\./;
+
 const read = (path: string) => readFileSync(path, 'utf8');
 
 function flatten(value: unknown, key: string): [string, string][] {
@@ -14,7 +16,7 @@ function flatten(value: unknown, key: string): [string, string][] {
 }
 
 /** All that the backend, the app and the iOS permission prompts say in a language. */
-function textsIn(language: Language) {
+function readTexts(language: Language) {
   const prompts = read(`ios/Linnet/${language}.lproj/InfoPlist.strings`).matchAll(
     /^"?(\w+)"? = "(.+)";$/gm,
   );
@@ -27,21 +29,17 @@ function textsIn(language: Language) {
   ]);
 }
 
-const english = textsIn('en');
-const englishFor = (key: string) => english.get(key.replace(PLURAL, '_other')) ?? '';
-const slotsIn = (text: string) => (text.match(/{{.*?}}/g) ?? []).sort().join();
-const keysOf = (texts: Map<string, string>) =>
-  new Set(
-    [...texts.keys()]
-      .filter(key => !/\.(near|dual|soundsLike)$/.test(key))
-      .map(key => key.replace(PLURAL, '')),
-  );
+const english = readTexts('en');
+const getEnglish = (key: string) => english.get(key.replace(PLURAL, '_other')) ?? '';
+const listSlots = (text: string) => (text.match(/{{.*?}}/g) ?? []).sort().join();
+const listKeys = (texts: Map<string, string>) =>
+  new Set([...texts.keys()].filter(key => !OPTIONAL.test(key)).map(key => key.replace(PLURAL, '')));
 
 describe.each(LANGUAGES)('in [%s]', language => {
-  const sentences = () => [...textsIn(language)].filter(([key]) => !WORD_LIST.test(key));
+  const sentences = () => [...readTexts(language)].filter(([key]) => !WORD_LIST.test(key));
 
   test('has the keys that English has', () => {
-    const [ours, theirs] = [keysOf(textsIn(language)), keysOf(english)];
+    const [ours, theirs] = [listKeys(readTexts(language)), listKeys(english)];
     const missing = [...theirs].filter(key => !ours.has(key));
     const extra = [...ours].filter(key => !theirs.has(key));
     expect({ missing, extra }).toEqual({ missing: [], extra: [] });
@@ -51,13 +49,13 @@ describe.each(LANGUAGES)('in [%s]', language => {
     // Arabic says "two steps" in one word, with no number.
     const maySkipCount = (key: string) => language === 'ar' && /_(zero|one|two)$/.test(key);
     const wrong = sentences().filter(
-      ([key, text]) => !maySkipCount(key) && slotsIn(text) !== slotsIn(englishFor(key)),
+      ([key, text]) => !maySkipCount(key) && listSlots(text) !== listSlots(getEnglish(key)),
     );
     expect(wrong).toEqual([]);
   });
 
   test('has each plural form of the language', () => {
-    const texts = textsIn(language);
+    const texts = readTexts(language);
     const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
     const needed = [...english.keys()]
       .filter(key => key.endsWith('_other'))
