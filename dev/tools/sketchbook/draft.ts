@@ -1,6 +1,6 @@
 import { compact, maxBy, uniq } from 'es-toolkit';
 import { measureLength } from '../../../common/geometry';
-import { findPartText } from '../../../server/src/language/teaching/wordCue';
+import { findPartText } from '../../../server/src/language/teaching/partText';
 import { parseFacts, type PartShape } from '../../../server/src/sketchbook/format/facts';
 import { getFamily, type Movement } from '../../../server/src/sketchbook/format/movements';
 import { groupRepeats } from '../../../server/src/sketchbook/steps/groupRepeats';
@@ -122,7 +122,7 @@ function followsAnother(line: PencilLine, lines: PencilLine[]) {
 
 function guessCount(part: string, lines: PencilLine[]) {
   const openers = listOpeningLines(lines);
-  if (!findPartText('en', part)?.one)
+  if (!findPartText({ part }, 'en')?.one)
     return openers.length === 1 && !part.endsWith('s') ? 1 : undefined;
   const variesByLevel = uniq(openers.map(line => line.shape.level)).length > 1;
   const isCountable = drawsOneEach(openers) && !variesByLevel && openers.length <= MOST_COUNTED;
