@@ -71,9 +71,10 @@ export function buildPath(lines: GuideLine[], travelled: number, view: Homograph
       const depth = g * x + h * y + i;
       if (depth <= LEAST_DEPTH) continue;
       const toTenths = 10 / depth;
-      const viewX = round((a * x + b * y + c) * toTenths) / 10;
-      const viewY = round((d * x + e * y + f) * toTenths) / 10;
-      path += command + viewX + ' ' + viewY;
+      const tenthsX = round((a * x + b * y + c) * toTenths);
+      const tenthsY = round((d * x + e * y + f) * toTenths);
+      // Whole numbers turn into text faster than fractions do, so 12.3 is written as 123e-1.
+      path += command + tenthsX + 'e-1 ' + tenthsY + 'e-1';
       command = 'L';
     }
   }
