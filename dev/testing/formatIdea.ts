@@ -18,6 +18,7 @@ function formatFigure(figure: Figure) {
     mood,
     action,
     item && `${item.use}:${item.subject}`,
-    relation,
+    ...(figure.colours ?? []).map(({ name, detail }) => compact([name, detail]).join(':')),
+    figure.isOnHead ? 'onHead' : relation,
   ]).join(' ');
 }

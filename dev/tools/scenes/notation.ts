@@ -1,4 +1,5 @@
 // The short way of writing an idea, for tools and tests. docs/scenes.md explains it.
+import { COLOURS } from '../../../server/src/sketchbook/format/palette';
 import {
   ACTIONS,
   ITEM_USES,
@@ -31,6 +32,10 @@ function addWord(figure: Figure, word: string): Figure {
   if (findIn(ACTIONS)) return { ...figure, action: findIn(ACTIONS) };
   if (findIn(SIZES)) return { ...figure, size: findIn(SIZES) };
   if (findIn(RELATIONS)) return { ...figure, relation: findIn(RELATIONS) };
+  const colour = findIn(COLOURS);
+  if (colour)
+    return { ...figure, colours: [...(figure.colours ?? []), { name: colour, detail: subject }] };
+  if (word === 'onHead') return { ...figure, relation: 'on', isOnHead: true };
   if (word.endsWith('eyes')) return { ...figure, eyeCount: parseInt(word) };
   return { ...figure, accessories: [...figure.accessories, word] };
 }

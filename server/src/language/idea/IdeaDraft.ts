@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
+import type { ColourName } from '../../sketchbook/format/palette';
 import {
   ACTIONS,
   MOODS,
@@ -9,6 +10,7 @@ import {
   type ItemUse,
   type Relation,
 } from '../../sketchbook/scene/idea';
+import { PART_GROUPS } from '../../sketchbook/scene/parts';
 import { getId, listIds, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 
@@ -32,6 +34,11 @@ export class IdeaDraft {
   giveItem(figure: Figure, subject: string, use: ItemUse) {
     if (figure.item) this.missing.push(nameSubject(subject, this.language));
     else figure.item = { subject, use };
+  }
+
+  addColours(figure: Figure, names: ColourName[], detail?: string) {
+    if (names.length === 0) return;
+    figure.colours = [...(figure.colours ?? []), ...uniq(names).map(name => ({ name, detail }))];
   }
 
   setSize(figure: Figure, word: IdeaMention) {
@@ -72,13 +79,14 @@ export class IdeaDraft {
   }
 
   /** A scene has two storeys: a bird may be in a nest, but not the nest in a tree as well. */
-  place(guest: Figure, relation: Relation, host: Figure) {
+  place(guest: Figure, relation: Relation, host: Figure, hostPart?: string) {
     if (guest === host) return;
     if (this.isPlaced(guest) || this.hosts.has(host)) {
       this.missing.push(nameRelation(guest, relation, host, this.language));
       return;
     }
     guest.relation = relation;
+    if (hostPart && PART_GROUPS.head.includes(hostPart)) guest.isOnHead = true;
     this.hosts.set(guest, host);
   }
 

@@ -3,9 +3,10 @@ import type { Language } from '../../../../common/languages';
 import { ME, RELATIONS, type Figure, type Relation } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
-import { findCountWord, readCount, readExactNumber } from './counts';
+import { readColours } from './colours';
+import { asksForSeveral, findCountWord, readCount, readExactNumber, SEVERAL } from './counts';
 import { IdeaDraft } from './IdeaDraft';
-import { findDrawnPart, hasPart, isCreature } from './kinds';
+import { findDrawnPart, findPaintedPart, hasPart, isCreature } from './kinds';
 import {
   getId,
   is,
@@ -19,7 +20,7 @@ import {
 import { nameEntry, nameMention } from './names';
 import { isObject, type NounGroup } from './nounGroups';
 import { chooseRole } from './roles';
-import { findDescribedNoun, isSharedAction } from './twists';
+import { findDescribedNoun, findImpliedSetting, isSharedAction } from './twists';
 
 const EYE_PARTS = ['eye', 'eyes'];
 
@@ -51,10 +52,13 @@ export class SceneReader {
       this.readTwists(group, actor);
       this.readUseWithoutObject(group);
     }
+    for (const [noun, figure] of this.figures)
+      this.draft.addColours(figure, readColours(noun, mentions));
+    this.draft.addColours(this.actor, readColours(undefined, mentions));
     this.placeCompanions();
     this.draft.passFlyingToHosts();
     const figures = [this.main.noun, ...mentions].flatMap(noun => this.figures.get(noun) ?? []);
-    const impliedSetting = getId(mentions.find(is('action')), 'setting');
+    const impliedSetting = findImpliedSetting(mentions, figures);
     return { idea: this.draft.toIdea(uniq(figures), impliedSetting), missing: this.draft.missing };
   }
 
@@ -67,23 +71,31 @@ export class SceneReader {
     const role = chooseRole(noun, {
       owner: owner.subject,
       links: noun === group.object ? group.links : [],
+      wearsSomething: owner.accessories.length > 0,
       isPlainList: mentions.some(is('and')) && !this.sentence.groups.some(hasBelongings),
     });
+    const colours = readColours(noun, mentions);
     switch (role.kind) {
       case 'figure':
         return this.readFigure(noun, role.subject, group);
       case 'host':
-        return this.readHost(this.addFigure(noun, role.subject), role.relation);
+        return this.readHost(this.addFigure(noun, role.subject), role.relation, group);
       case 'setting':
         return this.draft.setSetting(role.id);
       case 'item':
         this.draft.giveItem(this.actor, role.subject, role.use);
+        this.draft.addColours(this.actor, colours, role.subject);
         return this.readDetailCount(noun, owner);
       case 'accessory':
         this.draft.addAccessory(owner, role.id);
+        this.draft.addColours(owner, colours, role.id);
         return this.readDetailCount(noun, owner);
       case 'drawnPart':
+        this.draft.addColours(owner, colours, findPaintedPart(owner.subject, noun));
         return this.readDetailCount(noun, owner);
+      case 'gesture':
+        this.draft.missing.push(translate(language, 'guide:unnamed'));
+        return;
       case 'missing':
         this.draft.missing.push(nameMention(noun, language));
     }
@@ -100,11 +112,13 @@ export class SceneReader {
     const figure =
       this.figures.get(noun) ?? this.findRepeated(noun, subject) ?? this.addFigure(noun, subject);
     this.figures.set(noun, figure);
+    if (asksForSeveral(noun, this.sentence.mentions, this.sentence.language))
+      figure.count = SEVERAL;
 
     // "A tree with a bird in it" names the host first.
     const hostFirst = group.mentions.find(is('hostFirst'));
     const relation = RELATIONS.find(id => id === getId(hostFirst, 'hostFirst'));
-    if (relation) this.draft.place(figure, relation, this.latest);
+    if (relation) this.draft.place(figure, relation, this.latest, findHostPart(group));
 
     if (noun !== group.object || isCreature(subject)) this.actor = figure;
     this.latest = figure;
@@ -117,14 +131,14 @@ export class SceneReader {
       if (figure.subject !== subject || figure.isMe) continue;
       const positions = [mentions.indexOf(noun), mentions.indexOf(other)];
       const span = mentions.slice(Math.min(...positions), Math.max(...positions) + 1);
-      const isAdded = span.some(word => is('and', 'parent')(word) || isLink(word));
+      const isAdded = span.some(word => is('and', 'parent', 'undrawnDetail')(word) || isLink(word));
       if (!isAdded || span.some(is('wants'))) return figure;
     }
     return undefined;
   }
 
-  private readHost(host: Figure, relation: Relation) {
-    this.draft.place(this.actor, relation, host);
+  private readHost(host: Figure, relation: Relation, group: NounGroup) {
+    this.draft.place(this.actor, relation, host, findHostPart(group));
     this.latest = host;
   }
 
@@ -136,9 +150,9 @@ export class SceneReader {
       owner.eyeCount = readCount(noun, mentions, language);
       return;
     }
-    // "One" is often just the word for "a".
-    const asked = readExactNumber(countWord) ?? 1;
-    if (asked > 1 && asked !== findDrawnPart(owner.subject, noun)?.count)
+    const asked = readExactNumber(countWord);
+    const drawn = findDrawnPart(owner.subject, noun)?.count ?? 1;
+    if (is('many')(countWord) || (asked && asked !== drawn))
       this.draft.missing.push(translate(language, 'guide:askedNumber'));
   }
 
@@ -179,10 +193,14 @@ export class SceneReader {
   /** "A rabbit eating" has nothing to show it by. */
   private readUseWithoutObject({ links, object }: NounGroup) {
     const nearest = object && !is('setting')(object) && links.find(is('relation', 'use'));
-    const unused = links.filter(link => link !== nearest).flatMap(link => getId(link, 'use') ?? []);
+    const unused = links
+      .filter(link => link !== nearest && !is('undrawnDetail')(link))
+      .flatMap(link => getId(link, 'use') ?? []);
     this.draft.missing.push(...unused.map(use => nameEntry('uses', use, this.sentence.language)));
   }
 }
+
+const findHostPart = ({ mentions }: NounGroup) => getId(mentions.find(is('hostPart')), 'hostPart');
 
 /** A link to anything but the setting. */
 const hasBelongings = ({ object }: NounGroup) => object !== undefined && !is('setting')(object);

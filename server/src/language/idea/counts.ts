@@ -3,10 +3,15 @@ import type { Language } from '../../../../common/languages';
 import { MAX_FIGURES } from '../../sketchbook/scene/idea';
 import { getGrammar } from '../words/grammar';
 import { getClause } from './clauses';
-import { getId, is, isLink, isNoun, isSubject, type IdeaMention } from './mentions';
+import { matchMentions } from './matchMentions';
+import { getId, is, isLink, isNoun, isSubject, isTwist, type IdeaMention } from './mentions';
+import { nameSubject } from './names';
 
 /** "Lots" is more than a page holds. */
 const MANY = MAX_FIGURES + 1;
+
+/** How many are drawn for a plural that has no number. */
+export const SEVERAL = 2;
 
 /** The number that a word or a run of digits gives. "Some" and "lots" give none. */
 export function readExactNumber(mention: IdeaMention | undefined) {
@@ -26,6 +31,30 @@ export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: 
   if (is('many')(word)) return MANY;
   if (is('three')(word)) return 3;
   return is('dual')(noun) || is('two')(word) ? 2 : 1;
+}
+
+/** "Ducks in a pond" are several. "I like ducks" only names what to draw. */
+export function asksForSeveral(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const clause = getClause(noun, mentions);
+  const isInScene = clause.some(
+    word => word !== noun && (isLink(word) || isTwist(word) || isSubject(word)),
+  );
+  return isInScene && !findCountWord(noun, mentions, language) && isPlural(noun, language);
+}
+
+/** Only plurals in "s" are known. Other endings mark a case as often as a number. */
+function isPlural(noun: IdeaMention, language: Language) {
+  const subject = getId(noun, 'subject');
+  const said = noun.words.map(word => word.exact).join(' ');
+  if (!subject || !said.endsWith('s')) return false;
+  // One drawing shows "grapes" or "socks" already.
+  if (nameSubject(subject, language).toLowerCase().includes(said)) return false;
+  const singulars = [
+    said.replace(/s$/, ''),
+    said.replace(/e?s$/, ''),
+    said.replace(/(ie)?s$/, 'y'),
+  ];
+  return singulars.some(singular => matchMentions(singular, language).every(is('subject', 'size')));
 }
 
 export function findCountWord(noun: IdeaMention, mentions: IdeaMention[], language: Language) {

@@ -42,3 +42,10 @@ export const hasPart = (subject: string, mention: IdeaMention) =>
 
 export const isPartOfAnyCreature = (mention: IdeaMention) =>
   listIds(mention, 'part').some(part => KINDS.partsOfAnyCreature.includes(part));
+
+/** The part that a colour is asked of. "Pink fur" and "a pink stripy cat" colour the whole figure. */
+export function findPaintedPart(subject: string, mention: IdeaMention) {
+  const named = listIds(mention, 'part');
+  if (named.length === 0 || named.some(part => KINDS.partsAllOver.includes(part))) return undefined;
+  return findDrawnPart(subject, mention)?.name ?? named[0];
+}

@@ -30,7 +30,9 @@ export type Kind =
   | ('setting' | 'nearSetting' | 'accessory' | 'mood' | 'action' | 'size' | 'style')
   | ('use' | 'relation' | 'hostFirst')
   // The id is a key in parts.json.
-  | ('part' | 'pattern' | 'unwantedPart')
+  | ('part' | 'pattern' | 'unwantedPart' | 'hostPart')
+  // The id is a key of `colours` in coach.json.
+  | 'colour'
   // The id is the number, the famous character's key, or the listed phrase itself.
   | ('number' | 'famous' | 'undrawable' | 'undrawnDetail');
 export type Meaning = { kind: Kind; id: string };

@@ -1,4 +1,5 @@
 import type { Language } from '../../../../common/languages';
+import type { ColourName } from '../../sketchbook/format/palette';
 import type { Figure, Relation } from '../../sketchbook/scene/idea';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
@@ -14,6 +15,9 @@ export const nameEntry = (table: NamedTable, id: string, language: Language) =>
 
 export const nameSubject = (id: string, language: Language) =>
   lookUp(getSubjectTexts(language), id).titles[0];
+
+export const nameColour = (name: ColourName, language: Language) =>
+  translate(language, 'guide:quoted', { words: loadTexts(language, 'review').colours[name] });
 
 /** "A duck", "four ducks" or "me". */
 export function nameFigure({ subject, count, isMe }: Figure, language: Language) {
@@ -37,12 +41,12 @@ export const nameRelation = (guest: Figure, relation: Relation, host: Figure, la
 
 /** A famous character, or a word listed only by its stem, is just "one more thing". */
 export function nameMention(mention: IdeaMention, language: Language): string {
+  const entry = getId(mention, 'undrawable', 'undrawnDetail');
+  if (entry && !entry.includes('*')) return translate(language, 'guide:quoted', { words: entry });
   const subject = getId(mention, 'subject', 'omitted', 'near');
   if (subject) return nameSubject(subject, language);
   const accessory = getId(mention, 'accessory');
   if (accessory) return nameEntry('accessories', accessory, language);
-  const entry = getId(mention, 'undrawable', 'undrawnDetail');
-  if (entry && !entry.includes('*')) return translate(language, 'guide:quoted', { words: entry });
   const part = getId(mention, 'part', 'pattern', 'unwantedPart');
   if (part) return lookUp(loadTexts(language, 'parts'), part).name;
   return translate(language, 'guide:unnamed');

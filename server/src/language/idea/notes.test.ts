@@ -28,6 +28,7 @@ test.each([
   ['a dancing pig', 'dancing'],
   ['a pig eating a pear', 'a pear'],
   ['a pig under a tree', 'a pig under a tree'],
+  ['a blue pig', 'blue'],
   ['four pigs', 'the number'],
   ['a pig with three eyes', 'the number'],
   ['a huge hen and a pig', 'the size'],
@@ -40,6 +41,10 @@ test.each([
   ['a pig juggling', 'juggling'],
   ['a pig with antlers', 'the antlers'],
   ['a pig with six legs', 'the number'],
+  ['a pig with one ear', 'the number'],
+  ['a pig with lots of balloons', 'the number'],
+  ['a pig licking its nose', 'something else'],
+  ['a tiger roaring', 'roaring'],
   ['a pig in a dress', 'a dress'],
   ['a robot pig', 'a robot'],
   ['a cupcake with a strawberry', 'a strawberry'],
@@ -51,6 +56,16 @@ test.each([
 
 test('a mood on an item is named, and not given to its holder', () => {
   expect(getNote('a pig holding a sad pear')).toContain('a sad face');
+});
+
+test.each([
+  ['a pig in a lemon', true],
+  ['a pig in a chair', false],
+])('drawing %j as “on” is owned up to: %s', (text, hasNote) => {
+  const drawOnTop = ({ figures: [guest, host] }: Idea): Idea => ({
+    figures: [{ ...guest, relation: 'on' }, host],
+  });
+  expect(getNote(text, drawOnTop) !== undefined).toBe(hasNote);
 });
 
 test('a part that was not wanted is to be skipped', () => {

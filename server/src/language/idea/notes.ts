@@ -3,7 +3,7 @@ import type { Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
 import { isInGroup } from './kinds';
-import { nameEntry, nameFigure, nameRelation, nameSubject } from './names';
+import { nameColour, nameEntry, nameFigure, nameRelation, nameSubject } from './names';
 import type { SceneReading } from './readIdea';
 import { buildStyleNote, type Style } from './styles';
 
@@ -59,7 +59,7 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
       hasCompany && figure.size && !shown.size && translate(language, 'guide:askedSize'),
       host &&
         figure.relation &&
-        !shown.relation &&
+        !showsRelation(figure, shown, host) &&
         nameRelation(figure, figure.relation, host, language),
     ];
   });
@@ -68,6 +68,17 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
     ...figures,
     asked.setting && lacksSetting && nameEntry('settings', asked.setting, language),
   ]);
+}
+
+/** "In" a chair means on it. So does "in" a horse, in Spanish. "In" a melon does not. */
+function showsRelation(asked: Figure, shown: Figure, host: Figure) {
+  if (asked.relation === 'in' && shown.relation === 'on')
+    return (
+      isInGroup('seats', host.subject) ||
+      isInGroup('vehicles', host.subject) ||
+      isInGroup('animals', host.subject)
+    );
+  return shown.relation !== undefined;
 }
 
 function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {
@@ -80,5 +91,8 @@ function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {
     asked.mood && !shown.mood && nameEntry('moods', asked.mood, language),
     asked.action && !shown.action && nameEntry('actions', asked.action, language),
     asked.item && !shown.item && nameSubject(asked.item.subject, language),
+    ...difference(asked.colours ?? [], shown.colours ?? []).map(({ name }) =>
+      nameColour(name, language),
+    ),
   ];
 }

@@ -24,6 +24,17 @@ describe('moods and actions', () => {
     ['an action inside a list is not shared', 'a pig and a singing cow', 'pig, cow sing'],
     ['a reader brings its own book', 'an owl reading a book', 'owl read'],
     ['flying happens in the sky', 'a flying cow', 'cow fly @sky'],
+    [
+      'what stands on the ground keeps a flier out of the sky',
+      'a cow flying over a barn',
+      'cow fly above, barn',
+    ],
+    [
+      'an action between two nouns is the first one’s',
+      'a pig dancing past a barn',
+      'pig dance, barn',
+    ],
+    ['a detail may be drawn as the nearest mood', 'a tiger roaring', 'tiger angry'],
     ['a named place wins over the sky', 'a cow flying in space', 'cow fly @space'],
   ]);
 });
@@ -53,9 +64,33 @@ describe('relations', () => {
     ['the link may open the sentence', 'on a cloud, a sheep', 'sheep on, cloud'],
     ['what is next to a figure is not held', 'a pig next to a flower', 'pig, flower'],
     ['a flying rider’s mount does the flying', 'a boy flying on a pig', 'boy on, pig fly @sky'],
+    ['a host’s own place is no “in it”', 'an owl in its nest', 'owl in, nest'],
+    ['a head may be the place', 'a hen on a cow’s head', 'hen onHead, cow'],
+    ['the head’s owner may come first', 'a cow with a hen on its head', 'hen onHead, cow'],
     ['a hat is worn, not sat in', 'a pig in a hat', 'pig +hat'],
     ['an accessory that is sat on is a host', 'an ant on a flower', 'ant on, flower'],
     ['a host that is a thing wears nothing', 'a pig in a bus with a scarf', 'pig +scarf in, bus'],
+  ]);
+});
+
+describe('verbs that bring a prop', () => {
+  testEach('en', [
+    ['the prop may be a host', 'a goat surfing', 'goat on, surfboard'],
+    ['the prop may be an item', 'a goat cleaning its teeth', 'goat hold:toothbrush'],
+    ['a named object takes its place', 'a goat surfing on a whale', 'goat on, whale'],
+    ['a vehicle needs none', 'a tractor driving', 'tractor'],
+  ]);
+});
+
+describe('colours', () => {
+  testEach('en', [
+    ['each figure has its own', 'a blue pig and a pink cow', 'pig blue, cow pink'],
+    ['two may share a figure', 'a blue and pink cow', 'cow blue pink'],
+    ['one may be said apart', 'a cow and it is blue', 'cow blue'],
+    ['one may be an accessory’s', 'a cow with a blue scarf', 'cow +scarf blue:scarf'],
+    ['one may be a part’s', 'a cow with a blue tail', 'cow blue:tail'],
+    ['one can be corrected', 'a blue cow, no wait, a pig', 'pig'],
+    ['one can be refused', 'a pig, not pink', 'pig'],
   ]);
 });
 
@@ -85,6 +120,9 @@ describe('mixing, parts and counts', () => {
     ['a thing can be given a face', 'a pear with a face', 'pear +face'],
     ['a creature has a face already', 'a frog with a sad face', 'frog sad'],
     ['eyes are counted', 'an alien with 4 eyes', 'alien eyes:4'],
+    ['a plural in a scene is two', 'pigs in a bus', '2 pig in, bus'],
+    ['a plural alone only names the subject', 'i like pigs', 'pig'],
+    ['a drawing that is plural already is one', 'grapes on a table', 'grapes on, table'],
     ['a counted part does not count its owner', 'a two headed snake', 'snake'],
     ['a count passes over an adjective', 'four winged pigs', '4 pig +wings'],
     ['a part of the drawing is no second thing', 'a rainbow with clouds', 'rainbow'],

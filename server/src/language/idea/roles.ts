@@ -8,7 +8,10 @@ const LARGEST_TOY_SIZE = 2;
 /** On the same scale. Apples decorate a tree, and a house stands beside it. */
 const LARGEST_DECORATION_SIZE = 2;
 
-/** What a noun is in the picture. A `host` is the bed of "a cat on a bed". */
+/**
+ * What a noun is in the picture. A `host` is the bed of "a cat on a bed". A `gesture` is the paw of
+ * "a cat licking its paw", which is drawn, but not doing that.
+ */
 export type Role =
   | { kind: 'figure'; subject: string }
   | { kind: 'host'; subject: string; relation: Relation }
@@ -16,6 +19,7 @@ export type Role =
   | { kind: 'accessory'; id: string }
   | { kind: 'setting'; id: string }
   | { kind: 'drawnPart' }
+  | { kind: 'gesture' }
   | { kind: 'missing' };
 
 type Context = {
@@ -25,6 +29,8 @@ type Context = {
   links: IdeaMention[];
   /** The idea only lists things, as in "a butterfly and a flower". */
   isPlainList: boolean;
+  /** The owner has an accessory, so "on its head" only says where that goes. */
+  wearsSomething: boolean;
 };
 
 export function chooseRole(noun: IdeaMention, context: Context): Role {
@@ -44,7 +50,8 @@ function chooseSubjectRole(
   if (relation) return { kind: 'host', subject, relation };
   if (use === 'play' && isCreature(subject)) return { kind: 'figure', subject };
   if (use === 'play' || use === 'eat') return { kind: 'item', subject, use };
-  if (links.some(is('beside'))) return { kind: 'figure', subject };
+  if (links.some(is('beside')) || isTooBigToHug(subject, owner, links))
+    return { kind: 'figure', subject };
 
   const accessory = getId(noun, 'accessory');
   if (accessory && isCreature(owner)) return { kind: 'accessory', id: accessory };
@@ -53,6 +60,12 @@ function chooseSubjectRole(
   if (links.length > 0 && canDecorate(subject, owner)) return { kind: 'missing' };
   return { kind: 'figure', subject };
 }
+
+/** "Hugging" is drawn as holding a teddy, but as standing beside Mum. */
+const isTooBigToHug = (subject: string, owner: string, links: IdeaMention[]) =>
+  links.some(is('undrawnDetail')) &&
+  isCreature(subject) &&
+  loadSubject(subject).size >= loadSubject(owner).size;
 
 /** The mushrooms of "a pizza with mushrooms" belong on the pizza, where no scene can put them. */
 const canDecorate = (subject: string, owner: string) =>
@@ -69,8 +82,11 @@ function readLink(links: IdeaMention[], object: string): { relation?: Relation; 
   return loadSubject(object).size <= LARGEST_TOY_SIZE ? { use } : { relation };
 }
 
-function chooseDetailRole(noun: IdeaMention, { owner }: Context): Role {
-  if (isCreature(owner) && isPartOfAnyCreature(noun)) return { kind: 'drawnPart' };
+function chooseDetailRole(noun: IdeaMention, { owner, links, wearsSomething }: Context): Role {
+  if (isCreature(owner) && isPartOfAnyCreature(noun)) {
+    const isDoneWith = links.some(is('use', 'relation')) && !links.some(is('with'));
+    return { kind: isDoneWith && !wearsSomething ? 'gesture' : 'drawnPart' };
+  }
   const accessory = getId(noun, 'accessory');
   if (accessory) return { kind: 'accessory', id: accessory };
   return { kind: hasPart(owner, noun) ? 'drawnPart' : 'missing' };

@@ -38,6 +38,8 @@ export const KINDS = readTable(
       worn: ids,
       decorated: ids,
       realistic: ids,
+      vehicles: ids,
+      seats: ids,
     }),
     kindsOf: idsById,
     mixes: textById,
@@ -45,5 +47,6 @@ export const KINDS = readTable(
     madeWith: idsById,
     actionProps: textById,
     partsOfAnyCreature: ids,
+    partsAllOver: ids,
   }),
 );

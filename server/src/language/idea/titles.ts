@@ -60,7 +60,7 @@ function describeFigure(figure: Figure, language: Language) {
 
 /** A big elephant and a baby one are "two elephants". */
 function mergeAlike(figures: Figure[]) {
-  const getLook = (figure: Figure) => omit(figure, ['count', 'size']);
+  const getLook = (figure: Figure) => omit(figure, ['count', 'size', 'colours']);
   const merged: Figure[] = [];
   for (const figure of figures) {
     const last = merged.at(-1);

@@ -21,6 +21,7 @@ export const listIdeaWords = (language: Language) => [
   ...listSubjectWords(language),
   ...listSceneWords(language),
   ...listGrammarWords(language),
+  ...readColumn('colour', loadTexts(language, 'coach').colours, 'words'),
   ...listWordsOfAllLanguages(),
 ];
 

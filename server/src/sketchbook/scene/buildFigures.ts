@@ -4,7 +4,7 @@ import type { Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
 import { buildFigure } from './figure/buildFigure';
 import { chooseColouring, recolourPerson } from './figure/people';
-import { chooseVariant, hasVariant } from './figure/variants';
+import { chooseVariant } from './figure/variants';
 import type { Figure, Idea } from './idea';
 import { numberFigure } from './parts';
 import {
@@ -48,14 +48,15 @@ export function buildFigures(idea: Idea, options: SceneOptions) {
 
 function buildKind(idea: Idea, index: number, { level, attempt, setting }: SceneOptions): Kind {
   const { figures } = idea;
-  const pickVariant = (at: number) =>
-    isOpenHost(figures, at, level) ? 'open' : chooseVariant(figures[at], level, attempt);
+  const pickVariant = (at: number) => {
+    const guests = figures.filter((_, guestIndex) => findHost(figures, guestIndex) === at);
+    return chooseVariant(figures[at], guests, level, attempt);
+  };
 
-  const { relation } = figures[index];
   const hostIndex = findHost(figures, index);
   const host =
     figures[hostIndex] && loadSubject(figures[hostIndex].subject, level, pickVariant(hostIndex));
-  const place = relation && host && choosePlace(relation, host);
+  const place = host && choosePlace(figures[index], host);
   const asked = keepVisibleTwists(figures[index], place);
 
   const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
@@ -81,14 +82,6 @@ function buildKind(idea: Idea, index: number, { level, attempt, setting }: Scene
 function findHost(figures: Figure[], guestIndex: number) {
   if (!figures[guestIndex].relation) return -1;
   return figures.findIndex((figure, index) => index > guestIndex && !figure.relation);
-}
-
-/** A car with its roof down, say, is drawn only when someone is to sit in it. */
-function isOpenHost(figures: Figure[], index: number, level: Level) {
-  const hasPassenger = figures.some(
-    (guest, guestIndex) => guest.relation === 'in' && findHost(figures, guestIndex) === index,
-  );
-  return hasPassenger && hasVariant(figures[index].subject, 'open', level);
 }
 
 /** The host's copies with every guest that fits, and which of the guests those are. */

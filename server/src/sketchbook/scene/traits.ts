@@ -7,15 +7,21 @@ import { ACTIONS } from './idea';
 
 const traitAttributes = z
   .object({
-    'data-riders': z.enum(['sit', 'stand']).default('sit'),
+    'data-riders': z.enum(['sit', 'stand', 'ends']).default('sit'),
     'data-play': z.enum(['toy', 'ball', 'music']).default('toy'),
     'data-doing': wordList.pipe(z.array(z.enum(ACTIONS))),
+    'data-never': wordList.pipe(z.array(z.enum(ACTIONS))),
+    'data-surroundings': wordList,
+    'data-holding': wordList,
     'data-mirror': z.enum(['yes', 'no']).default('yes'),
   })
   .transform(given => ({
     riders: given['data-riders'],
     play: given['data-play'],
     doing: given['data-doing'],
+    never: given['data-never'],
+    surroundings: given['data-surroundings'],
+    holding: given['data-holding'],
     canMirror: given['data-mirror'] === 'yes',
   }));
 

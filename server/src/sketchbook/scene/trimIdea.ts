@@ -4,6 +4,7 @@ import type { Level } from '../../../../common/levels';
 import { loadSubject } from '../library/subjects';
 import { isHeldLow } from './figure/accessories';
 import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
+import { readTraits } from './traits';
 
 /** A study of this `data-size` or more is a whole view, such as a sunset. */
 const LANDSCAPE_SIZE = 4;
@@ -21,8 +22,9 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
 
   const hasRoomForItem = level !== 'toddler' || sumBy(counted, one => one.count) < mostFigures;
   const mostAccessories = level === 'toddler' ? TODDLER_LIMITS.accessories : Infinity;
-  const trimFigure = ({ item, accessories, ...figure }: Figure): Figure => ({
+  const trimFigure = ({ item, accessories, action, ...figure }: Figure): Figure => ({
     ...figure,
+    action: action && readTraits(figure.subject).never.includes(action) ? undefined : action,
     accessories: accessories.slice(0, mostAccessories),
     item: item && hasRoomForItem && !isLandscape(item.subject) ? item : undefined,
   });

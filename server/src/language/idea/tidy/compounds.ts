@@ -67,7 +67,7 @@ export function resolveCompounds(said: IdeaMention[], language: Language): IdeaM
 const canBeHalf = (mention: IdeaMention) =>
   isThing(mention) &&
   !(isSubject(mention) && mention.hasAffix) &&
-  !is('and', 'beside')(mention) &&
+  !is('and', 'beside', 'hostFirst')(mention) &&
   !isEmoji(mention.words[0]);
 
 /** A "duck pond" is none: it is a duck in its setting. */

@@ -16,14 +16,23 @@ import {
   type IdeaMention,
 } from '../mentions';
 
-const DETAILS = [is('setting'), is('accessory'), is('mood'), is('action'), is('style'), isCount];
+const DETAILS = [
+  is('setting'),
+  is('accessory'),
+  is('mood'),
+  is('action'),
+  is('style'),
+  is('colour'),
+  isCount,
+];
 
 /** In "a kitty, no wait, a bunny", what follows the correction replaces its own kind. */
 export function applyCorrections(mentions: IdeaMention[], language: Language): IdeaMention[] {
   function replaces(correction: IdeaMention, mention: IdeaMention) {
     const later = mentions.slice(mentions.indexOf(correction) + 1);
     return (
-      (isThing(mention) && listIntroduced(correction, mentions, language).some(isThing)) ||
+      ((isThing(mention) || is('colour')(mention)) &&
+        listIntroduced(correction, mentions, language).some(isThing)) ||
       DETAILS.some(isKind => isKind(mention) && later.some(isKind))
     );
   }

@@ -27,7 +27,9 @@ const asksForSomething = (mention: IdeaMention) =>
 
 function isAlone(me: IdeaMention, mentions: IdeaMention[]) {
   if (mentions.some(asksForSomething)) return false;
-  const later = mentions.slice(mentions.indexOf(me) + 1).filter(word => !isTwist(word));
+  const later = mentions
+    .slice(mentions.indexOf(me) + 1)
+    .filter(word => !isTwist(word) && !is('undrawnDetail')(word));
   return later.length <= MOST_WORDS_AFTER_LONE_ME && later.every(is('fillers'));
 }
 

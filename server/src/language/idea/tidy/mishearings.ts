@@ -17,6 +17,7 @@ import {
 } from '../mentions';
 import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
 import { findMisspeltSubject } from '../spelling';
+import { isVerbWithProp } from './verbProps';
 
 const markAsSubject = (mention: IdeaMention, id: string) =>
   markAs(mention, { kind: 'subject', id });
@@ -60,6 +61,7 @@ export function correctSoundAlikes(mentions: IdeaMention[], language: Language):
     const id = getId(mention, 'soundsLike');
     const group = findGroup(mention, groups);
     if (!id || !group || isSubject(mention)) return mention;
+    if (isVerbWithProp(mention) && mentions.some(is('subject', 'near', 'me'))) return mention;
 
     const describesAnother = group.mentions.some(
       other => other !== mention && (isNoun(other) || isUnknown(other)),

@@ -10,6 +10,7 @@ import {
   resolveBabies,
   resolveOffspring,
 } from './family';
+import { resolveHostParts } from './hostParts';
 import { resolveMe } from './me';
 import {
   correctSoundAlikes,
@@ -19,6 +20,7 @@ import {
 } from './mishearings';
 import { dropOnlookers, dropWhereabouts } from './onlookers';
 import { dropActionProps, resolveMaterials, resolveOwnParts } from './parts';
+import { addVerbProps } from './verbProps';
 
 /** Each step takes the mentions that the one before it left. */
 const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMention[])[] = [
@@ -43,7 +45,9 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   groupFamily,
   dropActionProps,
   resolveOwnParts,
+  resolveHostParts,
   resolveMaterials,
+  addVerbProps,
 ];
 
 /** What a speaker meant to mention, with the slips and corrections of real speech taken out. */
@@ -52,11 +56,14 @@ export function readMentions(text: string, language: Language): IdeaMention[] {
   return TIDYING_STEPS.reduce((mentions, tidy) => tidy(mentions, language), heard);
 }
 
-/** A phrase that is listed both as something we draw and as something we lack is drawn. */
+/**
+ * A phrase that is listed both as something we draw and as something we lack is drawn. An undrawn
+ * detail keeps both meanings: "roaring" gets an angry face, and is still named in the note.
+ */
 export function preferWhatIsDrawn(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map(mention =>
     isDrawable(mention) || isTwist(mention) || is('use', 'relation')(mention)
-      ? dropMeanings(mention, 'undrawable', 'undrawnDetail', 'remindsOf', 'famous')
+      ? dropMeanings(mention, 'undrawable', 'remindsOf', 'famous')
       : mention,
   );
 }

@@ -20,6 +20,8 @@ import {
 } from '../geometry/measure';
 import { toRadians } from '../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import { findAnchor } from './anchors';
+import { findFace } from './findFace';
 import { addFace, replaceLowerBody } from './mixing';
 
 /** How much of a string or handle, from the grip up, may be stretched. */
@@ -48,7 +50,9 @@ export function isHeldLow(id: string) {
 /** Those of `ids` that the picture can show: any that the subject has, and one to an anchor. */
 export function listWearable(subject: Subject, ids: string[]): string[] {
   const getAnchorName = (id: string) => loadAccessory(id).wornOn;
-  const fitting = ids.filter(id => !isBuiltIn(id, subject) && getAnchorName(id) in subject.anchors);
+  const fitting = ids.filter(
+    id => !isBuiltIn(id, subject) && findAnchor(subject, getAnchorName(id)),
+  );
   const added = uniqBy(fitting, getAnchorName);
   return uniq(ids).filter(id => isBuiltIn(id, subject) || added.includes(id));
 }
@@ -56,9 +60,13 @@ export function listWearable(subject: Subject, ids: string[]): string[] {
 export function addAccessories(subject: Subject, ids: string[], level: Level): Subject {
   return ids
     .filter(id => !isBuiltIn(id, subject))
-    .map(id => loadAccessory(id, level, getBodyView(subject)))
+    .map(id => loadAccessory(id, level, chooseView(id, subject)))
     .reduce(addAccessory, subject);
 }
+
+/** A dog stands sideways but looks at us, so its glasses and its cape differ in view. */
+const chooseView = (id: string, subject: Subject) =>
+  loadAccessory(id).wornOn === 'eyes' ? findFace(subject)?.view : getBodyView(subject);
 
 /** Seen from the front, the shoulders lie under the neck. From the side, the back lies behind it. */
 function getBodyView({ anchors: { back, neck, hat } }: Subject) {
@@ -69,7 +77,7 @@ function getBodyView({ anchors: { back, neck, hat } }: Subject) {
 }
 
 function addAccessory(subject: Subject, accessory: Accessory): Subject {
-  const anchor = subject.anchors[accessory.wornOn];
+  const anchor = findAnchor(subject, accessory.wornOn);
   if (!anchor) return subject;
   if (accessory.wornOn === 'waist') return replaceLowerBody(subject, accessory, anchor);
   if (accessory.wornOn === 'face')

@@ -10,11 +10,12 @@ import type { Action } from '../idea';
 import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
 import { addAccessories, listWearable } from './accessories';
 import { getFaceCentre, type Face } from './findFace';
-import { holdOrSetDown } from './holding';
+import { holdAgainstChest, holdOrSetDown } from './holding';
 import { addBeside, addInFront, loadPiece, placePiece, TOWARDS } from './pieces';
+import { spreadLegs } from './stride';
 
 /** Clockwise, so that a figure facing left lifts its front. */
-const LEAN_IN_DEGREES = { jump: 14, fly: 12, dance: -12 };
+const LEAN_IN_DEGREES = { run: -10, jump: 14, fly: 12, dance: -12 };
 /** A swimmer is in the water from this share of its height down, unless its face is lower. */
 const WATERLINE_SHARE = 0.68;
 /** Room for the waves between a swimmer's face and where it is cut off. */
@@ -44,9 +45,11 @@ export const drawAction = (figure: Subject, action: Action, context: ActionConte
 
 function run(figure: Subject, { face, isPosed, level }: ActionContext) {
   // Legs that stand still do not run, whatever lines are drawn behind them.
-  if (hasPart(figure, PART_GROUPS.legs) && !isPosed) return undefined;
+  const standsStill =
+    face && figure.lives === 'land' && hasPart(figure, PART_GROUPS.legs) && !isPosed;
+  const runner = standsStill ? lean(spreadLegs(figure), LEAN_IN_DEGREES.run) : figure;
   const canMove = face || figure.lives !== 'land' || hasPart(figure, ['wheels']);
-  return canMove ? addMark(figure, 'speedLines', TOWARDS.behind, level) : undefined;
+  return canMove ? addMark(runner, 'speedLines', TOWARDS.behind, level) : undefined;
 }
 
 function jump(figure: Subject, { level }: ActionContext) {
@@ -89,7 +92,8 @@ function sing(figure: Subject, { face, level }: ActionContext) {
 }
 
 function read(figure: Subject, { face, level }: ActionContext) {
-  return face && holdOrSetDown(figure, loadPiece('openBook', level));
+  const hold = hasPart(figure, ['arms']) ? holdOrSetDown : holdAgainstChest;
+  return face && hold(figure, loadPiece('openBook', level));
 }
 
 function breatheFire(figure: Subject, { face, level }: ActionContext) {

@@ -5,10 +5,11 @@ import type { Figure, Mood } from '../idea';
 import { findPartShapes, isPartOf, PART_GROUPS, renameSteps } from '../parts';
 import { drawCountedEyes, drawEyes } from './eyes';
 import { getFaceCentre, type Face } from './findFace';
-import { drawMouth } from './mouth';
+import { drawMouth, droopJaws } from './mouth';
 import { addBeside, loadPiece, pieces, TOWARDS } from './pieces';
 
 const USUAL_EYE_COUNT = 2;
+const UNHAPPY_MOODS: Mood[] = ['sad', 'angry', 'scared'];
 const EYE_PARTS = [...PART_GROUPS.eyes, ...PART_GROUPS.aroundEyes];
 
 /** Redraws the eyes and mouth for a figure's mood, its count of eyes, and what its mouth does. */
@@ -26,7 +27,14 @@ export function redrawFace(figure: Subject, face: Face, asked: Figure, level: Le
       : [];
 
   const step = mood ? `${mood}Face` : 'wholeFace';
-  const withMouth = replaceParts(figure, PART_GROUPS.mouth, mouth, step);
+  const needsDroop =
+    face.view === 'side' && !face.canRedrawMouth && UNHAPPY_MOODS.some(one => one === mood);
+  const withMouth = replaceParts(
+    needsDroop ? droopJaws(figure) : figure,
+    PART_GROUPS.mouth,
+    mouth,
+    step,
+  );
   return {
     figure: replaceParts(withMouth, EYE_PARTS, eyes, step),
     eyeCount: hasCountAlready || counted.length > 0 ? count : undefined,

@@ -1,13 +1,14 @@
 import { chunk, range, zip } from 'es-toolkit';
 import { distance, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
+import type { Paint } from '../../format/palette';
 import type { Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { createRegion, type Region } from '../../strokes/regions';
 import { findShapesAround, getMidpoint } from '../geometry/measure';
 import { toRadians } from '../geometry/transform';
 import type { Mood } from '../idea';
-import { isPartOf, PART_GROUPS } from '../parts';
+import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 import { getFaceCentre, type Eye, type Face } from './findFace';
 import { loadPiece, placePiece } from './pieces';
 
@@ -17,6 +18,9 @@ const PIECE_RADIUS = { eye: 20, bigEye: 50 };
 const SMALLEST_RADIUS = { eye: 15, bigEye: 26 };
 /** As a share of the distance between two eyes, so that their brows do not meet. */
 const LARGEST_RADIUS_SHARE = { eye: 0.24, bigEye: 0.46 };
+
+/** A thin ink line is hard to see on these. */
+const DARK_PAINTS: Paint[] = ['black', 'darkGrey'];
 
 const COUNTED = { most: 10, largestRadius: 96, smallestRadius: 18, radiusStep: 4 };
 /** From the centre of one counted eye to the next, in radii. */
@@ -32,8 +36,11 @@ export function drawEyes(figure: Subject, face: Face, mood: Mood, level: Level):
   const noseX = (eyeLine ? getMidpoint(eyeLine) : getFaceCentre(face)).x;
   const apart = face.eyes[1] ? distance(face.eyes[0].centre, face.eyes[1].centre) : Infinity;
 
+  // A beak cannot smile, so even an eye with a white is squeezed shut.
+  const smilesWithEyes = mood === 'happy' && hasPart(figure, ['beak']);
+
   const drawnEyes = face.eyes.map(eye => {
-    const kind = eye.eyeball ? 'bigEye' : 'eye';
+    const kind = eye.eyeball && !smilesWithEyes ? 'bigEye' : 'eye';
     const largest = apart * LARGEST_RADIUS_SHARE[kind];
     const radius = Math.min(Math.max(eye.radius, SMALLEST_RADIUS[kind]), largest);
     const scale = radius / PIECE_RADIUS[kind];
@@ -41,14 +48,21 @@ export function drawEyes(figure: Subject, face: Face, mood: Mood, level: Level):
     const scaleX = eye.centre.x < noseX ? -scale : scale;
     const placement = { at: eye.centre, scaleX, scaleY: scale, radians: face.tilt };
     const shapes = placePiece(loadPiece(`${mood}.${kind}`, level), placement);
-    return mood === 'asleep' ? [...drawLid(eye, figure), ...shapes] : shapes;
+    return mood === 'asleep' || smilesWithEyes ? [...drawLid(eye, figure), ...shapes] : shapes;
   });
   return joinEyes(drawnEyes);
 }
 
-/** An eye that stands out from the head, as a frog's does, keeps its outline when it is shut. */
+/** A shut eye keeps its outline on dark fur, and where it stands out from the head like a frog's. */
 function drawLid({ eyeball, centre }: Eye, figure: Subject): Shape[] {
   if (!eyeball) return [];
+  const around = figure.shapes.findLast(
+    shape =>
+      shape.colour && !isPartOf(shape, PART_GROUPS.eyes) && createRegion(shape.points)(centre),
+  );
+  if (DARK_PAINTS.some(paint => paint === around?.colour))
+    return [{ ...eyeball, colour: 'lightGrey' }];
+
   const isOnHead = createHeadRegion(figure, centre);
   const skin = figure.shapes.find(shape => isPartOf(shape, ['head', 'body']));
   return eyeball.points.every(isOnHead) ? [] : [{ ...eyeball, colour: skin?.colour }];

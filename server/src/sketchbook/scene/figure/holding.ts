@@ -1,5 +1,11 @@
 import { sortBy } from 'es-toolkit';
-import { distance, getCentre, interpolatePoint, type Point } from '../../../../../common/geometry';
+import {
+  distance,
+  getCentre,
+  getDirection,
+  interpolatePoint,
+  type Point,
+} from '../../../../../common/geometry';
 import { measureExtent, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import type { Region } from '../../strokes/regions';
@@ -25,13 +31,15 @@ const MOST_LEAN = 70;
 /** A thing with no handle is held this share of the way from its edge to its middle. */
 const GRASP_DEPTH = 0.2;
 /** What counts against a way of holding. Lying wholly over the holder costs 1. */
-const COST = { perBearing: 0.06, overEyes: 3, whollyUnderground: 8 };
+const COST = { perBearing: 0.06, overHair: 0.4, overEyes: 3, whollyUnderground: 8 };
 /** A thing that overlaps its holder less than this goes behind, so that the fingers show. */
 const MOST_SHARE_BEHIND = 0.22;
 /** A "hand" this near the ground is a paw that the creature stands on. */
 const PAW_HEIGHT = 130;
 /** A thing under a paw lies this share of its width over its holder. */
 const SHARE_OVER_PAW = 0.45;
+/** Where a guitar's neck points, clockwise from the right, and how much it grows to be played. */
+const INSTRUMENT = { degrees: -22, growth: 1.25 };
 
 /** Puts a thing in the figure's hand or mouth, or on the ground against its paw. */
 export function holdOrSetDown(figure: Subject, thing: Sketch): Subject {
@@ -39,6 +47,22 @@ export function holdOrSetDown(figure: Subject, thing: Sketch): Subject {
   const isPaw = hand && hand.y > getBottom(measureExtent(figure)) - PAW_HEIGHT;
   if (hand && (!isPaw || thing.anchors.grip)) return putInHand(figure, thing, hand);
   return setDownAhead(figure, thing, measureExtent(thing).width * SHARE_OVER_PAW);
+}
+
+/** Puts a book or an instrument under the figure's chin. A guitar's neck slants up. */
+export function holdAgainstChest(figure: Subject, thing: Sketch): Subject {
+  const { neck } = figure.anchors;
+  if (!neck) return holdOrSetDown(figure, thing);
+  const middle = getCentre(measureExtent(thing));
+  const { grip } = thing.anchors;
+  const turn = grip ? toRadians(INSTRUMENT.degrees) - getDirection(middle, getMidpoint(grip)) : 0;
+  const slanted = rotateSketch(thing, middle, turn);
+  const extent = measureExtent(slanted);
+  const top = { x: getCentre(extent).x, y: extent.y };
+  return addInFront(
+    figure,
+    placeSketch(slanted, top, getMidpoint(neck), grip ? INSTRUMENT.growth : 1),
+  );
 }
 
 /** Stands a thing on the ground before the figure. With no `overlap`, it is just clear of it. */
@@ -54,17 +78,20 @@ function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
   const outwards = getSide(hand, holder);
   const isOnHolder = createFilledRegion(holder.shapes);
   const eyes = traceSilhouette(findPartShapes(holder, PART_GROUPS.eyes));
+  const hair = traceSilhouette(findPartShapes(holder, ['hair']));
 
   const choices = BEARINGS.map((degrees, rank) => {
     const held = placeAtBearing(thing, hand, outwards * degrees);
     const points = sampleOutlines(held.shapes);
     const measureShare = (region: Region) => points.filter(region).length / points.length;
     const overlap = measureShare(isOnHolder);
+    const silhouette = traceSilhouette(held.shapes);
     const cost =
       overlap +
       rank * COST.perBearing +
       measureShare(({ y }) => y > getBottom(extent)) * COST.whollyUnderground +
-      (isTouching(traceSilhouette(held.shapes), eyes) ? COST.overEyes : 0);
+      (isTouching(silhouette, hair) ? COST.overHair : 0) +
+      (isTouching(silhouette, eyes) ? COST.overEyes : 0);
     return { held, overlap, cost };
   });
 

@@ -16,7 +16,7 @@ import { readTraits } from '../traits';
 import { addNotes } from './actions';
 import { takeBite } from './bite';
 import type { Face } from './findFace';
-import { findEdge, holdOrSetDown, setDownAhead } from './holding';
+import { findEdge, holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
 import { addBeside, addInFront, loadPiece, TOWARDS } from './pieces';
 
 /** An item's scale beside its holder. It must stay big enough to draw, and small enough to lift. */
@@ -83,7 +83,7 @@ function play(player: Subject, fullSized: Subject, small: Subject, { face, level
   }
   const musician =
     small.size < TOO_BIG_TO_LIFT
-      ? holdOrSetDown(player, small)
+      ? holdAgainstChest(player, small)
       : setDownAhead(player, scaleSketch(removeCastShadow(fullSized), SCALE_ON_GROUND));
   return addNotes(musician, face, level);
 }

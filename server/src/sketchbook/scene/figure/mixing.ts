@@ -17,12 +17,15 @@ import { createAreaAbove, cropSketch, keepShapes } from '../geometry/crop';
 import { createFilledRegion, getMidpoint, sampleOutlines } from '../geometry/measure';
 import { removeCastShadow, rotateSketch } from '../geometry/transform';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
+import { applyColours, findMainHue } from './colours';
 import { addInFront } from './pieces';
 
 /** The clear patch round a face has radii of these shares of its features' width and height. */
 const CLEAR_PATCH = { ofWidth: 0.7, ofHeight: 0.85 };
 /** A tail starts as wide as the waist, and comes to the width of its own file over this length. */
 const TAPER_LENGTH = 330;
+/** For a creature that is the colour of the tail's own file. */
+const SPARE_TAIL_COLOUR = 'pink';
 
 /** Puts a face on a thing. Seeds and spots in its way go, and longer lines pass behind it. */
 export function addFace(thing: Subject, features: Shape[]): Subject {
@@ -53,7 +56,9 @@ export function replaceLowerBody(creature: Subject, tail: Accessory, waist: Anch
     isPartOf(shape, [...PART_GROUPS.hangingFromUpperBody, ...PART_GROUPS.head]);
   const upperBody = cropSketch(withoutTail, createAreaAbove(...line), isSpared);
   const swimmer: Subject = { ...upperBody, lives: 'water', settings: ['underwater'] };
-  return addInFront(swimmer, fitTail(tail, line));
+  const blendsIn = findMainHue(creature) === findMainHue(tail);
+  const contrasting = blendsIn ? applyColours(tail, [{ name: SPARE_TAIL_COLOUR }]) : tail;
+  return addInFront(swimmer, fitTail(contrasting, line));
 }
 
 /** The creature's own tail goes, with the stripes or tuft on it. */

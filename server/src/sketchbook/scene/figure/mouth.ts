@@ -1,8 +1,14 @@
-import { clamp, distance, getDirection, interpolatePoint } from '../../../../../common/geometry';
+import {
+  clamp,
+  distance,
+  getDirection,
+  interpolatePoint,
+  type Point,
+} from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import type { Anchor, Shape, Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { createRegion, type Region } from '../../strokes/regions';
+import { createRegion, densify, type Region } from '../../strokes/regions';
 import { findShapesAround, getMidpoint } from '../geometry/measure';
 import type { Mood } from '../idea';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
@@ -20,6 +26,28 @@ const SHRINKING = [1, 0.85, 0.7, 0.55, 0.4];
 const CHIN_HEIGHT = 9;
 /** Lips in profile lie on the head's outline, so only the mouth beyond this share is checked. */
 const LIPS_SHARE = 0.3;
+
+/** As shares of the jaws' length: how far their corner drops, and how far round it that is felt. */
+const DROOP = { drop: 0.3, reach: 0.36 };
+/** Near enough together for a bent line to look smooth. */
+const SAMPLE_GAP = 12;
+
+/** Jaws cannot be redrawn, so their smile is taken off by pulling their corner down. */
+export function droopJaws(figure: Subject): Subject {
+  const { jaws } = figure.anchors;
+  if (!jaws || !hasPart(figure, PART_GROUPS.mouth)) return figure;
+  const [length, corner] = [distance(...jaws), jaws[1]];
+  const pullDown = (point: Point) => {
+    const nearness = Math.exp(-((distance(corner, point) / (length * DROOP.reach)) ** 2));
+    return { ...point, y: point.y + length * DROOP.drop * nearness };
+  };
+  const shapes = figure.shapes.map(shape =>
+    shape.role === 'line'
+      ? { ...shape, points: densify(shape.points, SAMPLE_GAP).map(pullDown) }
+      : shape,
+  );
+  return { ...figure, shapes };
+}
 
 /** The mouth in a mood, as large as the face has room for. */
 export function drawMouth(

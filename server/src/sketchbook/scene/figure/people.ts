@@ -3,6 +3,7 @@ import { HAIR_COLOURS, SKIN_TONES, type Paint } from '../../format/palette';
 import type { Sketch } from '../../format/sketch';
 import { pickInTurn } from '../attempts';
 import type { Idea } from '../idea';
+import { swapPaints } from './colours';
 
 type Colouring = { skin: Paint; hair: Paint };
 
@@ -27,16 +28,10 @@ export function chooseColouring({ figures }: Idea, figureNumber: number, attempt
 
 /** Grey hair stays, since it shows age. */
 export function recolourPerson<S extends Sketch>(figure: S, { skin, hair }: Colouring): S {
-  function swap(paint?: Paint) {
-    if (!paint || paint === 'hairGrey') return paint;
+  function swap(paint: Paint) {
+    if (paint === 'hairGrey') return paint;
     if (SKIN_TONES.includes(paint)) return skin;
     return HAIR_COLOURS.includes(paint) ? hair : paint;
   }
-  const shapes = figure.shapes.map(shape => ({
-    ...shape,
-    colour: swap(shape.colour),
-    facts: shape.facts && { ...shape.facts, colour: swap(shape.facts.colour) },
-    holds: shape.holds?.map(part => ({ ...part, colour: swap(part.colour) })),
-  }));
-  return { ...figure, shapes };
+  return { ...figure, shapes: figure.shapes.map(shape => swapPaints(shape, swap)) };
 }

@@ -8,12 +8,18 @@ import {
 } from '../../../../../dev/testing/scenes';
 import { parseScene } from '../../../../../dev/tools/scenes/notation';
 import { measureExtent } from '../../format/sketch';
+import { isClosed } from '../geometry/measure';
 
 describe('moods', () => {
   test('a sad mouth turns down at its corners', () => {
     const sketch = sketchScene('robot+sad');
     const [{ points }] = findLines(sketch, 'mouth');
     expect(points[0].y).toBeGreaterThan(measurePart(sketch, 'mouth').top + 10);
+  });
+
+  test('jaws that cannot be redrawn droop at their corner', () => {
+    const [{ points }] = findLines(sketchScene('whale+sad'), 'mouth');
+    expect(points.at(-1)?.y).toBeGreaterThan(points[0].y);
   });
 
   test('the old grin goes with its teeth', () => {
@@ -80,6 +86,21 @@ describe('mixing', () => {
     expect(findLines(sketchScene('cat+mermaidTail'), 'tail')).toHaveLength(1);
   });
 
+  test('a side view wears glasses with one lens', () => {
+    const lenses = findLines(sketchScene('shark+sunglasses'), 'glasses').filter(isClosed);
+    expect(lenses).toHaveLength(1);
+  });
+
+  test('a thing gets a face to wear glasses on', () => {
+    expect(listParts(sketchScene('pear+glasses'))).toEqual(
+      expect.arrayContaining(['glasses', 'mouth']),
+    );
+  });
+
+  test('a thing with no anchor for wings gets them all the same', () => {
+    expect(listParts(sketchScene('bus+wings'))).toContain('wings');
+  });
+
   test('a bird that is asked for with wings keeps its own', () => {
     expect(sketchScene('bird+wings')).toEqual(sketchScene('bird'));
   });
@@ -93,8 +114,20 @@ describe('actions', () => {
     expect(flames.right).toBeLessThan(mouth.right);
   });
 
-  test('legs with no running pose do not run', () => {
-    expect(reportScene('flamingo+run')).toEqual(parseScene('flamingo'));
+  test('legs with no running pose are swung apart', () => {
+    const measureStride = (scene: string) => {
+      const sketch = sketchScene(scene);
+      return measurePart(sketch, 'legs').width / measurePart(sketch, 'head').width;
+    };
+    expect(measureStride('giraffe+run')).toBeGreaterThan(measureStride('giraffe') * 1.3);
+  });
+
+  test('a drawing that cannot show an action leaves it out', () => {
+    expect(reportScene('sloth+run')).toEqual(parseScene('sloth'));
+  });
+
+  test('a full hand is emptied for an item', () => {
+    expect(listParts(sketchScene('squirrel+hold:apple'))).not.toContain('acorn');
   });
 
   test('a pig gets wings to fly', () => {

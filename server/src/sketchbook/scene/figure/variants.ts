@@ -1,11 +1,11 @@
 import type { Level } from '../../../../../common/levels';
-import { subjects } from '../../library/subjects';
+import { loadSubject, subjects } from '../../library/subjects';
 import { CHILDREN, pickInTurn } from '../attempts';
 import type { Action, Figure } from '../idea';
 
 /** The pose files that can show each action, best first. */
 export const POSES: Record<Action, string[]> = {
-  run: ['run'],
+  run: ['run', 'jump'],
   jump: ['jump', 'run'],
   fly: ['fly', 'run'],
   swim: ['swim'],
@@ -22,9 +22,21 @@ export const hasVariant = (subject: string, variant: string, level: Level) =>
   subjects.has(level === 'toddler' ? `${subject}.${variant}.toddler` : `${subject}.${variant}`);
 
 /** The variant that shows the figure best, or none for the subject's usual drawing. */
-export function chooseVariant(asked: Figure, level: Level, attempt: number): string | undefined {
+export function chooseVariant(
+  asked: Figure,
+  guests: Figure[],
+  level: Level,
+  attempt: number,
+): string | undefined {
   const isDrawn = (variant: string) => hasVariant(asked.subject, variant, level);
-  const pose = listPoses(asked).find(isDrawn);
+  if (guests.some(guest => guest.relation === 'in') && isDrawn('open')) return 'open';
+
+  // A sitting cat has no back to ride on, but a running one has.
+  const hasSeat = (variant?: string) =>
+    'seat' in loadSubject(asked.subject, level, variant).anchors;
+  const isRidden = guests.some(guest => guest.relation === 'on' && !guest.isOnHead);
+  const runsForRider = isRidden && !hasSeat() && isDrawn('run') && hasSeat('run');
+  const pose = listPoses(asked).find(isDrawn) ?? (runsForRider ? 'run' : undefined);
   if (pose || !asked.isMe || asked.action) return pose;
   return pickInTurn([undefined, ...LOOKS.filter(isDrawn)], Math.floor(attempt / CHILDREN.length));
 }

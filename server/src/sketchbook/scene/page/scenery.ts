@@ -1,5 +1,6 @@
 import { partition, sumBy } from 'es-toolkit';
-import { measureBounds, measureLength } from '../../../../../common/geometry';
+import { measureBounds, measureLength, type Point } from '../../../../../common/geometry';
+import { CANVAS } from '../../../../../common/guide';
 import { measureExtent, type Shape } from '../../format/sketch';
 import type { Setting } from '../../library/props';
 import type { Subject } from '../../library/subjects';
@@ -11,7 +12,6 @@ import { isPartOf } from '../parts';
 import { groupIntoClusters, moveToFreeSpots } from './scatter';
 import { traceSilhouette } from '../geometry/silhouette';
 import { getSupport } from './support';
-import { shiftShapes } from '../geometry/transform';
 
 /** How far below the horizon the furthest feet stand. */
 const FEET_BELOW_HORIZON = 35;
@@ -84,9 +84,12 @@ function narrowIsland(island: Shape, standing: Subject[]): Shape {
 
 /** Moves the middle distance up with the horizon. The sky and the foreground stay. */
 function raiseWithHorizon(shapes: Shape[], horizon: number) {
-  const box = measureExtent({ shapes });
+  const box = measureBounds(shapes.flatMap(shape => shape.points));
   const isMiddleDistance = getBottom(box) > SKY_Y && box.y < FEET_Y;
-  return isMiddleDistance ? shiftShapes(shapes, { x: 0, y: horizon - HORIZON_Y }) : shapes;
+  if (!isMiddleDistance) return shapes;
+  // A wash stretches, so that it still reaches the top and bottom of the page.
+  const raise = ({ x, y }: Point) => ({ x, y: y > 0 && y < CANVAS ? y + horizon - HORIZON_Y : y });
+  return shapes.map(shape => ({ ...shape, points: shape.points.map(raise) }));
 }
 
 /** The shapes of each part of the backdrop that is all but hidden. */

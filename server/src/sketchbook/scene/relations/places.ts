@@ -2,25 +2,29 @@ import type { AnchorName } from '../../format/sketch';
 import { loadAccessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
 import { isHeldLow } from '../figure/accessories';
+import { findEdge } from '../figure/holding';
+import { getMidpoint } from '../geometry/measure';
 import { removeCastShadow } from '../geometry/transform';
 import type { Figure, Relation } from '../idea';
 import type { SceneFigure } from '../sceneFigure';
 import { joinInFront } from './guests';
 import { seatRiders } from './ride';
 import { putBehindRim } from './rim';
-import { hoverAbove, standBelow, standInBox, standOnHead } from './stack';
+import { hoverAbove, standBelow, standInBox, standOnTop } from './stack';
 import { putInWindow } from './window';
 
-/** Where a guest goes: at one of its host's anchors, or in the open air over or under the host. */
-export type Place = 'window' | 'rim' | 'perch' | 'seat' | 'hat' | 'under' | 'overhead' | 'beneath';
+/** Where a guest goes: at one of its host's anchors, on its top, or in the air over or under it. */
+export type Place =
+  'window' | 'rim' | 'perch' | 'seat' | 'hat' | 'under' | 'top' | 'overhead' | 'beneath';
 
 /** Best first. People say "on a bus" and "in a bed", so each of those falls back on the other. */
 const PLACES: Record<Relation, Place[]> = {
   in: ['rim', 'window', 'perch', 'seat'],
-  on: ['seat', 'rim', 'perch', 'hat', 'window'],
+  on: ['seat', 'rim', 'perch', 'hat', 'window', 'top'],
   under: ['under', 'beneath'],
   above: ['overhead'],
 };
+const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
 
 export const RELATION_SHOWN: Record<Place, Relation> = {
   window: 'in',
@@ -28,6 +32,7 @@ export const RELATION_SHOWN: Record<Place, Relation> = {
   perch: 'in',
   seat: 'on',
   hat: 'on',
+  top: 'on',
   under: 'under',
   beneath: 'under',
   overhead: 'above',
@@ -35,11 +40,13 @@ export const RELATION_SHOWN: Record<Place, Relation> = {
 
 const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
 
-export const choosePlace = (relation: Relation, host: Subject) =>
-  PLACES[relation].find(place => hasPlace(host, place));
+export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
+  if (!relation) return undefined;
+  return (isOnHead ? PLACES_ON_HEAD : PLACES[relation]).find(place => hasPlace(host, place));
+}
 
 function hasPlace({ anchors, lives }: Subject, place: Place) {
-  if (place === 'overhead') return true;
+  if (place === 'overhead' || place === 'top') return true;
   if (place === 'beneath') return lives === 'air' || lives === 'space';
   return place in anchors;
 }
@@ -65,6 +72,8 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
 export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place) {
   const lifted = guests.map(removeCastShadow);
   if (place === 'overhead') return joinInFront(host, hoverAbove(lifted, host));
+  if (place === 'top')
+    return joinInFront(host, standOnTop(lifted, findEdge(host, { x: 0, y: -1 })));
   if (place === 'beneath') {
     return joinInFront({ ...host, lives: guests[0].lives }, standBelow(guests, host));
   }
@@ -81,7 +90,7 @@ export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place
     case 'seat':
       return joinInFront(host, seatRiders(lifted, host, anchor));
     case 'hat':
-      return joinInFront(host, standOnHead(lifted, anchor));
+      return joinInFront(host, standOnTop(lifted, getMidpoint(anchor)));
     case 'under': {
       // A rainbow with someone under it no longer hangs in the air.
       const lives = host.lives === 'air' ? guests[0].lives : host.lives;

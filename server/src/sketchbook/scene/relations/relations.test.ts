@@ -109,3 +109,25 @@ test('guests that do not fit stand beside their host', () => {
 test('a relation with no host is left out', () => {
   expect(reportScene('cat+under')).toEqual(parseScene('cat'));
 });
+
+test('a guest that is asked for on a head does not take the seat', () => {
+  const sketch = sketchScene('bird+onHead,giraffe');
+  expect(getBottom(measureSubject(sketch, 'bird'))).toBeLessThan(
+    measurePart(sketch, 'head.2').bottom,
+  );
+});
+
+test('a host with no anchor takes a guest on its tip', () => {
+  expect(reportScene('cat/pyramid')).toEqual(parseScene('cat/pyramid'));
+});
+
+test('two riders sit on opposite sides of a seesaw', () => {
+  const sketch = sketchScene('pig+on,frog+on,seesaw');
+  const base = measurePart(sketch, 'base.3');
+  expect(measureSubject(sketch, 'frog').x).toBeLessThan(base.left);
+  expect(measureSubject(sketch, 'pig').x).toBeGreaterThan(base.left);
+});
+
+test('a guest leaves its own branch behind', () => {
+  expect(listParts(sketchScene('parrot/horse'))).not.toContain('branches');
+});

@@ -2,19 +2,22 @@ import { distance, interpolatePoint } from '../../../../../common/geometry';
 import { measureExtent, type Anchor } from '../../format/sketch';
 import { getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../geometry/measure';
 import { isTouching, traceSilhouette } from '../geometry/silhouette';
-import { placeSketch } from '../geometry/transform';
+import { mirrorSketch, placeSketch } from '../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
-import { readTraits } from '../traits';
+import { canMirror, readTraits } from '../traits';
 import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
 import { poseSitting, poseStanding } from './posture';
 
 /** Riders may be this many times as wide as the seat: only their middles rest on it. */
 const MOST_OVERHANG = 2.4;
 /** However narrow the seat, riders may be this wide together. */
-const WIDTH_THAT_ALWAYS_FITS = 480;
+const WIDTH_THAT_ALWAYS_FITS = 580;
 /** The share of the way from the seat to the host's bottom that feet may reach. */
 const LEG_ROOM_SHARE = 0.9;
+
+/** A rider on one end of a seat is this share of its usual size. */
+const SHARE_AT_ENDS = 0.85;
 
 // To get clear of the host's face, riders slide back along the seat, and then shrink.
 const SHARES_ALONG_SEAT = [0.5, 0.65, 0.8, 0.95];
@@ -23,6 +26,8 @@ const LEAST_SHARE_FOR_WHOLE_HEAD = 0.7;
 
 /** The riders on the host's seat, in the host's own canvas. Nothing if they do not fit. */
 export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
+  if (readTraits(host.id).riders === 'ends') return seatAtEnds(riders, host, seat);
+
   const widest = Math.max(distance(...seat) * MOST_OVERHANG, WIDTH_THAT_ALWAYS_FITS);
   const smallestScale = Math.min(...riders.map(rider => chooseGuestScale(rider, host)));
   const shares = SHRINKING.filter(share => smallestScale * share >= LEAST_SCALE);
@@ -44,6 +49,17 @@ export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Ancho
     }
   }
   return undefined;
+}
+
+/** One at each end of a seesaw, facing each other. */
+function seatAtEnds(riders: SceneFigure[], host: SceneFigure, [left, right]: Anchor) {
+  if (riders.length > 2) return undefined;
+  return riders.map((rider, index) => {
+    const end = index === 0 ? right : left;
+    const facingIn = end === left && canMirror(rider) ? mirrorSketch(rider) : rider;
+    const { figure, restsOn } = poseStanding(facingIn);
+    return placeSketch(figure, restsOn, end, chooseGuestScale(rider, host) * SHARE_AT_ENDS);
+  });
 }
 
 /** The rider posed and scaled for the host, resting on the origin. */

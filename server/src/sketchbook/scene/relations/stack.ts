@@ -1,10 +1,9 @@
 import { range } from 'es-toolkit';
-import { getCentre, measureBounds } from '../../../../../common/geometry';
+import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
 import { measureExtent, type Anchor } from '../../format/sketch';
 import {
   getBottom,
   getBottomCentre,
-  getMidpoint,
   listShapes,
   measureFit,
   measureGroup,
@@ -18,7 +17,7 @@ import { poseStanding } from './posture';
 
 // Each function here gives the guests in their places, in the host's own canvas.
 
-const SCALE_ON_HEAD = 0.36;
+const SCALE_ON_TOP = 0.36;
 /** In open air a guest needs no place to fit, so it is drawn this many times larger. */
 const OPEN_AIR_GROWTH = 1.15;
 /** One figure sinks towards another in steps of this size, and at most this share of its height. */
@@ -37,11 +36,11 @@ export function standInBox(guests: SceneFigure[], host: SceneFigure, diagonal: A
   );
 }
 
-/** There is room for one where a hat would go. */
-export function standOnHead(guests: SceneFigure[], hat: Anchor) {
+/** There is room for one on a head or a tip. */
+export function standOnTop(guests: SceneFigure[], top: Point) {
   if (guests.length > 1) return undefined;
   const { figure, restsOn } = poseStanding(guests[0]);
-  return [placeSketch(figure, restsOn, getMidpoint(hat), SCALE_ON_HEAD)];
+  return [placeSketch(figure, restsOn, top, SCALE_ON_TOP)];
 }
 
 export function hoverAbove(guests: SceneFigure[], host: SceneFigure) {

@@ -7,6 +7,7 @@ import {
 } from '../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
 import { createRegion, densify } from '../../strokes/regions';
+import { removeTail } from '../figure/mixing';
 import { cropSketch, keepShapes } from '../geometry/crop';
 import {
   createFilledRegion,
@@ -46,7 +47,12 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   });
   if (panes.some(({ scale }) => scale < LEAST_SCALE)) return undefined;
   const aboard = panes.map(({ passenger, pane, bust, scale }) => {
-    const placed = placeSketch(passenger, getBottomCentre(bust), getBottomCentre(pane), scale);
+    const placed = placeSketch(
+      removeTail(passenger),
+      getBottomCentre(bust),
+      getBottomCentre(pane),
+      scale,
+    );
     return cropSketch(placed, opening.points);
   });
 

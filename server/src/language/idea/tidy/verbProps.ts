@@ -1,0 +1,39 @@
+import { takeWhile } from 'es-toolkit';
+import type { Language } from '../../../../../common/languages';
+import { orderHeadFirst } from '../../words/grammar';
+import { namesOneOf } from '../kinds';
+import {
+  dropMeanings,
+  getId,
+  getSubjectId,
+  is,
+  isFigure,
+  isLink,
+  markAs,
+  type IdeaMention,
+} from '../mentions';
+
+/** A link that is also in a subject's `soundsLike`. */
+export const isVerbWithProp = (mention: IdeaMention) =>
+  isLink(mention) && is('soundsLike')(mention);
+
+/** "A dog surfing" is a dog on a surfboard, unless it says what the dog is surfing on. */
+export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const ordered = orderHeadFirst(mentions, language);
+  const withProps = ordered.flatMap((mention, at) => {
+    const prop = getId(mention, 'soundsLike');
+    if (!prop || !isVerbWithProp(mention)) return mention;
+
+    const verb = dropMeanings(mention, 'soundsLike');
+    const hasObject = takeWhile(
+      ordered.slice(at + 1),
+      word => !is('and', 'with', 'beside')(word),
+    ).some(isFigure);
+    const isNamed = ordered.some(word => getSubjectId(word) === prop);
+    // "A bus driving" needs no car.
+    const movesByItself = ordered.slice(0, at).some(namesOneOf('vehicles'));
+    if (hasObject || isNamed || movesByItself) return verb;
+    return [verb, markAs(mention, { kind: 'subject', id: prop })];
+  });
+  return orderHeadFirst(withProps, language);
+}
