@@ -167,12 +167,10 @@ test('words of self-harm get the caring reply, and nothing to draw', async () =>
   expect(reply.suggestions).toBeUndefined();
 });
 
-test('the same idea gives the same strokes in every language', async () => {
+test.each(LANGUAGES)('an idea gives the same strokes in [%s] as in English', async language => {
   const { idea } = createPlainReading('fox', 'snow');
-  const pictures = await Promise.all(
-    LANGUAGES.map(language => pictureFor(buildTitle(idea, language), { language })),
-  );
-  expect(new Set(pictures).size).toBe(1);
+  const picture = await pictureFor(buildTitle(idea, language), { language });
+  expect(picture).toBe(await pictureFor(buildTitle(idea, 'en'), { language: 'en' }));
 });
 
 test('each level and each attempt gives another picture', async () => {

@@ -12,7 +12,7 @@ import { getBottom, listShapes } from './geometry/measure';
 import { isCastShadow } from './geometry/transform';
 import type { Figure, Idea } from './idea';
 import { layOutPage } from './page/layOutPage';
-import { findPartShapes, PART_GROUPS } from './parts';
+import { findPartShapes, hasPart, PART_GROUPS } from './parts';
 import { trimIdea } from './trimIdea';
 
 /** Nothing comes nearer than this to the edge of the canvas. */
@@ -54,7 +54,9 @@ function chooseSetting({ figures, setting: id }: Idea, level: Level): Setting | 
   const leader = figures.find(figure => !figure.relation) ?? figures[0];
   const setting = loadSetting(id === 'sea' && staysUnderWater(leader) ? 'underwater' : id, level);
 
-  const doubled = PART_GROUPS.onePerSky.filter(part => figures.some(one => one.subject === part));
+  const doubled = PART_GROUPS.onePerScene.filter(part =>
+    figures.some(({ subject }) => subject === part || hasPart(loadSubject(subject, level), [part])),
+  );
   const spareSteps = findPartShapes(setting, doubled).map(shape => shape.step);
   return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
 }

@@ -9,6 +9,7 @@ import { traceOutlineBelow, traceSilhouette } from '../geometry/silhouette';
 
 const LINE_WIDTH = 7;
 const WAVE = { length: 110, depth: 26 };
+const POND_DEPTH = 110;
 const SUNK_SHARE_OF_HEIGHT = 0.025;
 const LEGS_SHARE_OF_HEIGHT = 0.3;
 
@@ -46,14 +47,18 @@ export function createMaskBetweenLegs(figure: Sketch): Shape {
 }
 
 /** A row of waves that laps over the bottom of a figure, so that it sits in the water. */
-export function createWavesUnder(figure: Sketch): Shape[] {
+export function createWavesUnder(figure: Sketch, isOnDryLand: boolean): Shape[] {
   const extent = measureExtent(figure);
   const count = Math.ceil(extent.width / WAVE.length);
   const length = (extent.width + WAVE.depth) / count;
   const left = getCentre(extent).x - (count * length) / 2;
   const crests = getBottom(extent) - WAVE.depth - extent.height * SUNK_SHARE_OF_HEIGHT;
   const row = `M${left} ${crests}${` q${length / 2} ${WAVE.depth * 2} ${length} 0`.repeat(count)}`;
-  const [water] = flattenPath(`${row} V${getBottom(extent) + 1} H${left} Z`);
-  const trough: Shape = { ...createMask(water, 'waves'), colour: 'water' };
-return [trough, createLine(flattenPath(row)[0], 'waves', 'waves')];
+  const pond = `A${(count * length) / 2} ${POND_DEPTH} 0 0 1 ${left} ${crests}`;
+  const strip = `V${getBottom(extent) + 1} H${left}`;
+  const troughs = (isOnDryLand ? [strip, pond] : [strip]).map((underside): Shape => {
+    const [water] = flattenPath(`${row} ${underside} Z`);
+    return { ...createMask(water, 'waves'), colour: 'water' };
+  });
+  return [...troughs, createLine(flattenPath(row)[0], 'waves', 'waves')];
 }

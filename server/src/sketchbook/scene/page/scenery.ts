@@ -39,7 +39,7 @@ export function fitScenery(figures: Subject[], setting: Setting): Scenery {
   );
   const backdrop = fixed.flatMap(shape => raiseWithHorizon([shape], horizon));
   const clusters = groupIntoClusters(loose).map(cluster => raiseWithHorizon(cluster, horizon));
-  const waves = floating.map(createWavesUnder);
+  const waves = floating.map(figure => createWavesUnder(figure, setting.floor === 'ground'));
   const placed = moveToFreeSpots(clusters, {
     figures: [...figures.map(figure => figure.shapes), ...waves].map(traceSilhouette),
     backdrop: backdrop.map(shape => traceSilhouette([shape])),
