@@ -11,15 +11,15 @@ import {
   getId,
   is,
   isLink,
-  isNoun,
   isSubject,
+  isThing,
   isTwist,
   listIds,
   type IdeaMention,
 } from './mentions';
 import { nameEntry, nameMention } from './names';
 import { isObject, type NounGroup } from './nounGroups';
-import { chooseRole } from './roles';
+import { chooseRole, isEatenPerson } from './roles';
 import { findDescribedNoun, findImpliedSetting, isSharedAction } from './twists';
 
 const EYE_PARTS = ['eye', 'eyes'];
@@ -162,7 +162,7 @@ export class SceneReader {
       const noun = findDescribedNoun(twist, group, mentions);
       const described = noun && this.figures.get(noun);
       if (described) this.draft.setSize(described, twist);
-      if (isNoun(twist)) continue;
+      if (isThing(twist)) continue;
       if (noun && !described) {
         this.draft.leaveOutMoodAndAction(twist);
         continue;
@@ -192,7 +192,8 @@ export class SceneReader {
 
   /** "A rabbit eating" has nothing to show it by. */
   private readUseWithoutObject({ links, object }: NounGroup) {
-    const nearest = object && !is('setting')(object) && links.find(is('relation', 'use'));
+    const isUsable = object && !is('setting')(object) && !isEatenPerson(object, links);
+    const nearest = isUsable && links.find(is('relation', 'use'));
     const unused = links
       .filter(link => link !== nearest && !is('undrawnDetail')(link))
       .flatMap(link => getId(link, 'use') ?? []);

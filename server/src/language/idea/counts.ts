@@ -70,9 +70,11 @@ function findCountedNoun(count: IdeaMention, clause: IdeaMention[], language: La
 
   const previous = takeRightWhile(clause.slice(0, at), isWithinReach).findLast(isCountable);
   if (!previous || !next) return previous ?? next;
-  // Japanese says "eyes five monster". An affix on a subject may be the "and" that ends it.
+  // Japanese says "eyes five monster". An affix on a subject may be the "and" that ends it,
+  // and a prefix on the count the Arabic "with" that starts what follows.
+  const hasPrefix = count.hasAffix && getGrammar(language).prefixes !== '';
   const followsPart = !isSubject(previous);
-  const followsBareSubject = previous === clause[at - 1] && !previous.hasAffix;
+  const followsBareSubject = previous === clause[at - 1] && !previous.hasAffix && !hasPrefix;
   return followsPart || followsBareSubject ? previous : next;
 }
 

@@ -16,6 +16,7 @@ describe('moods and actions', () => {
   testEach('en', [
     ['each figure has its own mood', 'a grumpy owl and a happy frog', 'owl angry, frog happy'],
     ['a mood may follow its figure', 'a panda who is crying', 'panda sad'],
+    ['one phrase may be a mood and a place', 'a panda afraid of the dark', 'panda scared @night'],
     ['a mood can be taken back', 'a panda that is not crying', 'panda'],
     ['a mood after a thing is the actor’s', 'a fox under a tree snoring', 'fox asleep under, tree'],
     ['an action before the host is the host’s', 'a boy on a galloping zebra', 'boy on, zebra run'],
@@ -44,6 +45,8 @@ describe('items', () => {
     ['what is eaten is no figure', 'a hippo munching a pear', 'hippo eat:pear'],
     ['what is held is no figure', 'a koala carrying a present', 'koala hold:present'],
     ['an accessory that is eaten is an item', 'a seal licking an ice cream', 'seal eat:iceCream'],
+    ['what is in a mouth is held', 'a seal with a fish in its mouth', 'seal hold:fish'],
+    ['a person is never food', 'a goat licking a girl', 'goat, girl'],
     ['a playmate is no toy', 'a boy playing with a goat', 'boy, goat'],
     ['something small is flown by hand', 'a fox flying a kite', 'fox play:kite'],
     ['something big is flown from inside', 'a fox flying a rocket', 'fox in, rocket'],

@@ -10,10 +10,8 @@ import { nameMention } from './names';
 import { splitNounGroups } from './nounGroups';
 import { SceneReader } from './SceneReader';
 import { readStyle, type Style } from './styles';
+import { KINDS } from './tables';
 import { readMentions } from './tidy/tidyMentions';
-
-/** A guest that is asked for on a nose or a tail goes on the nearest of these instead. */
-const PARTS_THAT_TAKE_GUESTS = ['head', 'top', 'roof', 'shell', 'seat'];
 
 export type SceneReading = {
   kind: 'scene';
@@ -89,7 +87,7 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
 
 function isStandIn(mention: IdeaMention) {
   const hostPart = getId(mention, 'hostPart');
-  if (hostPart) return !PARTS_THAT_TAKE_GUESTS.includes(hostPart);
+  if (hostPart) return !KINDS.partsThatTakeGuests.includes(hostPart);
   if (is('setting')(mention)) return getId(mention, 'setting') === getId(mention, 'nearSetting');
   // A foal is drawn as what it is: a horse of a baby's size.
   return is('near')(mention) && !is('subject', 'accessory', 'size')(mention);

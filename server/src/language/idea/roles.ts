@@ -1,6 +1,6 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
 import { ITEM_USES, RELATIONS, type ItemUse, type Relation } from '../../sketchbook/scene/idea';
-import { hasPart, isCreature, isInGroup, isPartOfAnyCreature } from './kinds';
+import { hasPart, isCreature, isInGroup, isPartOfAnyCreature, isRelative } from './kinds';
 import { getId, getSubjectId, is, type IdeaMention } from './mentions';
 
 /** On the sketchbook's scale of 1 to 5. A child flies a kite by hand, and an aeroplane from inside. */
@@ -45,7 +45,7 @@ function chooseSubjectRole(
   subject: string,
   { owner, links, isPlainList }: Context,
 ): Role {
-  if (isPlainList) return { kind: 'figure', subject };
+  if (isPlainList || isEatenPerson(noun, links)) return { kind: 'figure', subject };
   const { relation, use } = readLink(links, subject);
   if (relation) return { kind: 'host', subject, relation };
   if (use === 'play' && isCreature(subject)) return { kind: 'figure', subject };
@@ -60,6 +60,10 @@ function chooseSubjectRole(
   if (links.length > 0 && canDecorate(subject, owner)) return { kind: 'missing' };
   return { kind: 'figure', subject };
 }
+
+/** "A dog licking a boy" must not be drawn with the boy in its mouth. */
+export const isEatenPerson = (noun: IdeaMention, links: IdeaMention[]) =>
+  isRelative(noun) && links.some(link => getId(link, 'use') === 'eat');
 
 /** "Hugging" is drawn as holding a teddy, but as standing beside Mum. */
 const isTooBigToHug = (subject: string, owner: string, links: IdeaMention[]) =>

@@ -48,5 +48,7 @@ export const KINDS = readTable(
     actionProps: textById,
     partsOfAnyCreature: ids,
     partsAllOver: ids,
+    partsThatHold: ids,
+    partsThatTakeGuests: ids,
   }),
 );

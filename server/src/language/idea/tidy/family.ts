@@ -76,13 +76,18 @@ export function resolveOffspring(mentions: IdeaMention[]): IdeaMention[] {
 export function resolveAnimalParents(mentions: IdeaMention[]): IdeaMention[] {
   const resolved = [...mentions];
   for (const [at, parent] of mentions.entries()) {
-    const young = findAnimalBefore(at, mentions);
+    // Turkish says "with its mum" first, as one word.
+    const young = findAnimalBefore(
+      parent.hasAffix || is('its')(parent) ? mentions.length : at,
+      mentions,
+    );
     const subject = getSubjectId(young);
-    if (!young || !subject || !is('parent')(parent) || is('my')(mentions[at - 1])) continue;
+    if (!young || !subject || !is('parent')(parent) || [mentions[at - 1], parent].some(is('my')))
+      continue;
 
     const grownForm = findSubjectEntry(KINDS.parents, young);
     const isItsOwn = is('its')(mentions[at - 1]) || is('its')(parent);
-    if (!isItsOwn && !grownForm && !mentions.slice(0, at).some(hasBabySize)) continue;
+    if (!isItsOwn && !grownForm && !mentions.some(hasBabySize)) continue;
 
     resolved[at] = markAs(parent, { kind: 'subject', id: grownForm ?? subject }, PARENT);
     if (!grownForm) resolved[mentions.indexOf(young)] = markAs(young, ...young.meanings, BABY_SIZE);

@@ -1,7 +1,17 @@
 import type { Language } from '../../../../../common/languages';
 import { ME } from '../../../sketchbook/scene/idea';
+import { getGrammar, orderHeadFirst } from '../../words/grammar';
 import { isRelative } from '../kinds';
-import { is, isLink, isNoun, isTwist, isUnknown, markAs, type IdeaMention } from '../mentions';
+import {
+  is,
+  isLink,
+  isNoun,
+  isSubject,
+  isTwist,
+  isUnknown,
+  markAs,
+  type IdeaMention,
+} from '../mentions';
 import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
 
 /** "Me, please" asks for a picture. "Can I please draw now" does not. */
@@ -13,7 +23,11 @@ export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMent
   const me = mentions
     .filter(is('me'))
     .findLast(
-      word => isAlone(word, mentions) || opensFamilyList(word, mentions) || isJoined(word, groups),
+      word =>
+        isAlone(word, mentions) ||
+        opensFamilyList(word, mentions) ||
+        isJoined(word, groups) ||
+        isJoinedByAffix(word, mentions, language),
     );
   if (!me) return mentions;
   return mentions.with(
@@ -37,6 +51,15 @@ function isAlone(me: IdeaMention, mentions: IdeaMention[]) {
 function opensFamilyList(me: IdeaMention, mentions: IdeaMention[]) {
   const next = mentions.slice(1).find(word => !is('my')(word));
   return me === mentions[0] && next !== undefined && isRelative(next) && mentions.some(is('and'));
+}
+
+/** Arabic and Turkish glue their "and" or "with" onto whoever is beside me. */
+function isJoinedByAffix(me: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const { prefixes, mainSubjectComesLast } = getGrammar(language);
+  const ordered = orderHeadFirst(mentions, language);
+  const companion = ordered.at(ordered.indexOf(me) + 1);
+  const gluesLinks = prefixes !== '' || mainSubjectComesLast;
+  return gluesLinks && companion !== undefined && isSubject(companion) && companion.hasAffix;
 }
 
 /** It has a noun group to itself, which an "and", a link or a place ties to the rest. */

@@ -10,7 +10,7 @@ import {
   resolveBabies,
   resolveOffspring,
 } from './family';
-import { resolveHostParts } from './hostParts';
+import { resolveHoldingParts, resolveHostParts } from './hostParts';
 import { resolveMe } from './me';
 import {
   correctSoundAlikes,
@@ -45,6 +45,7 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   groupFamily,
   dropActionProps,
   resolveOwnParts,
+  resolveHoldingParts,
   resolveHostParts,
   resolveMaterials,
   addVerbProps,

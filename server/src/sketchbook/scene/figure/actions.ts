@@ -48,8 +48,7 @@ function run(figure: Subject, { face, isPosed, level }: ActionContext) {
   const standsStill =
     face && figure.lives === 'land' && hasPart(figure, PART_GROUPS.legs) && !isPosed;
   const runner = standsStill ? lean(spreadLegs(figure), LEAN_IN_DEGREES.run) : figure;
-  const canMove = face || figure.lives !== 'land' || hasPart(figure, ['wheels']);
-  return canMove ? addMark(runner, 'speedLines', TOWARDS.behind, level) : undefined;
+  return addMark(runner, 'speedLines', TOWARDS.behind, level);
 }
 
 function jump(figure: Subject, { level }: ActionContext) {

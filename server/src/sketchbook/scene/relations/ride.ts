@@ -13,6 +13,8 @@ import { poseSitting, poseStanding } from './posture';
 const MOST_OVERHANG = 2.4;
 /** However narrow the seat, riders may be this wide together. */
 const WIDTH_THAT_ALWAYS_FITS = 580;
+/** A rider this many times its host's size, like an elephant on a ball, is meant to overhang. */
+const DWARFING_RATIO = 2.5;
 /** The share of the way from the seat to the host's bottom that feet may reach. */
 const LEG_ROOM_SHARE = 0.9;
 
@@ -28,7 +30,10 @@ const LEAST_SHARE_FOR_WHOLE_HEAD = 0.7;
 export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
   if (readTraits(host.id).riders === 'ends') return seatAtEnds(riders, host, seat);
 
-  const widest = Math.max(distance(...seat) * MOST_OVERHANG, WIDTH_THAT_ALWAYS_FITS);
+  const dwarfsHost = riders.length === 1 && riders[0].size >= host.size * DWARFING_RATIO;
+  const widest = dwarfsHost
+    ? Infinity
+    : Math.max(distance(...seat) * MOST_OVERHANG, WIDTH_THAT_ALWAYS_FITS);
   const smallestScale = Math.min(...riders.map(rider => chooseGuestScale(rider, host)));
   const shares = SHRINKING.filter(share => smallestScale * share >= LEAST_SCALE);
 
