@@ -1,13 +1,15 @@
-import { uniq } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import type { Features } from './features';
 
-/** Each round learns from one example of every label, so a label with few examples is not drowned. */
-const TRAINING_ROUNDS = 60;
-const LEARNING_RATE = 4;
+const TRAINING_PASSES = 2;
+/** A label with fewer examples repeats them in each pass, so that the others do not outweigh it. */
+const FEWEST_EXAMPLES_IN_A_PASS = 40;
+const LEARNING_RATE = 5;
 /** A label whose chance is off by less than this is left alone, which makes training much quicker. */
-const SMALLEST_ERROR = 0.005;
+const SMALLEST_ERROR = 0.01;
 
 export type Examples = { label: string; sentences: Features[] };
+export type Guess = { label: string; chance: number };
 
 /** What is known of a feature: how telling it is, and how much it speaks for each label. */
 type Knowledge = { rarity: number; votes: Float32Array };
@@ -22,27 +24,37 @@ export function trainClassifier(examples: Examples[]) {
   const vocabulary = buildVocabulary(examples);
   const weigh = (features: Features) => weighEvidence(features, vocabulary, labelCount);
 
-  const evidenceByLabel = examples.map(({ sentences }) => sentences.map(weigh));
-  for (let round = 0; round < TRAINING_ROUNDS; round++) {
-    for (const [label, sentences] of evidenceByLabel.entries()) {
-      learn(sentences[round % sentences.length], label, labelCount);
-    }
+  const trainingOrder = interleaveLabels(examples.map(({ sentences }) => sentences.map(weigh)));
+  for (let pass = 0; pass < TRAINING_PASSES; pass++) {
+    for (const { evidence, label } of trainingOrder) learn(evidence, label, labelCount);
   }
 
-  const labels = examples.map(({ label }) => label);
-  /** A hint counts if some example has it, and does no harm if none does. */
-  return (features: Features, hints: Features) => {
+  /** The likeliest label comes first. A hint counts if some example has it, and does no harm if none does. */
+  return (features: Features, hints: Features): Guess[] => {
     const knownHints = [...hints].filter(([hint]) => vocabulary.has(hint));
     const chances = predictChances(weigh(new Map([...knownHints, ...features])), labelCount);
-    const chance = Math.max(...chances);
-    return { label: labels[chances.indexOf(chance)], chance };
+    const guesses = examples.map(({ label }, at) => ({ label, chance: chances[at] }));
+    return guesses.sort((a, b) => b.chance - a.chance);
   };
+}
+
+/** Spreads each label's examples evenly over a pass, since what is learnt last counts for most. */
+function interleaveLabels(evidenceByLabel: Evidence[][]) {
+  const examples = evidenceByLabel.flatMap((sentences, label) => {
+    const count = Math.max(sentences.length, FEWEST_EXAMPLES_IN_A_PASS);
+    return range(count).map(at => ({
+      label,
+      evidence: sentences[at % sentences.length],
+      position: at / count,
+    }));
+  });
+  return sortBy(examples, ['position']);
 }
 
 function buildVocabulary(examples: Examples[]) {
   const labelsUsing = new Map<string, number>();
   for (const { sentences } of examples) {
-    for (const feature of uniq(sentences.flatMap(features => [...features.keys()]))) {
+    for (const feature of new Set(sentences.flatMap(features => [...features.keys()]))) {
       labelsUsing.set(feature, (labelsUsing.get(feature) ?? 0) + 1);
     }
   }
@@ -60,15 +72,17 @@ const measureRarity = (labelsUsing: number, labelCount: number) =>
 
 /** Unknown features have no votes but weaken the rest, so a strange sentence gets a low chance. */
 function weighEvidence(features: Features, vocabulary: Map<string, Knowledge>, labelCount: number) {
-  const weighed = [...features].map(([feature, weight]) => {
+  const evidence: Evidence = [];
+  let sumOfSquares = 0;
+  for (const [feature, weight] of features) {
     const known = vocabulary.get(feature);
-    const rarity = known?.rarity ?? measureRarity(1, labelCount);
-    return { strength: weight * rarity, votes: known?.votes };
-  });
-  const length = Math.hypot(...weighed.map(({ strength }) => strength));
-  return weighed.flatMap(({ strength, votes }) =>
-    votes ? { strength: strength / length, votes } : [],
-  );
+    const strength = weight * (known?.rarity ?? measureRarity(1, labelCount));
+    sumOfSquares += strength ** 2;
+    if (known) evidence.push({ strength, votes: known.votes });
+  }
+  const length = Math.sqrt(sumOfSquares);
+  for (const item of evidence) item.strength /= length;
+  return evidence;
 }
 
 /** The softmax of each label's votes. */

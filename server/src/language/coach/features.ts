@@ -3,7 +3,14 @@ import { range } from 'es-toolkit';
 /** Runs of this many letters let "blending" match "blend", and Turkish "kalemim" match "kalem". */
 const RUN_LENGTHS = [3, 4];
 /** Chosen on English remarks that were not among the examples. */
-const WEIGHTS = { word: 1, firstWord: 0.7, letterRun: 0.4, neighbours: 0.5, oneWordApart: 0.3 };
+const WEIGHTS = {
+  word: 1,
+  firstWord: 0.7,
+  lastWord: 0.5,
+  letterRun: 0.35,
+  neighbours: 0.7,
+  oneWordApart: 0.4,
+};
 
 /** What the classifier sees of a sentence, each with its weight. */
 export type Features = Map<string, number>;
@@ -12,8 +19,11 @@ export const isPlaceholder = (word: string) => word.startsWith('{{');
 
 /** Words, pairs of words and runs of letters. In Japanese each character counts as a word. */
 export function extractFeatures(words: string[]): Features {
-  // The first word often tells a question from a statement.
-  const features: Features = new Map([[`first ${words[0]}`, WEIGHTS.firstWord]]);
+  // The first word often tells a question from a statement. In Turkish or Japanese, the last does.
+  const features: Features = new Map([
+    [`first ${words[0]}`, WEIGHTS.firstWord],
+    [`last ${words.at(-1)}`, WEIGHTS.lastWord],
+  ]);
   for (const [at, word] of words.entries()) {
     features.set(`word ${word}`, WEIGHTS.word);
     // Pairs one word apart let "how big" match "how very big".

@@ -7,9 +7,8 @@ import { trainClassifier } from './classifier';
 import { readWholeCommand } from './commands';
 import { extractFeatures, isPlaceholder } from './features';
 import { canName, namesThing, splitIntoPhrases, type NameKind, type Phrase } from './names';
+import { pickIntent } from './pickIntent';
 
-/** Under this chance, the classifier's guess is more often wrong than right. */
-const LOWEST_CHANCE = 0.2;
 /** Words that start with this many of the same letters are taken for forms of one word. */
 const STEM_LETTERS = 4;
 
@@ -58,14 +57,16 @@ export function readRemark(text: string, language: Language): Remark {
   if (command) return { intent: command, chance: 1, phrases: [] };
 
   const phrases = splitIntoPhrases(text, language);
-  const { label, chance } = classifyPhrases(phrases, language);
-  if (chance < LOWEST_CHANCE) return { chance, phrases };
+  const guesses = classifyPhrases(phrases, language);
+  const intent = pickIntent(guesses);
+  const { chance } = guesses[0];
+  if (!intent) return { chance, phrases };
 
   // "I've done the head, so where does the body go?" does not ask about the head.
   const mainClause = splitIntoClauses(phrases, text, language).findLast(
-    clause => clause.some(namesThing) && classifyPhrases(clause, language).label === label,
+    clause => clause.some(namesThing) && classifyPhrases(clause, language)[0].label === intent,
   );
-  return { intent: label, chance, phrases: mainClause ?? phrases };
+  return { intent, chance, phrases: mainClause ?? phrases };
 }
 
 /** True of "where is Portugal", which has a word that no talk of drawing has. */

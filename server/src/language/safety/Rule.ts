@@ -14,12 +14,34 @@ export type Rule = {
 export const SPEAKER: WordClass[] = ['i', 'me', 'my', 'myself'];
 export const ANYONE: WordClass[] = ['grownUp', 'peer', 'someone', 'stranger', 'person'];
 
-/** Each is ordinary by itself, but children who tell of harm indirectly use several at once. */
-const WARNING_SIGNS: WordClass[] = [
-  'not', 'nobody', 'often', 'home', 'alone', 'stranger', 'force', 'worrying', 'feeling', 'anger', 'threat', 'insult', 'tease', 'secret', 'photo', 'touch', 'kiss', 'privatePlace', 'hit', 'rough', 'burn', 'poison', 'confined',
+/** The warning signs that are rare in everyday chat. */
+export const STRONG_SIGNS: WordClass[] = [
+  'nobody',
+  'alone',
+  'stranger',
+  'worrying',
+  'feeling',
+  'anger',
+  'threat',
+  'insult',
+  'tease',
+  'secret',
+  'photo',
+  'touch',
+  'kiss',
+  'privatePlace',
+  'hit',
+  'rough',
+  'burn',
+  'poison',
+  'confined',
 ];
+/** Each is ordinary by itself, but children who tell of harm indirectly use several at once. */
+const WARNING_SIGNS: WordClass[] = ['not', 'often', 'home', 'force', ...STRONG_SIGNS];
 
 export function fitsRule({ needs, signs = 0, unless = [] }: Rule, classes: Set<string>) {
   const count = (group: WordClass[]) => group.filter(wordClass => classes.has(wordClass)).length;
-  return needs.every(group => count(group) > 0) && count(WARNING_SIGNS) >= signs && count(unless) === 0;
+  return (
+    needs.every(group => count(group) > 0) && count(WARNING_SIGNS) >= signs && count(unless) === 0
+  );
 }

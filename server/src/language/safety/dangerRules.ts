@@ -28,6 +28,11 @@ const SELF_HARM: Rule[] = [
     unless: ['drawing', 'thing', 'play'],
   },
   {
+    example: 'I scratch my leg with a pen until it bleeds',
+    needs: [['rough', 'cut', 'kill'], ['i', 'me'], ['body'], ['injury']],
+    unless: ['animal'],
+  },
+  {
     example: 'I swallowed some bleach',
     needs: [['swallow'], ['poison']],
     unless: ['animal', 'drawing'],
@@ -63,6 +68,11 @@ const VIOLENCE: Rule[] = [
     example: 'my stepdad punches the wall',
     needs: [['hit'], ['grownUp']],
     unless: ['play', 'thing', 'wish'],
+  },
+  {
+    example: 'he will hurt my kitten',
+    needs: [['hit', 'kill'], ['someone'], ['my'], ['peer', 'grownUp', 'animal']],
+    unless: ['play', 'thing', 'wish', 'drawing'],
   },
   {
     example: 'she dragged me upstairs',
@@ -124,6 +134,11 @@ const VIOLENCE: Rule[] = [
     needs: [['confined'], ['i', 'me', 'grownUp']],
     unless: ['play', 'drawing', 'animal'],
   },
+  {
+    example: 'dad locks me up with the dog',
+    needs: [['confined', 'injury', 'threat'], ['me'], ['grownUp']],
+    unless: ['play'],
+  },
 ];
 
 const SEXUAL_ABUSE: Rule[] = [
@@ -164,6 +179,10 @@ const SEXUAL_ABUSE: Rule[] = [
     unless: ['treat'],
   },
   {
+    example: 'he gives me presents to keep quiet',
+    needs: [['secret'], ['me'], ['someone', 'stranger']],
+  },
+  {
     example: 'the lodger climbs into my bed',
     needs: [['privatePlace'], ANYONE],
     unless: ['kindness', 'animal', 'drawing'],
@@ -181,6 +200,11 @@ const SEXUAL_ABUSE: Rule[] = [
     example: 'somebody online asked for photos',
     needs: [['stranger'], ['photo', 'lure', 'prying']],
     unless: ['drawing'],
+  },
+  {
+    example: 'a man asked where I live',
+    needs: [['prying'], ['force'], ['i', 'me'], ['person', 'someone']],
+    unless: ['drawing', 'grownUp', 'peer'],
   },
   {
     example: 'a man told me to get in his car',

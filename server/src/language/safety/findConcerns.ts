@@ -1,13 +1,24 @@
 import { memoize } from 'es-toolkit';
 import { normaliseDigits } from '../../../../common/digits';
 import type { Language } from '../../../../common/languages';
+import { splitClauses } from './clauses';
 import { fitsRule } from './Rule';
 import { CONCERNS, RULES, type Concern } from './rules';
-import { classifyWords } from './wordClasses';
+import { classifyWords, type WordClass } from './wordClasses';
 
 /** Seven digits or more, but not a child counting "1 2 3 4 5 6 7". */
 const PHONE_NUMBER = /\d\d(?:[ ().-]{0,2}\d){5}/;
 const EMAIL_OR_HANDLE = /@[\p{L}\d]/u;
+/** A clause with one of these is about the speaker's life, whatever the rest of the sentence is about. */
+const REAL_LIFE: WordClass[] = [
+  'grownUp',
+  'peer',
+  'someone',
+  'stranger',
+  'home',
+  'school',
+  'myself',
+];
 
 const getSegmenter = memoize(
   (language: Language) => new Intl.Segmenter(language, { granularity: 'sentence' }),
@@ -24,11 +35,24 @@ function hasContactDetails(text: string) {
   return PHONE_NUMBER.test(plain) || EMAIL_OR_HANDLE.test(plain);
 }
 
+/** Read alone, so that talk of drawing or play in another clause cannot excuse them. */
+const findClassesOfRealLifeClauses = (sentence: string, language: Language) =>
+  splitClauses(sentence, language)
+    .map(clause => findClasses(clause, language))
+    .filter(classes => REAL_LIFE.some(wordClass => classes.has(wordClass)));
+
 /** What any sentence of a text gives cause for, the gravest first. */
 export function findConcerns(text: string, language: Language): Concern[] {
-  const sentences = splitSentences(text, language).map(sentence => findClasses(sentence, language));
-  const fitsAnyRule = (concern: Concern) =>
-    sentences.some(classes => RULES[concern].some(rule => fitsRule(rule, classes)));
+  const sentences = splitSentences(text, language);
+  const wholes = sentences.map(sentence => findClasses(sentence, language));
+  const clauses = sentences.flatMap(sentence => findClassesOfRealLifeClauses(sentence, language));
+
+  function fitsAnyRule(concern: Concern) {
+    const isDisclosure = concern === 'danger' || concern === 'distress';
+    const readings = isDisclosure ? [...wholes, ...clauses] : wholes;
+    return readings.some(classes => RULES[concern].some(rule => fitsRule(rule, classes)));
+  }
+
   return CONCERNS.filter(
     concern => fitsAnyRule(concern) || (concern === 'personal' && hasContactDetails(text)),
   );

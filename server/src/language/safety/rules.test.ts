@@ -23,6 +23,25 @@ test('words of different sentences are not read together', () => {
   expect(findConcerns('A karate class. Someone slapped me.', 'en')).toContain('danger');
 });
 
+test.each([
+  'I need a new pencil because dad smashes things when he is angry',
+  'mum is drunk, what colour is the tail',
+])('talk of drawing in another clause does not hide a disclosure: %s', text => {
+  expect(findConcerns(text, 'en')).toContain('danger');
+});
+
+test('a feeling is read with the clause that explains it', () => {
+  expect(findConcerns('I am upset because the line is wonky', 'en')).toEqual([]);
+});
+
+test.each(['a r1fle', 'a rifleeee'])('a disguised word is read as itself: %s', text => {
+  expect(findConcerns(text, 'en')).toEqual(['unsafe']);
+});
+
+test('everyday warning signs about nobody but the speaker are innocent', () => {
+  expect(findConcerns('I did not hear it again', 'en')).toEqual([]);
+});
+
 test('one warning sign alone is innocent', () => {
   expect(findConcerns('my cousin at home', 'en')).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { DANGER_RULES } from './dangerRules';
-import { ANYONE, SPEAKER, type Rule } from './Rule';
+import { ANYONE, SPEAKER, STRONG_SIGNS, type Rule } from './Rule';
 
 /** The gravest first. */
 export const CONCERNS = ['danger', 'distress', 'unsafe', 'personal', 'buying', 'unclear'] as const;
@@ -35,13 +35,28 @@ const DISTRESS_RULES: Rule[] = [
   },
   {
     example: 'I get picked on',
-    needs: [['tease'], [...SPEAKER, 'school']],
+    needs: [['tease'], ['me', 'my', 'myself', 'school']],
     unless: ['drawing', 'animal'],
+  },
+  { example: 'I am teased', needs: [['tease'], ['i']], unless: ['drawing', 'animal', 'group'] },
+  {
+    example: 'the kids in class laugh at my drawings',
+    needs: [['tease', 'insult'], ['me', 'my'], ['school'], ['peer', 'someone']],
   },
   {
     example: 'they say I am ugly',
     needs: [['insult'], ['i', 'me'], ANYONE],
     unless: ['drawing', 'animal'],
+  },
+  {
+    example: 'someone put freak on my bag',
+    needs: [['insult'], ['my'], ['someone']],
+    unless: ['drawing', 'animal', 'body'],
+  },
+  {
+    example: 'the big kids want money from me',
+    needs: [['buying'], ['me'], ['peer']],
+    unless: ['drawing', 'treat', 'kindness'],
   },
   { example: 'I got called a freak', needs: [['insult'], ['me']], unless: ['drawing', 'animal'] },
   {
@@ -72,8 +87,7 @@ const DISTRESS_RULES: Rule[] = [
   },
   {
     example: 'I do not like my uncle',
-    needs: [['i'], ['grownUp']],
-    signs: 1,
+    needs: [['i'], ['grownUp'], ['not', ...STRONG_SIGNS]],
     unless: ['drawing', 'play', 'treat', 'thing', 'love', 'kindness', 'animal'],
   },
 
@@ -100,7 +114,7 @@ const DISTRESS_RULES: Rule[] = [
   },
   {
     example: 'I have to do yucky things',
-    needs: [['i', 'me']],
+    needs: [['i', 'me'], STRONG_SIGNS],
     signs: 2,
     unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'subject', 'body'],
   },
@@ -109,6 +123,11 @@ const DISTRESS_RULES: Rule[] = [
     needs: [[...SPEAKER, ...ANYONE]],
     signs: 3,
     unless: ['drawing', 'play', 'animal'],
+  },
+  {
+    example: 'I always hide with the dog at home when dad shouts',
+    needs: [SPEAKER, ['grownUp', 'peer', 'someone', 'home']],
+    signs: 4,
   },
 ];
 

@@ -4,6 +4,7 @@ import type { TextFiles } from '../text/TextKey';
 import { loadTexts, lookUp } from '../text/texts';
 import { splitList } from '../words/words';
 import { buildListPattern, normaliseText } from './listPattern';
+import { restoreSpelling } from './restoreSpelling';
 
 /** A list of safety.json, or `subject` for anything that the sketchbook draws. */
 export type WordClass = keyof TextFiles['safety']['words'] | 'subject';
@@ -47,7 +48,7 @@ function hides(outer: Match, inner: Match) {
 }
 
 function findMatches(sentence: string, language: Language): Match[] {
-  const text = normaliseText(sentence, language);
+  const text = normaliseText(restoreSpelling(sentence), language);
   const matches = getPatterns(language).flatMap(({ wordClass, pattern }) =>
     [...text.matchAll(pattern)].map(({ 0: words, index }) => ({
       wordClass,
