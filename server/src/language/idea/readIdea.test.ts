@@ -174,3 +174,13 @@ describe('with links after their nouns', () => {
     ['a list shares its host', 'パンダとコアラがバスに乗っている', 'panda on, koala on, bus'],
   ]);
 });
+
+describe('with links glued to their nouns', () => {
+  testEach('ar', [
+    ['a glued “and” joins me to a figure', 'أنا وكلب', 'me, dog'],
+    ['a glued “with” gives its count to the part', 'وحش بخمس عيون', 'monster eyes:5'],
+  ]);
+  testEach('tr', [
+    ['a parent may come before its young', 'annesiyle yavru fil', 'elephant, baby elephant'],
+  ]);
+});

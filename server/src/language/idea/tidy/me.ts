@@ -1,6 +1,6 @@
 import type { Language } from '../../../../../common/languages';
 import { ME } from '../../../sketchbook/scene/idea';
-import { getGrammar, orderHeadFirst } from '../../words/grammar';
+import { getGrammar, listWordForms, orderHeadFirst } from '../../words/grammar';
 import { isRelative } from '../kinds';
 import {
   is,
@@ -59,7 +59,10 @@ function isJoinedByAffix(me: IdeaMention, mentions: IdeaMention[], language: Lan
   const ordered = orderHeadFirst(mentions, language);
   const companion = ordered.at(ordered.indexOf(me) + 1);
   const gluesLinks = prefixes !== '' || mainSubjectComesLast;
-  return gluesLinks && companion !== undefined && isSubject(companion) && companion.hasAffix;
+  if (!gluesLinks || !companion || !isSubject(companion)) return false;
+  // A listed stem matches its word whole, and so hides the affix.
+  const hidesAffix = companion.words.some(word => listWordForms(word, language).length > 1);
+  return companion.hasAffix || (isRelative(companion) && hidesAffix);
 }
 
 /** It has a noun group to itself, which an "and", a link or a place ties to the rest. */
