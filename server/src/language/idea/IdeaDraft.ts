@@ -11,7 +11,7 @@ import {
   type Relation,
 } from '../../sketchbook/scene/idea';
 import { PART_GROUPS } from '../../sketchbook/scene/parts';
-import { getId, listIds, type IdeaMention } from './mentions';
+import { getId, is, listIds, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 
 /** An idea while it is put together. Whatever an idea has no room for is named in `missing`. */
@@ -60,8 +60,9 @@ export class IdeaDraft {
     }
   }
 
-  /** An item has no mood or action of its own. */
+  /** An item has no mood or action of its own. An undrawn detail is named in the note already. */
   leaveOutMoodAndAction(word: IdeaMention) {
+    if (is('undrawnDetail')(word)) return;
     this.missing.push(
       ...listIds(word, 'mood').map(mood => nameEntry('moods', mood, this.language)),
       ...listIds(word, 'action').map(action => nameEntry('actions', action, this.language)),

@@ -73,11 +73,7 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
 /** "In" a chair means on it. So does "in" a horse, in Spanish. "In" a melon does not. */
 function showsRelation(asked: Figure, shown: Figure, host: Figure) {
   if (asked.relation === 'in' && shown.relation === 'on')
-    return (
-      isInGroup('seats', host.subject) ||
-      isInGroup('vehicles', host.subject) ||
-      isInGroup('animals', host.subject)
-    );
+    return isInGroup('seats', host.subject) || isInGroup('animals', host.subject);
   return shown.relation !== undefined;
 }
 

@@ -83,7 +83,9 @@ const faceInwards = (figures: SceneFigure[]) =>
 
 /** Fliers go above those who stand. The rest take turns at the front, the shorter ones first. */
 function chooseRows(figures: SceneFigure[], setting?: Setting): Row[] {
-  const standing = figures.filter(figure => getSupport(figure, setting) !== 'nothing');
+  // With no water drawn, fish swim above each other as fliers do.
+  const isShoal = !setting && figures.every(figure => figure.lives === 'water');
+  const standing = figures.filter(figure => !isShoal && getSupport(figure, setting) !== 'nothing');
   const inTurn = standing.length > 0 ? standing : figures;
   const [even, odd] = [0, 1].map(turn => inTurn.filter((_, index) => index % 2 === turn));
   const measureHeight = (some: SceneFigure[]) => meanBy(some, one => measureGroup([one]).height);

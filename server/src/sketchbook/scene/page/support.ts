@@ -7,7 +7,7 @@ export type Support = 'ground' | 'water' | 'nothing';
 export function getSupport({ lives }: Subject, setting?: Setting): Support {
   const canFloat = setting?.floor !== 'seabed' && setting?.floor !== 'none';
   if (lives === 'air' || lives === 'space') return 'nothing';
-  if (lives === 'water') return setting && canFloat ? 'water' : 'nothing';
+  if (lives === 'water') return canFloat ? 'water' : 'nothing';
   if (lives === 'surface') return canFloat ? 'water' : 'ground';
   return 'ground';
 }
