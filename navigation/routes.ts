@@ -3,7 +3,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Artwork } from '../services/storage/artworks';
 import type { GuideDraft } from '../services/storage/guides';
 
 export type Routes = {

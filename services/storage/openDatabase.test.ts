@@ -82,7 +82,7 @@ test('killed at any write of hanging, the drawing hangs after the restart', asyn
 });
 
 test('killed at any write of an erase, all is erased and the minutes are as they were', async () => {
-  const { db, disk, storage, hang, moments } = await startDrawing();
+  const { db, storage, hang, moments } = await startDrawing();
   const wallet = { ...readWallet(db), packSeconds: 1234, creditedPurchaseIds: ['first'] };
   saveWallet(db, wallet);
   await hang();
