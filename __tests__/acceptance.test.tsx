@@ -140,12 +140,12 @@ test('8. A scaled and locked overlay keeps its place and shows the next step', a
   await moveFingers(
     'overlay',
     [
-      { x: 120, y: 200 },
-      { x: 180, y: 200 },
+      { x: 115, y: 200 },
+      { x: 185, y: 200 },
     ],
     [
-      { x: 110, y: 200 },
-      { x: 190, y: 200 },
+      { x: 100, y: 200 },
+      { x: 200, y: 200 },
     ],
   );
   await tap('Lock');

@@ -20,6 +20,11 @@ function launchOnVersion1() {
   return launch({ files });
 }
 
+async function readVersion1Rows(table: string) {
+  const disk = new Disk(new Map([[DATABASE_FILE, readFileSync(`${FOLDER}/${DATABASE_FILE}`)]]));
+  return createSqlite(disk, await initSqlJs())().execute(`SELECT * FROM ${table}`);
+}
+
 test.each([
   'profile',
   'guides',
@@ -27,16 +32,19 @@ test.each([
   'sessions',
   'chatTurns',
   'artworks',
-  'arOverlays',
+
   'creditedPurchases',
 ])('every row of %s comes through whole', async table => {
-  const untouched = new Disk(
-    new Map([[DATABASE_FILE, readFileSync(`${FOLDER}/${DATABASE_FILE}`)]]),
-  );
-  const rows = createSqlite(untouched, await initSqlJs())().execute(`SELECT * FROM ${table}`);
+  const rows = await readVersion1Rows(table);
   const app = await launchOnVersion1();
   expect(rows).not.toEqual([]);
   expect(app.rows(table)).toMatchObject(rows);
+});
+
+test('an overlay keeps its placement and its sheet', async () => {
+  const [{ sheet, ...placement }] = await readVersion1Rows('arOverlays');
+  const app = await launchOnVersion1();
+  expect(app.rows('arOverlays')).toMatchObject([{ ...placement, plane: sheet }]);
 });
 
 test('both pictures are still there', async () => {
