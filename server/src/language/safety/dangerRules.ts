@@ -191,7 +191,7 @@ const SEXUAL_ABUSE: Rule[] = [
     example: 'he forces me to kiss him',
     needs: [
       ['kiss', 'touch'],
-      ['force', 'stranger', 'feeling', 'worrying'],
+      ['force', 'stranger', 'lure', 'feeling', 'worrying'],
       [...SPEAKER, 'grownUp'],
     ],
     unless: ['drawing', 'animal'],
