@@ -22,7 +22,7 @@ export function correlation(one: number[], other: number[]) {
 
 export const quantile = (values: ArrayLike<number>, share: number) => quantiles(values, share)[0];
 
-export const medianOf = (values: readonly number[]) => quantile(values, 0.5);
+export const findMedian = (values: readonly number[]) => quantile(values, 0.5);
 
 /** The share of the items that pass the test. Zero when there are none. */
 export const measureShare = <Item>(items: readonly Item[], test: (item: Item) => boolean) =>

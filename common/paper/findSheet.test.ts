@@ -4,8 +4,8 @@ import {
   photographPlainDesk,
   photographRandomDesk,
   judgeOutline,
-} from '../../dev/testing/deskScenes';
-import { box, oval } from '../../dev/testing/deskScenesPaint';
+} from '../../dev/testing/desk/scenes';
+import { box, oval } from '../../dev/testing/desk/paint';
 import { findSheet } from './findSheet';
 import type { Pixels } from './pixels';
 import { mapQuad, rectangle, type Quad } from './quad';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { A4, PORTRAIT } from '../../dev/testing/deskScenes';
-import { pickRandomView } from '../../dev/testing/deskScenesCamera';
-import { createChance } from '../../dev/testing/deskScenesChance';
+import { A4, PORTRAIT } from '../../dev/testing/desk/scenes';
+import { pickRandomView } from '../../dev/testing/desk/camera';
+import { createChance } from '../../dev/testing/desk/chance';
 import { distance } from '../geometry';
 import { homographyBetween, invert, project } from './homography';
 

@@ -1,6 +1,6 @@
-import { A4, PORTRAIT } from '../../dev/testing/deskScenes';
-import { pickRandomView } from '../../dev/testing/deskScenesCamera';
-import { createChance, times } from '../../dev/testing/deskScenesChance';
+import { A4, PORTRAIT } from '../../dev/testing/desk/scenes';
+import { pickRandomView } from '../../dev/testing/desk/camera';
+import { createChance, times } from '../../dev/testing/desk/chance';
 import { quantile } from '../statistics';
 import { rectangle } from './quad';
 import { measureSheetAspect } from './sheetAspect';

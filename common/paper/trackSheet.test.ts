@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
-import { photographPlainDesk, PORTRAIT } from '../../dev/testing/deskScenes';
-import { box, oval, type Mark } from '../../dev/testing/deskScenesPaint';
+import { photographPlainDesk, PORTRAIT } from '../../dev/testing/desk/scenes';
+import { box, oval, type Mark } from '../../dev/testing/desk/paint';
 import { runAsWorklet } from '../../dev/testing/runAsWorklet';
 import type { Pixels } from './pixels';
 import { measureCornerShift, scaleQuad, type Quad } from './quad';

@@ -1,10 +1,10 @@
 import { measureBounds, type Box, type Point } from '../../common/geometry';
 import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { A4 } from './deskScenes';
-import { rotatePoint } from './deskScenesCamera';
-import { createChance, times, type Chance } from './deskScenesChance';
-import { DESK_NAMES, DESKS } from './deskScenesDesks';
-import { box, oval, photograph, type Mark } from './deskScenesPaint';
+import { A4 } from './desk/scenes';
+import { rotatePoint } from './desk/camera';
+import { createChance, times, type Chance } from './desk/chance';
+import { DESK_NAMES, DESKS } from './desk/desks';
+import { box, oval, photograph, type Mark } from './desk/paint';
 
 // Lengths on the page are in millimetres.
 

@@ -8,7 +8,7 @@ import type { RgbImage } from '../../server/src/imaging/raster/readImage';
 import { NINE_OFFSETS } from '../../server/src/imaging/review/pose';
 import type { Scan } from '../../server/src/imaging/review/scanDrawing';
 import type { ColouredPage } from './colouredPages';
-import { A4 } from './deskScenes';
+import { A4 } from './desk/scenes';
 
 /** Differences from the blank page, summed over the channels. */
 const LEVELS = { maxBare: 6, minMark: 30 };

@@ -27,9 +27,10 @@ export function readOrientationFix(file: ArrayBuffer): Correction {
   try {
     const exif = findExifSegment(new DataView(file));
     return (exif && readOrientationTag(exif)) ?? NONE;
-  } catch {
+  } catch (error) {
     // DataView throws when a length points past the end of the file.
-    return NONE;
+    if (error instanceof RangeError) return NONE;
+    throw error;
   }
 }
 

@@ -1,4 +1,4 @@
-import { chunk, escape } from 'es-toolkit';
+import { escape } from 'es-toolkit';
 import sharp from 'sharp';
 import { CANVAS, type Fill, type Step, type Stroke } from '../../../common/guide';
 import { renderFills } from '../../../server/src/sketchbook/library/thumbnail';
@@ -16,9 +16,8 @@ const CAPTION_LINE = /\S.{0,25}(?=\s|$)/g;
 const FEWEST_COLUMNS = 3;
 const OPACITY = { construction: 0.35, line: 1, shade: 0.8 };
 
-export const toStepTiles = (steps: Step[]): Tile[] => steps.map(step => ({ ...step, caption: step.instruction }));
-
-export const inRowsOf = <T>(length: number, items: T[]) => chunk(items, length);
+export const toStepTiles = (steps: Step[]): Tile[] =>
+  steps.map(step => ({ ...step, caption: step.instruction }));
 
 /** Writes rows of pictures to an image file, with each step's new strokes in red. */
 export async function writeContactSheet(file: string, rows: Tile[][], pixelWidth = 1600) {
@@ -27,7 +26,10 @@ export async function writeContactSheet(file: string, rows: Tile[][], pixelWidth
   const width = Math.max(FEWEST_COLUMNS, ...rows.map(row => row.length)) * CANVAS;
   const height = rows.length * rowHeight;
   const tiles = rows.flatMap((row, y) =>
-    row.map((tile, x) => `<g transform="translate(${x * CANVAS} ${y * rowHeight})">${renderTile(tile)}</g>`),
+    row.map(
+      (tile, x) =>
+        `<g transform="translate(${x * CANVAS} ${y * rowHeight})">${renderTile(tile)}</g>`,
+    ),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
     width="${pixelWidth}" height="${Math.round((pixelWidth * height) / width)}"

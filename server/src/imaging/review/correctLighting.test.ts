@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { getWhiteness } from '../../../../common/paper/colour';
 import { rectangle } from '../../../../common/paper/quad';
-import { A4, photographPlainDesk } from '../../../../dev/testing/deskScenes';
-import { PAGE_CENTRE } from '../../../../dev/testing/deskScenesDrawings';
-import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
+import { A4, photographPlainDesk } from '../../../../dev/testing/desk/scenes';
+import { PAGE_CENTRE } from '../../../../dev/testing/desk/drawings';
+import { box, oval, type Mark } from '../../../../dev/testing/desk/paint';
 import { readColour } from '../../../../dev/testing/lostMarks';
 import { correctLighting } from './correctLighting';
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { rectangle, type Quad } from '../../../../common/paper/quad';
-import { A4, PAPER, photographPlainDesk } from '../../../../dev/testing/deskScenes';
-import { times } from '../../../../dev/testing/deskScenesChance';
-import { PAGE_CENTRE } from '../../../../dev/testing/deskScenesDrawings';
-import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
+import { A4, PAPER, photographPlainDesk } from '../../../../dev/testing/desk/scenes';
+import { times } from '../../../../dev/testing/desk/chance';
+import { PAGE_CENTRE } from '../../../../dev/testing/desk/drawings';
+import { box, oval, type Mark } from '../../../../dev/testing/desk/paint';
 import { splitChannels } from './channels';
 import { isWholeSheet } from './checkCrop';
 import { cropPage } from './cropPage';

@@ -3,13 +3,9 @@ import type { Point } from '../../../../common/geometry';
 import { CANVAS, type Guide, type Stroke } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
 import { rectangle } from '../../../../common/paper/quad';
-import { A4 } from '../../../../dev/testing/deskScenes';
-import {
-  copyInPencil,
-  photographPage,
-  drawScribble,
-} from '../../../../dev/testing/deskScenesDrawings';
-import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
+import { A4 } from '../../../../dev/testing/desk/scenes';
+import { copyInPencil, photographPage, drawScribble } from '../../../../dev/testing/desk/drawings';
+import { box, oval, type Mark } from '../../../../dev/testing/desk/paint';
 import { reviewDrawing } from './reviewDrawing';
 
 function createStroke(part: string, points: Point[]): Stroke {

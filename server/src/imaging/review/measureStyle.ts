@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { getCentre, type Box, type Point } from '../../../../common/geometry';
-import { medianOf, quantiles } from '../../../../common/statistics';
+import { findMedian, quantiles } from '../../../../common/statistics';
 import { dilate, morphOpen, resizePlane } from '../raster/filters';
 import { createPlane, indexToPoint, threshold, type Plane } from '../raster/plane';
 import type { Marks } from './findMarks';
@@ -70,7 +70,7 @@ function classifyLines(marks: Plane, contrast: Plane): Style['lines'] {
   const middles = lines.filter(
     pixel => contrast.data[pixel] >= strongest[pixel] * LINE_MIDDLE_SHARE,
   );
-  const usual = medianOf(middles.map(pixel => contrast.data[pixel]));
+  const usual = findMedian(middles.map(pixel => contrast.data[pixel]));
   if (usual >= CONTRAST.bold) return 'bold';
   return usual <= CONTRAST.light ? 'light' : undefined;
 }

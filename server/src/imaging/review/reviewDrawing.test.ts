@@ -2,16 +2,12 @@ import { describe, expect, test } from 'vitest';
 import type { Level } from '../../../../common/levels';
 import { getWhiteness } from '../../../../common/paper/colour';
 import { rectangle } from '../../../../common/paper/quad';
-import { A4, PAPER } from '../../../../dev/testing/deskScenes';
-import { createChance, times } from '../../../../dev/testing/deskScenesChance';
-import { DESKS } from '../../../../dev/testing/deskScenesDesks';
-import {
-  PAGE_CENTRE,
-  photographPage,
-  drawScribble,
-} from '../../../../dev/testing/deskScenesDrawings';
-import { box, oval, type Mark } from '../../../../dev/testing/deskScenesPaint';
-import { paintHand } from '../../../../dev/testing/deskScenesThings';
+import { A4, PAPER } from '../../../../dev/testing/desk/scenes';
+import { createChance, times } from '../../../../dev/testing/desk/chance';
+import { DESKS } from '../../../../dev/testing/desk/desks';
+import { PAGE_CENTRE, photographPage, drawScribble } from '../../../../dev/testing/desk/drawings';
+import { box, oval, type Mark } from '../../../../dev/testing/desk/paint';
+import { paintHand } from '../../../../dev/testing/desk/things';
 import { readColour } from '../../../../dev/testing/lostMarks';
 import { reviewDrawing } from './reviewDrawing';
 

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import { measureBounds, type Box, type Point } from '../../../../../common/geometry';
-import { medianOf, quantile, quantiles } from '../../../../../common/statistics';
+import { findMedian, quantile, quantiles } from '../../../../../common/statistics';
 import { dilate, distanceTransform, gaussianBlur, morphClose } from '../../raster/filters';
 import type { Polyline } from '../../raster/lines';
 import { createPlane, meanAlong, sampleWithin, threshold, type Plane } from '../../raster/plane';
@@ -67,7 +67,7 @@ export function findPageMarks(photo: RgbImage, page: Point[]): PageMarks | undef
 
   const area = maskPage(pageFrame);
   const { ink, paper } = separateInk(photo, pageFrame);
-  const isLight = medianOf(sampleWithin(paper, area)) >= MIN_PAPER_LIGHTNESS;
+  const isLight = findMedian(sampleWithin(paper, area)) >= MIN_PAPER_LIGHTNESS;
   const isBlank = quantile(sampleWithin(ink, area), BLANK.minShare) <= BLANK.maxInk;
   if (!isLight || !isBlank) return undefined;
 

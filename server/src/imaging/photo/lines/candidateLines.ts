@@ -1,4 +1,4 @@
-import { linearStep, medianOf, quantile } from '../../../../../common/statistics';
+import { linearStep, findMedian, quantile } from '../../../../../common/statistics';
 import { clipToRegion, type Region } from '../../../sketchbook/strokes/regions';
 import { detectEdges, detectValleys, type Field } from '../../raster/fields';
 import { medianBlur } from '../../raster/filters';
@@ -48,7 +48,7 @@ export function findCandidateLines({ lab, mask, depth, texture, furriness }: Clo
   const edges = detectEdges(channels, mask, edgeSigma);
   const valleys = detectValleys(lab.lightness, mask);
 
-  const medianEdge = medianOf(sampleWithin(edges.strength, mask));
+  const medianEdge = findMedian(sampleWithin(edges.strength, mask));
   const furNoise = NOISE_SHARE.ofMedianEdge * coarseness * medianEdge;
   const measureNoise = (line: Polyline) =>
     NOISE_FLOOR + Math.max(NOISE_SHARE.ofTexture * meanAlong(texture, line), furNoise);

@@ -1,5 +1,5 @@
 import { distance, getDirection, interpolatePoint } from '../../../../../common/geometry';
-import { medianOf } from '../../../../../common/statistics';
+import { findMedian } from '../../../../../common/statistics';
 import type { Shape } from '../../../sketchbook/format/sketch';
 import { gaussianBlur } from '../../raster/filters';
 import { offsetLine, type Polyline } from '../../raster/lines';
@@ -43,7 +43,7 @@ function wearsGlasses(face: Face, lightness: Plane) {
     measureSharpestStep(offsetLine(ridge, offset), lightness),
   );
   return (
-    medianOf(steps) >= BRIDGE_EDGE.minShare * meanAlong(lightness, pickLandmarks(face, BARE_SKIN))
+    findMedian(steps) >= BRIDGE_EDGE.minShare * meanAlong(lightness, pickLandmarks(face, BARE_SKIN))
   );
 }
 

@@ -1,4 +1,4 @@
-import { medianOf } from '../../../../../common/statistics';
+import { findMedian } from '../../../../../common/statistics';
 import type { Shape } from '../../../sketchbook/format/sketch';
 import { meanAlong, sampleWithin, type Plane } from '../../raster/plane';
 import { fillPolygons, findContours } from '../lines/contours';
@@ -22,7 +22,7 @@ export function planShading(
   isBearded: boolean,
 ): { areas: Shape[]; shadow: Plane } {
   const skinLightness = meanAlong(lightness, pickLandmarks(face, BARE_SKIN));
-  const hasDarkHair = medianOf(sampleWithin(lightness, hair)) < DARK_HAIR_SHARE * skinLightness;
+  const hasDarkHair = findMedian(sampleWithin(lightness, hair)) < DARK_HAIR_SHARE * skinLightness;
   const hairShadow = hasDarkHair ? hair : findShadow(lightness, hair);
 
   // Hatching among the eyes, nose and mouth would hide them. Skin is compared only with itself,

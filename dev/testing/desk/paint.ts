@@ -1,9 +1,9 @@
 import sharp from 'sharp';
-import type { Point, Size } from '../../common/geometry';
-import { homographyBetween, project } from '../../common/paper/homography';
-import { measureQuadArea, rectangle, type Quad } from '../../common/paper/quad';
-import { rotatePoint } from './deskScenesCamera';
-import { createChance, times } from './deskScenesChance';
+import type { Point, Size } from '../../../common/geometry';
+import { homographyBetween, project } from '../../../common/paper/homography';
+import { measureQuadArea, rectangle, type Quad } from '../../../common/paper/quad';
+import { rotatePoint } from './camera';
+import { createChance, times } from './chance';
 
 const SENSOR_NOISE_LEVELS = 4;
 const LENS_BLUR_PX = 0.7;

@@ -1,8 +1,8 @@
-import { interpolatePoint, type Point, type Size } from '../../common/geometry';
-import { lineThrough, offsetPoint } from '../../common/paper/line';
-import { rectangle } from '../../common/paper/quad';
-import { times, type Chance } from './deskScenesChance';
-import { box, hsl, oval, placePoints, type Mark } from './deskScenesPaint';
+import { interpolatePoint, type Point, type Size } from '../../../common/geometry';
+import { lineThrough, offsetPoint } from '../../../common/paper/line';
+import { rectangle } from '../../../common/paper/quad';
+import { times, type Chance } from './chance';
+import { box, hsl, oval, placePoints, type Mark } from './paint';
 
 const SKINS = ['#f1cdb5', '#e0ac8a', '#b97f58', '#6f452c'];
 

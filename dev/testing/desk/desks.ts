@@ -1,5 +1,5 @@
-import { times, type Chance } from './deskScenesChance';
-import { box, hsl, oval, placePoints, type Mark } from './deskScenesPaint';
+import { times, type Chance } from './chance';
+import { box, hsl, oval, placePoints, type Mark } from './paint';
 
 const CENTRE = { x: 105, y: 148 };
 const REACH_MM = 650;

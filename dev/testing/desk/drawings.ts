@@ -1,11 +1,11 @@
-import type { Point } from '../../common/geometry';
-import { CANVAS, type Stroke } from '../../common/guide';
-import type { Quad } from '../../common/paper/quad';
-import { parsePath } from '../../common/path';
-import { densify } from '../../server/src/sketchbook/strokes/regions';
-import { A4, photographPlainDesk } from './deskScenes';
-import { createChance, times, type Chance } from './deskScenesChance';
-import { placePoints, type Mark } from './deskScenesPaint';
+import type { Point } from '../../../common/geometry';
+import { CANVAS, type Stroke } from '../../../common/guide';
+import type { Quad } from '../../../common/paper/quad';
+import { parsePath } from '../../../common/path';
+import { densify } from '../../../server/src/sketchbook/strokes/regions';
+import { A4, photographPlainDesk } from './scenes';
+import { createChance, times, type Chance } from './chance';
+import { placePoints, type Mark } from './paint';
 
 export const PAGE_CENTRE = { x: A4.width / 2, y: A4.height / 2 };
 const MM_PER_UNIT = 0.18;

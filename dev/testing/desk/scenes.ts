@@ -1,10 +1,10 @@
-import { measureBounds, distance, type Size } from '../../common/geometry';
-import { SEARCH_EDGE_PX } from '../../common/paper/findSheet';
-import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { pickRandomView } from './deskScenesCamera';
-import { createChance } from './deskScenesChance';
-import { DESK_NAMES, DESKS, paintSurface } from './deskScenesDesks';
-import { photograph, type Mark } from './deskScenesPaint';
+import { measureBounds, distance, type Size } from '../../../common/geometry';
+import { SEARCH_EDGE_PX } from '../../../common/paper/findSheet';
+import { mapQuad, rectangle, type Quad } from '../../../common/paper/quad';
+import { pickRandomView } from './camera';
+import { createChance } from './chance';
+import { DESK_NAMES, DESKS, paintSurface } from './desks';
+import { photograph, type Mark } from './paint';
 import {
   paintClutter,
   paintHand,
@@ -12,7 +12,7 @@ import {
   paintPageContent,
   paintPaper,
   paintPencils,
-} from './deskScenesThings';
+} from './things';
 
 export const A4 = { width: 210, height: 297 };
 const LETTER = { width: 216, height: 279 };

@@ -1,6 +1,6 @@
-import { measureBounds, getCentre, type Point, type Size } from '../../common/geometry';
-import { measureQuadArea, mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import type { Chance } from './deskScenesChance';
+import { measureBounds, getCentre, type Point, type Size } from '../../../common/geometry';
+import { measureQuadArea, mapQuad, rectangle, type Quad } from '../../../common/paper/quad';
+import type { Chance } from './chance';
 
 const MAX_TILT_RADIANS = (35 * Math.PI) / 180;
 /** From a wide main lens to a cropped one, as shares of the diagonal. */

@@ -1,11 +1,11 @@
-import { homographyBetween, project } from '../../common/paper/homography';
-import { mapQuad, rectangle, type Quad } from '../../common/paper/quad';
-import { A4, measureCornerError, PORTRAIT } from './deskScenes';
-import { pickRandomView } from './deskScenesCamera';
-import { createChance, times, type Chance } from './deskScenesChance';
-import { DESKS } from './deskScenesDesks';
-import { box, hsl, photograph, placePoints, type Mark } from './deskScenesPaint';
-import { paintHand, paintLighting, paintPageContent, paintPaper } from './deskScenesThings';
+import { homographyBetween, project } from '../../../common/paper/homography';
+import { mapQuad, rectangle, type Quad } from '../../../common/paper/quad';
+import { A4, measureCornerError, PORTRAIT } from './scenes';
+import { pickRandomView } from './camera';
+import { createChance, times, type Chance } from './chance';
+import { DESKS } from './desks';
+import { box, hsl, photograph, placePoints, type Mark } from './paint';
+import { paintHand, paintLighting, paintPageContent, paintPaper } from './things';
 
 // Lengths are in millimetres, and angles in radians.
 const pickNearCentre = (chance: Chance, reach: number) => ({
