@@ -6,13 +6,16 @@ import { POLYLINE_PATH } from './path';
 /** Every drawing lies on a square of this many units. */
 export const CANVAS = 1000;
 
+/** Characters in an instruction or a cue. */
+export const MAX_SENTENCE_LENGTH = 400;
+
 export const STROKE_ROLES = ['construction', 'line', 'shade'] as const;
 export type StrokeRole = (typeof STROKE_ROLES)[number];
 
 const pathData = z.string().max(20_000, { abort: true }).regex(POLYLINE_PATH);
 const id = z.string().max(60);
 const point = z.object({ x: z.number(), y: z.number() });
-const sentence = z.string().min(1).max(400);
+const sentence = z.string().min(1).max(MAX_SENTENCE_LENGTH);
 
 const strokeSchema = z.object({
   d: pathData,

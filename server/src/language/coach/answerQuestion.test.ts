@@ -21,6 +21,12 @@ describe('stated facts', () => {
     expect(askCoach('how many legs are there', { level: 'adult' }).reply).toBe('Four of them.');
   });
 
+  test('a pencil picture is not said to have a colour', () => {
+    expect(askCoach('what colour is the dog', { level: 'adult' }).reply).toMatch(
+      /^You could try.*brown/,
+    );
+  });
+
   test('an uncoloured figure does not take the colour of its nose', () => {
     const parts = [
       { key: 'head', subject: 'fox' },

@@ -32,7 +32,9 @@ export function describeColours(part: Part | undefined, picture: Picture) {
     );
 
   const stated = formatColours(part ? listColours(part, picture) : []);
-  if (stated) return translate(language, 'coach:colour.stated', { colours: stated });
+  // A Teen or Adult picture is in pencil, so its colours are only suggested.
+  const wording = isChildLevel(picture.level) ? 'stated' : 'usual';
+  if (stated) return translate(language, `coach:colour.${wording}`, { colours: stated });
   const usual = part?.name ? '' : formatColours(listUsualColours(part?.subject, picture));
   if (usual) return translate(language, 'coach:colour.usual', { colours: usual });
   return translate(language, 'coach:colour.any');

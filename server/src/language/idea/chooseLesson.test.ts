@@ -18,6 +18,8 @@ test.each<[string, string, Level, string]>([
 
 test.each<[string, string, Level]>([
   ['a child who names a subject', 'a lighthouse', 'kid'],
+  ['a kid who happens to use a study’s words', 'a bird on a branch', 'kid'],
+  ['a toddler, whatever the style', 'a lifelike lighthouse', 'toddler'],
   ['someone who asks for cute', 'a cute lighthouse', 'adult'],
 
   ['an idea with a mood', 'a sad wolf', 'teen'],

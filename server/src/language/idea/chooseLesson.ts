@@ -1,6 +1,6 @@
 import { compact, memoize, partition, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { isChildLevel, type Learner, type Level } from '../../../../common/levels';
+import { type Learner, type Level } from '../../../../common/levels';
 import { lessons, listLessons, loadLesson } from '../../sketchbook/library/lessons';
 import { loadTexts, lookUp } from '../text/texts';
 import { createPhraseMatcher } from '../words/phraseMatcher';
@@ -34,13 +34,13 @@ export function chooseLesson(
   reading: Reading,
   { level, language, attempt }: Learner & { attempt: number },
 ): LessonChoice | undefined {
+  if (!mayGetStudy(level, reading)) return undefined;
   const named = findNamedStudy(text, language);
   if (named && (reading.kind !== 'scene' || !named.isSubjectsOwnName)) {
     const note = buildStyleNote(named.style, loadLesson(named.id).style, language);
     return { lessonId: named.id, note };
   }
-  if (reading.kind !== 'scene' || (isChildLevel(level) && !asksForGrownUpStyle(reading)))
-    return undefined;
+  if (reading.kind !== 'scene') return undefined;
 
   // "Try again" goes through the studies, and then on to the sketchbook's own drawing.
   const lessonId = uniq(compact([named?.id, ...listStudies(reading, level)]))
@@ -52,7 +52,12 @@ export function chooseLesson(
   return { lessonId, note: buildNote(reading, { drawn: reading.idea, style }, language) };
 }
 
-const asksForGrownUpStyle = ({ style }: SceneReading) => style === 'realistic' || style === 'manga';
+/** A study is too much for a toddler. A kid gets one by asking for its style, or for want of any other drawing. */
+function mayGetStudy(level: Level, reading: Reading) {
+  if (level === 'toddler') return false;
+  if (level !== 'kid' || reading.kind !== 'scene') return true;
+  return reading.style === 'realistic' || reading.style === 'manga';
+}
 
 /** The study whose title or words are all that the text asks for. */
 function findNamedStudy(text: string, language: Language) {

@@ -21,3 +21,10 @@ test.each([
   const reading = readIdea(text, 'en');
   expect(reading.kind === 'scene' && buildTitle(reading.idea, 'en')).toBe(title);
 });
+
+test('a rider is named first where the host has its own wording', () => {
+  const reading = readIdea('a princess on a horse', 'en');
+  expect(reading.kind === 'scene' && buildTitle(reading.idea, 'de')).toBe(
+    'Eine Prinzessin auf einem Pferd',
+  );
+});

@@ -1,6 +1,6 @@
 import { isEqual, omit, partition } from 'es-toolkit';
 import { capitalise, type Language } from '../../../../common/languages';
-import type { Figure, Idea } from '../../sketchbook/scene/idea';
+import type { Figure, Idea, Relation } from '../../sketchbook/scene/idea';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { nameFigure, nameSubject } from './names';
 
@@ -39,11 +39,27 @@ function describeHost(host: Figure, guests: Figure[], describe: Describe, langua
   if (!relation) return describeEach([host]);
 
   const [together, elsewhere] = partition(guests, guest => guest.relation === relation);
-  const withGuests = fillSlots(loadTexts(language, 'scenes').relations[relation].title, {
+  const second = describe(host, language);
+  const withGuests = fillSlots(chooseRelationTitle(relation, host, second, language), {
     first: joinNames(describeEach(together), language),
-    second: describe(host, language),
+    second,
   });
   return [withGuests, ...describeEach(elsewhere)];
+}
+
+/** Where nouns have cases, a host that is named plainly may have its own wording for a rider. */
+function chooseRelationTitle(
+  relation: Relation,
+  host: Figure,
+  hostName: string,
+  language: Language,
+) {
+  const { titles, asHost } = lookUp<{ titles: string[]; asHost?: string }>(
+    loadTexts(language, 'subjects'),
+    host.subject,
+  );
+  const hasOwnWording = relation === 'on' && asHost && hostName === titles[0];
+  return hasOwnWording ? asHost : loadTexts(language, 'scenes').relations[relation].title;
 }
 
 function describeFigure(figure: Figure, language: Language) {
@@ -51,8 +67,8 @@ function describeFigure(figure: Figure, language: Language) {
   const { mood, action, item } = figure;
   const accessory = figure.accessories.at(0);
   let subject = nameFigure(figure, language);
-  if (accessory) subject = fillSlots(lookUp(accessories, accessory).title, { subject });
   if (mood) subject = fillSlots(moods[mood].title, { subject });
+  if (accessory) subject = fillSlots(lookUp(accessories, accessory).title, { subject });
   if (action) subject = fillSlots(actions[action].title, { subject });
   if (!item) return subject;
   return fillSlots(uses[item.use].title, { subject, item: nameSubject(item.subject, language) });

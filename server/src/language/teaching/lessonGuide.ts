@@ -11,7 +11,7 @@ type LessonText = { title: string; skill: string; words?: string; steps: Record<
 export const getLessonText = (id: string, language: Language) =>
   lookUp<LessonText>(loadTexts(language, 'lessons'), id);
 
-/** A lesson at its own level, in its own words. A child who asks for a study gets its steps merged. */
+/** A lesson at its own level, in its own words. A kid who asks for a study gets its steps merged. */
 export function buildLessonGuide(
   id: string,
   language: Language,

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { MAX_SENTENCE_LENGTH } from '../../../../common/guide';
 import { LANGUAGES } from '../../../../common/languages';
-import { isChildLevel, LEVELS } from '../../../../common/levels';
+import { isChildLevel, LEVELS, MAX_STEPS } from '../../../../common/levels';
 import {
   BUNDLE_FOLDER,
   buildTextFiles,
@@ -12,7 +13,7 @@ import {
   renderLessonThumbnail,
 } from '../../../../dev/tools/lessons/bundle';
 import { countToddlerLines } from '../../../../dev/tools/sketchbook/faults';
-import { getLessonText } from '../../language/teaching/lessonGuide';
+import { getLessonText, buildLessonGuide } from '../../language/teaching/lessonGuide';
 import { listLessons, planLessonStages } from './lessons';
 import { subjects } from './subjects';
 
@@ -66,6 +67,16 @@ describe.each(lessons)('the lesson $id', lesson => {
       expect(Object.keys(getLessonText(lesson.id, language).steps).sort(), language).toEqual(
         steps.toSorted(),
       );
+    }
+  });
+
+  test('has words short enough to merge for a kid, in every language', () => {
+    for (const language of LANGUAGES) {
+      const { steps } = buildLessonGuide(lesson.id, language, MAX_STEPS.kid);
+      const tooLong = steps
+        .map(step => step.instruction)
+        .filter(text => text.length > MAX_SENTENCE_LENGTH);
+      expect(tooLong).toEqual([]);
     }
   });
 

@@ -1,4 +1,3 @@
-import { polygonArea } from 'd3-polygon';
 import { difference, maxBy, sortBy, uniq, upperFirst } from 'es-toolkit';
 import { isChildLevel, type Level } from '../../../../../common/levels';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../format/palette';
 import type { Shape, Sketch } from '../../format/sketch';
 import { accessories, loadAccessory } from '../../library/props';
+import { measureArea } from '../../strokes/regions';
 import type { AskedColour } from '../idea';
 import { isPartOf, PART_GROUPS } from '../parts';
 
@@ -21,8 +21,6 @@ const TONES = ['light', 'dark'];
 const NEVER_REPAINTED = [...PART_GROUPS.eyes, ...PART_GROUPS.mouth];
 
 const getHue = (paint: Paint): Hue => (HAIR_COLOURS.includes(paint) ? 'hair' : PALETTE[paint].name);
-
-const measureArea = ({ points }: Shape) => Math.abs(polygonArea(points.map(({ x, y }) => [x, y])));
 
 /** Paints the figure, or a detail of it, in the colours that were asked for. */
 export function applyColours<S extends Sketch>(figure: S, colours: AskedColour[]): S {
@@ -57,7 +55,7 @@ function replaceMainHues<S extends Sketch>(figure: S, paintable: Shape[], names:
   const newNames = names.filter(name => !mainHues.includes(name));
   const largest = maxBy(
     paintable.filter(shape => shape.colour),
-    measureArea,
+    shape => measureArea(shape.points),
   );
   const swap = (paint: Paint) => {
     const index = oldHues.indexOf(getHue(paint));
@@ -98,7 +96,7 @@ function listHues(shapes: Shape[]): Hue[] {
   for (const shape of shapes) {
     if (!shape.colour) continue;
     const hue = getHue(shape.colour);
-    areas.set(hue, (areas.get(hue) ?? 0) + measureArea(shape));
+    areas.set(hue, (areas.get(hue) ?? 0) + measureArea(shape.points));
   }
   return sortBy([...areas], [([, area]) => -area]).map(([hue]) => hue);
 }
