@@ -28,7 +28,7 @@ function wordsToSay(kind: 'idea' | 'question', language: Language) {
   const words = controls()[kind];
   if (language === 'en' || words !== DEFAULTS[kind]) return words;
   const { home, session } = bundled.translations(language) as typeof english;
-  return kind === 'idea' ? home.example : session.readyQuestions.size;
+  return kind === 'idea' ? home.examples.kid.second : session.readyQuestions.size;
 }
 
 async function canUseRealMicrophone() {

@@ -1,4 +1,4 @@
-import { range, sortBy } from 'es-toolkit';
+import { range, sortBy, sum } from 'es-toolkit';
 import type { Features } from './features';
 
 const TRAINING_PASSES = 2;
@@ -11,31 +11,53 @@ const SMALLEST_ERROR = 0.01;
 export type Examples = { label: string; sentences: Features[] };
 export type Guess = { label: string; chance: number };
 
-/** What is known of a feature: how telling it is, and how much it speaks for each label. */
-type Knowledge = { rarity: number; votes: Float32Array };
-type Evidence = { strength: number; votes: Float32Array }[];
+/** Each feature has a row. The numbers lie in flat arrays, since twenty languages share the memory. */
+type Classifier = {
+  labels: string[];
+  rows: Map<string, number>;
+  /** For each row, how many labels have its feature among their examples. */
+  labelCounts: number[];
+  /** Row by row, how much the feature speaks for each label. */
+  weights: Float32Array;
+};
+type Evidence = { row: number; strength: number }[];
 
 /**
  * Multinomial logistic regression on TF-IDF features, trained by stochastic gradient descent.
  * Nothing in it is random, so the same examples always give the same classifier.
  */
-export function trainClassifier(examples: Examples[]) {
-  const labelCount = examples.length;
-  const vocabulary = buildVocabulary(examples);
-  const weigh = (features: Features) => weighEvidence(features, vocabulary, labelCount);
-
-  const trainingOrder = interleaveLabels(examples.map(({ sentences }) => sentences.map(weigh)));
+export function trainClassifier(examples: Examples[]): Classifier {
+  const classifier = createUntrained(examples);
+  const trainingOrder = interleaveLabels(
+    examples.map(({ sentences }) => sentences.map(features => weighEvidence(classifier, features))),
+  );
   for (let pass = 0; pass < TRAINING_PASSES; pass++) {
-    for (const { evidence, label } of trainingOrder) learn(evidence, label, labelCount);
+    for (const { evidence, label } of trainingOrder) learn(classifier, evidence, label);
   }
+  return classifier;
+}
 
-  /** The likeliest label comes first. A hint counts if some example has it, and does no harm if none does. */
-  return (features: Features, hints: Features): Guess[] => {
-    const knownHints = [...hints].filter(([hint]) => vocabulary.has(hint));
-    const chances = predictChances(weigh(new Map([...knownHints, ...features])), labelCount);
-    const guesses = examples.map(({ label }, at) => ({ label, chance: chances[at] }));
-    return guesses.sort((a, b) => b.chance - a.chance);
-  };
+/** The likeliest label comes first. A hint counts if some example has it, and does no harm if none does. */
+export function classify(classifier: Classifier, features: Features, hints: Features): Guess[] {
+  const knownHints = [...hints].filter(([hint]) => classifier.rows.has(hint));
+  const evidence = weighEvidence(classifier, new Map([...knownHints, ...features]));
+  const chances = predictChances(classifier, evidence);
+  const guesses = classifier.labels.map((label, at) => ({ label, chance: chances[at] }));
+  return guesses.sort((a, b) => b.chance - a.chance);
+}
+
+function createUntrained(examples: Examples[]): Classifier {
+  const rows = new Map<string, number>();
+  const labelCounts: number[] = [];
+  for (const { sentences } of examples) {
+    for (const feature of new Set(sentences.flatMap(features => [...features.keys()]))) {
+      const row = rows.get(feature) ?? rows.size;
+      rows.set(feature, row);
+      labelCounts[row] = (labelCounts[row] ?? 0) + 1;
+    }
+  }
+  const labels = examples.map(({ label }) => label);
+  return { labels, rows, labelCounts, weights: new Float32Array(rows.size * labels.length) };
 }
 
 /** Spreads each label's examples evenly over a pass, since what is learnt last counts for most. */
@@ -51,63 +73,46 @@ function interleaveLabels(evidenceByLabel: Evidence[][]) {
   return sortBy(examples, ['position']);
 }
 
-function buildVocabulary(examples: Examples[]) {
-  const labelsUsing = new Map<string, number>();
-  for (const { sentences } of examples) {
-    for (const feature of new Set(sentences.flatMap(features => [...features.keys()]))) {
-      labelsUsing.set(feature, (labelsUsing.get(feature) ?? 0) + 1);
-    }
-  }
-
-  const vocabulary = new Map<string, Knowledge>();
-  for (const [feature, count] of labelsUsing) {
-    const rarity = measureRarity(count, examples.length);
-    vocabulary.set(feature, { rarity, votes: new Float32Array(examples.length) });
-  }
-  return vocabulary;
-}
-
 const measureRarity = (labelsUsing: number, labelCount: number) =>
   Math.sqrt(Math.log(1 + labelCount / labelsUsing));
 
-/** Unknown features have no votes but weaken the rest, so a strange sentence gets a low chance. */
-function weighEvidence(features: Features, vocabulary: Map<string, Knowledge>, labelCount: number) {
+/** Unknown features speak for no label but weaken the rest, so a strange sentence gets a low chance. */
+function weighEvidence({ labels, rows, labelCounts }: Classifier, features: Features) {
   const evidence: Evidence = [];
   let sumOfSquares = 0;
   for (const [feature, weight] of features) {
-    const known = vocabulary.get(feature);
-    const strength = weight * (known?.rarity ?? measureRarity(1, labelCount));
+    const row = rows.get(feature);
+    const strength =
+      weight * measureRarity(row === undefined ? 1 : labelCounts[row], labels.length);
     sumOfSquares += strength ** 2;
-    if (known) evidence.push({ strength, votes: known.votes });
+    if (row !== undefined) evidence.push({ row, strength });
   }
   const length = Math.sqrt(sumOfSquares);
   for (const item of evidence) item.strength /= length;
   return evidence;
 }
 
-/** The softmax of each label's votes. */
-function predictChances(evidence: Evidence, labelCount: number) {
-  const totals = new Float64Array(labelCount);
-  for (const { strength, votes } of evidence) {
-    for (let label = 0; label < labelCount; label++) totals[label] += strength * votes[label];
+/** The softmax of each label's total. It has plain loops, since training runs it thousands of times. */
+function predictChances({ labels, weights }: Classifier, evidence: Evidence) {
+  const totals = labels.map(() => 0);
+  for (const { row, strength } of evidence) {
+    const start = row * labels.length;
+    for (let label = 0; label < labels.length; label++)
+      totals[label] += strength * weights[start + label];
   }
-
-  // Plain loops, since training runs this thousands of times.
-  const chances = new Float64Array(labelCount);
-  let sum = 0;
-  for (let label = 0; label < labelCount; label++) {
-    chances[label] = Math.exp(totals[label]);
-    sum += chances[label];
-  }
-  for (let label = 0; label < labelCount; label++) chances[label] /= sum;
-  return chances;
+  const powers = totals.map(Math.exp);
+  const sumOfPowers = sum(powers);
+  return powers.map(power => power / sumOfPowers);
 }
 
-function learn(evidence: Evidence, rightLabel: number, labelCount: number) {
-  const chances = predictChances(evidence, labelCount);
-  for (let label = 0; label < labelCount; label++) {
+function learn(classifier: Classifier, evidence: Evidence, rightLabel: number) {
+  const { labels, weights } = classifier;
+  const chances = predictChances(classifier, evidence);
+  for (let label = 0; label < labels.length; label++) {
     const error = (label === rightLabel ? 1 : 0) - chances[label];
     if (Math.abs(error) < SMALLEST_ERROR) continue;
-    for (const { strength, votes } of evidence) votes[label] += LEARNING_RATE * error * strength;
+    for (const { row, strength } of evidence) {
+      weights[row * labels.length + label] += LEARNING_RATE * error * strength;
+    }
   }
 }

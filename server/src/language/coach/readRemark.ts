@@ -3,7 +3,7 @@ import type { Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
 import { createPhraseMatcher, isUnknownWord } from '../words/phraseMatcher';
 import { splitList, tokenise } from '../words/words';
-import { trainClassifier } from './classifier';
+import { trainClassifier, classify } from './classifier';
 import { readWholeCommand } from './commands';
 import { extractFeatures, isPlaceholder } from './features';
 import { canName, namesThing, splitIntoPhrases, type NameKind, type Phrase } from './names';
@@ -37,7 +37,7 @@ const learnLanguage = memoize((language: Language) => {
     examples: splitList(words).map(example => parseExample(example, language)),
   }));
   return {
-    classify: trainClassifier(
+    classifier: trainClassifier(
       intents.map(({ id, examples }) => ({ label: id, sentences: examples.map(extractFeatures) })),
     ),
     drawingStems: new Set(
@@ -83,7 +83,7 @@ const getStem = (word: string) => word.normalize('NFD').slice(0, STEM_LETTERS);
 function classifyPhrases(phrases: Phrase[], language: Language) {
   const asSaid = extractFeatures(phrases.flatMap(spellOut));
   const withPlaceholders = extractFeatures(phrases.flatMap(replaceName));
-  return learnLanguage(language).classify(withPlaceholders, asSaid);
+  return classify(learnLanguage(language).classifier, withPlaceholders, asSaid);
 }
 
 const parseExample = (example: string, language: Language) =>

@@ -113,6 +113,6 @@ describe.each(LANGUAGES)('in [%s]', language => {
 
   test('the example on Home is understood', () => {
     const app = JSON.parse(readFileSync(`i18n/${language}/app.json`, 'utf8'));
-    expect(read(app.home.example)).toBe('fox @snow');
+    expect(read(app.home.examples.kid.second)).toBe('fox @snow');
   });
 });

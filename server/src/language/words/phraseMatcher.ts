@@ -12,7 +12,7 @@ const SHORTEST_INSIDE_A_WORD = 3;
 /** In letters. Under one, so that the right accents only decide between phrases of equal length. */
 const EXACT_SPELLING_BONUS = 0.5;
 
-type ListedWord = Word & { isStem: boolean };
+type ListedWord = Pick<Word, 'exact' | 'plain'> & { isStem: boolean };
 type Phrase<Meaning> = { words: ListedWord[]; letters: number; meaning: Meaning };
 /** A word as it was said, followed by its forms without a prefix or a suffix. */
 type WordForms = Word[];
@@ -70,8 +70,9 @@ export function createPhraseMatcher<Meaning>(
 
 function parsePhrase<Meaning>(entry: string, meaning: Meaning, language: Language) {
   const words = entry.split(/(?<=\*)/).flatMap(piece =>
-    tokenise(piece, language).map((word, at, all) => ({
-      ...word,
+    tokenise(piece, language).map(({ exact, plain }, at, all) => ({
+      exact,
+      plain,
       isStem: piece.endsWith('*') && at === all.length - 1,
     })),
   );
