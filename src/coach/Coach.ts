@@ -66,24 +66,24 @@ export class Coach {
     this.stopsAtSilence = true;
   };
 
-  request<Reply>(send: SendRequest<Reply>, isFree?: (reply: Reply) => boolean) {
+  request<Reply>(send: SendRequest<Reply>, costsNoMinutes?: (reply: Reply) => boolean) {
     const { listenedMs } = this;
     return this.takeTurn('thinking', async (signal, elapsedMs) => {
       const reply = await send(this.backend, signal);
-      if (!signal.aborted && !isFree?.(reply)) this.charge(listenedMs + elapsedMs());
+      if (!signal.aborted && !costsNoMinutes?.(reply)) this.charge(listenedMs + elapsedMs());
       return reply;
     });
   }
 
   /** Gives true once all is said. Only the time that the speech plays is charged. */
-  say(speech: SpeakRequest, { isFree = false } = {}) {
+  say(speech: SpeakRequest, { costsNoMinutes = false } = {}) {
     return this.takeTurn('speaking', async (signal, elapsedMs) => {
       const wav = await this.audio.fetchSpeech(speech);
       if (signal.aborted) return undefined;
       const waitedMs = elapsedMs();
       // The speaker may settle late in a suspended app, and that time is not the coach's.
       await Promise.race([this.audio.play(wav, signal), waitForAbort(signal)]);
-      if (!isFree) this.charge(elapsedMs() - waitedMs);
+      if (!costsNoMinutes) this.charge(elapsedMs() - waitedMs);
       return true;
     });
   }

@@ -15,7 +15,7 @@ export function PromptBird({ coach, prompt, size = TOUCH.least }: Props) {
   function readAloud() {
     // A curious tap must not cancel a request that is under way.
     if (coach.state !== 'thinking' && coach.state !== 'listening')
-      void coach.say(prompt, { isFree: true });
+      void coach.say(prompt, { costsNoMinutes: true });
   }
 
   return (

@@ -14,7 +14,7 @@ import { Coach, type SendRequest } from './Coach';
 import { useSharedCoach } from './CoachProvider';
 
 export type ScreenCoach = ReturnType<typeof useCoach>;
-type SpeechOptions = { language?: Language; isFree?: boolean };
+type SpeechOptions = { language?: Language; costsNoMinutes?: boolean };
 
 const LEVEL_EASE_MS = 90;
 
@@ -46,11 +46,11 @@ export function useCoach(sessionId?: string) {
   });
 
   /** Gives true once all is said. A voice that keeps failing is reported only the first time. */
-  async function say(text: string, { language, isFree }: SpeechOptions = {}) {
+  async function say(text: string, { language, costsNoMinutes }: SpeechOptions = {}) {
     coach.stop();
     if (!isAvailable) return false;
     try {
-      const isSaid = await coach.say(toSpeechRequest(text, language), { isFree });
+      const isSaid = await coach.say(toSpeechRequest(text, language), { costsNoMinutes });
       if (isSaid && isVoiceDown.current) {
         isVoiceDown.current = false;
         setError(shown => (shown?.refusal ? shown : undefined));
@@ -66,7 +66,7 @@ export function useCoach(sessionId?: string) {
 
   /** For those who cannot read. */
   function readOut({ message, suggestions = [] }: FailureReply) {
-    void say([message, ...suggestions.map(idea => `${idea}?`)].join(' '), { isFree: true });
+    void say([message, ...suggestions.map(idea => `${idea}?`)].join(' '), { costsNoMinutes: true });
   }
 
   function showError(caught: unknown) {
@@ -85,10 +85,13 @@ export function useCoach(sessionId?: string) {
     return coach.listen(profile.language, showLevel).catch(showError);
   }
 
-  async function request<Reply>(send: SendRequest<Reply>, isFree?: (reply: Reply) => boolean) {
+  async function request<Reply>(
+    send: SendRequest<Reply>,
+    costsNoMinutes?: (reply: Reply) => boolean,
+  ) {
     if (!isAvailable) return undefined;
     setError(undefined);
-    return coach.request(send, isFree).catch(showError);
+    return coach.request(send, costsNoMinutes).catch(showError);
   }
 
   function prefetchSpeech(text: string, language?: Language) {

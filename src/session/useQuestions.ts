@@ -22,7 +22,7 @@ type Options = {
 const UNSPOKEN: Action[] = ['next', 'back', 'repeat', 'resume'];
 const NEEDS_CONFIRMING: Action[] = ['restart', 'easier'];
 
-const isFree = (reply: CoachReply) => reply.kind !== 'answer';
+const costsNoMinutes = (reply: CoachReply) => reply.kind !== 'answer';
 
 /** Questions to the coach. The cues wait for the answer, and the answer shows until they go on. */
 export function useQuestions({ sessionId, guide, coach, player, actions }: Options) {
@@ -58,7 +58,10 @@ export function useQuestions({ sessionId, guide, coach, player, actions }: Optio
       cue: cueIndex,
       turns,
     };
-    const reply = await coach.request((backend, signal) => backend.coach(question, signal), isFree);
+    const reply = await coach.request(
+      (backend, signal) => backend.coach(question, signal),
+      costsNoMinutes,
+    );
     if (!reply) return;
 
     const exchange: ChatTurn[] = [
@@ -85,7 +88,8 @@ export function useQuestions({ sessionId, guide, coach, player, actions }: Optio
       // A child who has just spoken of being hurt is not hurried on to the next line.
       player.pause();
     }
-    if (await coach.say(reply.reply, { isFree: isFree(reply) })) void player.endInterruption();
+    if (await coach.say(reply.reply, { costsNoMinutes: costsNoMinutes(reply) }))
+      void player.endInterruption();
   }
 
   function dismissAnswer() {

@@ -34,7 +34,7 @@ export function VoiceSpeed() {
           icon={Volume2}
           label={t('settings.hearSample')}
           disabled={!coach.isAvailable}
-          onPress={() => coach.say(t('settings.sample'), { isFree: true })}
+          onPress={() => coach.say(t('settings.sample'), { costsNoMinutes: true })}
         />
       </Card>
       {coach.error && <CoachNotice coach={coach} during="idea" />}

@@ -42,7 +42,7 @@ export function usePaperFit(
     }
   });
 
-  /** Moves the guide only if it is tied to this very sheet, and the sheet has moved. */
+  /** A tied guide moves with its sheet. Any other stays where it is, and becomes tied to this one. */
   function lineUp(outline: Quad) {
     const { paper, isTied, lens } = readOverlay();
     const corners =
@@ -59,10 +59,12 @@ export function usePaperFit(
   function fit(outline: Quad) {
     const { placement, paper, locked, lens } = readOverlay();
     const isUntouched = !paper && isEqual(placement, FIRST_PLACEMENT);
+    // A guide that was on the paper first catches up with it, in case the paper has moved.
     lineUp(outline);
     if (locked) return;
     if (isUntouched) fill(outline);
     else store.place(layOnPaper(readOverlay(), outline, lens));
+    // Placing loosens the guide from the paper, so this joins them again.
     lineUp(outline);
   }
 

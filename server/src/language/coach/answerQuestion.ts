@@ -1,10 +1,11 @@
-import { takeWhile } from 'es-toolkit';
+import { takeWhile, uniq } from 'es-toolkit';
 import type { CoachReply, CoachRequest } from '../../../../common/api';
+import { getNewStrokes } from '../../../../common/guide';
 import { translate } from '../text/texts';
 import { describeColours } from './describeFacts';
 import { findAskedParts } from './findAskedParts';
 import { GUIDE_ANSWERS } from './guideQuestions';
-import { canName, type Phrase } from './names';
+import { canName, type Phrase, listNamed, splitIntoPhrases } from './names';
 import { OPEN_ANSWERS, type PartAnswers } from './partQuestions';
 import { findCurrentPart, findEntry, type Part, type Picture } from './picture';
 import { hasStrangeWord, readRemark, type Remark } from './readRemark';
@@ -62,7 +63,7 @@ function answerAboutPart(
   picture: Picture,
 ): CoachReply | undefined {
   const named = findAskedParts(phrases, picture);
-  if (named === 'missing') return answerAboutMissingPart(intent, picture);
+  if (named === 'missing') return answerAboutMissingPart(intent, phrases, picture);
   if (named.length === 0) return answerWithNoName(intent, phrases, implied, picture);
 
   const setsItAgainstName =
@@ -99,15 +100,34 @@ function answerWithNoName(
 }
 
 /** Only the sketchbook's guides list all that they show, so only there can a part be denied. */
-function answerAboutMissingPart(intent: string, picture: Picture) {
+function answerAboutMissingPart(intent: string, phrases: Phrase[], picture: Picture) {
   const { language, figures } = picture;
   if (intent === 'colour') return createAnswer(translate(language, 'coach:colour.any'));
   if (figures.length === 0)
     return createUnsureReply(translate(language, 'coach:unknownPart'), picture);
   if (intent === 'isThat') return GUIDE_ANSWERS.drawingNow(picture);
 
+  const instruction = quoteInstruction(phrases, picture);
+  if (instruction) return instruction;
+
   const denial = translate(language, 'coach:noSuchPart');
   return createAnswer(intent === 'has' ? sayYesOrNo(false, denial, picture) : denial);
+}
+
+/** An instruction may speak of a "box" or a "knob" that is no part of its own. That is never denied. */
+function quoteInstruction(
+  phrases: Phrase[],
+  { guide, language, parts }: Picture,
+): CoachReply | undefined {
+  const isPartOfPicture = (name: string) => parts.some(part => part.name === name);
+  const unfound = phrases.filter(phrase => !listNamed('part', [phrase]).some(isPartOfPicture));
+  const asked = listNamed('part', unfound);
+  const step = guide.steps.find(({ instruction }) =>
+    listNamed('part', splitIntoPhrases(instruction, language)).some(name => asked.includes(name)),
+  );
+  if (!step) return undefined;
+  const keys = uniq(getNewStrokes(step).flatMap(stroke => stroke.part ?? []));
+  return { reply: step.instruction, kind: 'answer', parts: keys };
 }
 
 /** The unbroken run of questions about parts that led up to this one, latest first. */

@@ -55,6 +55,7 @@ function describeGroup(mentions: IdeaMention[], language: Language): NounGroup {
 
 /** In English a detail may come before the object, as in "on a winged horse". */
 function findObject(nouns: IdeaMention[], language: Language) {
+  // Such a language's mentions have been reversed, so its last noun is now the first.
   if (getGrammar(language).mainSubjectComesLast) return nouns[0];
   return nouns.find(noun => isThing(noun) || is('setting')(noun)) ?? nouns[0];
 }

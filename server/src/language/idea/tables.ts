@@ -30,6 +30,7 @@ export const KINDS = readTable(
     groups: z.object({
       animals: ids,
       people: ids,
+      shapedLikePeople: ids,
       pets: ids,
       relatives: ids,
       roles: ids,

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, groupBy } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { getGrammar } from '../words/grammar';
 import { splitList, tokenise } from '../words/words';
@@ -10,6 +10,7 @@ const FEWEST_LETTERS_FOR_AFFIXES = 3;
 /** Accents and katakana tell words apart. In other scripts, people swap similar letters freely. */
 const SPELT_EXACTLY = /[\p{sc=Latin}\p{sc=Katakana}]/u;
 const ACCENTED_LETTER = /(?![a-z])\p{sc=Latin}/gu;
+const FIRST_LETTER = /^\p{L}/u;
 const ANY_LETTERS = '[^ ]*';
 const NOTHING = '(?:(?!))';
 
@@ -39,10 +40,21 @@ function buildEntryPattern(entry: string, language: Language) {
 /** A regular expression takes the first alternative that fits, so the most words come first. */
 function buildAlternatives(entries: string[], language: Language) {
   if (entries.length === 0) return NOTHING;
-  const patterns = entries
-    .map(entry => buildEntryPattern(entry, language))
-    .sort((a, b) => b.split(' ').length - a.split(' ').length);
-  return `(?:${patterns.join('|')})`;
+  const patterns = entries.map(entry => buildEntryPattern(entry, language));
+  const countWords = (pattern: string) => pattern.split(' ').length;
+  const groups = Object.values(groupBy(patterns, countWords)).sort(
+    ([a], [b]) => countWords(b) - countWords(a),
+  );
+  return `(?:${groups.flatMap(joinByFirstLetter).join('|')})`;
+}
+
+/** "cat|cow" becomes "c(?:at|ow)", so that a word is not tried against thousands of entries. */
+function joinByFirstLetter(patterns: string[]) {
+  const groups = groupBy(patterns, pattern => pattern.match(FIRST_LETTER)?.[0] ?? '');
+  return Object.entries(groups).map(
+    ([letter, group]) =>
+      `${letter}(?:${group.map(pattern => pattern.slice(letter.length)).join('|')})`,
+  );
 }
 
 /**

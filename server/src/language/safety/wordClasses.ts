@@ -49,14 +49,14 @@ function hides(outer: Match, inner: Match) {
 
 function findMatches(sentence: string, language: Language): Match[] {
   const text = normaliseText(restoreSpelling(sentence), language);
-  const matches = getPatterns(language).flatMap(({ wordClass, pattern }) =>
-    [...text.matchAll(pattern)].map(({ 0: words, index }) => ({
-      wordClass,
-      words,
-      start: index,
-      end: index + words.length,
-    })),
-  );
+  const matches: Match[] = [];
+  for (const { wordClass, pattern } of getPatterns(language)) {
+    // `matchAll` would copy the whole pattern for every sentence.
+    for (let found = pattern.exec(text); found?.[0]; found = pattern.exec(text)) {
+      matches.push({ wordClass, words: found[0], start: found.index, end: pattern.lastIndex });
+    }
+    pattern.lastIndex = 0;
+  }
   return matches.filter(match => !matches.some(other => hides(other, match)));
 }
 

@@ -22,6 +22,9 @@ export function findPartText(
   if (!Object.hasOwn(parts, name)) return undefined;
 
   const entry = lookUp<PartEntry>(parts, name);
-  const isAnimal = subjects.has(subject) && isInGroup('animals', subject);
+  const isAnimal =
+    subjects.has(subject) &&
+    isInGroup('animals', subject) &&
+    !isInGroup('shapedLikePeople', subject);
   return isAnimal && entry.ofAnimal ? entry.ofAnimal : entry;
 }

@@ -52,6 +52,7 @@ export function varyIdea(idea: Idea, level: Level, attempt: number): Idea {
   const suitable = listSuitableSettings(figures);
   const setting = neededSetting ?? pickInTurn<string | undefined>(suitable, attempt - 1);
   const [first, ...others] = figures;
+  // Every other attempt changes only the setting. The rest add an accessory too.
   const isNewSettingEnough = !neededSetting && attempt % 2 === 1;
   if (!setting || isNewSettingEnough || !isPlain(first)) return { figures, setting };
 
