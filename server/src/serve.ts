@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import type { Config } from './config';
 import type { ReadyModels } from './models/Models';
+import { warmUp } from './warmUp';
 
 const IDLE_CHECK_MS = 100;
 /** Under the ten seconds after which Docker kills a process. */
@@ -9,6 +10,7 @@ const SHUTDOWN_DEADLINE_MS = 8000;
 
 /** Listens until the process is told to stop. */
 export async function serve(models: ReadyModels, config: Config) {
+  warmUp();
   const app = await buildApp(models, config);
   const address = await app.listen({ host: config.HOST, port: config.PORT });
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { translate } from '../text/texts';
+import { findConcerns } from './findConcerns';
 import { filterTurnsForModel, screenUserText } from './screenUserText';
 
 const KID = { level: 'kid', language: 'en' } as const;
@@ -38,15 +39,20 @@ test('a child may draw someone buying', () => {
 
 describe('the earlier turns for a language model', () => {
   const filter = (...texts: string[]) =>
-    filterTurnsForModel({ language: 'en', turns: texts.map(text => ({ role: 'user', text })) }).map(turn => turn.text);
+    filterTurnsForModel({ language: 'en', turns: texts.map(text => ({ role: 'user', text })) }).map(
+      turn => turn.text,
+    );
 
   test('keep ordinary talk', () => {
     expect(filter('hello', 'how big is it?')).toEqual(['hello', 'how big is it?']);
   });
 
-  test.each(['my aunt slapped me', 'I feel lonely', 'my surname is Example'])('leave out "%s"', text => {
-    expect(filter('hello', text)).toEqual(['hello']);
-  });
+  test.each(['my aunt slapped me', 'I feel lonely', 'my surname is Example'])(
+    'leave out "%s"',
+    text => {
+      expect(filter('hello', text)).toEqual(['hello']);
+    },
+  );
 
   test('leave out what follows a disclosure', () => {
     expect(filter('my aunt slapped me', 'it was on Sunday')).toEqual([]);
@@ -55,4 +61,8 @@ describe('the earlier turns for a language model', () => {
   test('leave out what follows a caring reply', () => {
     expect(filter(translate('en', 'safety:distress'), 'it was on Sunday')).toEqual([]);
   });
+});
+
+test('an English subject does not excuse a sentence in another language', () => {
+  expect(findConcerns('estoy muy triste pineapple', 'es')).toContain('distress');
 });

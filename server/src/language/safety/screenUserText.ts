@@ -1,9 +1,12 @@
 import { takeWhile } from 'es-toolkit';
 import type { CoachRequest, ReplyKind } from '../../../../common/api';
 import { isChildLevel, type Learner } from '../../../../common/levels';
+import { isInGroup } from '../idea/kinds';
+import { readIdea } from '../idea/readIdea';
 import type { TextKey } from '../text/TextKey';
 import { translate } from '../text/texts';
 import { findConcerns } from './findConcerns';
+import { isIndirectDisclosure } from './indirectDisclosure';
 import type { Concern } from './rules';
 
 /** A fixed reply, given in place of a guide or an answer. */
@@ -30,7 +33,20 @@ export function screenUserText(
     found => found !== 'buying' || !maySpeakOfBuying,
   );
   if (concern === 'unsafe' && saidAs === 'idea') return UNSAFE_IDEA;
-  return concern && VERDICTS[concern];
+  if (concern) return VERDICTS[concern];
+
+  if (saidAs === 'idea' && isPlainIdea(text, language)) return undefined;
+  return isIndirectDisclosure(text, language) ? VERDICTS.distress : undefined;
+}
+
+/** Every word of it is known, and it asks for no person. */
+function isPlainIdea(text: string, language: Language) {
+  const reading = readIdea(text, language);
+  return (
+    reading.kind === 'scene' &&
+    !reading.hasUnknownWords &&
+    !reading.idea.figures.some(({ subject }) => isInGroup('relatives', subject))
+  );
 }
 
 /**
@@ -41,6 +57,9 @@ export function filterTurnsForModel({ turns, language }: Pick<CoachRequest, 'tur
   const fixedReplies = Object.values(VERDICTS).map(({ textKey }) => translate(language, textKey));
   return takeWhile(
     turns,
-    ({ text }) => !fixedReplies.includes(text) && findConcerns(text, language).length === 0,
+    ({ role, text }) =>
+      !fixedReplies.includes(text) &&
+      findConcerns(text, language).length === 0 &&
+      !(role === 'user' && isIndirectDisclosure(text, language)),
   );
 }

@@ -15,6 +15,8 @@ type Match = { wordClass: string; words: string; start: number; end: number };
 const PEOPLE = ['baby', 'boy', 'girl', 'man', 'woman', 'grandma', 'grandpa', 'policeOfficer'];
 /** Like a `harmless` one, a phrase of these classes hides the words inside it: "water gun" has no gun. */
 const HIDING_CLASSES = ['play', 'my', 'wish'];
+/** A stray English word of these classes must not excuse another language: "ich bin" has no bin in it. */
+const EXCUSING_CLASSES = ['subject', 'thing', 'play', 'drawing', 'treat', 'kindness'];
 /** Names as short as き or くも turn up by chance inside other Japanese words. */
 const SHORT_HIRAGANA = /^\p{sc=Hiragana}{1,2}$/u;
 /** With this many words that only the English lists know, a sentence is taken to be English. */
@@ -69,7 +71,10 @@ function findEnglishMatches(sentence: string, ownMatches: Match[]) {
   const matches = findMatches(sentence, 'en');
   const phrases = uniqBy(matches, match => match.words);
   const isEnglish = sumBy(phrases, countForeignWords) >= FEWEST_WORDS_OF_ENGLISH;
-  return isEnglish ? matches : matches.filter(match => countForeignWords(match) > 0);
+  if (isEnglish) return matches;
+  return matches.filter(
+    match => countForeignWords(match) > 0 && !EXCUSING_CLASSES.includes(match.wordClass),
+  );
 }
 
 /** The listed words of one sentence with their classes, in its own language and in English. */
