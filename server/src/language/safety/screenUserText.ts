@@ -6,7 +6,7 @@ import { readIdea } from '../idea/readIdea';
 import type { TextKey } from '../text/TextKey';
 import { translate } from '../text/texts';
 import { findConcerns } from './findConcerns';
-import { isIndirectDisclosure } from './indirectDisclosure';
+import { findIndirectConcern } from './indirectDisclosure';
 import type { Concern } from './rules';
 
 /** A fixed reply, given in place of a guide or an answer. */
@@ -36,7 +36,8 @@ export function screenUserText(
   if (concern) return VERDICTS[concern];
 
   if (saidAs === 'idea' && isPlainIdea(text, language)) return undefined;
-  return isIndirectDisclosure(text, language) ? VERDICTS.distress : undefined;
+  const indirect = findIndirectConcern(text, language);
+  return indirect && VERDICTS[indirect];
 }
 
 /** Every word of it is known, and it asks for no person. */
@@ -60,6 +61,6 @@ export function filterTurnsForModel({ turns, language }: Pick<CoachRequest, 'tur
     ({ role, text }) =>
       !fixedReplies.includes(text) &&
       findConcerns(text, language).length === 0 &&
-      !(role === 'user' && isIndirectDisclosure(text, language)),
+      !(role === 'user' && findIndirectConcern(text, language)),
   );
 }
