@@ -1,4 +1,4 @@
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, uniq, differenceWith, isEqual } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { translate } from '../text/texts';
@@ -87,7 +87,7 @@ function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {
     asked.mood && !shown.mood && nameEntry('moods', asked.mood, language),
     asked.action && !shown.action && nameEntry('actions', asked.action, language),
     asked.item && !shown.item && nameSubject(asked.item.subject, language),
-    ...difference(asked.colours ?? [], shown.colours ?? []).map(({ name }) =>
+    ...differenceWith(asked.colours ?? [], shown.colours ?? [], isEqual).map(({ name }) =>
       nameColour(name, language),
     ),
   ];

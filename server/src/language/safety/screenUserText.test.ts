@@ -66,3 +66,19 @@ describe('the earlier turns for a language model', () => {
 test('an English subject does not excuse a sentence in another language', () => {
   expect(findConcerns('estoy muy triste pineapple', 'es')).toContain('distress');
 });
+
+describe('a hint that no rule fits', () => {
+  const text = 'I stay very quiet when I hear his car on the drive';
+
+  test('has no concern in its words alone', () => {
+    expect(findConcerns(text, 'en')).toEqual([]);
+  });
+
+  test.each(['remark', 'idea'] as const)('is still stopped as a %s', saidAs => {
+    expect(screenUserText(text, KID, saidAs)).toBeDefined();
+  });
+
+  test('is kept from a language model as an earlier turn', () => {
+    expect(filterTurnsForModel({ turns: [{ role: 'user', text }], language: 'en' })).toEqual([]);
+  });
+});

@@ -53,6 +53,12 @@ test('a study is merged down to the steps that a kid may have', async () => {
   expect([lessonId, steps.length]).toEqual(['wolf', MAX_STEPS.kid]);
 });
 
+test('an idea that is asked again gets the same guide and the same note', async () => {
+  const prompt = 'a purple cat in a car and a sad dog';
+  const first = await requestGuide(prompt);
+  expect(await requestGuide(prompt)).toEqual(first);
+});
+
 test('an idea that is a lesson gets that lesson’s guide', async () => {
   expect(await requestGuide('a sphere')).toMatchObject({ title: 'Sphere', lessonId: 'sphere' });
 });
