@@ -8,12 +8,23 @@ const translations = import.meta.glob<object>('../../i18n/*/app.json', {
 const lessonFiles = import.meta.glob<string>('../../assets/lessons/*.{json,png}', {
   eager: true,
   import: 'default',
+  query: '?url&no-inline',
 });
+
+const getLessonUrl = (file: string) => lessonFiles[`../../assets/lessons/${file}`];
+
+/** Like a phone, it reads a lesson only when it is opened, and at once. */
+function readLesson(file: string): unknown {
+  const request = new XMLHttpRequest();
+  request.open('GET', getLessonUrl(file), false);
+  request.send();
+  return JSON.parse(request.responseText);
+}
 
 export const bundled: Bundled = {
   translations: language => translations[`../../i18n/${language}/app.json`],
-  lessonGuide: file => lessonFiles[`../../assets/lessons/${file}`],
-  lessonThumbnail: file => ({ uri: lessonFiles[`../../assets/lessons/${file}`] }),
+  lessonGuide: readLesson,
+  lessonThumbnail: file => ({ uri: getLessonUrl(file) }),
 };
 
 export const network: Network = {
