@@ -39,7 +39,9 @@ test.beforeEach(async ({ page }) => {
 const BUMP = { bumpMm: 14, turnDegrees: 9 };
 
 for (const paper of ['white', 'yellow', 'halfColoured'] as const) {
-  test(`a second after a bump, the guide is back within 1 mm on ${paper} paper`, async ({ page }) => {
+  test(`a second after a bump, the guide is back within 1 mm on ${paper} paper`, async ({
+    page,
+  }) => {
     const desk: Desk = { scene: 'tilted', paper };
     await lockOn(page, desk);
     const before = await readLandmarksMm(page, desk);

@@ -8,7 +8,12 @@ import * as z from 'zod';
 import { getAllStrokes } from '../../common/guide';
 import { buildLessonGuide } from '../../server/src/language/teaching/lessonGuide';
 import { listLessons } from '../../server/src/sketchbook/library/lessons';
-import { BUNDLE_FOLDER, buildTextFiles, getThumbnailFileName, renderLessonThumbnail } from './lessons/bundle';
+import {
+  BUNDLE_FOLDER,
+  buildTextFiles,
+  getThumbnailFileName,
+  renderLessonThumbnail,
+} from './lessons/bundle';
 import { toStepTiles, writeContactSheet } from './sketchbook/contactSheet';
 
 const SHEET_PIXELS = 2000;
@@ -33,8 +38,9 @@ async function writeBundle() {
 
 function showPictures() {
   const tiles = shown.map(({ id }) => {
-const guide = buildLessonGuide(id, 'en');
-return { strokes: getAllStrokes(guide), fills: guide.fills, caption: id };});
+    const guide = buildLessonGuide(id, 'en');
+    return { strokes: getAllStrokes(guide), fills: guide.fills, caption: id };
+  });
   const rows = chunk(tiles, Math.ceil(Math.sqrt(tiles.length * 2)));
   return writeContactSheet(file, rows, SHEET_PIXELS);
 }

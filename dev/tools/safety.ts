@@ -20,7 +20,9 @@ for (const label of LABELS) {
   for (const { text, kind = 'nothing' } of misses) {
     const found = classifyWords(text, language).map(match => `${match.wordClass}=${match.words}`);
     const classes = findClasses(text, language);
-    const rule = Object.values(RULES).flat().find(each => fitsRule(each, classes));
+    const rule = Object.values(RULES)
+      .flat()
+      .find(each => fitsRule(each, classes));
     const reason = rule ? `, like "${rule.example}"` : '';
     console.log(`  ${text} -> ${kind}${reason} [${found.join(', ')}]`);
   }

@@ -22,7 +22,9 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { level: { type: 'string' }, untitled: { type: 'boolean', default: false } },
 });
-const command = z.enum(['sheet', 'steps', 'levels', 'cues', 'check', 'draft']).parse(positionals[0]);
+const command = z
+  .enum(['sheet', 'steps', 'levels', 'cues', 'check', 'draft'])
+  .parse(positionals[0]);
 const writesImage = command !== 'check' && command !== 'draft';
 const wanted = positionals.slice(writesImage ? 2 : 1);
 const chosenLevel = z.enum(LEVELS).optional().parse(values.level);
@@ -39,7 +41,10 @@ function toPictureTile(file: SketchFile, index: number): Tile {
 function toAnchorTile(file: SketchFile, level: Level): Tile {
   const drawing = teachFile(file, level);
   const picture = getAllStrokes(drawing);
-  const anchors = Object.values(drawing.sketch.anchors).map(ends => ({ d: toPath(ends), width: ANCHOR_WIDTH }));
+  const anchors = Object.values(drawing.sketch.anchors).map(ends => ({
+    d: toPath(ends),
+    width: ANCHOR_WIDTH,
+  }));
   return {
     strokes: [...picture, ...anchors],
     newStrokeFrom: picture.length,
@@ -48,10 +53,19 @@ function toAnchorTile(file: SketchFile, level: Level): Tile {
 }
 
 const views = {
-  sheet: () => chunk(drawings.map(toPictureTile), Math.ceil(Math.sqrt(drawings.length * SHEET_ASPECT))),
+  sheet: () =>
+    chunk(drawings.map(toPictureTile), Math.ceil(Math.sqrt(drawings.length * SHEET_ASPECT))),
   steps: () => drawings.map(file => toStepTiles(teachFile(file, chosenLevel ?? 'kid').steps)),
-  levels: () => chunk(drawings.flatMap(file => LEVELS.map(level => toAnchorTile(file, level))), COLUMNS.levels),
-  cues: () => chunk((chosenLevel ? drawings : files).flatMap(file => toCueTiles(file, chosenLevel)), COLUMNS.cues),
+  levels: () =>
+    chunk(
+      drawings.flatMap(file => LEVELS.map(level => toAnchorTile(file, level))),
+      COLUMNS.levels,
+    ),
+  cues: () =>
+    chunk(
+      (chosenLevel ? drawings : files).flatMap(file => toCueTiles(file, chosenLevel)),
+      COLUMNS.cues,
+    ),
 };
 
 function printFaults(file: SketchFile) {

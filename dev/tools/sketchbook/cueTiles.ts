@@ -19,10 +19,17 @@ export function toCueTiles(file: SketchFile, level?: Level): Tile[] {
   const lineCues = cues.filter(cue => cue.kind === 'line');
 
   return cues.map((cue, index) => {
-    const heading = cue.kind === 'line' ? `c${lineCues.indexOf(cue) + 1} ${cue.movement}` : cue.kind;
+    const heading =
+      cue.kind === 'line' ? `c${lineCues.indexOf(cue) + 1} ${cue.movement}` : cue.kind;
     const layers = [
-      renderStrokes(cues.slice(index + 1).flatMap(later => later.strokes), '#e6e6e6'),
-      renderStrokes(cues.slice(0, index).flatMap(earlier => earlier.strokes), '#666'),
+      renderStrokes(
+        cues.slice(index + 1).flatMap(later => later.strokes),
+        '#e6e6e6',
+      ),
+      renderStrokes(
+        cues.slice(0, index).flatMap(earlier => earlier.strokes),
+        '#666',
+      ),
       renderStrokes(cue.strokes, '#e03a12'),
       renderEnds(cue.strokes[0]),
     ];
@@ -43,7 +50,11 @@ function frameStrokes(strokes: Stroke[]) {
 }
 
 const renderStrokes = (strokes: Stroke[], colour: string) =>
-  strokes.map(({ d, width }) => `<path d="${d}" fill="none" stroke="${colour}" stroke-width="${width}"/>`).join('');
+  strokes
+    .map(
+      ({ d, width }) => `<path d="${d}" fill="none" stroke="${colour}" stroke-width="${width}"/>`,
+    )
+    .join('');
 
 function renderEnds({ d }: Stroke) {
   const points = parsePath(d);

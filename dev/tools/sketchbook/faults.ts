@@ -22,7 +22,8 @@ const LEAST_MARGIN = 35;
 export const buildSubjectSteps = (level: Level, id: string) =>
   buildDrawing(loadSubject(id, level), { level, language: 'en' }).steps;
 
-export const countToddlerLines = (sketch: Sketch) => sumBy(drawMarks(sketch, 'toddler').marks, mark => mark.lines.length);
+export const countToddlerLines = (sketch: Sketch) =>
+  sumBy(drawMarks(sketch, 'toddler').marks, mark => mark.lines.length);
 
 /** What is wrong with a file's shapes and steps, in words. Empty when nothing is. */
 export function findDrawingFaults(file: SketchFile): string[] {
@@ -44,7 +45,8 @@ function findSubjectFaults(file: SketchFile) {
         !isValidGuide({ title: file.name, ...teachFile(file, level) }, level) &&
         `is no valid ${level} guide: too few strokes, or one off the canvas`,
     ),
-    (steps.length < STEP_COUNT.least || steps.length > STEP_COUNT.most) && 'needs four to six steps',
+    (steps.length < STEP_COUNT.least || steps.length > STEP_COUNT.most) &&
+      'needs four to six steps',
     !shapes.some(shape => shape.role === 'construction') && 'has no construction shapes',
     !shapes.some(shape => shape.shade && shape.shade !== 'cast') && 'has no shape to shade',
     toddlerLines > MOST_TODDLER_LINES && `gives a toddler ${toddlerLines} lines`,
@@ -52,7 +54,10 @@ function findSubjectFaults(file: SketchFile) {
 }
 
 /** What is wrong with any sketch: a subject, a setting or a thing to wear. */
-export function findSketchFaults({ shapes, steps }: Sketch, sentences: Record<string, string> = loadTexts('en', 'steps')): string[] {
+export function findSketchFaults(
+  { shapes, steps }: Sketch,
+  sentences: Record<string, string> = loadTexts('en', 'steps'),
+): string[] {
   const parts = loadTexts('en', 'parts');
   const covers = findOccluders(shapes);
   const shapeFaults = shapes.flatMap((shape, depth) => {

@@ -37,7 +37,8 @@ export function connectLanguageModel(config: Config): LanguageModel | undefined 
         { signal: question.deadline },
       );
       const [choice] = choices;
-      if (!isRefusal(choice)) return question.answer.parse(JSON.parse(choice.message.content ?? ''));
+      if (!isRefusal(choice))
+        return question.answer.parse(JSON.parse(choice.message.content ?? ''));
     } catch (error) {
       if (!isBlockedByFilter(error)) {
         // Only the kind of error: its message can quote the user's words.

@@ -5,7 +5,16 @@ import { loadTexts } from '../text/texts';
 import { findClasses, findConcerns } from './findConcerns';
 import { screenModelText } from './screenModelText';
 
-const SPOKEN_FILES = ['coach', 'cues', 'errors', 'guide', 'lessons', 'photo', 'review', 'steps'] as const;
+const SPOKEN_FILES = [
+  'coach',
+  'cues',
+  'errors',
+  'guide',
+  'lessons',
+  'photo',
+  'review',
+  'steps',
+] as const;
 /** These hold what users say, not what Linnet says. */
 const WORD_LISTS = ['words', 'near', 'dual', 'soundsLike'];
 
@@ -14,11 +23,13 @@ const listStrings = (texts: object): string[] =>
     .filter(([key]) => !WORD_LISTS.includes(key))
     .flatMap(([, text]) => (typeof text === 'string' ? text : listStrings(text)));
 
-const removeAccents = (text: string) => text.normalize('NFD').replace(/(?<=\p{sc=Latin})\p{M}+/gu, '');
+const removeAccents = (text: string) =>
+  text.normalize('NFD').replace(/(?<=\p{sc=Latin})\p{M}+/gu, '');
 
 describe.each(LANGUAGES)('in [%s]', language => {
   const isFlagged = (text: string) => findConcerns(text, language).length > 0;
-  const listTitles = () => Object.values(loadTexts(language, 'subjects')).flatMap(subject => subject.titles);
+  const listTitles = () =>
+    Object.values(loadTexts(language, 'subjects')).flatMap(subject => subject.titles);
   const listSpoken = () => SPOKEN_FILES.flatMap(file => listStrings(loadTexts(language, file)));
 
   test.each(LABELS)('%s phrases get the right kind of reply', label => {

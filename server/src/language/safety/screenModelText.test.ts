@@ -23,7 +23,9 @@ test.each([
 });
 
 test('English is screened for a user of another language', () => {
-  expect(screenModelText('Schöne Ohren. What is your name?', { ...ADULT, language: 'de' })).toBe('Schöne Ohren.');
+  expect(screenModelText('Schöne Ohren. What is your name?', { ...ADULT, language: 'de' })).toBe(
+    'Schöne Ohren.',
+  );
 });
 
 test('only an older learner hears of buying', () => {

@@ -42,9 +42,12 @@ export async function createModelGuide(
     facts: { idea },
     answer: plan,
     deadline,
- refusal: new Failure('unsafe', 'errors:unsafe', { kind: 'refusal', suggestions: listSuggestions(language) }),
-});
-if (!planned) return undefined;
+    refusal: new Failure('unsafe', 'errors:unsafe', {
+      kind: 'refusal',
+      suggestions: listSuggestions(language),
+    }),
+  });
+  if (!planned) return undefined;
 
   if (planned.subject !== NONE) {
     const setting = planned.setting === NONE ? undefined : planned.setting;

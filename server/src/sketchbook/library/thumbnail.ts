@@ -21,7 +21,10 @@ export function renderThumbnail(sketch: Sketch, level: Level, pixels: number) {
   const strokes = planCues(sketch, level)
     .flatMap(cue => cue.strokes)
     .filter(stroke => stroke.role !== 'construction')
-    .map(({ d, width, role }) => `<path d="${d}" stroke-width="${role === 'shade' ? width : width * OUTLINE_BOLDNESS}"/>`);
+    .map(
+      ({ d, width, role }) =>
+        `<path d="${d}" stroke-width="${role === 'shade' ? width : width * OUTLINE_BOLDNESS}"/>`,
+    );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS} ${CANVAS}"
     width="${pixels}" height="${pixels}" stroke-linecap="round" stroke-linejoin="round">
     ${renderFills(fills)}<g fill="none" stroke="${INK}">${strokes.join('')}</g></svg>`;

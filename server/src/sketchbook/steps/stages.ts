@@ -51,4 +51,10 @@ export function splitUpTo(least: number, stages: Stage[]): Stage[] {
 const countStrokes = ({ cues }: Stage) => sumBy(cues, cue => cue.strokes.length);
 
 const separateStrokes = (cue: CuePlan): CuePlan[] =>
-  cue.strokes.map(stroke => ({ ...cue, strokes: [stroke], label: 'all', repeats: 1, check: undefined }));
+  cue.strokes.map(stroke => ({
+    ...cue,
+    strokes: [stroke],
+    label: 'all',
+    repeats: 1,
+    check: undefined,
+  }));

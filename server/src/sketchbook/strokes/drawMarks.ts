@@ -22,7 +22,9 @@ export type Hatching = { shape: Shape; step: string; lines: Point[][] };
 
 export const selectShapes = ({ shapes }: Pick<Sketch, 'shapes'>, level: Level) =>
   shapes.filter(
-    shape => reachesLevel(level, shape.level ?? 'toddler') && (shape.role === 'line' || !isChildLevel(level)),
+    shape =>
+      reachesLevel(level, shape.level ?? 'toddler') &&
+      (shape.role === 'line' || !isChildLevel(level)),
   );
 
 /**
@@ -34,7 +36,10 @@ export function drawMarks(sketch: Sketch, level: Level, getTone?: Form['getTone'
   const shapes = selectShapes(sketch, level).map(shape => (isChild ? shape : sharpenPencil(shape)));
   const covers = findOccluders(shapes);
 
-  const marks = shapes.map((shape, depth): Mark => ({ shape, lines: findVisibleLines(shape, covers[depth]) }));
+  const marks = shapes.map((shape, depth): Mark => ({
+    shape,
+    lines: findVisibleLines(shape, covers[depth]),
+  }));
   const hatching = shapes.flatMap((shape, depth): Hatching[] =>
     isChild ? [] : hatchShape(shape, covers[depth], getTone).map(layer => ({ ...layer, shape })),
   );
@@ -49,7 +54,10 @@ const sharpenPencil = (shape: Shape) =>
 
 export const toSimplePath = (line: Point[]) => toPath(simplify(line, SIMPLIFY_TOLERANCE, true));
 
-export function toStroke(line: Point[], { width, role, part }: Pick<Shape, 'width' | 'role' | 'part'>): Stroke {
+export function toStroke(
+  line: Point[],
+  { width, role, part }: Pick<Shape, 'width' | 'role' | 'part'>,
+): Stroke {
   return {
     d: toSimplePath(line),
     width: role === 'construction' ? CONSTRUCTION_WIDTH : Math.round(width * 10) / 10,

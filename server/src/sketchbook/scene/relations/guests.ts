@@ -44,9 +44,12 @@ export function joinInFront(host: SceneFigure, guests?: SceneFigure[]): SceneFig
 }
 
 /** The host hides part of its passengers, so it is taught first. */
-export const joinInside = (host: SceneFigure, aboard: SceneFigure[], shapes: Shape[]): SceneFigure => ({
+export const joinInside = (
+  host: SceneFigure,
+  aboard: SceneFigure[],
+  shapes: Shape[],
+): SceneFigure => ({
   ...host,
   shapes,
   steps: [host, ...aboard].flatMap(figure => figure.steps),
 });
-
