@@ -1,5 +1,6 @@
 import { takeWhile } from 'es-toolkit';
 import type { CoachRequest, ReplyKind } from '../../../../common/api';
+import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { isInGroup } from '../idea/kinds';
 import { readIdea } from '../idea/readIdea';
