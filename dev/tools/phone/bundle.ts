@@ -51,7 +51,7 @@ export const buildReleaseBundle = (platform: Platform) =>
     };
   });
 
-export const hermesBundleBytes = async (platform: Platform) =>
+export const measureHermesBundle = async (platform: Platform) =>
   (await buildReleaseBundle(platform)).hermesBytes;
 
 export function findBundleProblems({ code, sources }: ReleaseBundle) {

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 export const run = (program: string, ...options: string[]) =>
   new Promise<string>((resolve, reject) => {
     execFile(program, options, { maxBuffer: Infinity }, (error, printed) =>
-      error ? reject(new Error(error.message + printed)) : resolve(printed),
+      error ? reject(new Error(error.message + printed, { cause: error })) : resolve(printed),
     );
   });
 

@@ -58,7 +58,7 @@ const SHAPE_DRAWN_BY: Partial<Record<Movement, PartShape>> = {
   spiral: 'spiral',
 };
 
-/** Writes the movements and facts that a file lacks, guessed from its geometry for a person to correct. */
+/** Writes the movements and facts that a file lacks, guessed from its geometry, to be corrected. */
 export function draftFile({ path, folder }: SketchFile) {
   const { root, sketch, getNode, save } = openForEditing(path);
   const lines = groupRepeats(planEveryLine(sketch)).flat().map(suitPart);

@@ -21,7 +21,7 @@ export function openForEditing(path: string) {
   };
 }
 
-/** One element to a line, as the files are written by hand. */
+/** One element to a line, like the rest of the sketchbook. */
 function formatElement({ name, attributes, children }: INode, indent: string): string {
   const geometryLast = sortBy(Object.entries(attributes), [
     ([key]) => Number(key === 'd' || key === 'points'),
