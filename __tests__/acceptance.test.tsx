@@ -152,10 +152,10 @@ test('8. A scaled and locked overlay keeps its place and shows the next step', a
   await tap('Next');
 
   expect(app.rows('arOverlays')).toMatchObject([{ scale: expect.closeTo(1), locked: 1 }]);
-  // The ear, on a canvas that is now 300 points wide and centred in the frame.
+  // The ear, on a canvas that is now 300 points wide and centred in the frame, in tenths.
   await waitFor(() =>
     expect(screen.getByTestId('cue path').parent?.parent).toHaveAnimatedProps({
-      d: 'M96 110L111 80 126 110',
+      d: 'M960e-1 1100e-1L1110e-1 800e-1L1260e-1 1100e-1',
     }),
   );
 });
