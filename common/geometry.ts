@@ -62,3 +62,6 @@ export function measureOverlap(a: Box, b: Box) {
   const shared = Math.max(0, width) * Math.max(0, height);
   return shared / (a.width * a.height + b.width * b.height - shared);
 }
+
+export const isInBox = ({ x, y }: Point, box: Box) =>
+  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;

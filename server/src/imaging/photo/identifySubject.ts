@@ -5,6 +5,7 @@ import {
   measureOverlap,
   type Box,
   type Point,
+  isInBox,
 } from '../../../../common/geometry';
 import type { TextFiles } from '../../language/text/TextKey';
 import type { DetectedFace, DetectedObject, Detections } from './detector';
@@ -79,7 +80,7 @@ export function findPersonFace({ faces, objects }: Detections, subject?: Box): P
 function isHuman(face: DetectedFace, objects: DetectedObject[]) {
   const centre = getCentre(measureBounds(face.landmarks));
   const around = objects.filter(
-    ({ box, score }) => score >= MIN_OBJECT_SCORE.person && contains(box, centre),
+    ({ box, score }) => score >= MIN_OBJECT_SCORE.person && isInBox(centre, box),
   );
   // A pet in someone's arms lies inside both boxes, and its own is the smaller.
   const [animal] = around.filter(({ label }) => ANIMAL_LABELS.includes(label));
@@ -108,6 +109,3 @@ export function identifySubject({ objects }: Detections, subject: Box): Identity
 }
 
 const measureArea = ({ width, height }: Box) => width * height;
-
-const contains = (box: Box, { x, y }: Point) =>
-  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;

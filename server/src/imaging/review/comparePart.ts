@@ -1,5 +1,5 @@
 import { maxBy, meanBy, minBy, range, sortBy } from 'es-toolkit';
-import { measureBounds, type Box, type Point } from '../../../../common/geometry';
+import { measureBounds, type Box, isInBox } from '../../../../common/geometry';
 import { measureShare } from '../../../../common/statistics';
 import { pointToIndex } from '../raster/plane';
 import { subsample, type LinePoint } from './chamfer';
@@ -126,6 +126,3 @@ const padBox = ({ x, y, width, height }: Box, margin: number): Box => ({
   width: width + 2 * margin,
   height: height + 2 * margin,
 });
-
-const isInBox = ({ x, y }: Point, box: Box) =>
-  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
