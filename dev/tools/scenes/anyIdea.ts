@@ -5,11 +5,11 @@ import {
   ACTIONS,
   ITEM_USES,
   MOODS,
-  RELATIONS,
   SIZES,
   type Figure,
   type Idea,
 } from '../../../server/src/sketchbook/scene/idea';
+import { RELATIONS } from '../../../server/src/sketchbook/scene/relations/relationTable';
 
 /** Gives a value once in `times`, and otherwise nothing. */
 const onceIn = <T>(times: number, arbitrary: fc.Arbitrary<T>) =>

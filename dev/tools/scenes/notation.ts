@@ -5,11 +5,11 @@ import {
   ITEM_USES,
   ME,
   MOODS,
-  RELATIONS,
   SIZES,
   type Figure,
   type Idea,
 } from '../../../server/src/sketchbook/scene/idea';
+import { RELATIONS } from '../../../server/src/sketchbook/scene/relations/relationTable';
 
 /** Reads a scene such as `2cat+hat+sad,dog+eat:cake@garden` or `monkey+in,car`. */
 export function parseScene(scene: string): Idea {

@@ -8,9 +8,9 @@ import {
   type Figure,
   type Idea,
   type ItemUse,
-  type Relation,
 } from '../../sketchbook/scene/idea';
 import { PART_GROUPS } from '../../sketchbook/scene/parts';
+import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { getId, is, listIds, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 

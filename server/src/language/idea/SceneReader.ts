@@ -1,6 +1,7 @@
 import { partition, uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { ME, RELATIONS, type Figure, type Relation } from '../../sketchbook/scene/idea';
+import { ME, type Figure } from '../../sketchbook/scene/idea';
+import { RELATIONS, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { readColours } from './colours';

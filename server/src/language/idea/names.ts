@@ -1,6 +1,7 @@
 import type { Language } from '../../../../common/languages';
 import type { ColourName } from '../../sketchbook/format/palette';
-import type { Figure, Relation } from '../../sketchbook/scene/idea';
+import type { Figure } from '../../sketchbook/scene/idea';
+import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { getId, type IdeaMention } from './mentions';

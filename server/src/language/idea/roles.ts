@@ -1,5 +1,6 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
-import { ITEM_USES, RELATIONS, type ItemUse, type Relation } from '../../sketchbook/scene/idea';
+import { ITEM_USES, type ItemUse } from '../../sketchbook/scene/idea';
+import { RELATIONS, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { hasPart, isCreature, isInGroup, isPartOfAnyCreature, isRelative } from './kinds';
 import { getId, getSubjectId, is, type IdeaMention } from './mentions';
 

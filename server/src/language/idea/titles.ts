@@ -1,6 +1,7 @@
 import { isEqual, omit, partition } from 'es-toolkit';
 import { capitalise, type Language } from '../../../../common/languages';
-import type { Figure, Idea, Relation } from '../../sketchbook/scene/idea';
+import type { Figure, Idea } from '../../sketchbook/scene/idea';
+import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { nameFigure, nameSubject } from './names';
 

@@ -4,15 +4,8 @@ import { LANGUAGES } from '../../../../common/languages';
 import { formatIdea } from '../../../../dev/testing/formatIdea';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
-import {
-  ACTIONS,
-  ITEM_USES,
-  ME,
-  MOODS,
-  RELATIONS,
-  type Figure,
-  type Idea,
-} from '../../sketchbook/scene/idea';
+import { ACTIONS, ITEM_USES, ME, MOODS, type Figure, type Idea } from '../../sketchbook/scene/idea';
+import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 import { buildNote } from '../idea/notes';
 import { readIdea } from '../idea/readIdea';
 import { buildTitle } from '../idea/titles';

@@ -1,4 +1,5 @@
 import type { ColourName } from '../format/palette';
+import type { Relation } from './relations/relationTable';
 
 export const MOODS = ['happy', 'sad', 'angry', 'surprised', 'scared', 'asleep'] as const;
 export const ACTIONS = [
@@ -12,13 +13,11 @@ export const ACTIONS = [
   'breatheFire',
 ] as const;
 export const ITEM_USES = ['hold', 'eat', 'play'] as const;
-export const RELATIONS = ['in', 'on', 'under', 'above'] as const;
 export const SIZES = ['big', 'little', 'baby'] as const;
 
 export type Mood = (typeof MOODS)[number];
 export type Action = (typeof ACTIONS)[number];
 export type ItemUse = (typeof ITEM_USES)[number];
-export type Relation = (typeof RELATIONS)[number];
 export type FigureSize = (typeof SIZES)[number];
 
 export const MAX_KINDS = 3;
