@@ -19,7 +19,7 @@ export type Place =
   'window' | 'rim' | 'perch' | 'seat' | 'hat' | 'under' | 'top' | 'overhead' | 'beneath';
 
 /** Best first. People say "on a bus" and "in a bed", so each of those falls back on the other. */
-const PLACES: Record<Relation, Place[]> = {
+const PLACES: Partial<Record<Relation, Place[]>> = {
   in: ['rim', 'window', 'perch', 'seat'],
   on: ['seat', 'rim', 'perch', 'hat', 'window', 'top'],
   under: ['under', 'beneath'],
@@ -43,7 +43,7 @@ const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
 
 export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
   if (!relation) return undefined;
-  return (isOnHead ? PLACES_ON_HEAD : PLACES[relation]).find(place => hasPlace(host, place));
+  return (isOnHead ? PLACES_ON_HEAD : PLACES[relation])?.find(place => hasPlace(host, place));
 }
 
 function hasPlace({ anchors, lives }: Subject, place: Place) {

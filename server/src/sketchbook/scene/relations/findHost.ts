@@ -1,0 +1,14 @@
+import type { Figure } from '../idea';
+import { isPairRelation } from './relationTable';
+
+/**
+ * The index of the figure that a guest's relation is to, or -1. That is the next one with no
+ * relation, but one of a pair may have guests too: a knight (on), a horse (chase), a dragon.
+ */
+export function findHost(figures: Figure[], guestIndex: number) {
+  const { relation } = figures[guestIndex];
+  if (!relation) return -1;
+  const canHost = (figure: Figure) =>
+    !figure.relation || (isPairRelation(figure.relation) && !isPairRelation(relation));
+  return figures.findIndex((figure, index) => index > guestIndex && canHost(figure));
+}
