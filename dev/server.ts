@@ -1,5 +1,5 @@
 import type { Models } from '../server/src/models/Models';
-import { startModels, startTracer } from '../server/src/models/startModels';
+import { startModels, startTracer, VOICE_PROCESS_COUNT } from '../server/src/models/startModels';
 import { createWorker } from '../server/src/workers/createWorker';
 import { serve } from '../server/src/serve';
 import { readConfig } from '../server/src/config';
@@ -11,11 +11,10 @@ const LONGEST_ESPEAK_QUEUE = 200;
 const config = readConfig(process.env);
 const realModels = startModels(config);
 
-const espeak = createWorker<VoiceJobs>(
-  new URL('./models/espeakWorker.ts', import.meta.url),
-  [],
-  LONGEST_ESPEAK_QUEUE,
-);
+const espeak = createWorker<VoiceJobs>(new URL('./models/espeakWorker.ts', import.meta.url), {
+  longestQueue: LONGEST_ESPEAK_QUEUE,
+  processCount: VOICE_PROCESS_COUNT,
+});
 const standIns: Partial<Models> = {
   voice: (request, clientLeft) => espeak.run('speak', [request], clientLeft),
 };

@@ -5,7 +5,6 @@ import { createPlainReading, readIdea } from '../../server/src/language/idea/rea
 import { locateModel } from '../../server/src/workers/modelFiles';
 import { startRecogniser, startVoice } from '../../server/src/models/startModels';
 import { readConfig } from '../../server/src/config';
-import { encodeWav } from '../../server/src/speech/wav';
 
 const dir = readConfig(process.env).MODELS_DIR;
 const speak = await startVoice(await locateModel('supertonic', dir));
@@ -17,10 +16,7 @@ const transcribe = await startRecogniser(
 let understood = 0;
 for (const language of LANGUAGES) {
   const text = buildTitle(createPlainReading('fox', 'snow').idea, language);
-  const heard = await transcribe(
-    await encodeWav(await speak({ text, language, rate: 1 })),
-    language,
-  );
+  const heard = await transcribe(await speak({ text, language, rate: 1 }), language);
   const reading = readIdea(heard, language);
   const isFox = reading.kind === 'scene' && reading.idea.figures[0].subject === 'fox';
   understood += Number(isFox);

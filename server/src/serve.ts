@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import type { Config } from './config';
 import type { ReadyModels } from './models/Models';
-import { warmUp } from './warmUp';
+import { readSubjectsAhead, warmUp } from './warmUp';
 
 const IDLE_CHECK_MS = 100;
 /** Under the ten seconds after which Docker kills a process. */
@@ -22,6 +22,7 @@ export async function serve(models: ReadyModels, config: Config) {
     });
   }
   console.log(`Linnet's backend is at ${address}`);
+  await readSubjectsAhead();
 }
 
 /** Finishes the requests in hand, and cuts off those that are still open at the deadline. */

@@ -7,7 +7,6 @@ import {
 import type { Language } from '../../../common/languages';
 import type { TracedPhoto } from '../imaging/photo/tracePhoto';
 import type { LanguageModel } from '../llm/languageModel';
-import type { Sound } from '../speech/Sound';
 
 /** A call that still waits for its turn when `clientLeft` aborts is dropped. */
 type Model<Request, Result> = (request: Request, clientLeft?: AbortSignal) => Promise<Result>;
@@ -16,7 +15,8 @@ type Model<Request, Result> = (request: Request, clientLeft?: AbortSignal) => Pr
 export type Models = {
   /** Gives empty text when nobody spoke. */
   recogniser?: (audio: Uint8Array, language: Language, clientLeft?: AbortSignal) => Promise<string>;
-  voice?: Model<SpeakRequest, Sound>;
+  /** Gives WAV. */
+  voice?: Model<SpeakRequest, Buffer>;
   /** Gives nothing when the photo has no clear subject. */
   tracer?: Model<PhotoRequest, (TracedPhoto & { jpegBase64: string }) | undefined>;
   /** Gives nothing when the photo shows no drawing. */

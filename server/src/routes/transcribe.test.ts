@@ -1,3 +1,4 @@
+import { parseBuffer } from 'music-metadata';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { speakWithEspeak } from '../../../dev/models/espeak';
@@ -17,13 +18,17 @@ const { app } = await testBackend({
 const transcribe = async (payload: Buffer) =>
   (await app.inject({ method: 'POST', url: '/transcribe?language=pt-BR', payload })).json();
 
-const speech = speakWithEspeak({ text: 'Please draw a fox in the snow', language: 'en', rate: 1 });
+const speech = await speakWithEspeak({
+  text: 'Please draw a fox in the snow',
+  language: 'en',
+  rate: 1,
+});
 const silence = (seconds: number) =>
   encodeWav({ samples: new Float32Array(seconds * 8000), sampleRate: 8000 });
 
 test('speech reaches the recogniser at its rate, with a plain language code', async () => {
-  const seconds = Math.round(speech.samples.length / speech.sampleRate);
-  expect(await transcribe(await encodeWav(speech))).toEqual({ text: `${seconds} s of pt` });
+  const { duration = 0 } = (await parseBuffer(speech)).format;
+  expect(await transcribe(speech)).toEqual({ text: `${Math.round(duration)} s of pt` });
 });
 
 test.each(['phone.m4a', 'chromium.webm'])('reads a recording like %s', async name => {

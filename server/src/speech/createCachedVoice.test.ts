@@ -9,7 +9,7 @@ const WAV_BYTES = 244;
 function setUp(mostBytes?: number) {
   const voice = vi.fn(async (_request: SpeakRequest, clientLeft?: AbortSignal) => {
     clientLeft?.throwIfAborted();
-    return { samples: new Float32Array(100), sampleRate: 16_000 };
+    return Buffer.alloc(WAV_BYTES);
   });
   return { voice, speak: createCachedVoice(voice, mostBytes) };
 }

@@ -2,15 +2,13 @@ import { LRUCache } from 'lru-cache';
 import type { SpeakRequest } from '../../../common/api';
 import { wasDropped } from '../workers/createJobQueue';
 import { isFixedText } from './isFixedText';
-import type { Sound } from './Sound';
-import { encodeWav } from './wav';
 
 /** About 36 minutes of 16-bit speech at 44.1 kHz. */
 const SPEECH_CACHE_BYTES = 192_000_000;
 
-type Voice = (request: SpeakRequest, clientLeft?: AbortSignal) => Promise<Sound>;
+type Voice = (request: SpeakRequest, clientLeft?: AbortSignal) => Promise<Buffer>;
 
-/** Speaks as WAV, and keeps the speech of our own fixed sentences in memory. It keeps no other. */
+/** Keeps the speech of our own fixed sentences in memory. It keeps no other. */
 export function createCachedVoice(voice: Voice, mostBytes = SPEECH_CACHE_BYTES) {
   const cache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
     maxSize: mostBytes,
@@ -22,7 +20,7 @@ export function createCachedVoice(voice: Voice, mostBytes = SPEECH_CACHE_BYTES) 
 
   return async function speak(request: SpeakRequest, clientLeft?: AbortSignal): Promise<Buffer> {
     const { text, language, rate } = request;
-    const synthesise = async () => encodeWav(await voice(request, clientLeft));
+    const synthesise = () => voice(request, clientLeft);
     if (!isFixedText(text, language)) return synthesise();
 
     try {

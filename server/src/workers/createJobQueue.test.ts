@@ -5,7 +5,7 @@ import { createJobQueue, wasDropped } from './createJobQueue';
 
 /** A queue with room for one job, behind one that runs until `finishFirst` is called. */
 function createBusyQueue(firstClientLeft?: AbortSignal) {
-  const enqueue = createJobQueue(1);
+  const enqueue = createJobQueue(1, 1);
   const events = new EventEmitter();
   void enqueue(() => once(events, 'finish'), firstClientLeft);
   return { enqueue, finishFirst: () => events.emit('finish') };
@@ -31,7 +31,7 @@ test('a job whose client leaves gives its place to the next', async () => {
 });
 
 test('a job whose client has already left never runs', async () => {
-  const enqueue = createJobQueue(1);
+  const enqueue = createJobQueue(1, 1);
   await expect(enqueue(async () => 'ran', AbortSignal.abort())).rejects.toSatisfy(wasDropped);
 });
 

@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import { Failure } from '../Failure';
 
-/** Runs jobs one at a time. A job whose client leaves while it waits gives up its place. */
-export function createJobQueue(longestQueue: number) {
-  const queue = new PQueue({ concurrency: 1 });
+/** Runs so many jobs at a time. A job whose client leaves while it waits gives up its place. */
+export function createJobQueue(longestQueue: number, concurrency: number) {
+  const queue = new PQueue({ concurrency });
 
   return async function enqueue<Result>(job: () => Promise<Result>, clientLeft?: AbortSignal) {
     clientLeft?.throwIfAborted();

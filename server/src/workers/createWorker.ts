@@ -1,11 +1,14 @@
 import { setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
+import { range } from 'es-toolkit';
 import workerpool from 'workerpool';
 import { LIMITS } from '../../../common/api';
 import { Failure } from '../Failure';
 import { createJobQueue } from './createJobQueue';
 
 type Jobs = Record<string, (...args: never[]) => unknown>;
+
+type WorkerOptions = { args?: string[]; longestQueue: number; processCount?: number };
 
 /** A Unix nice value. It lets the routes' process go first on a busy machine. */
 const WORKER_PRIORITY = 10;
@@ -17,18 +20,17 @@ export function registerJobs(jobs: Jobs) {
 }
 
 /**
- * Runs a worker script's jobs one at a time in a child process. That keeps heavy work off the
+ * Runs a worker script's jobs in child processes, one at a time in each. That keeps heavy work off the
  * event loop, and a crash in native code away from the server.
  */
 export function createWorker<Offered extends Jobs>(
   script: URL,
-  args: string[],
-  longestQueue: number,
+  { args = [], longestQueue, processCount = 1 }: WorkerOptions,
 ) {
-  const enqueue = createJobQueue(longestQueue);
+  const enqueue = createJobQueue(longestQueue, processCount);
   const pool = workerpool.pool(fileURLToPath(script), {
     workerType: 'process',
-    maxWorkers: 1,
+    maxWorkers: processCount,
     forkArgs: args,
     forkOpts: { execArgv: ['--import', 'tsx'], serialization: 'advanced' },
   });
@@ -52,7 +54,7 @@ export function createWorker<Offered extends Jobs>(
   }
 
   async function waitUntilReady() {
-    await pool.exec('ready');
+    await Promise.all(range(processCount).map(() => pool.exec('ready')));
   }
 
   return { run, waitUntilReady };

@@ -31,19 +31,31 @@ export function readPieces(attribute: string, lines: Point[][]): Piece[][] {
 }
 
 function findNearestPlace(point: Point, lines: Point[][]) {
-  const places = lines.flatMap((line, lineIndex) => {
-    const length = measureLength(line);
-    return line.slice(1).map((end, index) => {
-      const nearest = projectOnSegment(point, line[index], end);
-      const along = measureLength([...line.slice(0, index + 1), nearest]);
-      return { lineIndex, share: along / length, gap: distance(point, nearest) };
-    });
-  });
+  const places = lines.flatMap((line, lineIndex) =>
+    projectOnEachSegment(point, line).map(({ share, gap }) => ({ lineIndex, share, gap })),
+  );
   // Nothing starts at the end of a line, though another line may start at the same spot.
   return minBy(
     places.filter(place => place.share < 1),
     place => place.gap,
   );
+}
+
+/** For each segment, how far along the line its nearest place to the point is, and how near. */
+function projectOnEachSegment(point: Point, line: Point[]) {
+  const length = measureLength(line);
+  const places: { share: number; gap: number }[] = [];
+  let along = 0;
+  for (let index = 1; index < line.length; index++) {
+    const start = line[index - 1];
+    const nearest = projectOnSegment(point, start, line[index]);
+    places.push({
+      share: (along + distance(start, nearest)) / length,
+      gap: distance(point, nearest),
+    });
+    along += distance(start, line[index]);
+  }
+  return places;
 }
 
 function projectOnSegment(point: Point, start: Point, end: Point) {
