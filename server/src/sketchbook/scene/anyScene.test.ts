@@ -28,8 +28,9 @@ const isCovered = (lines: Shape[], solids: Shape[]) =>
   sampleOutlines(lines).some(createFilledRegion(solids));
 
 function layOutForKid(idea: Idea, setting: Setting) {
-  const { figures } = buildFigures(trimIdea(idea, 'kid'), { level: 'kid', attempt: 0, setting });
-  return layOutPage(figures, { size: 1, aside: 0, isMirrored: false }, 'kid', setting);
+  const { groups } = buildFigures(trimIdea(idea, 'kid'), { level: 'kid', attempt: 0, setting });
+  const page = layOutPage(groups, { size: 1, aside: 0, isMirrored: false }, 'kid', setting);
+  return { figures: page.group.figures, scenery: page.scenery };
 }
 
 function findInkedCells({ shapes }: Sketch) {

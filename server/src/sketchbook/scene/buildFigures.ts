@@ -1,104 +1,98 @@
-import { compact, range, sumBy, uniq } from 'es-toolkit';
-import type { Level } from '../../../../common/levels';
-import type { Setting } from '../library/props';
-import { loadSubject } from '../library/subjects';
-import { buildFigure } from './figure/buildFigure';
-import { chooseColouring, recolourPerson } from './figure/people';
-import { chooseVariant } from './figure/variants';
-import type { Figure, Idea } from './idea';
-import { numberFigure } from './parts';
-import {
-  addGuests,
-  choosePlace,
-  keepVisibleTwists,
-  RELATION_SHOWN,
-  type Place,
-} from './relations/places';
+import { compact } from 'es-toolkit';
+import { buildKind, type Kind, type Plan, type SceneOptions } from './buildKind';
+import { createGroup, type Group } from './group';
+import type { Idea } from './idea';
+import { findHost } from './relations/findHost';
+import { formPair } from './relations/pair/formPair';
+import { addGuests } from './relations/places/places';
+import { isPairRelation, RECIPES, type Place, type Relation } from './relations/relationTable';
 import type { SceneFigure } from './sceneFigure';
 
-type SceneOptions = { level: Level; attempt: number; setting?: Setting };
+type Built = { groups: Group[]; drawn: Idea };
 
-/** All the copies of one of the idea's figures, and where they would like to go. */
-type Kind = { copies: SceneFigure[]; drawn: Figure; hostIndex: number; place?: Place };
+/** The kinds, by index, that share a host and the same place on it or the same pair with it. */
+type Party = { guests: number[]; host: number; relation: Relation; place?: Place };
 
 /**
- * Draws the idea's figures, ready to be laid out. A host and the guests in, on, under or above it
- * come back as one. Guests that do not fit stand by themselves, and `drawn` says so.
+ * Draws the idea's figures, ready to be laid out. Those that a relation joins come back as one
+ * group. Where a relation cannot be shown they stand by themselves, and `drawn` says so.
  */
-export function buildFigures(idea: Idea, options: SceneOptions) {
-  const kinds = idea.figures.map((_, index) => buildKind(idea, index, options));
-  const joined = kinds.map((kind, index) =>
-    joinGuests(
-      kind,
-      kinds.filter(guest => guest.hostIndex === index),
-    ),
-  );
-  const placed = joined.flatMap(({ guests }) => guests);
+export function buildFigures(idea: Idea, options: SceneOptions): Built {
+  const last = idea.figures[idea.figures.length - 1];
+  if (isPairRelation(last.relation) && last.count > 1) return buildPairOfCopies(idea, options);
 
-  const figures = joined.flatMap(({ copies }, index) =>
-    placed.includes(kinds[index]) ? [] : copies,
-  );
-  const drawnFigures = kinds.map(kind => ({
-    ...kind.drawn,
-    relation: kind.place && placed.includes(kind) ? RELATION_SHOWN[kind.place] : undefined,
-  }));
-  const drawn: Idea = { ...idea, figures: drawnFigures };
-  return { figures, drawn };
+  const hosts = idea.figures.map((_, index) => findHost(idea.figures, index));
+  const withoutHost = [...hosts.keys()].filter(index => hosts[index] === -1);
+  return buildPlan(removeRelations({ ...idea, hosts }, withoutHost), options);
 }
 
-function buildKind(idea: Idea, index: number, { level, attempt, setting }: SceneOptions): Kind {
-  const { figures } = idea;
-  const pickVariant = (at: number) => {
-    const guests = figures.filter((_, guestIndex) => findHost(figures, guestIndex) === at);
-    return chooseVariant(figures[at], guests, level, attempt);
-  };
-
-  const hostIndex = findHost(figures, index);
-  const host =
-    figures[hostIndex] && loadSubject(figures[hostIndex].subject, level, pickVariant(hostIndex));
-  const place = host && choosePlace(figures[index], host);
-  const asked = keepVisibleTwists(figures[index], place);
-
-  const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
-  const earlier = figures.slice(0, index);
-  const itemNumber = countFigures(figures) + earlier.filter(figure => figure.item).length + 1;
-  const isCropped = place === 'window' || place === 'rim';
-  const variant = isCropped ? undefined : pickVariant(index);
-  const options = { level, setting, variant, itemNumber };
-
-  // Copies share one item, which the first of them has.
-  const first = buildFigure(asked, options);
-  const rest =
-    asked.item && asked.count > 1 ? buildFigure({ ...asked, item: undefined }, options) : first;
-  const copies = range(asked.count).map(copy => {
-    const number = countFigures(earlier) + copy + 1;
-    const { figure } = copy === 0 ? first : rest;
-    return recolourPerson(numberFigure(figure, number), chooseColouring(idea, number, attempt));
-  });
-  return { copies, drawn: first.drawn, hostIndex, place };
+/** In "two otters holding hands", the last copy is the host. */
+function buildPairOfCopies(idea: Idea, options: SceneOptions): Built {
+  const at = idea.figures.length - 1;
+  const last = idea.figures[at];
+  const guest = { ...last, count: last.count - 1 };
+  const host = { ...last, count: 1, relation: undefined, item: undefined };
+  const split = { ...idea, figures: idea.figures.toSpliced(at, 1, guest, host) };
+  const { groups, drawn } = buildFigures(split, options);
+  const figures = drawn.figures.toSpliced(at, 2, { ...drawn.figures[at], count: last.count });
+  return { groups, drawn: { ...drawn, figures } };
 }
 
-/** The index of the next figure that has no relation of its own, or -1. */
-function findHost(figures: Figure[], guestIndex: number) {
-  if (!figures[guestIndex].relation) return -1;
-  return figures.findIndex((figure, index) => index > guestIndex && !figure.relation);
-}
+function buildPlan(plan: Plan, options: SceneOptions): Built {
+  const kinds = plan.figures.map((_, index) => buildKind(plan, index, options));
+  const unjoined = kinds.map(kind => kind.copies);
+  const pairs = new Map<number, Group>();
 
-/** The host's copies with every guest that fits, and which of the guests those are. */
-function joinGuests(host: Kind, wanting: Kind[]) {
-  let { copies } = host;
-  const guests: Kind[] = [];
-  for (const place of uniq(compact(wanting.map(kind => kind.place)))) {
-    const kinds = wanting.filter(kind => kind.place === place);
-    const figures = kinds.flatMap(kind => kind.copies);
-    // Guests are dealt out in turn, so two girls on two horses have one each.
-    const filled = copies.map((copy, index) => {
-      const share = figures.filter((_, turn) => turn % host.copies.length === index);
-      return share.length > 0 ? addGuests(copy, share, place) : copy;
-    });
-    if (filled.includes(undefined)) continue;
-    copies = compact(filled);
-    guests.push(...kinds);
+  for (const { guests, host, relation, place } of listParties(plan, kinds)) {
+    const figures = guests.flatMap(index => unjoined[index]);
+    const filled = place && dealGuests(unjoined[host], figures, place, options);
+    const pair = formPair(figures, unjoined[host], RECIPES[relation], options);
+    // They were drawn for their roles, so they are drawn again without them.
+    if (!filled && !pair) return buildPlan(removeRelations(plan, guests), options);
+    for (const index of guests) unjoined[index] = [];
+    unjoined[host] = filled ?? [];
+    if (pair) pairs.set(host, pair);
   }
-  return { copies, guests };
+
+  const groups = unjoined.flatMap(
+    (copies, index) => pairs.get(index) ?? copies.map(copy => createGroup([copy])),
+  );
+  return { groups, drawn: { figures: kinds.map(reportKind), setting: plan.setting } };
+}
+
+const removeRelations = (plan: Plan, guests: number[]): Plan => ({
+  ...plan,
+  figures: plan.figures.map((figure, index) =>
+    guests.includes(index) ? { ...figure, relation: undefined } : figure,
+  ),
+  hosts: plan.hosts.map((host, index) => (guests.includes(index) ? -1 : host)),
+});
+
+/** Places come before pairs, so that a knight is on his horse before it chases anyone. */
+function listParties({ figures, hosts }: Plan, kinds: Kind[]): Party[] {
+  const parties: Party[] = [];
+  for (const [index, { relation }] of figures.entries()) {
+    if (!relation) continue;
+    const [host, { place }] = [hosts[index], kinds[index]];
+    const party = parties.find(
+      one => one.host === host && (place ? one.place === place : one.relation === relation),
+    );
+    if (party) party.guests.push(index);
+    else parties.push({ guests: [index], host, relation, place });
+  }
+  return [...parties.filter(party => party.place), ...parties.filter(party => !party.place)];
+}
+
+/** Guests are dealt out in turn, so two girls on two horses have one each. */
+function dealGuests(hosts: SceneFigure[], guests: SceneFigure[], place: Place, { level }: SceneOptions) {
+  const filled = hosts.map((host, index) => {
+    const share = guests.filter((_, turn) => turn % hosts.length === index);
+    return share.length > 0 ? addGuests(host, share, place, level) : host;
+  });
+  return filled.includes(undefined) ? undefined : compact(filled);
+}
+
+function reportKind({ drawn, place }: Kind) {
+  const reportedAs = drawn.relation && place && RECIPES[drawn.relation].reportedAs[place];
+  return { ...drawn, relation: reportedAs ?? drawn.relation };
 }

@@ -30,20 +30,19 @@ export function composeScene(
 ): { sketch: Sketch; drawn: Idea } {
   const wanted = varyIdea(trimIdea(idea, level), level, attempt);
   const setting = chooseSetting(wanted, level);
-  const { figures: unplaced, drawn } = buildFigures(wanted, { level, attempt, setting });
+  const { groups, drawn } = buildFigures(wanted, { level, attempt, setting });
   const presentation = choosePresentation(drawn, attempt);
-  const { figures, scenery } = layOutPage(unplaced, presentation, level, setting);
+  const { group, scenery } = layOutPage(groups, presentation, level, setting);
 
   // Shadows lie on the ground, so one figure's must not fall across the figure behind it.
-  const [shadows, figureShapes] = partition(listShapes(figures), isCastShadow);
-  const [behind, inFront] = [scenery.behind, scenery.inFront].map(shapes =>
-    numberScenery(shapes, figureShapes),
-  );
+  const [shadows, figureShapes] = partition(listShapes(group.figures), isCastShadow);
+  const groupShapes = surround(figureShapes, group.behind.shapes, group.inFront.shapes);
   // A nearer figure leaves gaps in those behind it, so it is taught before them.
-  const nearestFirst = sortBy(figures, [figure => -Math.round(getBottom(measureExtent(figure)))]);
+  const nearestFirst = sortBy(group.figures, [figure => -Math.round(getBottom(measureExtent(figure)))]);
+  const inTeachingOrder = [...nearestFirst, group.inFront, group.behind, scenery];
   const sketch = {
-    shapes: [...behind, ...shadows, ...figureShapes, ...inFront],
-    steps: uniq([...nearestFirst.flatMap(figure => figure.steps), ...scenery.steps]),
+    shapes: surround([...shadows, ...groupShapes], scenery.behind, scenery.inFront),
+    steps: uniq(inTeachingOrder.flatMap(({ steps }) => steps)),
     anchors: {},
   };
   return { sketch: clampToCanvas(sketch), drawn };
@@ -68,15 +67,16 @@ function staysUnderWater({ subject, accessories, action }: Figure) {
   return action !== 'jump' && (livesUnder || accessories.includes('mermaidTail'));
 }
 
-/** Gives each part of the scenery the first number that no figure's part of that name has. */
-function numberScenery(scenery: Shape[], figureShapes: Shape[]): Shape[] {
-  const taken = new Set(figureShapes.map(shape => shape.part));
-  return scenery.map(shape => {
-    if (!shape.part) return shape;
+/** Adds shapes on both sides. Each part that is no figure's gets the first number not yet taken. */
+function surround(shapes: Shape[], behind: Shape[], inFront: Shape[]): Shape[] {
+  const taken = new Set(shapes.map(shape => shape.part));
+  const addNumber = (shape: Shape) => {
+    if (!shape.part || shape.subject) return shape;
     let number = 1;
     while (taken.has(formatPartKey(shape.part, number))) number++;
     return { ...shape, part: formatPartKey(shape.part, number) };
-  });
+  };
+  return [...behind.map(addNumber), ...shapes, ...inFront.map(addNumber)];
 }
 
 /** The layout measures outlines only, so a construction line or a shadow may reach too far. */

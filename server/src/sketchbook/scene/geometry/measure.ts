@@ -29,8 +29,11 @@ export const getMidpoint = (anchor: Anchor) => interpolatePoint(...anchor, 0.5);
 export const listShapes = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);
 export const measureGroup = (figures: Sketch[]) => measureExtent({ shapes: listShapes(figures) });
 
-/** Whether a point is on the left (-1) or the right (1) of a figure's middle. */
-export const getSide = (point: Point, figure: Sketch) =>
+/** Left (-1) or right (1). */
+export type Side = -1 | 1;
+
+/** The side of a figure's middle that a point is on. */
+export const getSide = (point: Point, figure: Sketch): Side =>
   point.x > getCentre(measureExtent(figure)).x ? 1 : -1;
 
 export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width > 0;

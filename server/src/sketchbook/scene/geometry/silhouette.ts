@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit';
 import type { Point } from '../../../../../common/geometry';
 import { densify } from '../../strokes/regions';
 import type { Shape } from '../../format/sketch';
@@ -65,3 +66,20 @@ export function traceOutlineBelow(top: number, silhouette: Silhouette): Point[] 
     ...rows.map(({ right, y }) => ({ x: right, y })).reverse(),
   ];
 }
+
+export const isNear = ({ x, y }: Point, silhouette: Silhouette) =>
+  isTouching(new Map([[Math.round(y / ROW_HEIGHT), { left: x, right: x }]]), silhouette);
+
+/** The middle of the gap where two drawings come closest. Nothing if they share no row. */
+export function findNarrowestGap(left: Silhouette, right: Silhouette): Point | undefined {
+  const gaps = [...left].flatMap(([row, span]) => {
+    const other = right.get(row);
+    return other ? { from: span.right, to: other.left, y: row * ROW_HEIGHT } : [];
+  });
+  const gap = minBy(gaps, ({ from, to }) => to - from);
+  return gap && { x: (gap.from + gap.to) / 2, y: gap.y };
+}
+
+/** How far the drawing reaches to each side at a height. */
+export const getSpan = (silhouette: Silhouette, y: number) =>
+  silhouette.get(Math.round(y / ROW_HEIGHT));

@@ -1,8 +1,8 @@
 import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
-import { moveSketch, type Shape, type Sketch } from '../../format/sketch';
+import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format/sketch';
 import { isPartOf, PART_GROUPS } from '../parts';
-import { measureFeet, ORIGIN } from './measure';
+import { getBottom, measureFeet, ORIGIN } from './measure';
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -32,6 +32,13 @@ export function rotateSketch<S extends Sketch>(sketch: S, pivot: Point, radians:
     x: pivot.x + (x - pivot.x) * cos - (y - pivot.y) * sin,
     y: pivot.y + (x - pivot.x) * sin + (y - pivot.y) * cos,
   }));
+}
+
+/** Slants a sketch to the right. Unlike a turn, this keeps all its feet on the ground. */
+export function leanSketch<S extends Sketch>(sketch: S, degrees: number): S {
+  if (degrees === 0) return sketch;
+  const [ground, slope] = [getBottom(measureExtent(sketch)), Math.tan(toRadians(degrees))];
+  return moveSketch(sketch, ({ x, y }) => ({ x: x + (ground - y) * slope, y }));
 }
 
 export const isCastShadow = (shape: Shape) => shape.shade === 'cast';

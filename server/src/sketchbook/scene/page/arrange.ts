@@ -1,14 +1,16 @@
-import { meanBy, sortBy } from 'es-toolkit';
-import { clamp, measureBounds, type Box, type Point } from '../../../../../common/geometry';
+import { difference, meanBy, sortBy } from 'es-toolkit';
+import { measureBounds, type Box, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import type { Setting } from '../../library/props';
-import { getBottom, getRight, measureFit, measureGroup, ORIGIN } from '../geometry/measure';
+import { getBottom, getRight, listShapes, measureFit, measureGroup, ORIGIN } from '../geometry/measure';
 import { mirrorSketch, placeSketch, scaleSketch } from '../geometry/transform';
+import { joinGroups, listSketches, moveGroup, type Group } from '../group';
 import type { SceneFigure } from '../sceneFigure';
 import { canMirror } from '../traits';
 import { getAlignmentPoint, HIGHEST_FEET_Y, type FigureArea } from './figureArea';
 import { measureFootprint, packFigures, type Footprint, type Rises, type Row } from './packing';
-import { getSupport } from './support';
+import { chooseScales } from './scales';
+import { getSupport, listAloft } from './support';
 
 /** Beside a house, a mouse must still be big enough to draw. */
 const LEAST_SCALE = 0.42;
@@ -24,17 +26,27 @@ const FILLED_HEIGHT = { enough: 0.7, worth: 0.3 };
 
 type Surroundings = { area: FigureArea; level: Level; setting?: Setting };
 
-/** Lays the figures out as one group that fills the area. They come back from back to front. */
-export function arrangeFigures(figures: SceneFigure[], surroundings: Surroundings): SceneFigure[] {
+/** Lays the groups out as one that fills the area. */
+export function arrangeGroups(groups: Group[], surroundings: Surroundings): Group {
   const { area } = surroundings;
-  const group = figures.length === 1 ? figures : formGroup(figures, surroundings);
-  const extent = measureGroup(group);
+  const whole = groups.length === 1 ? groups[0] : joinGroups(packGroups(groups, surroundings));
+  const extent = measureGroup(listSketches(whole));
   const [from, to] = [getAlignmentPoint(extent, area), getAlignmentPoint(area, area)];
-  return group.map(figure => placeSketch(figure, from, to, Math.min(1, measureFit(extent, area))));
+  const scale = Math.min(1, measureFit(extent, area));
+  return moveGroup(whole, sketch => placeSketch(sketch, from, to, scale));
 }
 
-function formGroup(figures: SceneFigure[], { area, level, setting }: Surroundings) {
-  const sized = faceInwards(scaleBySize(figures));
+/** A group is laid out as if it were its lowest figure, with all the group's shapes. */
+function mergeGroup(group: Group): SceneFigure {
+  const [lowest] = sortBy(group.figures, [figure => -getBottom(measureGroup([figure]))]);
+  const size = Math.max(...group.figures.map(figure => figure.size));
+  return { ...lowest, size, shapes: listShapes(listSketches(group)) };
+}
+
+/** The groups side by side, from back to front. */
+function packGroups(unsized: Group[], { area, level, setting }: Surroundings) {
+  const groups = faceInwards(scaleBySize(unsized));
+  const sized = groups.map(mergeGroup);
   const rows = chooseRows(sized, setting);
   // A toddler's shapes are not all filled, and a boat's waves would run over its neighbour.
   const canOverlap = (figure: SceneFigure) =>
@@ -60,32 +72,28 @@ function formGroup(figures: SceneFigure[], { area, level, setting }: Surrounding
   });
 
   const [{ shifts }] = sortBy(layouts, ['cost']);
-  const placed = sized.map((figure, index) => placeSketch(figure, ORIGIN, shifts[index]));
+  const placed = groups.map((group, index) => moveGroup(group, sketch => placeSketch(sketch, ORIGIN, shifts[index])));
   return [
     ...placed.filter((_, index) => rows[index] !== 'front'),
     ...placed.filter((_, index) => rows[index] === 'front'),
   ];
 }
 
-function scaleBySize(figures: SceneFigure[]) {
-  const largestSize = Math.max(...figures.map(figure => figure.size));
-  const scales = figures.map(
-    ({ size, sizeFactor }) => clamp(size / largestSize, LEAST_SCALE, 1) * sizeFactor,
-  );
-  return figures.map((figure, index) => scaleSketch(figure, scales[index] / Math.max(...scales)));
+function scaleBySize(groups: Group[]) {
+  const scales = chooseScales(groups.map(mergeGroup), LEAST_SCALE);
+  return groups.map((group, index) => moveGroup(group, sketch => scaleSketch(sketch, scales[index])));
 }
 
 /** Side views face left, so the figures on the left turn round to face the others. */
-const faceInwards = (figures: SceneFigure[]) =>
-  figures.map((figure, index) =>
-    index < Math.floor(figures.length / 2) && canMirror(figure) ? mirrorSketch(figure) : figure,
-  );
+const faceInwards = (groups: Group[]) =>
+  groups.map((group, index) => {
+    const turns = index < Math.floor(groups.length / 2) && group.figures.every(canMirror);
+    return turns ? moveGroup(group, mirrorSketch) : group;
+  });
 
 /** Fliers go above those who stand. The rest take turns at the front, the shorter ones first. */
 function chooseRows(figures: SceneFigure[], setting?: Setting): Row[] {
-  // With no water drawn, fish swim above each other as fliers do.
-  const isShoal = !setting && figures.every(figure => figure.lives === 'water');
-  const standing = figures.filter(figure => !isShoal && getSupport(figure, setting) !== 'nothing');
+  const standing = difference(figures, listAloft(figures, setting));
   const inTurn = standing.length > 0 ? standing : figures;
   const [even, odd] = [0, 1].map(turn => inTurn.filter((_, index) => index % 2 === turn));
   const measureHeight = (some: SceneFigure[]) => meanBy(some, one => measureGroup([one]).height);

@@ -1,9 +1,12 @@
 import { getCentre, type Point } from '../../../../../common/geometry';
+import { CANVAS } from '../../../../../common/guide';
 import { flattenPath } from '../../format/readSketch';
 import { measureExtent, type Shape, type Sketch } from '../../format/sketch';
 import { toPathData } from '../../format/svgShapes';
+import type { Subject } from '../../library/subjects';
 import { getBottom } from '../geometry/measure';
 import { traceOutlineBelow, traceSilhouette } from '../geometry/silhouette';
+import { getSupport } from './support';
 
 // The few shapes of a scene that come from no file.
 
@@ -12,6 +15,7 @@ const WAVE = { length: 110, depth: 26 };
 const POND_DEPTH = 110;
 const SUNK_SHARE_OF_HEIGHT = 0.025;
 const LEGS_SHARE_OF_HEIGHT = 0.3;
+const GROUND = { leastDepth: 45, margin: 25, behindFeet: 45, beforeFeet: 50, bulge: 70 };
 
 const FRAMES = {
   square: toPathData('rect', { x: '60', y: '60', width: '880', height: '880', rx: '30' }),
@@ -38,6 +42,27 @@ const createMask = (points: Point[], step: string): Shape => ({
 
 export const createFrame = (frame: Frame) =>
   createLine(flattenPath(FRAMES[frame])[0], 'pictureFrame', 'outline');
+
+/** On a bare page, one who stands further back would seem to float without ground under them all. */
+export function createGround(figures: Subject[]): Shape[] {
+  const standing = figures.filter(figure => getSupport(figure) === 'ground');
+  const feet = standing.map(figure => getBottom(measureExtent(figure)));
+  const [furthest, nearest] = [Math.min(...feet), Math.max(...feet)];
+  if (nearest - furthest < GROUND.leastDepth) return [];
+
+  const [left, right] = [GROUND.margin, CANVAS - GROUND.margin];
+  const horizon = furthest - GROUND.behindFeet;
+  const line = `M${left} ${horizon} Q${CANVAS / 2} ${horizon - GROUND.bulge} ${right} ${horizon}`;
+  const front = nearest + GROUND.beforeFeet;
+  const [patch] = flattenPath(
+    `${line} C${right} ${front} ${right} ${front} ${CANVAS / 2} ${front} C${left} ${front} ${left} ${front} ${left} ${horizon}`,
+  );
+  return [
+    { ...createMask(patch, 'ground'), fill: 'none', colour: 'grass' },
+    createLine(flattenPath(line)[0], 'ground', 'ground'),
+    ...standing.map(createMaskBetweenLegs),
+  ];
+}
 
 /** Spares the learner the scraps of horizon that would show between legs or wheels. */
 export function createMaskBetweenLegs(figure: Sketch): Shape {

@@ -4,49 +4,51 @@ import type { Level } from '../../../../../common/levels';
 import type { Sketch } from '../../format/sketch';
 import type { Setting } from '../../library/props';
 import type { Presentation } from '../attempts';
+import { isOutline } from '../geometry/measure';
 import { mirrorSketch, placeSketch } from '../geometry/transform';
-import type { SceneFigure } from '../sceneFigure';
+import { moveGroup, type Group } from '../group';
 import { canMirror } from '../traits';
-import { arrangeFigures } from './arrange';
+import { arrangeGroups } from './arrange';
 import { chooseFigureArea, getAlignmentPoint } from './figureArea';
-import { createFrame } from './generatedShapes';
+import { createFrame, createGround } from './generatedShapes';
 import { fitScenery, type Scenery } from './scenery';
 
 /** Figures that crowd out a step of their setting try these sizes. A group is small already. */
 const SHRINKING = { forOne: [0.87, 0.76], forSeveral: [0.87] };
 
-type Page = { figures: SceneFigure[]; scenery: Scenery };
+type Page = { group: Group; scenery: Scenery };
 
-/** Puts the figures on the page, from back to front, and fits the setting or a frame round them. */
+/** Puts the groups on the page as one, and fits the setting or a frame round them. */
 export function layOutPage(
-  unplaced: SceneFigure[],
+  unplaced: Group[],
   presentation: Presentation,
   level: Level,
   setting?: Setting,
 ): Page {
-  const isMirrored = presentation.isMirrored && unplaced.every(canMirror);
+  const figures = unplaced.flatMap(group => group.figures);
+  const isMirrored = presentation.isMirrored && figures.every(canMirror);
   const turn = <S extends Sketch>(sketch: S) => (isMirrored ? mirrorSketch(sketch) : sketch);
-  const area = chooseFigureArea(unplaced, presentation, setting);
-  const figures = arrangeFigures(unplaced, { area, level, setting }).map(turn);
+  const area = chooseFigureArea(figures, presentation, setting);
+  const group = moveGroup(arrangeGroups(unplaced, { area, level, setting }), turn);
 
   if (!setting) {
-    const behind = presentation.frame ? [createFrame(presentation.frame)] : [];
-    const steps = behind.map(shape => shape.step);
-    return { figures, scenery: { behind, inFront: [], steps, isWhole: true } };
+    const behind = presentation.frame ? [createFrame(presentation.frame)] : createGround(group.figures);
+    const steps = behind.filter(isOutline).map(shape => shape.step);
+    return { group, scenery: { behind, inFront: [], steps, isWhole: true } };
   }
 
   const pivot = { x: CANVAS / 2, y: getAlignmentPoint(area, area).y };
-  return makeRoomForScenery(figures, turn(setting), pivot);
+  return makeRoomForScenery(group, turn(setting), pivot);
 }
 
 /** Shrinks the figures towards `pivot`, but only if that wins back a step of the setting. */
-function makeRoomForScenery(figures: SceneFigure[], setting: Setting, pivot: Point): Page {
-  let best = { figures, scenery: fitScenery(figures, setting) };
-  for (const share of figures.length === 1 ? SHRINKING.forOne : SHRINKING.forSeveral) {
+function makeRoomForScenery(group: Group, setting: Setting, pivot: Point): Page {
+  let best = { group, scenery: fitScenery(group, setting) };
+  for (const share of group.figures.length === 1 ? SHRINKING.forOne : SHRINKING.forSeveral) {
     if (best.scenery.isWhole) break;
-    const smaller = figures.map(figure => placeSketch(figure, pivot, pivot, share));
+    const smaller = moveGroup(group, sketch => placeSketch(sketch, pivot, pivot, share));
     const scenery = fitScenery(smaller, setting);
-    if (scenery.steps.length > best.scenery.steps.length) best = { figures: smaller, scenery };
+    if (scenery.steps.length > best.scenery.steps.length) best = { group: smaller, scenery };
   }
   return best;
 }

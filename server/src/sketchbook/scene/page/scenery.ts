@@ -8,6 +8,7 @@ import { findOccluders, findVisibleLines } from '../../strokes/hiddenLines';
 import { FEET_Y, HORIZON_Y } from './figureArea';
 import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
 import { getBottom, isOutline, listShapes, measureGroup } from '../geometry/measure';
+import { listSketches, type Group } from '../group';
 import { isPartOf } from '../parts';
 import { groupIntoClusters, moveToFreeSpots } from './scatter';
 import { traceSilhouette } from '../geometry/silhouette';
@@ -28,7 +29,8 @@ const LEAST_FOR_A_PLURAL = 2;
 export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWhole: boolean };
 
 /** Fits the setting around figures that are already in place. */
-export function fitScenery(figures: Subject[], setting: Setting): Scenery {
+export function fitScenery(group: Group, setting: Setting): Scenery {
+  const { figures } = group;
   const standing = figures.filter(figure => getSupport(figure, setting) === 'ground');
   const floating = figures.filter(figure => getSupport(figure, setting) === 'water');
   const feet = [...standing, ...floating].map(figure => getBottom(measureExtent(figure)));
@@ -41,14 +43,14 @@ export function fitScenery(figures: Subject[], setting: Setting): Scenery {
   const clusters = groupIntoClusters(loose).map(cluster => raiseWithHorizon(cluster, horizon));
   const waves = floating.map(figure => createWavesUnder(figure, setting.floor === 'ground'));
   const placed = moveToFreeSpots(clusters, {
-    figures: [...figures.map(figure => figure.shapes), ...waves].map(traceSilhouette),
+    figures: [...listSketches(group).map(sketch => sketch.shapes), ...waves].map(traceSilhouette),
     backdrop: backdrop.map(shape => traceSilhouette([shape])),
     horizon,
   });
 
   const masks = standing.map(createMaskBetweenLegs);
   const lost = [
-    ...findHiddenParts(backdrop, [...masks, ...listShapes(figures)]),
+    ...findHiddenParts(backdrop, [...masks, ...listShapes(listSketches(group))]),
     ...findCrowdedOutParts(clusters, placed),
   ];
   // A sentence names all of its step's parts, so the step goes when one of them does.

@@ -11,3 +11,9 @@ export function getSupport({ lives }: Subject, setting?: Setting): Support {
   if (lives === 'surface') return canFloat ? 'water' : 'ground';
   return 'ground';
 }
+
+/** Those that nothing holds up. With no water drawn, fish swim above each other as fliers do. */
+export function listAloft<S extends Subject>(figures: S[], setting?: Setting): S[] {
+  const isShoal = !setting && figures.every(figure => figure.lives === 'water');
+  return figures.filter(figure => isShoal || getSupport(figure, setting) === 'nothing');
+}

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
-import { measureExtent, type Anchor } from '../../format/sketch';
+import { getCentre, measureBounds, type Point } from '../../../../../../common/geometry';
+import { measureExtent, type Anchor } from '../../../format/sketch';
 import {
   getBottom,
   getBottomCentre,
@@ -8,10 +8,10 @@ import {
   measureFit,
   measureGroup,
   ORIGIN,
-} from '../geometry/measure';
-import { isTouching, traceSilhouette } from '../geometry/silhouette';
-import { placeSketch } from '../geometry/transform';
-import type { SceneFigure } from '../sceneFigure';
+} from '../../geometry/measure';
+import { isTouching, traceSilhouette } from '../../geometry/silhouette';
+import { placeSketch } from '../../geometry/transform';
+import type { SceneFigure } from '../../sceneFigure';
 import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
 import { poseStanding } from './posture';
 
@@ -55,7 +55,7 @@ export function standBelow(guests: SceneFigure[], host: SceneFigure) {
   return row.map(guest => placeSketch(guest, shift, ORIGIN));
 }
 
-function standInRow(guests: SceneFigure[], host: SceneFigure, growth: number) {
+export function standInRow(guests: SceneFigure[], host: SceneFigure, growth: number) {
   const standing = guests.map(guest => {
     const feet = getBottomCentre(measureExtent(guest));
     return placeSketch(guest, feet, ORIGIN, chooseGuestScale(guest, host) * growth);

@@ -4,12 +4,12 @@ import {
   measurePart,
   reportScene,
   sketchScene,
-} from '../../../../../dev/testing/scenes';
-import { parseScene } from '../../../../../dev/tools/scenes/notation';
-import { readSketch } from '../../format/readSketch';
-import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
-import { loadSubject } from '../../library/subjects';
-import { getBottom } from '../geometry/measure';
+} from '../../../../../../dev/testing/scenes';
+import { parseScene } from '../../../../../../dev/tools/scenes/notation';
+import { readSketch } from '../../../format/readSketch';
+import { measureExtent, type Anchor, type Sketch } from '../../../format/sketch';
+import { loadSubject } from '../../../library/subjects';
+import { getBottom } from '../../geometry/measure';
 import { putInWindow } from './window';
 
 const measureSubject = ({ shapes }: Sketch, subject: string) =>

@@ -1,9 +1,9 @@
-import { getCentre, clamp, type Point } from '../../../../../common/geometry';
-import type { Shape } from '../../format/sketch';
-import { densify } from '../../strokes/regions';
-import { getBottom, getMidpoint, measureFeet } from '../geometry/measure';
-import { hasPart, isPartOf, PART_GROUPS } from '../parts';
-import type { SceneFigure } from '../sceneFigure';
+import { getCentre, clamp, type Point } from '../../../../../../common/geometry';
+import type { Shape } from '../../../format/sketch';
+import { densify } from '../../../strokes/regions';
+import { getBottom, getMidpoint, measureFeet } from '../../geometry/measure';
+import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
 
 /** How much of a rider, from the neck down, hangs below the seat. */
 const SHARE_BELOW_SEAT = { upright: 0.5, onAllFours: 0.32, sitting: 0.16 };
@@ -35,7 +35,7 @@ export function poseSitting(figure: SceneFigure): Posed {
     : { figure, restsOn: { x: getCentre(feet).x, y: hips } };
 }
 
-function getPosture(figure: SceneFigure): keyof typeof SHARE_BELOW_SEAT {
+export function getPosture(figure: SceneFigure): keyof typeof SHARE_BELOW_SEAT {
   if (figure.anchors.seat) return 'onAllFours';
   const hasLimbs = hasPart(figure, ['arms']) && hasPart(figure, ['legs']);
   return hasLimbs || hasPart(figure, PART_GROUPS.clothes) ? 'upright' : 'sitting';

@@ -1,11 +1,11 @@
-import { distance, interpolatePoint } from '../../../../../common/geometry';
-import { measureExtent, type Anchor } from '../../format/sketch';
-import { getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../geometry/measure';
-import { isTouching, traceSilhouette } from '../geometry/silhouette';
-import { mirrorSketch, placeSketch } from '../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../parts';
-import type { SceneFigure } from '../sceneFigure';
-import { canMirror, readTraits } from '../traits';
+import { distance, interpolatePoint } from '../../../../../../common/geometry';
+import { measureExtent, type Anchor } from '../../../format/sketch';
+import { getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
+import { isTouching, traceSilhouette } from '../../geometry/silhouette';
+import { mirrorSketch, placeSketch } from '../../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
+import { canMirror, readTraits } from '../../traits';
 import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
 import { poseSitting, poseStanding } from './posture';
 

@@ -4,11 +4,11 @@ import {
   measureBounds,
   type Box,
   getLongerSide,
-} from '../../../../../common/geometry';
-import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
-import { createRegion, densify } from '../../strokes/regions';
-import { removeTail } from '../figure/mixing';
-import { cropSketch, keepShapes } from '../geometry/crop';
+} from '../../../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
+import { createRegion, densify } from '../../../strokes/regions';
+import { removeTail } from '../../figure/mixing';
+import { cropSketch, keepShapes } from '../../geometry/crop';
 import {
   createFilledRegion,
   findShapesAround,
@@ -17,10 +17,10 @@ import {
   getMidpoint,
   listShapes,
   measureFit,
-} from '../geometry/measure';
-import { placeSketch } from '../geometry/transform';
-import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import type { SceneFigure } from '../sceneFigure';
+} from '../../geometry/measure';
+import { placeSketch } from '../../geometry/transform';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
 import { joinInside, LEAST_SCALE } from './guests';
 
 /** Heads fill this share of a window, and this share of their height in shoulders shows too. */

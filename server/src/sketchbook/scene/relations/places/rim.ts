@@ -1,7 +1,7 @@
-import { clamp, distance, getCentre, measureBounds } from '../../../../../common/geometry';
-import { measureExtent, type Anchor, type Shape } from '../../format/sketch';
-import { removeTail } from '../figure/mixing';
-import { createAreaAbove, cropSketch } from '../geometry/crop';
+import { clamp, distance, getCentre, measureBounds } from '../../../../../../common/geometry';
+import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
+import { removeTail } from '../../figure/mixing';
+import { createAreaAbove, cropSketch } from '../../geometry/crop';
 import {
   findShapesAround,
   getBottom,
@@ -9,10 +9,10 @@ import {
   listShapes,
   measureGroup,
   ORIGIN,
-} from '../geometry/measure';
-import { placeSketch } from '../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../parts';
-import type { SceneFigure } from '../sceneFigure';
+} from '../../geometry/measure';
+import { placeSketch } from '../../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
 import { chooseGuestScale, joinInside, LEAST_SCALE, lineUp } from './guests';
 
 /** Passengers may be this many times as wide as a rim, since their arms hang over it. */

@@ -1,9 +1,9 @@
-import { clamp } from '../../../../../common/geometry';
-import { measureExtent, type Shape } from '../../format/sketch';
-import { listShapes, ORIGIN } from '../geometry/measure';
-import { measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
-import { placeSketch } from '../geometry/transform';
-import type { SceneFigure } from '../sceneFigure';
+import { clamp } from '../../../../../../common/geometry';
+import { measureExtent, type Shape } from '../../../format/sketch';
+import { listShapes, ORIGIN } from '../../geometry/measure';
+import { measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
+import { placeSketch } from '../../geometry/transform';
+import type { SceneFigure } from '../../sceneFigure';
 
 /** A guest's scale beside its host: that of an equal, and the limits that keep both drawable. */
 const GUEST_SCALE = { ofEqualSize: 0.88, least: 0.45, most: 1.1 };

@@ -1,0 +1,76 @@
+import { range, sumBy } from 'es-toolkit';
+import type { Level } from '../../../../common/levels';
+import type { Setting } from '../library/props';
+import { loadSubject } from '../library/subjects';
+import { buildFigure } from './figure/buildFigure';
+import { chooseColouring, recolourPerson } from './figure/people';
+import { chooseVariant, hasVariant } from './figure/variants';
+import type { Figure, Idea } from './idea';
+import { numberFigure } from './parts';
+import { choosePlace, keepVisibleTwists } from './relations/places/places';
+import { isPairRelation, RECIPES, type Place } from './relations/relationTable';
+import { addRoleTwists, removeBelongings, removeRoleTwists } from './relations/roles';
+import type { SceneFigure } from './sceneFigure';
+
+export type SceneOptions = { level: Level; attempt: number; setting?: Setting };
+
+/** An idea, and for each of its figures the index of its host, or -1. */
+export type Plan = Idea & { hosts: number[] };
+
+/** All the copies of one of the idea's figures, and the place that they want on their host. */
+export type Kind = { copies: SceneFigure[]; drawn: Figure; place?: Place };
+
+export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions): Kind {
+  const { level, attempt, setting } = sceneOptions;
+  const { figures } = plan;
+  const place = findPlace(plan, index, sceneOptions);
+  const { role, isInPair } = findRole(plan, index);
+  const visible = keepVisibleTwists(figures[index], place);
+  const asked = role ? addRoleTwists(visible, role, level) : visible;
+
+  const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
+  const earlier = figures.slice(0, index);
+  const itemNumber = countFigures(figures) + earlier.filter(figure => figure.item).length + 1;
+  const isCropped = place === 'window' || place === 'rim';
+  const variant = isCropped ? undefined : pickVariant(plan, index, sceneOptions);
+  const options = { level, setting, variant, itemNumber };
+
+  // Copies share one item, which the first of them has.
+  const first = buildFigure(asked, options);
+  const rest =
+    asked.item && asked.count > 1 ? buildFigure({ ...asked, item: undefined }, options) : first;
+  const copies = range(asked.count).map(copy => {
+    const number = countFigures(earlier) + copy + 1;
+    const { figure } = copy === 0 ? first : rest;
+    const ready = role && isInPair ? removeBelongings(figure, role) : figure;
+    return recolourPerson(numberFigure(ready, number), chooseColouring(plan, number, attempt));
+  });
+  return { copies, drawn: removeRoleTwists(first.drawn, visible), place };
+}
+
+const listGuests = ({ figures, hosts }: Plan, index: number) =>
+  figures.filter((_, guest) => hosts[guest] === index);
+
+function findPlace(plan: Plan, index: number, options: SceneOptions) {
+  const hostIndex = plan.hosts[index];
+  if (hostIndex === -1) return undefined;
+  const variant = pickVariant(plan, hostIndex, options);
+  const host = loadSubject(plan.figures[hostIndex].subject, options.level, variant);
+  return choosePlace(plan.figures[index], host);
+}
+
+/** A figure's role comes from its own relation, or else from that of its first guest. */
+function findRole(plan: Plan, index: number) {
+  const own = plan.figures[index].relation;
+  const relation = own ?? listGuests(plan, index).at(0)?.relation;
+  const role = relation && RECIPES[relation][own ? 'guest' : 'host'];
+  return { role, isInPair: isPairRelation(relation) };
+}
+
+function pickVariant(plan: Plan, index: number, { level, attempt }: SceneOptions) {
+  const figure = plan.figures[index];
+  const { role } = findRole(plan, index);
+  if (role?.pose && !figure.action && hasVariant(figure.subject, role.pose, level)) return role.pose;
+  const asked = role ? addRoleTwists(figure, role, level) : figure;
+  return chooseVariant(asked, listGuests(plan, index), level, attempt);
+}

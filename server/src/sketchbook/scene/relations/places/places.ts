@@ -1,0 +1,108 @@
+import type { Level } from '../../../../../../common/levels';
+import { ANCHORS, type AnchorName } from '../../../format/sketch';
+import { loadAccessory } from '../../../library/props';
+import type { Subject } from '../../../library/subjects';
+import { isHeldLow } from '../../figure/accessories';
+import { findEdge } from '../../figure/holding';
+import { getMidpoint } from '../../geometry/measure';
+import { removeCastShadow } from '../../geometry/transform';
+import type { Figure } from '../../idea';
+import type { SceneFigure } from '../../sceneFigure';
+import { RECIPES, type Place } from '../relationTable';
+import { balanceOnNose, seatOnShoulders } from './carry';
+import { climbSide, hangByRope } from './cling';
+import { hideBehind, standInFront } from './depth';
+import { findDoorway, putInDoorway } from './doorway';
+import { joinInFront } from './guests';
+import { putInOrbit } from './orbit';
+import { seatRiders } from './ride';
+import { putBehindRim } from './rim';
+import { hoverAbove, standBelow, standInBox, standOnTop } from './stack';
+import { putInWindow } from './window';
+
+const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
+const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
+
+/** The first of its relation's places that the host has. */
+export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
+  if (!relation) return undefined;
+  const places = isOnHead ? PLACES_ON_HEAD : RECIPES[relation].places;
+  return places.find(place => hasPlace(host, place));
+}
+
+function hasPlace(host: Subject, place: Place) {
+  if (place === 'beneath') return host.lives === 'air' || host.lives === 'space';
+  if (place === 'doorway') return findDoorway(host) !== undefined;
+  if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);
+  return ANCHORS.some(name => name === place) ? place in host.anchors : true;
+}
+
+/** The guest without the twists that its place would hide. */
+export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
+  const getAnchorName = (id: string) => loadAccessory(id).wornOn;
+  if (place === 'window') {
+    const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
+    return { ...guest, accessories, action: undefined, item: undefined };
+  }
+  if (place === 'rim') {
+    const accessories = guest.accessories.filter(
+      id => getAnchorName(id) !== 'waist' && !isHeldLow(id),
+    );
+    const action = guest.action === 'sing' ? guest.action : undefined;
+    return { ...guest, accessories, action, item: undefined };
+  }
+  return guest;
+}
+
+/** The host and its guests as one figure. Nothing if they do not fit the place. */
+export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place, level: Level) {
+  const lifted = guests.map(removeCastShadow);
+  switch (place) {
+    case 'overhead':
+      return joinInFront(host, hoverAbove(lifted, host));
+    case 'top':
+      return joinInFront(host, standOnTop(lifted, findEdge(host, { x: 0, y: -1 })));
+    case 'beneath':
+      return joinInFront({ ...host, lives: guests[0].lives }, standBelow(guests, host));
+    case 'shoulder':
+      return seatOnShoulders(lifted, host);
+    case 'nose':
+      return joinInFront(host, balanceOnNose(lifted, host));
+    case 'behind':
+      return hideBehind(lifted, host);
+    case 'front':
+      return joinInFront(host, standInFront(guests, host));
+    case 'side':
+      return joinInFront(host, climbSide(lifted, host));
+    case 'rope':
+      return joinInFront(host, hangByRope(lifted, host, level));
+    case 'doorway':
+      return putInDoorway(lifted, host);
+    case 'orbit':
+      return putInOrbit(lifted, host, level);
+    default:
+      return putAtAnchor(lifted, host, place);
+  }
+}
+
+function putAtAnchor(guests: SceneFigure[], host: SceneFigure, place: Place & AnchorName) {
+  const anchor = host.anchors[place];
+  if (!anchor) return undefined;
+  switch (place) {
+    case 'window':
+      return putInWindow(guests, host, anchor);
+    case 'rim':
+      return putBehindRim(guests, host, anchor);
+    case 'perch':
+      return joinInFront(host, standInBox(guests, host, anchor));
+    case 'seat':
+      return joinInFront(host, seatRiders(guests, host, anchor));
+    case 'hat':
+      return joinInFront(host, standOnTop(guests, getMidpoint(anchor)));
+    case 'under': {
+      // A rainbow with someone under it no longer hangs in the air.
+      const lives = host.lives === 'air' ? guests[0].lives : host.lives;
+      return joinInFront({ ...host, lives }, standInBox(guests, host, anchor));
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { intersection } from 'es-toolkit';
+import type { Level } from '../../../../../common/levels';
+import { loadSubject } from '../../library/subjects';
+import { keepShapes } from '../geometry/crop';
+import type { Figure } from '../idea';
+import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import type { SceneFigure } from '../sceneFigure';
+import { readTraits } from '../traits';
+import { limitAccessories } from '../trimIdea';
+import type { Role } from './relationTable';
+
+/** The figure with the action, mood and outfit of its role, wherever it was asked for none. */
+export function addRoleTwists(figure: Figure, role: Role, level: Level): Figure {
+  const subject = loadSubject(figure.subject, level);
+  const hasFace = hasPart(subject, PART_GROUPS.eyes);
+  const isAlive = hasFace || role.needsFace;
+  // A volcano does not run after those who flee from it.
+  const canMove = isAlive || subject.lives !== 'land' || hasPart(subject, ['wheels']);
+  const isBarred = figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === role.action);
+  const outfit = figure.accessories.length > 0 ? figure.accessories : role.accessories;
+  const face = role.needsFace && !hasFace && !outfit.includes('face') ? ['face'] : [];
+  return {
+    ...figure,
+    action: figure.action ?? (canMove && !isBarred ? role.action : undefined),
+    mood: figure.mood ?? (isAlive ? role.mood : undefined),
+    accessories: [...face, ...limitAccessories(outfit, level)],
+  };
+}
+
+/** What a role added is part of its relation, so titles need not name it. */
+export const removeRoleTwists = (drawn: Figure, asked: Figure): Figure => ({
+  ...drawn,
+  action: asked.action && drawn.action,
+  mood: asked.mood && drawn.mood,
+  accessories: intersection(drawn.accessories, asked.accessories),
+});
+
+/** A koala leaves its tree to join a pair, and a farmer puts down his fork to feed the hens. */
+export function removeBelongings(figure: SceneFigure, role: Role): SceneFigure {
+  const { surroundings, holding } = readTraits(figure.id);
+  const spare = [...surroundings, ...(role.isEmptyHanded ? holding : [])];
+  if (spare.length === 0) return figure;
+  const kept = figure.shapes.filter(
+    shape => shape.subject !== figure.id || !isPartOf(shape, spare),
+  );
+  return keepShapes(figure, kept);
+}
