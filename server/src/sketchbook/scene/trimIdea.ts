@@ -21,11 +21,10 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
   const counted = limitCounts(kinds.slice(0, Math.min(MAX_KINDS, mostFigures)), mostFigures);
 
   const hasRoomForItem = level !== 'toddler' || sumBy(counted, one => one.count) < mostFigures;
-  const mostAccessories = level === 'toddler' ? TODDLER_LIMITS.accessories : Infinity;
   const trimFigure = ({ item, accessories, action, ...figure }: Figure): Figure => ({
     ...figure,
     action: action && readTraits(figure.subject).never.includes(action) ? undefined : action,
-    accessories: accessories.slice(0, mostAccessories),
+    accessories: limitAccessories(accessories, level),
     item: item && hasRoomForItem && !isLandscape(item.subject) ? item : undefined,
   });
   const takesSetting = loadSubject(first.subject).lives !== 'alone';
@@ -34,6 +33,9 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
     setting: takesSetting ? setting : undefined,
   };
 }
+
+export const limitAccessories = (accessories: string[], level: Level) =>
+  level === 'toddler' ? accessories.slice(0, TODDLER_LIMITS.accessories) : accessories;
 
 /** What a swimmer held would be lost under the water. */
 function emptySwimmersHands(figure: Figure): Figure {
