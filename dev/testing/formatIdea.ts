@@ -17,7 +17,7 @@ function formatFigure(figure: Figure) {
     eyeCount && `eyes:${eyeCount}`,
     mood,
     action,
-    item && `${item.use}:${item.subject}`,
+    item && `${item.use}:${item.count ?? ''}${item.subject}`,
     ...(figure.colours ?? []).map(({ name, detail }) => compact([name, detail]).join(':')),
     figure.isOnHead ? 'onHead' : relation,
   ]).join(' ');

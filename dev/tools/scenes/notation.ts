@@ -8,6 +8,8 @@ import {
   SIZES,
   type Figure,
   type Idea,
+  type Item,
+  type ItemUse,
 } from '../../../server/src/sketchbook/scene/idea';
 import { RELATIONS } from '../../../server/src/sketchbook/scene/relations/relationTable';
 
@@ -23,11 +25,15 @@ function parseFigure(text: string): Figure {
   return words.reduce(addWord, { ...plain, count: parseInt(text) || 1 });
 }
 
+function parseItem(text: string, use: ItemUse): Item {
+  return { subject: text.replace(/^\d+/, ''), use, count: parseInt(text) || undefined };
+}
+
 function addWord(figure: Figure, word: string): Figure {
   const [name, subject] = word.split(':');
   const findIn = <T>(known: readonly T[]) => known.find(one => one === name);
   const use = findIn(ITEM_USES);
-  if (use) return { ...figure, item: { subject, use } };
+  if (use) return { ...figure, item: parseItem(subject, use) };
   if (findIn(MOODS)) return { ...figure, mood: findIn(MOODS) };
   if (findIn(ACTIONS)) return { ...figure, action: findIn(ACTIONS) };
   if (findIn(SIZES)) return { ...figure, size: findIn(SIZES) };

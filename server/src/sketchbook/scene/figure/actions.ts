@@ -1,117 +1,111 @@
-import { getCentre, interpolatePoint } from '../../../../../common/geometry';
+import { isEqual, omit } from 'es-toolkit';
+import { isInBox, measureBounds } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
-import { measureExtent } from '../../format/sketch';
+import { parseFacts } from '../../format/facts';
+import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
 import type { Setting } from '../../library/props';
-import type { Subject } from '../../library/subjects';
-import { createAreaAbove, cropSketch } from '../geometry/crop';
-import { getBottom, measureFeet } from '../geometry/measure';
-import { removeCastShadow, rotateSketch, toRadians } from '../geometry/transform';
-import type { Action } from '../idea';
-import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import { addAccessories, listWearable } from './accessories';
-import { getFaceCentre, type Face } from './findFace';
-import { holdAgainstChest, holdOrSetDown } from './holding';
-import { addBeside, addInFront, loadPiece, placePiece, TOWARDS } from './pieces';
-import { spreadLegs } from './stride';
+import { loadSubject, subjects, type Subject } from '../../library/subjects';
+import { keepShapes } from '../geometry/crop';
+import { getBottomCentre, measureFit, ORIGIN } from '../geometry/measure';
+import { placeSketch } from '../geometry/transform';
+import type { Figure } from '../idea';
+import { hasPart } from '../parts';
+import { readTraits } from '../traits';
+import { BODY_CHANGES, lean } from './bodyChanges';
+import { hasHands } from './hands';
+import { scaleToHold, scaleToStandBeside } from './itemSize';
+import { loadPiece, pieces } from './pieces';
+import { addAtPosition, addPieces, type Stage } from './positions';
+import { getRecipe, type Position, type Recipe } from './recipes';
+import { putInAir, putInWater } from './travel';
 
-/** Clockwise, so that a figure facing left lifts its front. */
-const LEAN_IN_DEGREES = { run: -10, jump: 14, fly: 12, dance: -12 };
-/** A swimmer is in the water from this share of its height down, unless its face is lower. */
-const WATERLINE_SHARE = 0.68;
-/** Room for the waves between a swimmer's face and where it is cut off. */
-const FACE_ABOVE_WATER = 90;
-/** The middle of the open mouth, from its line, and how flames lean to pass under the cheek. */
-const FIRE = {
-  side: { along: 0.4, down: 12, degrees: -4 },
-  front: { along: 0.5, down: 26, degrees: -26 },
-};
+/** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
+export type ActionPlan = Recipe & { isPosed: boolean };
 
-export type ActionContext = {
-  face?: Face;
-  level: Level;
-  setting?: Setting;
-  /** The drawing shows the action already, as a pose file does. */
-  isPosed: boolean;
-};
+/** Fits the recipe to a drawing, and leaves out of it whatever the drawing shows by itself. */
+export function planAction(drawing: Subject, { action }: Figure, variant?: string): ActionPlan {
+  const usual = getRecipe(action);
+  const recipe = hasHands(drawing) ? { ...usual, ...usual.withHands } : usual;
+  const shown: string[] = variant ? [variant] : readTraits(drawing.id).doing;
+  const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
 
-/** Each gives the figure doing the action, or nothing if that would not read from the picture. */
-const ACTION_DRAWERS: Record<
-  Action,
-  (figure: Subject, context: ActionContext) => Subject | undefined
-> = { run, jump, fly, swim, dance, sing, read, breatheFire };
-
-export const drawAction = (figure: Subject, action: Action, context: ActionContext) =>
-  figure.lives === 'alone' ? undefined : ACTION_DRAWERS[action](figure, context);
-
-function run(figure: Subject, { face, isPosed, level }: ActionContext) {
-  // Legs that stand still do not run, whatever lines are drawn behind them.
-  const standsStill =
-    face && figure.lives === 'land' && hasPart(figure, PART_GROUPS.legs) && !isPosed;
-  const runner = standsStill ? lean(spreadLegs(figure), LEAN_IN_DEGREES.run) : figure;
-  return addMark(runner, 'speedLines', TOWARDS.behind, level);
+  const posed = { ...recipe, body: undefined, lean: undefined, isPosed: true };
+  if (action && shows([action])) {
+    const lacking = Object.entries(recipe.pieces ?? {}).filter(
+      ([file]) => !drawsPiece(drawing, file, variant),
+    );
+    return { ...posed, face: undefined, mouth: undefined, pieces: Object.fromEntries(lacking) };
+  }
+  if (shows(recipe.sameAs)) return posed;
+  return { ...recipe, body: shows(recipe.startsFrom) ? undefined : recipe.body, isPosed: false };
 }
 
-function jump(figure: Subject, { level }: ActionContext) {
-  const leaping = lean(figure, LEAN_IN_DEGREES.jump);
-  const feet = getCentre(measureFeet(figure));
-  return addBeside(leaping, loadPiece('bounceLines', level), feet, [TOWARDS.below]);
+/** A monkey that hangs has its own branch. Its usual parts do not count: its `stripes` are no mat's. */
+function drawsPiece(drawing: Subject, file: string, variant?: string) {
+  const [{ name: mainPart }] = parseFacts(pieces.open(file).attributes['data-facts']);
+  const isUsualPart = variant !== undefined && hasPart(loadSubject(drawing.id), [mainPart]);
+  return hasPart(drawing, [mainPart]) && !isUsualPart;
 }
 
-function fly(figure: Subject, { isPosed, level }: ActionContext): Subject {
-  const isAloft = figure.lives === 'air' || figure.lives === 'space';
-  const wings = isAloft || hasPart(figure, ['cape']) ? [] : listWearable(figure, ['wings']);
-  const winged = addAccessories(figure, wings, level);
-  const flier = isAloft || isPosed ? removeCastShadow(winged) : lean(winged, LEAN_IN_DEGREES.fly);
-  return { ...addMark(flier, 'speedLines', TOWARDS.behind, level), lives: 'air' };
+/** Bends the figure as its action needs. Nothing if its drawing cannot show the action. */
+export function changeBody(figure: Subject, { only, needs, isPosed, body = 'still' }: ActionPlan) {
+  const isAllowed =
+    !only || only.includes(figure.id) || only.includes(subjects.getGroup(figure.id));
+  const lacksPose = needs === 'pose' && !isPosed;
+  return isAllowed && !lacksPose && figure.lives !== 'alone'
+    ? BODY_CHANGES[body](figure)
+    : undefined;
 }
 
-function swim(figure: Subject, { face, level, setting }: ActionContext): Subject | undefined {
-  if (figure.lives === 'water' || figure.lives === 'surface') return figure;
-  if (!face || !setting || setting.floor === 'none') return undefined;
-  const swimmer: Subject = { ...removeCastShadow(figure), lives: 'water', settings: [] };
-  if (setting.floor === 'seabed') return addMark(swimmer, 'speedLines', TOWARDS.behind, level);
-
-  const extent = measureExtent(swimmer);
-  const features = findPartShapes(swimmer, PART_GROUPS.features).flatMap(shape => shape.points);
-  const chin = Math.max(...features.map(point => point.y));
-  const y = Math.max(extent.y + extent.height * WATERLINE_SHARE, chin + FACE_ABOVE_WATER);
-  if (y >= getBottom(extent)) return swimmer;
-  return cropSketch(swimmer, createAreaAbove({ x: 0, y }, { x: 1, y }));
+/** Leans the figure, or puts it in the air or the water. Nothing if it cannot be there. */
+export function moveFigure(figure: Subject, plan: ActionPlan, level: Level, setting?: Setting) {
+  if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
+  if (plan.through === 'water') return putInWater(figure, level, setting);
+  return plan.lean ? lean(figure, plan.lean) : figure;
 }
 
-function dance(figure: Subject, { face, isPosed, level }: ActionContext) {
-  if (!face) return undefined;
-  const dancer = isPosed ? figure : lean(figure, LEAN_IN_DEGREES.dance);
-  const swaying = addMark(dancer, 'swayLines', TOWARDS.behind, level);
-  return addNotes(swaying, face, level);
+/** Adds the action's pieces, and what it is done to. Nothing if one of them has no place. */
+export function addActionPieces(figure: Subject, plan: ActionPlan, stage: Stage, item?: Subject) {
+  let shown: Subject | undefined = figure;
+  for (const { piece, position } of listAdditions(plan, stage, item)) {
+    shown = shown && addAtPosition(shown, piece, position, stage);
+  }
+  return shown;
 }
 
-function sing(figure: Subject, { face, level }: ActionContext) {
-  return face && addNotes(figure, face, level);
+type Addition = { piece: Sketch; position: Position };
+
+/** An item takes the place of the piece at its position, or goes in that piece's `perch`. */
+function listAdditions(plan: ActionPlan, stage: Stage, item?: Subject): Addition[] {
+  const additions = Object.entries(plan.pieces ?? {}).map(([file, position]) => ({
+    piece: loadPiece(file, stage.level),
+    position,
+  }));
+  if (!item || !plan.item) return additions;
+
+  const position = omit(plan.item, ['pieces']);
+  const usual = additions.find(addition => isEqual(addition.position, position));
+  const piece = usual?.piece.anchors.perch
+    ? fillPerch(usual.piece, usual.piece.anchors.perch, item)
+    : prepareItem(item, plan.item, stage);
+  return [...additions.filter(addition => addition !== usual), { piece, position }];
 }
 
-function read(figure: Subject, { face, level }: ActionContext) {
-  const hold = hasPart(figure, ['arms']) ? holdOrSetDown : holdAgainstChest;
-  return face && hold(figure, loadPiece('openBook', level));
+/** The picture on an easel gives way to the thing that is painted. */
+function fillPerch(piece: Sketch, perch: Anchor, item: Subject): Sketch {
+  const [room, extent] = [measureBounds(perch), measureExtent(item)];
+  const scale = measureFit(extent, room);
+  const placed = placeSketch(item, getBottomCentre(extent), getBottomCentre(room), scale);
+  const { shapes, steps } = keepShapes(
+    piece,
+    piece.shapes.filter(shape => !shape.points.every(point => isInBox(point, room))),
+  );
+  return { shapes: [...shapes, ...placed.shapes], steps: [...steps, ...placed.steps], anchors: {} };
 }
 
-function breatheFire(figure: Subject, { face, level }: ActionContext) {
-  if (!face?.mouth) return undefined;
-  const { along, down, degrees } = FIRE[face.view];
-  const fire = loadPiece('fire', level);
-  const { x, y } = interpolatePoint(...face.mouth, along);
-  const at = { x, y: y + down };
-  const shapes = placePiece(fire, { at, scaleX: 1, scaleY: 1, radians: toRadians(degrees) });
-  return addInFront(figure, { ...fire, shapes });
+/** Sizes the item, stands it on the origin and gives it its own pieces, such as soapy foam. */
+function prepareItem(item: Subject, wanted: NonNullable<Recipe['item']>, { body, level }: Stage) {
+  const sized = wanted.at === 'held' ? scaleToHold(item, body) : scaleToStandBeside(item, body);
+  const standing = placeSketch(sized, getBottomCentre(measureExtent(sized)), ORIGIN);
+  return addPieces(standing, wanted.pieces, { body: standing, level });
 }
-
-export function addNotes(figure: Subject, face: Face, level: Level) {
-  const directions = [TOWARDS.aheadAndUp, TOWARDS.behindAndUp];
-  return addBeside(figure, loadPiece('notes', level), getFaceCentre(face), directions);
-}
-
-const addMark = (figure: Subject, piece: string, direction: number, level: Level) =>
-  addBeside(figure, loadPiece(piece, level), getCentre(measureExtent(figure)), [direction]);
-
-const lean = (figure: Subject, degrees: number) =>
-  rotateSketch(removeCastShadow(figure), getCentre(measureExtent(figure)), toRadians(degrees));

@@ -14,7 +14,7 @@ const NECK_UNDER_EYES = 1.1;
 /** Wings on a thing are this wide at the root, and this share of its height down. */
 const WINGS_ON_THING = { width: 260, shareDown: 0.25 };
 
-const createLevelAnchor = ({ x, y }: Point, length: number): Anchor => [
+export const createLevelAnchor = ({ x, y }: Point, length: number): Anchor => [
   { x: x - length / 2, y },
   { x: x + length / 2, y },
 ];

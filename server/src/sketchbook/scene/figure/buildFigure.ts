@@ -1,29 +1,25 @@
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
-import type { AnchorName } from '../../format/sketch';
-import { loadAccessory, type Setting } from '../../library/props';
+import { parsePartKey } from '../../../../../common/parts';
+import type { Setting } from '../../library/props';
 import { loadSubject, type Subject } from '../../library/subjects';
-import { keepShapes } from '../geometry/crop';
-import type { Action, Figure, FigureSize } from '../idea';
-import { isPartOf, numberFigure } from '../parts';
+import { removeCastShadow } from '../geometry/transform';
+import type { Figure, FigureSize, Item } from '../idea';
+import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
-import { readTraits } from '../traits';
 import { addAccessories, listWearable } from './accessories';
-import { drawAction } from './actions';
-import { enlargeHead } from './baby';
+import { addActionPieces, changeBody, moveFigure, planAction, type ActionPlan } from './actions';
 import { applyColours, isColourShown } from './colours';
-import { addMoodMark, redrawFace } from './expression';
-import { findFace } from './findFace';
+import { redrawFace } from './expression';
+import { findFace, type Face } from './findFace';
 import { addItem } from './items';
 import { keepLevel } from './pieces';
-import { POSES } from './variants';
+import { addPieces } from './positions';
+import { prepareBody } from './prepareBody';
+import { getMoodRecipe, showsAboveWaist } from './recipes';
+import { MOST_ITEMS } from './several';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
-
-const WORN_BY_A_FACE: AnchorName[] = ['eyes', 'neck'];
-const MOVEMENTS: Action[] = ['run', 'jump', 'fly', 'swim'];
-
-const isMovement = (action?: Action) => action !== undefined && MOVEMENTS.includes(action);
 
 export type FigureOptions = {
   level: Level;
@@ -33,80 +29,83 @@ export type FigureOptions = {
   itemNumber: number;
 };
 
+type BuiltFigure = { figure: SceneFigure; drawn: Figure };
+
 /** Draws one figure with its twists. `drawn` has only those that the drawing really shows. */
-export function buildFigure(
-  asked: Figure,
-  { level, variant, setting, itemNumber }: FigureOptions,
-): { figure: SceneFigure; drawn: Figure } {
-  const { action, item, mood, size, colours = [] } = asked;
+export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure {
+  const { level, variant } = options;
+  const { action, mood, size, colours = [] } = asked;
+  const buildWithoutAction = () => buildFigure({ ...asked, action: undefined }, options);
+
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);
-  const plain = applyColours(removeSpareParts(drawing, asked), ownColours);
-  const accessories = listWearable(plain, asked.accessories);
-  const body = size === 'baby' ? enlargeHead(plain) : plain;
-  const worn = needsFace(asked) ? listWearable(plain, ['face', ...accessories]) : accessories;
-  let figure = addAccessories(body, worn, level);
+  const plain = prepareBody(applyColours(drawing, ownColours), asked, level);
+  const plan = planAction(plain, asked, variant);
+  const body = action ? changeBody(plain, plan) : plain;
+  if (!body) return buildWithoutAction();
 
-  const face = findFace(figure);
-  const redrawn = face && redrawFace(figure, face, asked, level);
-  figure = redrawn?.figure ?? figure;
+  const worn = listWearable(body, compact([...asked.accessories, plan.accessory]));
+  const dressed = addAccessories(body, worn, level);
+  const face = findFace(dressed);
+  const redrawn = face && redrawFace(dressed, face, asked, plan, level);
+  const acting = act(redrawn?.figure ?? dressed, asked, plan, { ...options, face });
+  if (!acting) return buildWithoutAction();
 
-  const held = item && numberFigure(keepLevel(loadSubject(item.subject, level), level), itemNumber);
-  const holding = face && held && addItem(figure, held, item.use, { face, level });
-  figure = holding ?? figure;
-
-  figure = applyColours(figure, detailColours);
-
-  const isPosed = isActionPosed(asked, variant);
-  const acting = action && drawAction(figure, action, { face, level, setting, isPosed });
-  figure = acting ?? figure;
-
-  if (face && mood) figure = addMoodMark(figure, face, mood, level);
+  const figure = applyColours(acting.figure, detailColours);
   return {
     figure: {
       ...claimShapes(figure),
       sizeFactor: size ? SIZE_FACTORS[size] : 1,
-      keepsPose: variant === 'sleep' || action === 'jump' || action === 'dance',
+      keepsPose: variant === 'sleep' || !showsAboveWaist(action),
     },
     drawn: {
       ...asked,
-      accessories,
+      accessories: worn.filter(id => asked.accessories.includes(id)),
       mood: face && mood,
       eyeCount: redrawn?.eyeCount,
       colours: asked.colours?.filter(colour => isColourShown(figure, colour, level)),
-      item: holding && item,
-      action: acting && action,
+      item: acting.item,
     },
   };
 }
 
-/** A parrot takes no branch aboard a ship, and Grandma puts down her cup to hold a cake. */
-function removeSpareParts(
+/** Gives the figure its item, and the pieces of its action and mood. Nothing if the action fails. */
+function act(
   figure: Subject,
-  { relation, action, accessories, item }: Figure,
-): Subject {
-  const { surroundings, holding } = readTraits(figure.id);
-  const isElsewhere = relation || isMovement(action) || accessories.includes('mermaidTail');
-  const needsHand = item || action === 'read';
-  const spare = [...(isElsewhere ? surroundings : []), ...(needsHand ? holding : [])];
-  if (spare.length === 0) return figure;
-  return keepShapes(
-    figure,
-    figure.shapes.filter(shape => !isPartOf(shape, spare)),
-  );
+  asked: Figure,
+  plan: ActionPlan,
+  { level, setting, itemNumber, face }: FigureOptions & { face?: Face },
+) {
+  const isForAction = asked.item?.use === 'hold' && plan.item !== undefined;
+  const mostItems = isForAction ? (plan.item?.around?.length ?? 1) : MOST_ITEMS;
+  const item = asked.item && limitCount(asked.item, level === 'toddler' ? 1 : mostItems);
+  const thing = item && loadItem(item, level, itemNumber);
+  const holding = thing && !isForAction ? addItem(figure, thing, item, { face, level }) : undefined;
+
+  const moved = moveFigure(holding ?? figure, plan, level, setting);
+  if (!moved) return undefined;
+  const stage = { body: removeItem(moved), level, view: face?.view };
+  const acting = addActionPieces(moved, plan, stage, isForAction ? thing : undefined);
+  if (!acting) return undefined;
+  return {
+    figure: face ? addPieces(acting, getMoodRecipe(asked.mood).pieces, stage) : acting,
+    item: isForAction || holding ? item : undefined,
+  };
 }
 
-/** A pizza can only be happy, sing, eat or wear glasses once it has a face. */
-function needsFace({ mood, eyeCount, item, action, accessories }: Figure) {
-  if (accessories.some(id => WORN_BY_A_FACE.includes(loadAccessory(id).wornOn))) return true;
-  const isOnlyMoving = !action || isMovement(action);
-  return mood !== undefined || eyeCount !== undefined || item?.use === 'eat' || !isOnlyMoving;
-}
+const limitCount = (item: Item, most: number): Item => ({
+  ...item,
+  count: item.count && Math.min(item.count, most),
+});
 
-function isActionPosed({ subject, action }: Figure, variant?: string) {
-  if (!action) return false;
-  return variant ? POSES[action].includes(variant) : readTraits(subject).doing.includes(action);
-}
+const loadItem = ({ subject }: Item, level: Level, number: number) =>
+  numberFigure(removeCastShadow(keepLevel(loadSubject(subject, level), level)), number);
+
+/** An item has its own figure number already, and the figure has none yet. */
+const removeItem = (figure: Subject): Subject => ({
+  ...figure,
+  shapes: figure.shapes.filter(shape => parsePartKey(shape.step).figure === 1),
+});
 
 /** Marks what was added from accessories and pieces as belonging to the figure's subject. */
 const claimShapes = (figure: Subject): Subject => ({

@@ -1,34 +1,40 @@
 import type { Level } from '../../../../../common/levels';
 import type { Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import type { Figure, Mood } from '../idea';
+import type { Figure } from '../idea';
 import { findPartShapes, isPartOf, PART_GROUPS, renameSteps } from '../parts';
 import { drawCountedEyes, drawEyes } from './eyes';
-import { getFaceCentre, type Face } from './findFace';
+import type { Face } from './findFace';
 import { drawMouth, droopJaws } from './mouth';
-import { addBeside, loadPiece, pieces, TOWARDS } from './pieces';
+import { getMoodRecipe, type Expression, type Recipe } from './recipes';
 
 const USUAL_EYE_COUNT = 2;
-const UNHAPPY_MOODS: Mood[] = ['sad', 'angry', 'scared'];
 const EYE_PARTS = [...PART_GROUPS.eyes, ...PART_GROUPS.aroundEyes];
 
-/** Redraws the eyes and mouth for a figure's mood, its count of eyes, and what its mouth does. */
-export function redrawFace(figure: Subject, face: Face, asked: Figure, level: Level) {
-  const { mood, eyeCount: count } = asked;
+/** Redraws the eyes and mouth for a figure's mood, its action and its count of eyes. */
+export function redrawFace(
+  figure: Subject,
+  face: Face,
+  asked: Figure,
+  recipe: Recipe,
+  level: Level,
+) {
+  const { eyes: name, otherEye, mouth: mouthName } = chooseExpression(asked, recipe);
+  const count = asked.eyeCount;
   const hasCountAlready = count === USUAL_EYE_COUNT;
   const counted =
-    count && !hasCountAlready ? drawCountedEyes(figure, face, { count, mood }, level) : [];
-  const eyes = counted.length === 0 && mood ? drawEyes(figure, face, mood, level) : counted;
-
-  const mouthMood = chooseMouthMood(asked);
+    count && !hasCountAlready ? drawCountedEyes(figure, face, { count, name }, level) : [];
+  const eyes =
+    counted.length === 0 && name
+      ? drawEyes(figure, face, [name, otherEye ?? name], level)
+      : counted;
   const mouth =
-    mouthMood && face.mouth && face.canRedrawMouth
-      ? drawMouth(figure, { ...face, mouth: face.mouth }, mouthMood, level)
+    mouthName && face.mouth && face.canRedrawMouth
+      ? drawMouth(figure, { ...face, mouth: face.mouth }, mouthName, level)
       : [];
 
-  const step = mood ? `${mood}Face` : 'wholeFace';
-  const needsDroop =
-    face.view === 'side' && !face.canRedrawMouth && UNHAPPY_MOODS.some(one => one === mood);
+  const { step = 'wholeFace', isUnhappy } = getMoodRecipe(asked.mood);
+  const needsDroop = isUnhappy && !face.canRedrawMouth && face.view === 'side';
   const withMouth = replaceParts(
     needsDroop ? droopJaws(figure) : figure,
     PART_GROUPS.mouth,
@@ -41,10 +47,11 @@ export function redrawFace(figure: Subject, face: Face, asked: Figure, level: Le
   };
 }
 
-/** Singing and breathing fire borrow the round mouth of surprise, and eating the open smile. */
-function chooseMouthMood({ action, item, mood }: Figure): Mood | undefined {
-  if (action === 'sing' || action === 'breatheFire') return 'surprised';
-  return mood ?? (item?.use === 'eat' ? 'happy' : undefined);
+/** A mood wins over the face that goes with an action, but a sad singer's mouth is still open. */
+function chooseExpression({ mood, item }: Figure, recipe: Recipe): Expression {
+  const usual = mood ? getMoodRecipe(mood).face : recipe.face;
+  const eating = item?.use === 'eat' ? 'happy' : undefined;
+  return { ...usual, mouth: recipe.mouth ?? usual?.mouth ?? eating };
 }
 
 /** The old parts' sentence may speak of a smile, so every step that drew them becomes `step`. */
@@ -57,12 +64,4 @@ function replaceParts(figure: Subject, parts: string[], added: Shape[], step: st
     return index === depth ? [...kept, ...added.map(one => ({ ...one, step }))] : kept;
   });
   return renameSteps({ ...figure, shapes }, old => (oldSteps.includes(old) ? step : old));
-}
-
-/** Adds what a cartoon puts beside the head, such as a sleeper's Zs. Not every mood has one. */
-export function addMoodMark(figure: Subject, face: Face, mood: Mood, level: Level): Subject {
-  const file = `${mood}.mark`;
-  if (!pieces.has(file)) return figure;
-  const directions = [TOWARDS.behindAndUp, TOWARDS.aheadAndUp];
-  return addBeside(figure, loadPiece(file, level), getFaceCentre(face), directions);
 }

@@ -7,10 +7,9 @@ import type { Subject } from '../../library/subjects';
 import { createRegion, type Region } from '../../strokes/regions';
 import { findShapesAround, getMidpoint } from '../geometry/measure';
 import { toRadians } from '../geometry/transform';
-import type { Mood } from '../idea';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 import { getFaceCentre, type Eye, type Face } from './findFace';
-import { loadPiece, placePiece } from './pieces';
+import { loadPiece, pieces, placePiece } from './pieces';
 
 /** The radius at which each kind of eye is drawn in its files. */
 const PIECE_RADIUS = { eye: 20, bigEye: 50 };
@@ -18,6 +17,9 @@ const PIECE_RADIUS = { eye: 20, bigEye: 50 };
 const SMALLEST_RADIUS = { eye: 15, bigEye: 26 };
 /** As a share of the distance between two eyes, so that their brows do not meet. */
 const LARGEST_RADIUS_SHARE = { eye: 0.24, bigEye: 0.46 };
+
+/** An eye that loses its white, such as a shut one, is drawn for this share of its radius. */
+const SHARE_WITHOUT_WHITE = 0.7;
 
 /** A thin ink line is hard to see on these. */
 const DARK_PAINTS: Paint[] = ['black', 'darkGrey'];
@@ -30,25 +32,31 @@ const COUNTED_MARGIN = 1.25;
 const MOST_IN_ONE_ROW = 3;
 const ALL_ROUND_IN_DEGREES = range(0, 360, 45);
 
-/** The face's eyes in a mood, with their brows and tears. Like marks follow each other. */
-export function drawEyes(figure: Subject, face: Face, mood: Mood, level: Level): Shape[] {
+/** Eyes from `pieces/faces`, with their brows and tears. Like marks follow each other. */
+export function drawEyes(
+  figure: Subject,
+  face: Face,
+  names: [first: string, second: string],
+  level: Level,
+): Shape[] {
   const { eyes: eyeLine } = figure.anchors;
   const noseX = (eyeLine ? getMidpoint(eyeLine) : getFaceCentre(face)).x;
   const apart = face.eyes[1] ? distance(face.eyes[0].centre, face.eyes[1].centre) : Infinity;
 
-  // A beak cannot smile, so even an eye with a white is squeezed shut.
-  const smilesWithEyes = mood === 'happy' && hasPart(figure, ['beak']);
-
-  const drawnEyes = face.eyes.map(eye => {
-    const kind = eye.eyeball && !smilesWithEyes ? 'bigEye' : 'eye';
+  const drawnEyes = face.eyes.map((eye, index) => {
+    const name = names[index];
+    // A beak cannot smile, so even an eye with a white is squeezed shut.
+    const smilesWithEyes = name === 'happy' && hasPart(figure, ['beak']);
+    const keepsWhite = eye.eyeball && pieces.has(`${name}.bigEye`) && !smilesWithEyes;
+    const kind = keepsWhite ? 'bigEye' : 'eye';
+    const wanted = eye.eyeball && !keepsWhite ? eye.radius * SHARE_WITHOUT_WHITE : eye.radius;
     const largest = apart * LARGEST_RADIUS_SHARE[kind];
-    const radius = Math.min(Math.max(eye.radius, SMALLEST_RADIUS[kind]), largest);
-    const scale = radius / PIECE_RADIUS[kind];
+    const scale = Math.min(Math.max(wanted, SMALLEST_RADIUS[kind]), largest) / PIECE_RADIUS[kind];
     // The files show an eye with the nose to its left, as in a side view.
     const scaleX = eye.centre.x < noseX ? -scale : scale;
     const placement = { at: eye.centre, scaleX, scaleY: scale, radians: face.tilt };
-    const shapes = placePiece(loadPiece(`${mood}.${kind}`, level), placement);
-    return mood === 'asleep' || smilesWithEyes ? [...drawLid(eye, figure), ...shapes] : shapes;
+    const shapes = placePiece(loadPiece(`${name}.${kind}`, level), placement);
+    return keepsWhite ? shapes : [...drawLid(eye, figure), ...shapes];
   });
   return joinEyes(drawnEyes);
 }
@@ -72,7 +80,7 @@ function drawLid({ eyeball, centre }: Eye, figure: Subject): Shape[] {
 export function drawCountedEyes(
   figure: Subject,
   face: Face,
-  { count, mood }: { count: number; mood?: Mood },
+  { count, name = 'open' }: { count: number; name?: string },
   level: Level,
 ): Shape[] {
   if (count > COUNTED.most) return [];
@@ -83,10 +91,11 @@ export function drawCountedEyes(
   );
   if (!radius) return [];
 
-  const piece = loadPiece(`${mood ?? 'happy'}.bigEye`, level);
+  const kind = pieces.has(`${name}.bigEye`) ? 'bigEye' : 'eye';
+  const piece = loadPiece(`${name}.${kind}`, level);
   // Among many eyes there is no room for brows or tears.
   const shapes = piece.shapes.filter(shape => count === 1 || isPartOf(shape, PART_GROUPS.eyes));
-  const scale = radius / PIECE_RADIUS.bigEye;
+  const scale = (kind === 'eye' ? radius * SHARE_WITHOUT_WHITE : radius) / PIECE_RADIUS[kind];
   const drawnEyes = layOutEyes(face, count, radius).map(at => {
     const scaleX = at.x < getFaceCentre(face).x ? -scale : scale;
     return placePiece({ ...piece, shapes }, { at, scaleX, scaleY: scale, radians: face.tilt });

@@ -22,7 +22,7 @@ import {
 import { isTouching, measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
 import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../parts';
-import { addInFront } from './pieces';
+import { addBehind, addInFront } from './pieces';
 
 /** Where a held thing may lie from the hand, in degrees outwards from upright, best first. */
 const BEARINGS = [20, 45, 70, 95, 130, 170, -25, -60];
@@ -41,11 +41,17 @@ const SHARE_OVER_PAW = 0.45;
 /** Where a guitar's neck points, clockwise from the right, and how much it grows to be played. */
 const INSTRUMENT = { degrees: -22, growth: 1.25 };
 
+/** The hand, trunk or mouth that holds things, unless it is a paw on the ground. */
+export function findRaisedHand(figure: Subject): Point | undefined {
+  const hand = figure.anchors.hand && getMidpoint(figure.anchors.hand);
+  return hand && hand.y < getBottom(measureExtent(figure)) - PAW_HEIGHT ? hand : undefined;
+}
+
 /** Puts a thing in the figure's hand or mouth, or on the ground against its paw. */
 export function holdOrSetDown(figure: Subject, thing: Sketch): Subject {
-  const hand = figure.anchors.hand && getMidpoint(figure.anchors.hand);
-  const isPaw = hand && hand.y > getBottom(measureExtent(figure)) - PAW_HEIGHT;
-  if (hand && (!isPaw || thing.anchors.grip)) return putInHand(figure, thing, hand);
+  const { hand } = figure.anchors;
+  if (hand && (findRaisedHand(figure) || thing.anchors.grip))
+    return putInHand(figure, thing, getMidpoint(hand));
   return setDownAhead(figure, thing, measureExtent(thing).width * SHARE_OVER_PAW);
 }
 
@@ -96,9 +102,7 @@ function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
   });
 
   const [{ held, overlap }] = sortBy(choices, ['cost']);
-  const holding = addInFront(holder, held);
-  if (overlap > MOST_SHARE_BEHIND) return holding;
-  return { ...holding, shapes: [...held.shapes, ...holder.shapes] };
+  return overlap > MOST_SHARE_BEHIND ? addInFront(holder, held) : addBehind(holder, held);
 }
 
 /** A thing with a `grip` leans about it. Any other stays upright, and the hand meets its edge. */

@@ -1,28 +1,19 @@
-import { clamp, getCentre, getDirection, interpolatePoint } from '../../../../../common/geometry';
+import { getCentre, getDirection, interpolatePoint } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import { measureExtent, type Anchor } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { getMidpoint, getSide } from '../geometry/measure';
-import {
-  placeSketch,
-  removeCastShadow,
-  rotateSketch,
-  scaleSketch,
-  toRadians,
-} from '../geometry/transform';
-import type { ItemUse } from '../idea';
+import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../geometry/transform';
+import type { Item } from '../idea';
 import { hasPart } from '../parts';
 import { readTraits } from '../traits';
-import { addNotes } from './actions';
 import { takeBite } from './bite';
-import type { Face } from './findFace';
+import { getFaceCentre, type Face } from './findFace';
 import { findEdge, holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
+import { scaleToHold } from './itemSize';
 import { addBeside, addInFront, loadPiece, TOWARDS } from './pieces';
+import { addPileAhead, carrySeveral } from './several';
 
-/** An item's scale beside its holder. It must stay big enough to draw, and small enough to lift. */
-const SCALE = { ofEqualSize: 0.75, least: 0.3, most: 0.37 };
-/** A thing with a `grip` is long and thin, so it is drawn this many times larger. */
-const GROWTH_WITH_GRIP = 1.4;
 /** A plaything of this `data-size` or more, such as a piano, stays on the ground. */
 const TOO_BIG_TO_LIFT = 3;
 const SCALE_ON_GROUND = 0.75;
@@ -34,13 +25,20 @@ const FRONT_MOUTH_DEPTH = 22;
 type ItemContext = { face: Face; level: Level };
 
 /** The figure holding, eating or playing with another subject. Nothing if it has no way to. */
-export function addItem(figure: Subject, item: Subject, use: ItemUse, context: ItemContext) {
-  const growth = item.anchors.grip ? GROWTH_WITH_GRIP : 1;
-  const scale = clamp((SCALE.ofEqualSize * item.size) / figure.size, SCALE.least, SCALE.most);
-  const small = scaleSketch(removeCastShadow(item), scale * growth);
-  if (use === 'eat') return eat(figure, small, context);
-  if (use === 'hold') return figure.anchors.hand && holdOrSetDown(figure, small);
-  return play(figure, item, small, context);
+export function addItem(
+  figure: Subject,
+  thing: Subject,
+  { use, count = 1 }: Item,
+  { face, level }: { face?: Face; level: Level },
+) {
+  const small = scaleToHold(thing, figure);
+  if (use === 'hold') return carrySeveral(figure, small, count);
+  if (!face) return undefined;
+  const busy =
+    use === 'eat'
+      ? eat(figure, small, { face, level })
+      : play(figure, thing, small, { face, level });
+  return busy && addPileAhead(busy, small, count - 1);
 }
 
 /** Someone with hands holds the food, with a bite out of it. An animal has it in its mouth. */
@@ -84,6 +82,7 @@ function play(player: Subject, fullSized: Subject, small: Subject, { face, level
   const musician =
     small.size < TOO_BIG_TO_LIFT
       ? holdAgainstChest(player, small)
-      : setDownAhead(player, scaleSketch(removeCastShadow(fullSized), SCALE_ON_GROUND));
-  return addNotes(musician, face, level);
+      : setDownAhead(player, scaleSketch(fullSized, SCALE_ON_GROUND));
+  const directions = [TOWARDS.aheadAndUp, TOWARDS.behindAndUp];
+  return addBeside(musician, loadPiece('notes', level), getFaceCentre(face), directions);
 }

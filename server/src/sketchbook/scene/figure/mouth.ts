@@ -10,7 +10,6 @@ import type { Anchor, Shape, Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { createRegion, densify, type Region } from '../../strokes/regions';
 import { findShapesAround, getMidpoint } from '../geometry/measure';
-import type { Mood } from '../idea';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 import type { Face } from './findFace';
 import { loadPiece, placePiece } from './pieces';
@@ -49,14 +48,14 @@ export function droopJaws(figure: Subject): Subject {
   return { ...figure, shapes };
 }
 
-/** The mouth in a mood, as large as the face has room for. */
+/** One of the mouths in `pieces/faces`, as large as the face has room for. */
 export function drawMouth(
   figure: Subject,
   face: Face & { mouth: Anchor },
-  mood: Mood,
+  name: string,
   level: Level,
 ): Shape[] {
-  const file = loadPiece(`${mood}.mouth.${face.view}`, level);
+  const file = loadPiece(`${name}.mouth.${face.view}`, level);
   const hasTeeth = hasPart(figure, ['teeth']);
   const piece = {
     ...file,

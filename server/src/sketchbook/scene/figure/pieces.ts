@@ -5,7 +5,7 @@ import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format
 import { openSketchFolder } from '../../library/sketchFolder';
 import type { Subject } from '../../library/subjects';
 import { isTouching, traceSilhouette } from '../geometry/silhouette';
-import { rotateSketch, shiftShapes, toRadians } from '../geometry/transform';
+import { placeSketch, rotateSketch, shiftShapes, toRadians } from '../geometry/transform';
 
 /** Directions on the page, in degrees clockwise from the right. Figures face left. */
 export const TOWARDS = {
@@ -13,7 +13,9 @@ export const TOWARDS = {
   behindAndDown: 25,
   below: 90,
   aheadAndDown: 155,
+  ahead: 180,
   aheadAndUp: -145,
+  above: -90,
   behindAndUp: -40,
 };
 
@@ -44,17 +46,25 @@ export function addInFront(figure: Subject, { shapes, steps }: Omit<Sketch, 'anc
   return { ...figure, shapes: [...figure.shapes, ...shapes], steps: [...figure.steps, ...steps] };
 }
 
+/** Puts shapes behind a figure. They are still taught after it, so that they stop at its outline. */
+export function addBehind(figure: Subject, { shapes, steps }: Omit<Sketch, 'anchors'>): Subject {
+  return { ...figure, shapes: [...shapes, ...figure.shapes], steps: [...figure.steps, ...steps] };
+}
+
 /** Adds a mark in the nearest free spot that lies in one of the directions from a point. */
 export function addBeside(figure: Subject, mark: Sketch, from: Point, directions: number[]) {
-  const [markSilhouette, obstacle] = [mark, figure].map(({ shapes }) => traceSilhouette(shapes));
-  const middle = getCentre(measureExtent(mark));
+  const centred = placeSketch(mark, getCentre(measureExtent(mark)), from);
+  return addInFront(figure, moveClear(centred, figure, directions));
+}
+
+/** Slides a piece off a figure, in whichever of the directions gets it clear soonest. */
+export function moveClear(piece: Sketch, figure: Sketch, directions: number[]): Sketch {
+  const [moving, still] = [piece, figure].map(({ shapes }) => traceSilhouette(shapes));
   const shifts = range(0, SEARCH.reach, SEARCH.spacing).flatMap(reach =>
-    directions.map(toRadians).map(radians => ({
-      x: from.x + Math.cos(radians) * reach - middle.x,
-      y: from.y + Math.sin(radians) * reach - middle.y,
-    })),
+    directions
+      .map(toRadians)
+      .map(radians => ({ x: Math.cos(radians) * reach, y: Math.sin(radians) * reach })),
   );
-  const free = shifts.find(shift => !isTouching(markSilhouette, obstacle, shift));
-  const shapes = shiftShapes(mark.shapes, free ?? shifts[shifts.length - 1]);
-  return addInFront(figure, { ...mark, shapes });
+  const free = shifts.find(shift => !isTouching(moving, still, shift));
+  return { ...piece, shapes: shiftShapes(piece.shapes, free ?? shifts[shifts.length - 1]) };
 }

@@ -1,19 +1,9 @@
 import type { Level } from '../../../../../common/levels';
 import { loadSubject, subjects } from '../../library/subjects';
 import { CHILDREN, pickInTurn } from '../attempts';
-import type { Action, Figure } from '../idea';
-
-/** The pose files that can show each action, best first. */
-export const POSES: Record<Action, string[]> = {
-  run: ['run', 'jump'],
-  jump: ['jump', 'run'],
-  fly: ['fly', 'run'],
-  swim: ['swim'],
-  dance: ['dance'],
-  sing: [],
-  read: ['hold'],
-  breatheFire: [],
-};
+import type { Figure } from '../idea';
+import { readTraits } from '../traits';
+import { getRecipe } from './recipes';
 
 const LOOKS = ['look2', 'look3', 'look4'];
 
@@ -41,8 +31,14 @@ export function chooseVariant(
   return pickInTurn([undefined, ...LOOKS.filter(isDrawn)], Math.floor(attempt / CHILDREN.length));
 }
 
-function listPoses({ action, item, mood }: Figure): string[] {
-  if (action) return POSES[action];
+/** Best first. */
+function listPoses({ subject, action, item, mood }: Figure): string[] {
+  if (action) {
+    const { sameAs, startsFrom, moves } = getRecipe(action);
+    // The boy's usual drawing runs, and nobody paints while running.
+    const standing = !moves && readTraits(subject).doing.includes('run') ? ['hold'] : [];
+    return [action, ...sameAs, ...startsFrom, ...standing];
+  }
   if (item?.use === 'eat') return ['hold'];
   return mood === 'asleep' ? ['sleep'] : [];
 }

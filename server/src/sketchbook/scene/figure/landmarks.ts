@@ -1,0 +1,124 @@
+import { compact, range, sortBy } from 'es-toolkit';
+import {
+  distance,
+  getCentre,
+  interpolatePoint,
+  measureBounds,
+  type Point,
+} from '../../../../../common/geometry';
+import { measureExtent } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import { groupNeighbours } from '../../strokes/groupNeighbours';
+import {
+  createFilledRegion,
+  getBottom,
+  getMidpoint,
+  measureFeet,
+  sampleOutlines,
+} from '../geometry/measure';
+import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../parts';
+import { findSideEdge } from './edges';
+import { findBothHands } from './hands';
+import { findEdge, findRaisedHand } from './holding';
+
+/** The open part of jaws or a beak is this share of the way from the tip to the corner. */
+const ALONG_JAWS = 0.25;
+/** As shares of a figure's height from the top. */
+const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
+/** A sole is what lies within `height` of the ground. Soles are further apart than `gap`. */
+const SOLE = { height: 26, gap: 26 };
+/** Spots on a body are tried on a grid, and keep their distance from its edge, its face and each other. */
+const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
+
+/** The points of a figure where a piece can go. There are none if the figure lacks the place. */
+export const LANDMARKS = {
+  middle: figure => [getCentre(measureExtent(figure))],
+  top: figure => [findEdge(figure, { x: 0, y: -1 })],
+  front: figure => [findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1)],
+  face: figure => compact([findPartCentre(figure, PART_GROUPS.eyes)]),
+  sideOfHead: findSideOfHead,
+  mouth: figure => compact([findMouth(figure)]),
+  breath: figure => compact([findMouth(figure)]),
+  hand: figure => compact([findHandOrMouth(figure)]),
+  eachHand: findBothHands,
+  spout: figure => [findHandOrMouth(figure) ?? findEdge(figure, { x: -0.5, y: -1 })],
+  tummy: figure => findSpotsOnBody(figure).slice(0, 1),
+  allOver: findSpotsOnBody,
+  rump: findRump,
+  ground: figure => [{ x: getCentre(measureFeet(figure)).x, y: measureDown(figure, 1) }],
+  frontFoot: findFrontFoot,
+  eachFoot: findSoles,
+} satisfies Record<string, (figure: Subject) => Point[]>;
+
+export type Landmark = keyof typeof LANDMARKS;
+
+function measureDown(figure: Subject, share: number) {
+  const { y, height } = measureExtent(figure);
+  return y + height * share;
+}
+
+function findPartCentre(figure: Subject, parts: string[]) {
+  const points = findPartShapes(figure, parts).flatMap(shape => shape.points);
+  return points.length > 0 ? getCentre(measureBounds(points)) : undefined;
+}
+
+function findMouth(figure: Subject) {
+  const { jaws, mouth } = figure.anchors;
+  if (jaws && !mouth) return interpolatePoint(...jaws, ALONG_JAWS);
+  return findPartCentre(figure, ['mouth', 'beak']) ?? (mouth && getMidpoint(mouth));
+}
+
+/** A creature that stands on its paws uses its mouth. */
+const findHandOrMouth = (figure: Subject) => findRaisedHand(figure) ?? findMouth(figure);
+
+function findSideOfHead(figure: Subject) {
+  const eyes = findPartCentre(figure, PART_GROUPS.eyes);
+  return eyes ? [findSideEdge(removeLimbs(figure, ['arms', 'hands']), eyes.y, -1)] : [];
+}
+
+function findRump(figure: Subject) {
+  const trunk = removeLimbs(figure, PART_GROUPS.hangingFromUpperBody);
+  return [findSideEdge(trunk, measureDown(figure, SHARE_DOWN.rump), 1)];
+}
+
+const removeLimbs = ({ shapes }: Subject, parts: string[]) => ({
+  shapes: shapes.filter(shape => !isPartOf(shape, parts)),
+});
+
+function findFrontFoot(figure: Subject) {
+  const { x } = findSideEdge(figure, measureDown(figure, SHARE_DOWN.frontFoot), -1);
+  return [{ x, y: measureDown(figure, 1) }];
+}
+
+function findSoles(figure: Subject): Point[] {
+  if (!hasPart(figure, PART_GROUPS.legs)) return [];
+  const ankles = measureDown(figure, 1) - SOLE.height;
+  const { shapes } = removeLimbs(figure, PART_GROUPS.hangingFromUpperBody);
+  const low = sampleOutlines(shapes).filter(({ y }) => y > ankles);
+  return groupNeighbours(sortBy(low, ['x']), (a, b) => b.x - a.x < SOLE.gap)
+    .map(measureBounds)
+    .map(sole => ({ x: getCentre(sole).x, y: getBottom(sole) }));
+}
+
+/** The one nearest the middle of the body comes first. */
+function findSpotsOnBody(figure: Subject): Point[] {
+  const { x, y, width, height } = measureExtent(figure);
+  const isOnFigure = createFilledRegion(figure.shapes);
+  const face = sampleOutlines(findPartShapes(figure, PART_GROUPS.features));
+  const isFree = (spot: Point) =>
+    [-SPOTS.fromEdge, SPOTS.fromEdge].every(
+      reach =>
+        isOnFigure({ ...spot, x: spot.x + reach }) && isOnFigure({ ...spot, y: spot.y + reach }),
+    ) && face.every(point => distance(point, spot) > SPOTS.fromFace);
+
+  const grid = range(0, width, SPOTS.grid).flatMap(across =>
+    range(0, height, SPOTS.grid).map(down => ({ x: x + across, y: y + down })),
+  );
+  const middle = { x: x + width / 2, y: y + height * SHARE_DOWN.front };
+  const spots: Point[] = [];
+  for (const spot of sortBy(grid, [point => distance(point, middle)])) {
+    const isApart = spots.every(other => distance(other, spot) > SPOTS.apart);
+    if (spots.length < SPOTS.most && isApart && isFree(spot)) spots.push(spot);
+  }
+  return spots;
+}

@@ -1,0 +1,127 @@
+import { partition } from 'es-toolkit';
+import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
+import type { Level } from '../../../../../common/levels';
+import { measureExtent, moveSketch, type Sketch } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import { getBottom, ORIGIN } from '../geometry/measure';
+import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
+import { carry, isVehicle, loadOnto } from './carrying';
+import { applyColours, findMainHue } from './colours';
+import type { Face } from './findFace';
+import { findBothHands, hasHands } from './hands';
+import { holdAgainstChest } from './holding';
+import { LANDMARKS } from './landmarks';
+import { addBehind, addInFront, loadPiece, moveClear, TOWARDS } from './pieces';
+import type { Position } from './recipes';
+
+/** A piece that is stretched to a figure is drawn for one of this width and height. */
+const USUAL_FIGURE_SIZE = 800;
+/** A piece that is stretched between the hands is drawn for a head that ends this far above them. */
+const USUAL_HEAD_ROOM = 500;
+/** In a piece that reaches down to the ground, all that lies lower than this stands on it. */
+const STANDING_FROM_Y = 300;
+/** What comes out of a mouth that faces us leans down, to pass under the cheek. */
+const BREATH_IN_DEGREES = { side: -4, front: -26 };
+
+/** `body` is the figure before it was given any piece or item. Landmarks are found on it. */
+export type Stage = { body: Subject; level: Level; view?: Face['view'] };
+
+/** Adds each piece that the figure has a place for. */
+export function addPieces(figure: Subject, positions: Record<string, Position> = {}, stage: Stage) {
+  return Object.entries(positions).reduce(
+    (shown, [file, position]) =>
+      addAtPosition(shown, loadPiece(file, stage.level), position, stage) ?? shown,
+    figure,
+  );
+}
+
+/** The figure with a piece, whose origin goes to the position. Nothing if it has no such place. */
+export function addAtPosition(
+  figure: Subject,
+  piece: Sketch,
+  position: Position,
+  stage: Stage,
+): Subject | undefined {
+  const { at, isBehind } = position;
+  if (at === 'held') return carry(figure, piece);
+  if (at === 'chest') return holdAgainstChest(figure, piece);
+  if (at === 'lifted' && isVehicle(figure)) return loadOnto(figure, piece);
+
+  const points = LANDMARKS[at === 'lifted' ? 'top' : at](stage.body);
+  if (points.length === 0) return undefined;
+  const add = isBehind ? addBehind : addInFront;
+  let shown = figure;
+  for (const point of points) {
+    for (const { directions, isMirrored } of listCopies(position)) {
+      const fitted = fitPiece(isMirrored ? scaleAxes(piece, -1, 1) : piece, point, position, stage);
+      shown = add(shown, directions ? moveClear(fitted, shown, directions) : fitted);
+    }
+  }
+  return shown;
+}
+
+/** A piece is drawn for the front of a figure, so its copies behind the figure are mirrored. */
+function listCopies({ towards, around }: Position) {
+  if (!around) return [{ directions: towards?.map(name => TOWARDS[name]), isMirrored: false }];
+  return around.map(name => ({
+    directions: [TOWARDS[name]],
+    isMirrored: name.startsWith('behind'),
+  }));
+}
+
+function fitPiece(piece: Sketch, point: Point, position: Position, { body, view }: Stage) {
+  const tinted = position.isTinted ? tint(piece, body) : piece;
+  const degrees = position.at === 'breath' && view ? BREATH_IN_DEGREES[view] : 0;
+  const turned = rotateSketch(tinted, ORIGIN, toRadians(degrees));
+
+  const extent = measureExtent(body);
+  const [wider, taller] = [extent.width / USUAL_FIGURE_SIZE, extent.height / USUAL_FIGURE_SIZE];
+  const centred = { x: getCentre(extent).x, y: point.y };
+  switch (position.stretch) {
+    case undefined:
+      return placeSketch(turned, ORIGIN, point);
+    case 'width':
+      return placeSketch(scaleAxes(turned, wider, 1), ORIGIN, centred);
+    case 'figure':
+      return placeSketch(scaleAxes(turned, wider, taller), ORIGIN, centred);
+    case 'hands':
+      return stretchBetweenHands(turned, body);
+    case 'ground':
+      return placeSketch(stretchDown(turned, getBottom(extent) - point.y), ORIGIN, point);
+  }
+}
+
+const scaleAxes = (piece: Sketch, across: number, down: number) =>
+  moveSketch(piece, ({ x, y }) => ({ x: x * across, y: y * down }));
+
+function tint(piece: Sketch, body: Subject) {
+  const hue = findMainHue(body);
+  return hue && hue !== 'hair' ? applyColours(piece, [{ name: hue }]) : piece;
+}
+
+/** For a creature with no hands, the piece spans its whole body. */
+function stretchBetweenHands(piece: Sketch, body: Subject) {
+  const extent = measureExtent(body);
+  const hands = hasHands(body) ? findBothHands(body) : [];
+  const span = hands.length === 2 ? measureBounds(hands) : extent;
+  const slope = hands.length === 2 ? (hands[1].y - hands[0].y) / span.width : 0;
+  const middle = getCentre(span);
+  const headRoom = middle.y - extent.y;
+  const scaled = scaleAxes(piece, span.width / USUAL_FIGURE_SIZE, headRoom / USUAL_HEAD_ROOM);
+  return moveSketch(scaled, ({ x, y }) => ({ x: middle.x + x, y: middle.y + y + x * slope }));
+}
+
+/**
+ * Moves the foot of a piece to `groundY`, so that the straight lines up to its top grow or shrink.
+ * If they have no more to give, the top rises too.
+ */
+function stretchDown(piece: Sketch, groundY: number) {
+  const heights = piece.shapes.flatMap(shape => shape.points.map(point => point.y));
+  const [foot, top] = partition(heights, y => y > STANDING_FROM_Y);
+  const footShift = groundY - Math.max(...foot);
+  const topShift = Math.min(0, footShift + Math.min(...foot) - Math.max(...top));
+  return moveSketch(piece, ({ x, y }) => ({
+    x,
+    y: y + (y > STANDING_FROM_Y ? footShift : topShift),
+  }));
+}

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import actionTable from '../../../../sketchbook/tables/actions.json' with { type: 'json' };
+import moodTable from '../../../../sketchbook/tables/moods.json' with { type: 'json' };
+import { accessories, settings } from '../../library/props';
+import { subjects } from '../../library/subjects';
+import { ACTIONS, MOODS, type Action, type Mood } from '../idea';
+import { BODY_CHANGES } from './bodyChanges';
+import { LANDMARKS, type Landmark } from './landmarks';
+import { pieces, TOWARDS } from './pieces';
+
+// docs/actions.md explains each field of the two tables.
+
+const keyOf = <Table extends object>(table: Table) =>
+  z.custom<keyof Table>(key => Object.hasOwn(table, String(key)));
+
+const eyes = z.string().refine(name => pieces.has(`${name}.eye`));
+const mouth = z
+  .string()
+  .refine(name => pieces.has(`${name}.mouth.front`) && pieces.has(`${name}.mouth.side`));
+const expression = z.strictObject({ eyes, otherEye: eyes, mouth }).partial();
+
+const position = z.strictObject({
+  at: z.union([keyOf(LANDMARKS), z.enum(['held', 'chest', 'lifted'])]),
+  towards: z.array(keyOf(TOWARDS)).optional(),
+  around: z.array(keyOf(TOWARDS)).optional(),
+  stretch: z.enum(['width', 'figure', 'hands', 'ground']).optional(),
+  isBehind: z.boolean().optional(),
+  isTinted: z.boolean().optional(),
+});
+const positionByPiece = z.record(z.string().refine(pieces.has), position);
+const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
+
+const staging = z
+  .strictObject({ body: keyOf(BODY_CHANGES), lean: z.number(), pieces: positionByPiece })
+  .partial();
+
+const actionRecipe = staging.extend({
+  needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
+  only: z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)]))).optional(),
+  moves: z.boolean().default(false),
+  sameAs: poses,
+  startsFrom: poses,
+  withHands: staging.optional(),
+  through: z.enum(['air', 'water']).optional(),
+  face: expression.optional(),
+  mouth: mouth.optional(),
+  accessory: z.enum(accessories.ids).optional(),
+  setting: z.enum(settings.ids).optional(),
+  item: position.extend({ pieces: positionByPiece.optional() }).optional(),
+  props: z.array(z.enum(subjects.ids)).default([]),
+});
+
+const moodRecipe = z.strictObject({
+  step: z.string().optional(),
+  isUnhappy: z.boolean().default(false),
+  face: expression,
+  pieces: positionByPiece.optional(),
+});
+
+export type Expression = z.infer<typeof expression>;
+export type Position = z.infer<typeof position>;
+export type Recipe = z.infer<typeof actionRecipe>;
+
+const ACTION_RECIPES = z.record(z.enum(ACTIONS), actionRecipe).parse(actionTable);
+const MOOD_RECIPES = z.record(z.enum(MOODS), moodRecipe).parse(moodTable);
+const NO_ACTION = actionRecipe.parse({ needs: 'nothing' });
+const NO_MOOD = moodRecipe.parse({ face: {} });
+
+export const getRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
+export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
+
+const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath', 'sideOfHead'];
+
+/** Whether an action can be seen on a figure whose lower half is hidden, as it is in a boat. */
+export function showsAboveWaist(action?: Action) {
+  const { needs, moves, lean, body, pieces: added = {} } = getRecipe(action);
+  const isHigh = ({ at, stretch }: Position) =>
+    stretch === undefined && (body === 'raiseArm' || ON_THE_HEAD.some(landmark => landmark === at));
+  return needs !== 'pose' && !moves && !lean && Object.values(added).every(isHigh);
+}

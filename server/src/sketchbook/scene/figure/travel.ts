@@ -1,0 +1,43 @@
+import { getCentre } from '../../../../../common/geometry';
+import type { Level } from '../../../../../common/levels';
+import { measureExtent } from '../../format/sketch';
+import type { Setting } from '../../library/props';
+import type { Subject } from '../../library/subjects';
+import { createAreaAbove, cropSketch } from '../geometry/crop';
+import { getBottom } from '../geometry/measure';
+import { removeCastShadow } from '../geometry/transform';
+import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
+import { addAccessories, listWearable } from './accessories';
+import { lean } from './bodyChanges';
+import { addBeside, loadPiece, TOWARDS } from './pieces';
+
+const FLYING_LEAN_IN_DEGREES = 12;
+/** A swimmer is in the water from this share of its height down, unless its face is lower. */
+const WATERLINE_SHARE = 0.68;
+/** Room for the waves between a swimmer's face and where it is cut off. */
+const FACE_ABOVE_WATER = 90;
+
+/** A flier with no wings or cape gets wings. */
+export function putInAir(figure: Subject, isPosed: boolean, level: Level): Subject {
+  const isAloft = figure.lives === 'air' || figure.lives === 'space';
+  const wings = isAloft || hasPart(figure, ['cape']) ? [] : listWearable(figure, ['wings']);
+  const winged = removeCastShadow(addAccessories(figure, wings, level));
+  const flier = isAloft || isPosed ? winged : lean(winged, FLYING_LEAN_IN_DEGREES);
+  return { ...flier, lives: 'air' };
+}
+
+/** A swimmer at the surface is cut off at the waterline. Nothing if there is no water to be in. */
+export function putInWater(figure: Subject, level: Level, setting?: Setting): Subject | undefined {
+  if (figure.lives === 'water' || figure.lives === 'surface') return figure;
+  if (!hasPart(figure, PART_GROUPS.eyes) || !setting || setting.floor === 'none') return undefined;
+  const swimmer: Subject = { ...removeCastShadow(figure), lives: 'water', settings: [] };
+  const extent = measureExtent(swimmer);
+  if (setting.floor === 'seabed')
+    return addBeside(swimmer, loadPiece('speedLines', level), getCentre(extent), [TOWARDS.behind]);
+
+  const features = findPartShapes(swimmer, PART_GROUPS.features).flatMap(shape => shape.points);
+  const chin = Math.max(...features.map(point => point.y));
+  const y = Math.max(extent.y + extent.height * WATERLINE_SHARE, chin + FACE_ABOVE_WATER);
+  if (y >= getBottom(extent)) return swimmer;
+  return cropSketch(swimmer, createAreaAbove({ x: 0, y }, { x: 1, y }));
+}
