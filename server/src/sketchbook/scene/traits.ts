@@ -14,6 +14,7 @@ const traitAttributes = z
     'data-surroundings': wordList,
     'data-holding': wordList,
     'data-mirror': z.enum(['yes', 'no']).default('yes'),
+    'data-company': z.enum(['yes', 'no']).default('yes'),
   })
   .transform(given => ({
     riders: given['data-riders'],
@@ -23,6 +24,7 @@ const traitAttributes = z
     surroundings: given['data-surroundings'],
     holding: given['data-holding'],
     canMirror: given['data-mirror'] === 'yes',
+    takesCompany: given['data-company'] === 'yes',
   }));
 
 /** What a subject's file says about its use in scenes. docs/twists.md explains the attributes. */
