@@ -1,4 +1,5 @@
 import { intersection, uniq } from 'es-toolkit';
+import type { Size } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadAccessory, loadSetting } from '../library/props';
@@ -30,6 +31,9 @@ const LITTLE_ALONE_SHARE = 0.75;
 
 /** A subject's own parts that leave no room for a surprise on an anchor. */
 const PARTS_COVERING_ANCHOR: Partial<Record<AnchorName, string[]>> = PART_GROUPS.coveringAnchor;
+
+/** Figures that are less than this share as high as they are wide make a strip. */
+const STRIP_SHARE = 0.5;
 
 const SUITS_ANY_SETTING = 'hat';
 
@@ -68,6 +72,13 @@ function findNeededSetting(figures: Figure[]) {
   if (loadSubject(figures[0].subject).lives === 'alone') return undefined;
   if (figures.some(figure => figure.action === 'swim' && !figure.relation)) return 'sea';
   return figures.every(figure => figure.action === 'fly') ? 'sky' : undefined;
+}
+
+/** Figures that make a thin strip would leave most of a bare page empty, so they get a setting. */
+export function fillPage(idea: Idea, extent: Size): Idea {
+  const isStrip = idea.figures.length > 1 && extent.height < extent.width * STRIP_SHARE;
+  if (idea.setting || !isStrip) return idea;
+  return { ...idea, setting: listSuitableSettings(idea.figures).at(0) };
 }
 
 /** A surprise could hide a twist, or cost a rider its place on the seat. */

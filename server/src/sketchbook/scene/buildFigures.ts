@@ -5,7 +5,7 @@ import type { Idea } from './idea';
 import { findHost } from './relations/findHost';
 import { formPair } from './relations/pair/formPair';
 import { addGuests } from './relations/places/places';
-import { isPairRelation, RECIPES, type Place, type Relation } from './relations/relationTable';
+import { RECIPES, type Place, type Relation } from './relations/relationTable';
 import type { SceneFigure } from './sceneFigure';
 
 type Built = { groups: Group[]; drawn: Idea };
@@ -18,24 +18,9 @@ type Party = { guests: number[]; host: number; relation: Relation; place?: Place
  * group. Where a relation cannot be shown they stand by themselves, and `drawn` says so.
  */
 export function buildFigures(idea: Idea, options: SceneOptions): Built {
-  const last = idea.figures[idea.figures.length - 1];
-  if (isPairRelation(last.relation) && last.count > 1) return buildPairOfCopies(idea, options);
-
   const hosts = idea.figures.map((_, index) => findHost(idea.figures, index));
   const withoutHost = [...hosts.keys()].filter(index => hosts[index] === -1);
   return buildPlan(removeRelations({ ...idea, hosts }, withoutHost), options);
-}
-
-/** In "two otters holding hands", the last copy is the host. */
-function buildPairOfCopies(idea: Idea, options: SceneOptions): Built {
-  const at = idea.figures.length - 1;
-  const last = idea.figures[at];
-  const guest = { ...last, count: last.count - 1 };
-  const host = { ...last, count: 1, relation: undefined, item: undefined };
-  const split = { ...idea, figures: idea.figures.toSpliced(at, 1, guest, host) };
-  const { groups, drawn } = buildFigures(split, options);
-  const figures = drawn.figures.toSpliced(at, 2, { ...drawn.figures[at], count: last.count });
-  return { groups, drawn: { ...drawn, figures } };
 }
 
 function buildPlan(plan: Plan, options: SceneOptions): Built {

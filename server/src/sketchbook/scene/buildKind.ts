@@ -42,7 +42,7 @@ export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions)
   const copies = range(asked.count).map(copy => {
     const number = countFigures(earlier) + copy + 1;
     const { figure } = copy === 0 ? first : rest;
-    const ready = role && isInPair ? removeBelongings(figure, role) : figure;
+    const ready = role && (isInPair || role.isEmptyHanded) ? removeBelongings(figure, role) : figure;
     return recolourPerson(numberFigure(ready, number), chooseColouring(plan, number, attempt));
   });
   return { copies, drawn: removeRoleTwists(first.drawn, visible), place };

@@ -6,10 +6,11 @@ import { formatPartKey } from '../../../../common/parts';
 import { measureExtent, moveSketch, type Shape, type Sketch } from '../format/sketch';
 import { loadSetting, type Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
-import { choosePresentation, varyIdea } from './attempts';
+import { choosePresentation, fillPage, varyIdea } from './attempts';
 import { buildFigures } from './buildFigures';
-import { getBottom, listShapes } from './geometry/measure';
+import { getBottom, listShapes, measureGroup } from './geometry/measure';
 import { isCastShadow } from './geometry/transform';
+import { listSketches } from './group';
 import type { Figure, Idea } from './idea';
 import { layOutPage } from './page/layOutPage';
 import { findPartShapes, hasPart, PART_GROUPS } from './parts';
@@ -29,10 +30,12 @@ export function composeScene(
   attempt: number,
 ): { sketch: Sketch; drawn: Idea } {
   const wanted = varyIdea(trimIdea(idea, level), level, attempt);
-  const setting = chooseSetting(wanted, level);
-  const { groups, drawn } = buildFigures(wanted, { level, attempt, setting });
-  const presentation = choosePresentation(drawn, attempt);
-  const { group, scenery } = layOutPage(groups, presentation, level, setting);
+  const built = buildFigures(wanted, { level, attempt, setting: chooseSetting(wanted, level) });
+  const layOut = (shown: Idea) =>
+    layOutPage(built.groups, choosePresentation(shown, attempt), level, chooseSetting(shown, level));
+  const page = layOut(built.drawn);
+  const drawn = fillPage(built.drawn, measureGroup(listSketches(page.group)));
+  const { group, scenery } = drawn.setting === wanted.setting ? page : layOut(drawn);
 
   // Shadows lie on the ground, so one figure's must not fall across the figure behind it.
   const [shadows, figureShapes] = partition(listShapes(group.figures), isCastShadow);

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import partGroups from '../../../sketchbook/partGroups.json' with { type: 'json' };
 import type { Shape, Sketch } from '../format/sketch';
+import type { Subject } from '../library/subjects';
 
 /** Parts that a scene treats alike. docs/scenes.md says what each group is for. */
 export const PART_GROUPS = partGroups;
@@ -18,6 +19,12 @@ export const hasPart = ({ shapes }: Sketch, parts: readonly string[]) =>
 
 export const findPartShapes = ({ shapes }: Sketch, parts: readonly string[]) =>
   shapes.filter(shape => isPartOf(shape, parts));
+
+/** The number that `numberFigure` gave a figure. */
+export function getFigureNumber({ id, shapes }: Subject) {
+  const own = shapes.find(shape => shape.subject === id && shape.part);
+  return parsePartKey(own?.part ?? '').figure;
+}
 
 /** Renames the sketch's own steps. Those that all figures share, such as `construct`, stay. */
 export function renameSteps<S extends Sketch>(sketch: S, rename: (step: string) => string): S {

@@ -11,12 +11,15 @@ import {
 import { measureExtent, type Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { getMidpoint, isOutline, samplePoints, type Side } from '../geometry/measure';
+import { toRadians } from '../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 
 /** As shares of an arm's length: how much of it is the shoulder, and where its hand's middle is. */
 const ALONG_ARM = { shoulder: 0.25, hand: 0.88 };
 /** An arm stretches between its shoulder and this share of its length, so the hand keeps its size. */
 const STRETCHY_SHARE = 0.75;
+/** An arm that is held out is this many times as long, so that it clears a big head. */
+const HELD_OUT_GROWTH = 1.2;
 /** What lies within this share of a figure's height of a hand or an arm is joined to it. */
 const NEAR_SHARE = 0.075;
 
@@ -24,6 +27,13 @@ const NEAR_SHARE = 0.075;
 export type Arm = { shapes: Shape[]; shoulder: Point; hand: Point };
 
 export const measureReach = ({ shoulder, hand }: Arm) => distance(shoulder, hand);
+
+/** Where the hand goes when the arm is held out to one side, this many degrees above level. */
+export function findPointInReach(arm: Arm, side: Side, degrees: number): Point {
+  const [reach, radians] = [measureReach(arm) * HELD_OUT_GROWTH, toRadians(degrees)];
+  const { x, y } = arm.shoulder;
+  return { x: x + Math.cos(radians) * reach * side, y: y - Math.sin(radians) * reach };
+}
 
 const getMiddle = ({ points }: Shape) => getCentre(measureBounds(points));
 
@@ -55,10 +65,8 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   const tip = root && maxBy(points, point => distance(point, root));
   if (!root || !tip) return undefined;
 
-  const isJoined = (shape: Shape) => {
-    const middle = getMiddle(shape);
-    return points.some(point => distance(point, middle) < near);
-  };
+  const isJoined = (shape: Shape) =>
+    [getMiddle(shape), shape.points[0]].some(one => points.some(point => distance(point, one) < near));
   const joined = shapes
     .filter(shape => limbs.includes(shape) || isPartOf(shape, PART_GROUPS.hands))
     .filter(isJoined);

@@ -58,7 +58,7 @@ const lineSchema = z.strictObject({
   file: z.string(),
   from: z.array(spotSchema),
   to: z.array(spotSchema),
-  isInGap: z.boolean().default(false),
+  lengthInGap: z.number().positive().optional(),
 });
 
 const pieceSchema = z.strictObject({

@@ -17,7 +17,8 @@ export function addRoleTwists(figure: Figure, role: Role, level: Level): Figure 
   // A volcano does not run after those who flee from it.
   const canMove = isAlive || subject.lives !== 'land' || hasPart(subject, ['wheels']);
   const isBarred = figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === role.action);
-  const outfit = figure.accessories.length > 0 ? figure.accessories : role.accessories;
+  const isDressed = figure.accessories.length > 0 || hasPart(subject, PART_GROUPS.clothes);
+  const outfit = isDressed ? figure.accessories : role.accessories;
   const face = role.needsFace && !hasFace && !outfit.includes('face') ? ['face'] : [];
   return {
     ...figure,

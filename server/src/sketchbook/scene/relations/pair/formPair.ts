@@ -1,13 +1,16 @@
+import { compact, sortBy } from 'es-toolkit';
 import type { Level } from '../../../../../../common/levels';
+import { measureExtent } from '../../../format/sketch';
 import type { Setting } from '../../../library/props';
-import { getBottom, measureGroup } from '../../geometry/measure';
-import { createGroup, type Group } from '../../group';
+import { getBottom } from '../../geometry/measure';
+import { joinSketches, type Group } from '../../group';
 import { hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import type { Recipe, Role } from '../relationTable';
-import { addLine, addPiece } from './pairPieces';
-import { poseSides } from './poseSides';
-import { bringTogether, removeCrowdedMarks, type Sides } from './spacing';
+import { drawLines, makeRoomForLine } from './pairLines';
+import { placeSharedPiece, putPieceInHand } from './pairPieces';
+import { posePair } from './posePair';
+import { bringTogether, removeCrowdedMarks, type Pair } from './spacing';
 import { TOUCHES } from './touches';
 
 type PairOptions = { level: Level; setting?: Setting };
@@ -19,27 +22,31 @@ export function formPair(
   recipe: Recipe,
   { level, setting }: PairOptions,
 ): Group | undefined {
-  const { pair, line, piece } = recipe;
-  if (!pair || !canPlay(guests, recipe.guest) || !canPlay(hosts, recipe.host)) return undefined;
+  const { pair: layout, line, piece } = recipe;
+  if (!layout || !canPlay(guests, recipe.guest) || !canPlay(hosts, recipe.host)) return undefined;
 
-  const posed = poseSides({ guests, hosts }, { ...recipe, pair }, setting);
-  const together = pair.arms
-    ? TOUCHES[pair.arms](posed, pair.gap, level)
-    : bringTogether(posed, pair.gap);
-  if (!together) return undefined;
+  const posed = posePair({ guests, hosts }, { ...recipe, layout }, setting);
+  const apart = piece?.at === 'hand' ? putPieceInHand(posed, piece, level) : posed;
+  const move = layout.arms ? TOUCHES[layout.arms] : bringTogether;
+  const together = move(apart, layout.gap, level);
+  const pair = together && line ? makeRoomForLine(together, line) : together;
+  const lines = pair && line ? drawLines(pair, line, level) : [];
+  if (!pair || !lines) return undefined;
 
-  const sides = removeCrowdedMarks(together);
-  let group = createGroup(listFromBack(sides));
-  group = { ...group, inFront: { ...group.inFront, shapes: together.armsInFront ?? [] } };
-  if (piece) group = addPiece(group, sides, piece, level);
-  return line ? addLine(group, sides, line, level) : group;
+  const shared = compact([piece && placeSharedPiece(pair, piece, level)]);
+  const [behind, over] = piece?.at === 'between' ? [shared, []] : [[], shared];
+  const arms = { shapes: pair.armsInFront ?? [], steps: [], anchors: {} };
+  return {
+    behind: joinSketches(behind),
+    figures: removeCrowdedMarks(listFromBack(pair), [...lines, ...shared]),
+    inFront: joinSketches([arms, ...lines, ...over]),
+  };
 }
 
 const canPlay = (figures: SceneFigure[], { needsFace }: Role) =>
   figures.length > 0 && (!needsFace || figures.every(one => hasPart(one, PART_GROUPS.eyes)));
 
-function listFromBack({ guests, hosts, isGuestInFront }: Sides) {
-  const sortByFeet = (figures: SceneFigure[]) =>
-    figures.toSorted((a, b) => getBottom(measureGroup([a])) - getBottom(measureGroup([b])));
-  return (isGuestInFront ? [hosts, guests] : [guests, hosts]).flatMap(sortByFeet);
-}
+const listFromBack = ({ guests, hosts, isGuestInFront }: Pair) =>
+  (isGuestInFront ? [hosts, guests] : [guests, hosts]).flatMap(figures =>
+    sortBy(figures, [figure => getBottom(measureExtent(figure))]),
+  );

@@ -1,105 +1,83 @@
 import { range } from 'es-toolkit';
-import {
-  distance,
-  getCentre,
-  getDirection,
-  interpolatePoint,
-  type Point,
-} from '../../../../../../common/geometry';
+import { getCentre, interpolatePoint, type Point } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent, type Sketch } from '../../../format/sketch';
-import { densify } from '../../../strokes/regions';
-import { loadPiece, placePiece } from '../../figure/pieces';
-import { getBottom, listShapes, measureGroup } from '../../geometry/measure';
+import { loadPiece } from '../../figure/pieces';
+import { getBottom, listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
 import {
   findNarrowestGap,
-  isNear,
   isTouching,
   measureShiftToClear,
   traceSilhouette,
 } from '../../geometry/silhouette';
-import { shiftShapes } from '../../geometry/transform';
-import { joinSketches, type Group } from '../../group';
-import type { LineRecipe, PieceRecipe } from '../relationTable';
-import { findSpot, removeFloatingMarks } from '../spots';
-import type { Sides } from './spacing';
+import { placeSketch, toRadians } from '../../geometry/transform';
 
-/** A line's file runs this far to the right from the origin. */
-const LINE_LENGTH = 400;
-/** A shorter line would not be noticed. */
-const SHORTEST_LINE = 90;
-/** A piece over a pair is tried this much higher each time, until it is clear of both. */
-const SEARCH = { spacing: 20, reach: 1400 };
+import { getFigureNumber, numberFigure } from '../../parts';
+import type { PieceRecipe } from '../relationTable';
+import { findSpot } from '../spots';
+import { traceBodies, type Pair } from './spacing';
+
+/** A piece over a pair is tried this much further out each time, at these degrees from straight up. */
+const SEARCH = { spacing: 20, reach: 1400, bearings: [0, -30, 30] };
+/** A piece between two is at least this share of the shorter one's height off the ground. */
+const LEAST_HEIGHT_SHARE = 0.55;
 const GAP_AHEAD = 30;
 
 /** Each gives the point where the piece's origin goes. */
-const POSITIONS: Record<PieceRecipe['at'], (sides: Sides, piece: Sketch) => Point> = {
-  over: findSpotOver,
-  between: findSpotBetween,
-  ahead: findSpotAhead,
-  hand: sides => findSpot(sides.guests[0], ['hand', 'mouth'], 1) ?? findSpotBetween(sides),
-};
+const POSITIONS = { over: findPointOver, between: findPointBetween, ahead: findPointAhead };
 
-export function addPiece(group: Group, sides: Sides, recipe: PieceRecipe, level: Level): Group {
-  const [guest] = sides.guests;
-  if (recipe.isItem && guest.shapes.some(shape => shape.subject !== guest.id)) return group;
+/** What the guest was asked to hold takes the place of a piece that only stands for an item. */
+const isReplaced = ({ guests: [guest] }: Pair, { isItem }: PieceRecipe) =>
+  isItem && guest.shapes.some(shape => shape.subject !== guest.id);
+
+/** The piece becomes part of the guest, so that the hosts keep their faces clear of it. */
+export function putPieceInHand(pair: Pair, recipe: PieceRecipe, level: Level): Pair {
+  const [guest] = pair.guests;
+  const hand = findSpot(guest, ['hand', 'mouth', 'edge'], 1);
+  if (!hand || isReplaced(pair, recipe)) return pair;
+  const piece = numberFigure(loadPiece(recipe.file, level), getFigureNumber(guest));
+  const shapes = listShapes([placeSketch(piece, ORIGIN, hand), guest]);
+  const holding = { ...guest, shapes, steps: [...guest.steps, ...piece.steps] };
+  return { ...pair, guests: pair.guests.with(0, holding) };
+}
+
+/** A piece that belongs to neither side, in its place. */
+export function placeSharedPiece(pair: Pair, recipe: PieceRecipe, level: Level) {
+  if (recipe.at === 'hand' || isReplaced(pair, recipe)) return undefined;
   const piece = loadPiece(recipe.file, level);
-  const placed = { ...piece, shapes: shiftShapes(piece.shapes, POSITIONS[recipe.at](sides, piece)) };
-  const layer = recipe.at === 'between' ? 'behind' : 'inFront';
-  return { ...group, [layer]: joinSketches([group[layer], placed]) };
+  return placeSketch(piece, ORIGIN, POSITIONS[recipe.at](pair, piece));
 }
 
-/** Stretches a piece from the guest to the host. Nothing if it has nowhere to start or no room. */
-export function addLine(group: Group, sides: Sides, recipe: LineRecipe, level: Level) {
-  const start = findSpot(sides.guests[0], recipe.from, 1);
-  const end = findSpot(sides.hosts[0], recipe.to, -1);
-  if (!start || !end) return undefined;
-  const points = recipe.isInGap ? listPointsInGap([start, end], sides) : [start, end];
-  const [from, to] = [points.at(0), points.at(-1)];
-  if (!from || !to || distance(from, to) < SHORTEST_LINE) return undefined;
-
-  const piece = loadPiece(recipe.file, level);
-  const [scaleX, radians] = [distance(from, to) / LINE_LENGTH, getDirection(from, to)];
-  const shapes = placePiece(piece, { at: from, scaleX, scaleY: 1, radians });
-  return { ...group, inFront: joinSketches([group.inFront, { ...piece, shapes }]) };
-}
-
-const traceSides = ({ guests, hosts }: Sides) =>
-  [guests, hosts].map(figures => traceSilhouette(listShapes(figures.map(removeFloatingMarks))));
-
-function listPointsInGap(line: Point[], sides: Sides) {
-  const [left, right] = traceSides(sides);
-  const points = densify(line, SEARCH.spacing);
-  return points.slice(
-    points.findLastIndex(point => isNear(point, left)) + 1,
-    points.findIndex(point => isNear(point, right)),
-  );
-}
-
-function findSpotBetween(sides: Sides) {
-  const [left, right] = traceSides(sides);
-  return findNarrowestGap(left, right) ?? getCentre(measureGroup([...sides.guests, ...sides.hosts]));
-}
-
-function findSpotOver(sides: Sides, piece: Sketch) {
-  const figures = [...sides.guests, ...sides.hosts];
-  const [left, right] = [sides.guests[0], sides.hosts[0]].map(
+/** The nearest free point above the two faces. */
+function findPointOver({ guests, hosts }: Pair, piece: Sketch): Point {
+  const [left, right] = [guests[0], hosts[0]].map(
     figure => findSpot(figure, ['eye'], 1) ?? getCentre(measureExtent(figure)),
   );
   const { x, y } = interpolatePoint(left, right, 0.5);
-  const [moving, ...obstacles] = [piece, ...figures].map(({ shapes }) => traceSilhouette(shapes));
-  const spots = range(0, SEARCH.reach, SEARCH.spacing).flatMap(up =>
-    // It may drift over the shorter one, where there is room sooner.
-    [0, -0.5, 0.5].map(drift => ({ x: x + up * drift, y: y - up * (1 - Math.abs(drift) / 2) })),
+  const points = range(0, SEARCH.reach, SEARCH.spacing).flatMap(out =>
+    SEARCH.bearings
+      .map(toRadians)
+      .map(radians => ({ x: x + Math.sin(radians) * out, y: y - Math.cos(radians) * out })),
   );
-  const isFree = (spot: Point) => !obstacles.some(obstacle => isTouching(moving, obstacle, spot));
-  return spots.find(isFree) ?? { x, y: y - SEARCH.reach };
+  const [moving, ...obstacles] = [piece, ...guests, ...hosts].map(one => traceSilhouette(one.shapes));
+  const isFree = (point: Point) => !obstacles.some(obstacle => isTouching(moving, obstacle, point));
+  return points.find(isFree) ?? { x, y: y - SEARCH.reach };
 }
 
-function findSpotAhead({ guests, hosts }: Sides, piece: Sketch) {
+function findPointBetween({ guests, hosts }: Pair): Point {
+  const boxes = [guests, hosts].map(measureGroup);
+  const shorterHeight = Math.min(...boxes.map(box => box.height));
+  const lowest = Math.min(...boxes.map(getBottom)) - shorterHeight * LEAST_HEIGHT_SHARE;
+  const gap = findNarrowestGap(traceBodies(guests), traceBodies(hosts));
+  const { x, y } = gap ?? getCentre(measureGroup([...guests, ...hosts]));
+  return { x, y: Math.min(y, lowest) };
+}
+
+/** On the ground to the right of them all. */
+function findPointAhead({ guests, hosts }: Pair, piece: Sketch): Point {
   const figures = [...guests, ...hosts];
   const feet = figures.map(figure => getBottom(measureExtent(figure)));
   const y = (Math.min(...feet) + Math.max(...feet)) / 2 - getBottom(measureExtent(piece));
-  const [still, moving] = [listShapes(figures), piece.shapes].map(traceSilhouette);
-  return { x: measureShiftToClear(still, moving, y) + GAP_AHEAD, y };
+  const clear = measureShiftToClear(traceBodies(figures), traceSilhouette(piece.shapes), y);
+  return { x: clear + GAP_AHEAD, y };
 }

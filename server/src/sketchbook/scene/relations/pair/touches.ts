@@ -2,12 +2,13 @@ import { distance, getCentre, interpolatePoint, type Point } from '../../../../.
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import { getBottom, getMidpoint, type Side } from '../../geometry/measure';
-import { hasPart, PART_GROUPS } from '../../parts';
+import { isTouching, traceSilhouette } from '../../geometry/silhouette';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { aimArm, findArm, measureReach, removeArm, swingArm, type Arm } from '../arms';
+import { aimArm, findArm, findPointInReach, measureReach, removeArm, swingArm, type Arm } from '../arms';
 import { removeFloatingMarks } from '../spots';
 import { addArm } from './addArm';
-import { bringTogether, measureSpacing, shiftHosts, type Sides } from './spacing';
+import { bringTogether, measureSpacing, shiftHosts, type Pair } from './spacing';
 
 /** An arm still looks like its owner's at this many times its length. */
 const MOST_STRETCH = { inHug: 1.35, handInHand: 2 };
@@ -16,53 +17,61 @@ const HAND_WIDTH = 70;
 /** Joined arms slope down, so they span this share of their length, and their hands hang this far. */
 const JOINED_ARMS = { spanShare: 0.85, sagShare: 0.45 };
 /** An arm goes round a figure this share of the way from its neck to its feet. */
-const CHEST_SHARE = 0.25;
+const CHEST_SHARE = 0.32;
 /** On a figure with no neck, it goes this share of the height down, which is under the face. */
 const WAIST_SHARE = 0.75;
 
-type Touch = (sides: Sides, gap: number, level: Level) => Sides | undefined;
+type Touch = (pair: Pair, gap: number, level: Level) => Pair | undefined;
 
-/** Each brings the two sides together, and moves the arms of the nearest two. */
+/** Each brings a pair together, and moves the arms of the nearest guest and host. */
 export const TOUCHES = { embrace, joinHands, push } satisfies Record<string, Touch>;
 
-const replaceNearest = (sides: Sides, guest: SceneFigure, host: SceneFigure): Sides => ({
-  ...sides,
-  guests: sides.guests.with(0, guest),
-  hosts: sides.hosts.with(0, host),
+const replaceNearest = (pair: Pair, guest: SceneFigure, host: SceneFigure): Pair => ({
+  ...pair,
+  guests: pair.guests.with(0, guest),
+  hosts: pair.hosts.with(0, host),
 });
 
-/** The sides without the arms that are about to move, which must not keep them apart. */
-function removeNearArms(sides: Sides) {
-  const [[guest], [host]] = [sides.guests, sides.hosts];
-  return replaceNearest(sides, removeArm(guest, findArm(guest, 1)), removeArm(host, findArm(host, -1)));
+/** The pair without the arms that are about to move, which must not keep them apart. */
+function removeNearArms(pair: Pair) {
+  const [[guest], [host]] = [pair.guests, pair.hosts];
+  return replaceNearest(pair, removeArm(guest, findArm(guest, 1)), removeArm(host, findArm(host, -1)));
 }
 
-/** The figure's own arm, or a new one for a figure with no limbs at all, such as the sun. */
+/** The figure's own arm, or a new one if it has a face and no limbs at all, like the sun. */
 function provideArm(figure: SceneFigure, side: Side, level: Level) {
   const arm = findArm(figure, side);
-  return arm || hasPart(figure, PART_GROUPS.limbs) ? { figure, arm } : addArm(figure, side, level);
+  const needsOne = hasPart(figure, PART_GROUPS.eyes) && !hasPart(figure, PART_GROUPS.limbs);
+  return !arm && needsOne ? addArm(figure, side, level) : { figure, arm };
 }
 
-function embrace(apart: Sides, gap: number, level: Level): Sides | undefined {
+function embrace(apart: Pair, gap: number, level: Level): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
-  const sides = shiftHosts(apart, measureSpacing(removeNearArms(apart), gap));
-  const [[guest], [host]] = [sides.guests, sides.hosts];
+  const pair = shiftHosts(apart, measureSpacing(removeNearArms(apart), gap));
+  const { guests: [guest], hosts: [host], isGuestInFront } = pair;
+  const [nearer, further] = isGuestInFront ? [guest, host] : [host, guest];
 
-  function reachRound(figure: SceneFigure, other: SceneFigure, side: Side, isInFront: boolean) {
-    // The one in front hides an animal's near leg, so that leg can be drawn again as an arm.
-    const liftsLeg = !isInFront && !findArm(figure, side) && hasPart(figure, ['paws']);
-    const armed = liftsLeg ? addArm(figure, side, level) : provideArm(figure, side, level);
-    const { arm } = armed;
-    const shapes = arm ? aimArm(arm, limitReach(arm, findChest(other))) : [];
-    return { figure: removeArm(armed.figure, arm), shapes };
-  }
+  const front = reachAcross(nearer, further, isGuestInFront ? 1 : -1, level);
+  const { back, armsInFront } = reachRound(further, nearer, isGuestInFront ? -1 : 1, level);
+  const [left, right] = isGuestInFront ? [front, back] : [back, front];
+  return { ...replaceNearest(pair, left, right), armsInFront };
+}
 
-  const left = reachRound(guest, host, 1, sides.isGuestInFront);
-  const right = reachRound(host, guest, -1, !sides.isGuestInFront);
-  const [near, far] = sides.isGuestInFront ? [left, right] : [right, left];
-  // The nearer one's arm stays under its own sleeve, and the other's comes round in front.
-  near.figure = { ...near.figure, shapes: [...near.shapes, ...near.figure.shapes] };
-  return { ...replaceNearest(sides, left.figure, right.figure), armsInFront: far.shapes };
+function reachAcross(nearer: SceneFigure, other: SceneFigure, side: Side, level: Level) {
+  const { figure, arm } = provideArm(nearer, side, level);
+  return arm ? swingArm(figure, arm, limitReach(arm, findChest(other))) : figure;
+}
+
+/** The further one's arm comes round in front of the other, unless it would cover a face. */
+function reachRound(further: SceneFigure, other: SceneFigure, side: Side, level: Level) {
+  // The other hides an animal's near leg, so that leg can be drawn again as an arm.
+  const liftsLeg = !findArm(further, side) && hasPart(further, ['paws']);
+  const { figure, arm } = (liftsLeg ? addArm : provideArm)(further, side, level);
+  if (!arm) return { back: further };
+  const armsInFront = aimArm(arm, limitReach(arm, findChest(other)));
+  const face = traceSilhouette(findPartShapes(other, PART_GROUPS.features));
+  if (isTouching(traceSilhouette(armsInFront), face)) return { back: further };
+  return { back: removeArm(figure, arm), armsInFront };
 }
 
 function findChest(figure: SceneFigure): Point {
@@ -78,7 +87,7 @@ function limitReach(arm: Arm, target: Point) {
   return interpolatePoint(arm.shoulder, target, Math.min(1, share));
 }
 
-function joinHands(apart: Sides, gap: number, level: Level): Sides | undefined {
+function joinHands(apart: Pair, gap: number, level: Level): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
   const { figure: guest, arm: left } = provideArm(apart.guests[0], 1, level);
   const { figure: host, arm: right } = provideArm(apart.hosts[0], -1, level);
@@ -105,10 +114,9 @@ function joinHands(apart: Sides, gap: number, level: Level): Sides | undefined {
 }
 
 /** The guest holds its arm straight out. One with no arm pushes with its nose. */
-function push(sides: Sides, gap: number): Sides {
-  const [guest] = sides.guests;
+function push(pair: Pair, gap: number): Pair {
+  const [guest] = pair.guests;
   const arm = findArm(guest, 1);
-  const ahead = arm && { ...arm.shoulder, x: arm.shoulder.x + measureReach(arm) };
-  const pusher = ahead ? swingArm(guest, arm, ahead) : guest;
-  return bringTogether(replaceNearest(sides, pusher, sides.hosts[0]), gap);
+  const pusher = arm ? swingArm(guest, arm, findPointInReach(arm, 1, 0)) : guest;
+  return bringTogether(replaceNearest(pair, pusher, pair.hosts[0]), gap);
 }

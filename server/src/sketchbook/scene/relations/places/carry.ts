@@ -1,53 +1,61 @@
 import { range } from 'es-toolkit';
-import { measureExtent } from '../../../format/sketch';
-import { getBottomCentre, listShapes, ORIGIN, type Side } from '../../geometry/measure';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import { getBottomCentre, ORIGIN } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
+import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { joinInside } from './guests';
 import { getPosture, poseSitting, poseStanding } from './posture';
 
-const SCALE_ON_SHOULDER = { child: 0.58, pet: 0.38 };
-/** A guest slides out along a shoulder by these distances, until it is clear of the head. */
-const SLIDES = range(0, 200, 10);
-/** A guest on a nose tries these scales, and these distances towards the tip, to leave the eyes clear. */
-const ON_NOSE = { scales: [0.36, 0.29, 0.22], slides: range(0, 130, 10), settlesBy: 8 };
+// Each function here gives the guests in their places, in the host's own canvas.
 
-/** The host with a guest sitting on one shoulder, or on each. */
+const SCALE_ON_SHOULDER = { child: 0.55, pet: 0.36 };
+/** A guest slides out along a shoulder until it is clear of the face, and then this much further. */
+const ALONG_SHOULDER = { slides: range(0, 200, 10), margin: 25 };
+/** To leave the eyes clear, a guest on a nose tries these scales, and these distances from its tip. */
+const ON_NOSE = { scales: [0.36, 0.29, 0.22], insets: range(30, -50, -10), settlesBy: 8 };
+/** The parts that may serve as a nose, best first. */
+const NOSES = ['nose', 'snout', 'beak', 'trunk', 'mouth'];
+
+/** One guest on a shoulder, or one on each. */
 export function seatOnShoulders(guests: SceneFigure[], host: SceneFigure) {
-  const { back } = host.anchors;
-  if (!back || guests.length > 2) return undefined;
-  const face = traceSilhouette(findPartShapes(host, PART_GROUPS.features));
+  if (!host.anchors.back || guests.length > 2) return undefined;
+  const [left, right] = host.anchors.back;
+  const face = traceSilhouette(findPartShapes(host, [...PART_GROUPS.features, 'patches']));
   const seated = guests.flatMap((guest, index) => {
-    const side: Side = index === 0 ? 1 : -1;
-    const shoulder = back[1 - index];
+    const [shoulder, outwards] = index === 0 ? [right, 1] : [left, -1];
     const isChild = getPosture(guest) === 'upright';
     const { figure, restsOn } = isChild ? poseSitting(guest) : poseStanding(guest);
-    const sized = placeSketch(figure, restsOn, ORIGIN, SCALE_ON_SHOULDER[isChild ? 'child' : 'pet']);
-    const body = traceSilhouette(sized.shapes.filter(shape => !isPartOf(shape, [])));
-    const spots = SLIDES.map(out => ({ x: shoulder.x + out * side, y: shoulder.y }));
-    const spot = spots.find(one => !isTouching(body, face, one));
-    return spot ? placeSketch(sized, ORIGIN, spot) : [];
+    const scale = isChild ? SCALE_ON_SHOULDER.child : SCALE_ON_SHOULDER.pet;
+    const resting = placeSketch(figure, restsOn, shoulder, scale);
+    const body = traceSilhouette(resting.shapes);
+    const slide = ALONG_SHOULDER.slides.find(out => !isTouching(body, face, { x: out * outwards, y: 0 }));
+    if (slide === undefined) return [];
+    return placeSketch(resting, ORIGIN, { x: (slide + ALONG_SHOULDER.margin) * outwards, y: 0 });
   });
-  if (seated.length < guests.length) return undefined;
-  return joinInside(host, seated, listShapes([host, ...seated]));
+  return seated.length === guests.length ? seated : undefined;
+}
+
+/** Only a face seen from the side has a nose with room on it. */
+export function findNose(host: Sketch) {
+  const shapes = NOSES.map(part => findPartShapes(host, [part])).find(found => found.length > 0);
+  const [nose, eyes] = [shapes ?? [], findPartShapes(host, PART_GROUPS.eyes)].map(some =>
+    measureExtent({ shapes: some }),
+  );
+  return shapes && nose.x < eyes.x ? nose : undefined;
 }
 
 /** One guest on the tip of the host's nose. Nothing if it would hide an eye. */
 export function balanceOnNose(guests: SceneFigure[], host: SceneFigure) {
-  const nose = ['nose', 'snout', 'beak', 'trunk', 'mouth']
-    .map(part => findPartShapes(host, [part]))
-    .find(shapes => shapes.length > 0);
+  const nose = findNose(host);
   if (!nose || guests.length > 1) return undefined;
-  const tip = measureExtent({ shapes: nose });
   const eyes = traceSilhouette(findPartShapes(host, PART_GROUPS.eyes));
-  const spots = ON_NOSE.slides.map(out => ({ x: tip.x + Math.min(tip.width / 2, 30) - out, y: tip.y + ON_NOSE.settlesBy }));
+  const shifts = ON_NOSE.insets.map(inset => ({ x: nose.x + inset, y: nose.y + ON_NOSE.settlesBy }));
   for (const scale of ON_NOSE.scales) {
     const sized = placeSketch(guests[0], getBottomCentre(measureExtent(guests[0])), ORIGIN, scale);
     const silhouette = traceSilhouette(sized.shapes);
-    const spot = spots.find(one => !isTouching(silhouette, eyes, one));
-    if (spot) return [placeSketch(sized, ORIGIN, spot)];
+    const shift = shifts.find(one => !isTouching(silhouette, eyes, one));
+    if (shift) return [placeSketch(sized, ORIGIN, shift)];
   }
   return undefined;
 }

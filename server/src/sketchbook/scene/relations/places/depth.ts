@@ -6,33 +6,39 @@ import {
   createFilledRegion,
   getBottom,
   getBottomCentre,
+  getRight,
   listShapes,
   ORIGIN,
   sampleOutlines,
   type Side,
 } from '../../geometry/measure';
-import { isTouching, traceSilhouette } from '../../geometry/silhouette';
+import { isNear, isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { leanSketch, mirrorSketch, placeSketch } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { getSupport } from '../../page/support';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror } from '../../traits';
 import { chooseGuestScale, joinInside } from './guests';
 import { standInRow } from './stack';
 
 /** A guest slides out from the middle of its host by these distances, until a face is clear. */
-const SLIDES = range(0, 900, 15);
+const SLIDES = range(0, 900, 20);
 /** One who hides leans out by this many degrees, and tries these shares of its usual size. */
-const PEEKING = { degrees: 12, shares: [1, 0.82, 0.66, 0.54] };
+const PEEKING = { degrees: 12, sizeShares: [1, 0.82, 0.66, 0.54], faceMargin: 20 };
 /** The share of its lines that is best hidden, and the least that still looks hidden. */
 const HIDDEN_SHARE = { best: 0.45, least: 0.12 };
-/** What a whole step in size is worth, beside a whole step in hidden share. */
+/** What a guest's size counts for, beside how well it is hidden. */
 const WORTH_OF_SIZE = 0.45;
-/** In the air, a guest slides up by this share of its slide sideways. */
-const SLOPE_IN_AIR = 1.1;
-/** How much higher or lower on the page than its host's a guest's feet are. */
-const DEPTH = { behind: 25, inFront: 70 };
+/** In the air, a guest slides up this many times as far as sideways. */
+const SLOPE_IN_AIR = 1.6;
 /** One point in this many is enough to tell how much is hidden. */
 const SAMPLE_EVERY = 6;
+/** One who hides has its feet this much higher on the page than its host's. */
+const STEP_BACK = 45;
+/** One in front is this share of its usual size, and this far down and at least this far aside. */
+const IN_FRONT = { sizeShare: 0.85, down: 70, aside: 120 };
+/** The point of a host that nobody in front may cover is this share of its height down. */
+const KEPT_IN_VIEW_SHARE = 0.3;
 
 /** The host with one guest peeking out from behind it, or one at each side. */
 export function hideBehind(guests: SceneFigure[], host: SceneFigure) {
@@ -44,48 +50,57 @@ export function hideBehind(guests: SceneFigure[], host: SceneFigure) {
 
 function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
   const turned = side === 1 && canMirror(guest) ? mirrorSketch(guest) : guest;
-  const hasFace = findPartShapes(guest, PART_GROUPS.eyes).length > 0;
-  const leaning = hasFace && guest.lives === 'land' ? leanSketch(turned, PEEKING.degrees * side) : turned;
-  const solids = host.shapes.filter(shape => shape.fill === 'white');
-  const [wall, isHidden] = [traceSilhouette(solids), createFilledRegion(solids)];
-  const base = getBottomCentre(measureExtent(host));
-  const slope = guest.lives === 'air' || guest.lives === 'space' ? SLOPE_IN_AIR : 0;
-  const spots = SLIDES.map(out => ({ x: base.x + out * side, y: base.y - DEPTH.behind - out * slope }));
+  const leans = guest.lives === 'land' && hasPart(guest, PART_GROUPS.eyes);
+  const leaning = leans ? leanSketch(turned, PEEKING.degrees * side) : turned;
+  const feet = getBottomCentre(measureExtent(leaning));
+  const isHidden = createFilledRegion(host.shapes);
+  const listHidden = (points: Point[], shift: Point) =>
+    points.filter(({ x, y }) => isHidden({ x: x + shift.x, y: y + shift.y }));
 
-  const choices = PEEKING.shares.flatMap(share => {
-    const feet = getBottomCentre(measureExtent(leaning));
-    const sized = placeSketch(leaning, feet, ORIGIN, chooseGuestScale(guest, host) * share);
-    const face = traceFace(sized);
-    const spot = spots.find(one => !isTouching(face, wall, one));
-    if (!spot) return [];
+  const base = getBottomCentre(measureExtent(host));
+  const slope = getSupport(guest) === 'nothing' ? SLOPE_IN_AIR : 0;
+  const shifts = SLIDES.map(out => ({ x: base.x + out * side, y: base.y - STEP_BACK - out * slope }));
+
+  const choices = PEEKING.sizeShares.flatMap(sizeShare => {
+    const sized = placeSketch(leaning, feet, ORIGIN, chooseGuestScale(guest, host) * sizeShare);
+    const face = listFacePoints(sized);
+    const shift = shifts.find(one => listHidden(face, one).length === 0);
+    if (!shift) return [];
     const points = sampleOutlines(sized.shapes).filter((_, index) => index % SAMPLE_EVERY === 0);
-    const hidden = points.filter(({ x, y }) => isHidden({ x: x + spot.x, y: y + spot.y }));
-    const hiddenShare = hidden.length / points.length;
-    const worth = share * WORTH_OF_SIZE - Math.abs(hiddenShare - HIDDEN_SHARE.best);
-    return hiddenShare < HIDDEN_SHARE.least ? [] : { sized, spot, worth };
+    const hiddenShare = listHidden(points, shift).length / points.length;
+    const worth = sizeShare * WORTH_OF_SIZE - Math.abs(hiddenShare - HIDDEN_SHARE.best);
+    return hiddenShare < HIDDEN_SHARE.least ? [] : { sized, shift, worth };
   });
 
   const best = maxBy(choices, choice => choice.worth);
   if (!best) return undefined;
-  const placed = placeSketch(best.sized, ORIGIN, best.spot);
+  const placed = placeSketch(best.sized, ORIGIN, best.shift);
   return keepShapes(placed, placed.shapes.filter(shape => !shape.points.every(isHidden)));
 }
 
-/** What must show of one who hides: its features, or the middle of a thing. */
-function traceFace(figure: SceneFigure) {
-  const features = findPartShapes(figure, PART_GROUPS.features);
-  const middle: Point = getCentre(measureExtent(figure));
-  const [outline] = figure.shapes.filter(shape => shape.role === 'line' && shape.width > 0);
-  return traceSilhouette(features.length > 0 ? features : [{ ...outline, points: [middle] }]);
+/** What must show of one who hides: a grid over its features, or the middle of a thing. */
+function listFacePoints(figure: SceneFigure): Point[] {
+  const shapes = findPartShapes(figure, PART_GROUPS.features);
+  if (shapes.length === 0) return [getCentre(measureExtent(figure))];
+  const [face, margin] = [measureExtent({ shapes }), PEEKING.faceMargin];
+  const columns = [face.x - margin, getCentre(face).x, getRight(face) + margin];
+  const rows = [face.y - margin, getCentre(face).y, getBottom(face) + margin];
+  return rows.flatMap(y => columns.map(x => ({ x, y })));
 }
 
-/** The guests over the foot of their host, as near its middle as leaves its face in view. */
+/** The guests over the foot of their host, as near its middle as leaves it easy to recognise. */
 export function standInFront(guests: SceneFigure[], host: SceneFigure) {
-  const row = standInRow(guests, host, 0.85);
-  const extent = measureExtent(host);
+  const row = standInRow(guests, host, IN_FRONT.sizeShare);
   const silhouette = traceSilhouette(listShapes(row));
   const face = traceSilhouette(findPartShapes(host, PART_GROUPS.features));
-  const spots = SLIDES.map(out => ({ x: getCentre(extent).x + 120 + out, y: getBottom(extent) + DEPTH.inFront }));
-  const spot = spots.find(one => !isTouching(silhouette, face, one));
-  return spot && row.map(guest => placeSketch(guest, ORIGIN, spot));
+  const extent = measureExtent(host);
+  const kept = { x: getCentre(extent).x, y: extent.y + extent.height * KEPT_IN_VIEW_SHARE };
+  const isInTheWay = (shift: Point) =>
+    isTouching(silhouette, face, shift) ||
+    isNear({ x: kept.x - shift.x, y: kept.y - shift.y }, silhouette);
+
+  const y = getBottom(extent) + IN_FRONT.down;
+  const shifts = SLIDES.map(out => ({ x: kept.x + IN_FRONT.aside + out, y }));
+  const shift = shifts.find(one => !isInTheWay(one));
+  return shift && row.map(guest => placeSketch(guest, ORIGIN, shift));
 }

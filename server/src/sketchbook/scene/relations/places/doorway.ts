@@ -1,23 +1,22 @@
 import { maxBy } from 'es-toolkit';
-import { getCentre, measureBounds } from '../../../../../../common/geometry';
+import { clamp, getCentre, measureBounds } from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
 import { cropSketch } from '../../geometry/crop';
-import { getBottom, getRight, isOutline } from '../../geometry/measure';
+import { getBottom, getBottomCentre, getRight, isOutline } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { joinInFront, LEAST_SCALE } from './guests';
+import { joinInFront } from './guests';
 
 /** A lower opening lets nobody through who is big enough to draw. */
 const LOWEST_DOORWAY = 170;
-/** A guest's height beside the opening's. It is nearer, so it may be the taller. */
-const HEIGHT_SHARE = 1.05;
-const LARGEST_SCALE = 0.85;
-/** This share of a guest's length is still inside, behind the far edge of the opening. */
-const SHARE_INSIDE = 0.14;
+/** A guest is this many times as tall as the opening, since it is nearer, within these scales. */
+const GUEST = { heightShare: 1.05, leastScale: 0.38, largestScale: 0.85 };
+/** This share of a long guest is still inside, behind the far edge of the opening. */
+const SHARE_INSIDE = 0.08;
 /** How much lower on the page than the sill a guest's feet are. */
-const STEP_DOWN = 35;
+const STEP_DOWN = 45;
 /** Further than any guest reaches. */
 const FAR = 2000;
 
@@ -33,12 +32,17 @@ export function putInDoorway(guests: SceneFigure[], host: SceneFigure) {
   const doorway = findDoorway(host);
   if (!doorway || guests.length > 1) return undefined;
   const [opening, extent] = [measureBounds(doorway.points), measureExtent(guests[0])];
-  const scale = Math.min(LARGEST_SCALE, (opening.height * HEIGHT_SHARE) / extent.height);
-  if (scale < LEAST_SCALE) return undefined;
+  const toFit = (opening.height * GUEST.heightShare) / extent.height;
+  const scale = clamp(toFit, GUEST.leastScale, GUEST.largestScale);
+  const sill = { x: getRight(opening), y: getBottom(opening) + STEP_DOWN };
+  // Someone upright has stepped right out, and leaves the doorway in view.
+  if (extent.height > extent.width) {
+    const doorstep = { ...sill, x: opening.x };
+    return joinInFront(host, [placeSketch(guests[0], getBottomCentre(extent), doorstep, scale)]);
+  }
 
   const heel = { x: getRight(extent) - extent.width * SHARE_INSIDE, y: getBottom(extent) };
-  const sill = { x: getRight(opening), y: getBottom(opening) + STEP_DOWN };
-  const placed = placeSketch(guests[0], heel, { ...sill, x: sill.x - opening.width * 0.1 }, scale);
+  const placed = placeSketch(guests[0], heel, sill, scale);
   const outside = [
     { x: getCentre(opening).x - FAR, y: opening.y - FAR },
     { x: getCentre(opening).x - FAR, y: sill.y + FAR },

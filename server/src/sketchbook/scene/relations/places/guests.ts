@@ -1,36 +1,19 @@
 import { clamp } from '../../../../../../common/geometry';
-import { measureExtent, type Shape } from '../../../format/sketch';
-import { listShapes, ORIGIN } from '../../geometry/measure';
-import { measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
-import { placeSketch } from '../../geometry/transform';
+import type { Shape } from '../../../format/sketch';
+import { listShapes } from '../../geometry/measure';
 import type { SceneFigure } from '../../sceneFigure';
 
 /** A guest's scale beside its host: that of an equal, and the limits that keep both drawable. */
 const GUEST_SCALE = { ofEqualSize: 0.88, least: 0.45, most: 1.1 };
 
 /** However it has to shrink to fit, a guest at a smaller scale is too small to draw. */
-export const LEAST_SCALE = 0.21;
+export const LEAST_SCALE = 0.2;
 
 export function chooseGuestScale(guest: SceneFigure, host: SceneFigure) {
   const { ofEqualSize, least, most } = GUEST_SCALE;
   // The roots soften differences in size, since the guest is what the picture is about.
   const bySize = clamp(ofEqualSize * Math.sqrt(guest.size / host.size), least, most);
   return bySize * Math.sqrt(guest.sizeFactor / host.sizeFactor);
-}
-
-/** Spreads figures that all lie at the origin into a row, with its middle still there. */
-export function lineUp(figures: SceneFigure[]): SceneFigure[] {
-  if (figures.length === 1) return figures;
-  const silhouettes = figures.map(figure => traceSilhouette(figure.shapes));
-  const places = [0];
-  for (let index = 1; index < figures.length; index++) {
-    const clear = measureShiftToClear(silhouettes[index - 1], silhouettes[index]);
-    places.push(places[index - 1] + Math.max(clear, measureExtent(figures[index]).width / 2));
-  }
-  const middle = places[places.length - 1] / 2;
-  return figures.map((figure, index) =>
-    placeSketch(figure, ORIGIN, { x: places[index] - middle, y: 0 }),
-  );
 }
 
 /** The guests hide part of their host, so they are taught first. */

@@ -5,24 +5,26 @@ import { loadPiece, placePiece } from '../../figure/pieces';
 import { getBottom, listShapes } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { mirrorSketch, placeSketch, toRadians } from '../../geometry/transform';
+import { listAloft } from '../../page/support';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror } from '../../traits';
+import { pointLeft } from '../heading';
 import { chooseGuestScale } from './guests';
 
 /** The radius of the ring of dashes in its file. */
 const RING_RADIUS = 500;
-/** Guests are this share of their usual size, and their middles this share of it clear of the host. */
-const GUEST = { sizeShare: 0.75, clearShare: 0.5 };
+/** A guest is this share of its usual size, and its middle is this share of its length off the host. */
+const GUEST = { sizeShare: 0.75, largestScale: 0.5, clearShare: 0.6 };
 /** Where the guests go in turn, in degrees clockwise from the right. */
-const BEARINGS = { inAir: [-35, 150, -140, 40], onGround: [20, 165, 70, 115] };
+const BEARINGS = { inAir: [-55, 135, -150, 35], onGround: [20, 165, 70, 115] };
 /** A ring on the ground is seen from the side, so it is this share as high as it is wide. */
 const FLAT_SHARE = 0.3;
 
 /** The host with its guests on a ring of dashes: all round it in the air, or else on the ground. */
 export function putInOrbit(guests: SceneFigure[], host: SceneFigure, level: Level): SceneFigure {
   const extent = measureExtent(host);
-  const isOnGround = guests[0].lives === 'land' && host.lives === 'land';
-  const scales = guests.map(guest => Math.min(0.55, chooseGuestScale(guest, host) * GUEST.sizeShare));
+  const isOnGround = listAloft([host, ...guests]).length === 0;
+  const scales = guests.map(guest => Math.min(GUEST.largestScale, chooseGuestScale(guest, host) * GUEST.sizeShare));
   const clearance = getLongerSide(measureExtent(guests[0])) * scales[0] * GUEST.clearShare;
   const radiusX = extent.width / 2 + (isOnGround ? clearance / 2 : clearance);
   const radiusY = isOnGround ? radiusX * FLAT_SHARE : extent.height / 2 + clearance;
@@ -32,7 +34,7 @@ export function putInOrbit(guests: SceneFigure[], host: SceneFigure, level: Leve
     const radians = toRadians(BEARINGS[isOnGround ? 'onGround' : 'inAir'][index]);
     const spot = { x: centre.x + radiusX * Math.cos(radians), y: centre.y + radiusY * Math.sin(radians) };
     const facesRight = isOnGround ? spot.x < centre.x : spot.y > centre.y;
-    const turned = facesRight && canMirror(guest) ? mirrorSketch(guest) : guest;
+    const turned = facesRight && canMirror(guest) ? mirrorSketch(pointLeft(guest)) : pointLeft(guest);
     const box = measureExtent(turned);
     const from = isOnGround ? { x: getCentre(box).x, y: getBottom(box) } : getCentre(box);
     return placeSketch(turned, from, spot, scales[index]);

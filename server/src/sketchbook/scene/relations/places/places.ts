@@ -9,11 +9,12 @@ import { removeCastShadow } from '../../geometry/transform';
 import type { Figure } from '../../idea';
 import type { SceneFigure } from '../../sceneFigure';
 import { RECIPES, type Place } from '../relationTable';
-import { balanceOnNose, seatOnShoulders } from './carry';
-import { climbSide, hangByRope } from './cling';
+import { balanceOnNose, findNose, seatOnShoulders } from './carry';
+import { climbSide } from './climb';
 import { hideBehind, standInFront } from './depth';
 import { findDoorway, putInDoorway } from './doorway';
 import { joinInFront } from './guests';
+import { hangByRope } from './hang';
 import { putInOrbit } from './orbit';
 import { seatRiders } from './ride';
 import { putBehindRim } from './rim';
@@ -33,6 +34,7 @@ export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
 function hasPlace(host: Subject, place: Place) {
   if (place === 'beneath') return host.lives === 'air' || host.lives === 'space';
   if (place === 'doorway') return findDoorway(host) !== undefined;
+  if (place === 'nose') return findNose(host) !== undefined;
   if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);
   return ANCHORS.some(name => name === place) ? place in host.anchors : true;
 }
@@ -65,7 +67,7 @@ export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place
     case 'beneath':
       return joinInFront({ ...host, lives: guests[0].lives }, standBelow(guests, host));
     case 'shoulder':
-      return seatOnShoulders(lifted, host);
+      return joinInFront(host, seatOnShoulders(lifted, host));
     case 'nose':
       return joinInFront(host, balanceOnNose(lifted, host));
     case 'behind':

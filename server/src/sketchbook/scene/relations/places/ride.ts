@@ -6,7 +6,8 @@ import { mirrorSketch, placeSketch } from '../../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror, readTraits } from '../../traits';
-import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
+import { chooseGuestScale, LEAST_SCALE } from './guests';
+import { lineUp } from './huddle';
 import { poseSitting, poseStanding } from './posture';
 
 /** Riders may be this many times as wide as the seat: only their middles rest on it. */

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { clamp, distance, getCentre, measureBounds } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
 import { removeTail } from '../../figure/mixing';
@@ -13,12 +14,15 @@ import {
 import { placeSketch } from '../../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { chooseGuestScale, joinInside, LEAST_SCALE, lineUp } from './guests';
+import { chooseGuestScale, joinInside, LEAST_SCALE } from './guests';
+import { listHuddles } from './huddle';
 
 /** Passengers may be this many times as wide as a rim, since their arms hang over it. */
 const MOST_OVERHANG = 1.25;
-/** However narrow the rim, one passenger is drawn at this scale, and two at this one. */
-const SCALES_THAT_ALWAYS_FIT = [0.36, 0.3];
+/** However narrow the rim, one, two and three passengers are drawn at these scales. */
+const SCALES_THAT_ALWAYS_FIT = [0.42, 0.33, 0.25];
+/** Passengers stay in one row if they fit at this scale. */
+const ROOMY_SCALE = 0.3;
 /** This share of what is below a passenger's face shows above the rim. */
 const SHARE_ABOVE_RIM = 0.45;
 /** The near wall is the shape that lies this far under the rim. Passengers end there, unseen. */
@@ -33,13 +37,15 @@ export function putBehindRim(passengers: SceneFigure[], host: SceneFigure, rim: 
   const scales = passengers.map(passenger => chooseGuestScale(passenger, host));
   // The tip of a land animal's tail would poke up by itself, and look like a mistake.
   const tucked = passengers.map(one => (one.lives === 'land' ? removeTail(one) : one));
-  const row = lineUp(
+  const huddles = listHuddles(
     tucked.map((one, index) => placeSketch(one, findChest(one), ORIGIN, scales[index])),
   );
+  const measureShare = (huddle: SceneFigure[]) =>
+    Math.min(1, (distance(...rim) * MOST_OVERHANG) / measureGroup(huddle).width);
+  const row = huddles.find(one => Math.min(...scales) * measureShare(one) >= ROOMY_SCALE) ?? maxBy(huddles, measureShare) ?? [];
   const extent = measureGroup(row);
-  const toFit = (distance(...rim) * MOST_OVERHANG) / extent.width;
   const leastShare = (SCALES_THAT_ALWAYS_FIT[row.length - 1] ?? 0) / Math.min(...scales);
-  const share = clamp(toFit, leastShare, 1);
+  const share = clamp(measureShare(row), leastShare, 1);
   if (!wall || Math.min(...scales) * share < LEAST_SCALE) return undefined;
 
   // Passengers slide towards the wall's middle until none hangs off its end. One may spread its arms.

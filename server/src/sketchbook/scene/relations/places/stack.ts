@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
 import { getCentre, measureBounds, type Point } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor } from '../../../format/sketch';
 import {
@@ -12,7 +12,8 @@ import {
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
 import type { SceneFigure } from '../../sceneFigure';
-import { chooseGuestScale, LEAST_SCALE, lineUp } from './guests';
+import { chooseGuestScale, LEAST_SCALE } from './guests';
+import { lineUp, listHuddles } from './huddle';
 import { poseStanding } from './posture';
 
 // Each function here gives the guests in their places, in the host's own canvas.
@@ -23,13 +24,18 @@ const OPEN_AIR_GROWTH = 1.15;
 /** One figure sinks towards another in steps of this size, and at most this share of its height. */
 const SINKING = { spacing: 24, mostShare: 0.3 };
 const AIR_GAP = 40;
+/** Several guests may spill over each side of a box by this share of its width. */
+const SPILL_SHARE = 0.35;
 
 /** Stands the guests on the floor of the box that `diagonal` crosses. Nothing if they do not fit. */
 export function standInBox(guests: SceneFigure[], host: SceneFigure, diagonal: Anchor) {
-  const room = measureBounds(diagonal);
-  const row = standInRow(guests, host, 1);
-  const extent = measureGroup(row);
-  const share = Math.min(1, measureFit(extent, room));
+  const box = measureBounds(diagonal);
+  const spill = guests.length > 1 ? box.width * SPILL_SHARE : 0;
+  const room = { ...box, x: box.x - spill, width: box.width + 2 * spill };
+  const huddles = listHuddles(standAtOrigin(guests, host, 1));
+  const measureShare = (huddle: SceneFigure[]) => Math.min(1, measureFit(measureGroup(huddle), room));
+  const row = maxBy(huddles, measureShare) ?? huddles[0];
+  const [extent, share] = [measureGroup(row), measureShare(row)];
   if (guests.some(guest => chooseGuestScale(guest, host) * share < LEAST_SCALE)) return undefined;
   return row.map(guest =>
     placeSketch(guest, getBottomCentre(extent), getBottomCentre(room), share),
@@ -55,13 +61,14 @@ export function standBelow(guests: SceneFigure[], host: SceneFigure) {
   return row.map(guest => placeSketch(guest, shift, ORIGIN));
 }
 
-export function standInRow(guests: SceneFigure[], host: SceneFigure, growth: number) {
-  const standing = guests.map(guest => {
+export const standInRow = (guests: SceneFigure[], host: SceneFigure, growth: number) =>
+  lineUp(standAtOrigin(guests, host, growth));
+
+const standAtOrigin = (guests: SceneFigure[], host: SceneFigure, growth: number) =>
+  guests.map(guest => {
     const feet = getBottomCentre(measureExtent(guest));
     return placeSketch(guest, feet, ORIGIN, chooseGuestScale(guest, host) * growth);
   });
-  return lineUp(standing);
-}
 
 /** How far `upper` must move to be over the middle of `lower`, as low as it can without touching. */
 function measureShiftToStack(upper: SceneFigure[], lower: SceneFigure[]) {

@@ -1,5 +1,5 @@
-import {
-  distance,
+import { chunk, maxBy } from 'es-toolkit';
+import { distance,
   getCentre,
   measureBounds,
   type Box,
@@ -19,15 +19,19 @@ import {
   measureFit,
 } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { joinInside, LEAST_SCALE } from './guests';
 
-/** Heads fill this share of a window, and this share of their height in shoulders shows too. */
-const WINDOW = { filledShare: 0.9, shoulderShare: 0.18 };
+/** A head fills this share of its pane. In a crowd, ears and hair may overlap. */
+const FILLED_SHARE = { byOne: 0.9, byCrowd: 1.12 };
+/** This share of a head's height in shoulders shows too. */
+const SHOULDER_SHARE = 0.18;
 
 /** How finely an opening is measured. */
 const SAMPLE_GAP = 4;
+
+type Pane = { passenger: SceneFigure; box: Box; bust: Box; scale: number };
 
 /** The host with its passengers' heads and shoulders seen through a window or a doorway. */
 export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across: Anchor) {
@@ -39,20 +43,14 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   const depth = host.shapes.indexOf(opening);
   const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
 
-  const paneWidth = room.width / passengers.length;
-  const panes = passengers.map((passenger, index) => {
-    const pane = { ...room, x: room.x + index * paneWidth, width: paneWidth };
-    const bust = measureBust(passenger);
-    return { passenger, pane, bust, scale: measureFit(bust, pane) * WINDOW.filledShare };
-  });
-  if (panes.some(({ scale }) => scale < LEAST_SCALE)) return undefined;
-  const aboard = panes.map(({ passenger, pane, bust, scale }) => {
-    const placed = placeSketch(
-      removeTail(passenger),
-      getBottomCentre(bust),
-      getBottomCentre(pane),
-      scale,
-    );
+  const seatings = [1, 2].map(rowCount => shareOutPanes(passengers, room, rowCount));
+  const measureSmallest = (panes: Pane[]) => Math.min(...panes.map(pane => pane.scale));
+  const panes = maxBy(seatings, measureSmallest) ?? [];
+  if (measureSmallest(panes) < LEAST_SCALE) return undefined;
+  const aboard = panes.map(({ passenger, box, bust, scale }) => {
+    // In a crowd, a raised arm would cover a neighbour's face.
+    const tucked = passengers.length > 1 ? removeArms(removeTail(passenger)) : removeTail(passenger);
+    const placed = placeSketch(tucked, getBottomCentre(bust), getBottomCentre(box), scale);
     return cropSketch(placed, opening.points);
   });
 
@@ -63,6 +61,25 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   const shapes = cleared.shapes.toSpliced(depth, 1, glass, ...listShapes(aboard), outline);
   return joinInside(cleared, aboard, shapes);
 }
+
+/** Gives each passenger its part of the window, from the back row to the front. */
+function shareOutPanes(passengers: SceneFigure[], room: Box, rowCount: number): Pane[] {
+  const columnCount = Math.ceil(passengers.length / rowCount);
+  const rows = chunk(passengers, columnCount).reverse();
+  const [width, height] = [room.width / columnCount, room.height / rows.length];
+  const filledShare = passengers.length > 1 ? FILLED_SHARE.byCrowd : FILLED_SHARE.byOne;
+  return rows.flatMap((row, rowIndex) =>
+    row.map((passenger, column) => {
+      const x = getCentre(room).x + (column - row.length / 2) * width;
+      const box = { x, y: room.y + rowIndex * height, width, height };
+      const bust = measureBust(passenger);
+      return { passenger, box, bust, scale: measureFit(bust, box) * filledShare };
+    }),
+  );
+}
+
+const removeArms = (figure: SceneFigure) =>
+  keepShapes(figure, figure.shapes.filter(shape => !isPartOf(shape, ['arms', 'hands'])));
 
 /** The room in an opening: as wide as its anchor, and as high as no wheel or hull hides it. */
 function measureOpening(opening: Shape, across: Anchor, inFront: Shape[]): Box {
@@ -108,6 +125,6 @@ function measureHead(figure: SceneFigure): Box {
 
 function measureBust(figure: SceneFigure): Box {
   const head = measureHead(figure);
-  const withShoulders = head.height * (1 + WINDOW.shoulderShare);
+  const withShoulders = head.height * (1 + SHOULDER_SHARE);
   return { ...head, height: Math.min(withShoulders, getBottom(measureExtent(figure)) - head.y) };
 }

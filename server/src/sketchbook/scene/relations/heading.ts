@@ -1,0 +1,16 @@
+import { getCentre, getDirection } from '../../../../../common/geometry';
+import { measureExtent } from '../../format/sketch';
+import { keepShapes } from '../geometry/crop';
+import { rotateSketch } from '../geometry/transform';
+import { findPartShapes } from '../parts';
+import type { SceneFigure } from '../sceneFigure';
+import { findMiddle, removeFloatingMarks } from './spots';
+
+/** Side views face left already, but a rocket is drawn going up, away from its flames. */
+export function pointLeft(figure: SceneFigure) {
+  const flames = findMiddle(findPartShapes(figure, ['flames']));
+  if (figure.lives !== 'space' || !flames) return figure;
+  const body = keepShapes(figure, removeFloatingMarks(figure).shapes);
+  const middle = getCentre(measureExtent(body));
+  return rotateSketch(body, middle, -getDirection(middle, flames));
+}

@@ -1,0 +1,61 @@
+import { maxBy } from 'es-toolkit';
+import { getCentre } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import { measureExtent } from '../../../format/sketch';
+import { findEdge } from '../../figure/holding';
+import { getBottom, getMidpoint, sampleOutlines } from '../../geometry/measure';
+import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
+import { getSupport } from '../../page/support';
+import { getFigureNumber, numberFigure } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
+import { findArm, findPointInReach, swingArm } from '../arms';
+import { stretchLine } from '../stretchLine';
+import { chooseGuestScale } from './guests';
+
+const ROPE_LENGTH = 170;
+/** Under a host that stands, a guest is no larger than this scale, with its feet this far up. */
+const OVER_GROUND = { largestScale: 0.42, clearance: 120 };
+/** In degrees: how high the hand reaches, and how far the body swings out under it. */
+const BY_ONE_HAND = { reach: 38, swing: 32 };
+/** The rope is tied to a line that passes within this distance of being straight above it. */
+const KNOT_REACH = 20;
+
+/** One guest on a rope, under a host that flies or has room beneath it. */
+export function hangByRope(guests: SceneFigure[], host: SceneFigure, level: Level) {
+  const isAloft = getSupport(host) === 'nothing';
+  const underside = findUnderside(host, isAloft);
+  if (!underside || guests.length > 1) return undefined;
+
+  const largestScale = isAloft ? Infinity : OVER_GROUND.largestScale;
+  const scale = Math.min(chooseGuestScale(guests[0], host), largestScale);
+  const { figure, grip } = poseHanging(scaleSketch(guests[0], scale));
+  const lowestFeet = isAloft ? Infinity : getBottom(measureExtent(host)) - OVER_GROUND.clearance;
+  const drop = getBottom(measureExtent(figure)) - grip.y;
+  // Where there is too little room, the rope starts higher, among the leaves.
+  const end = { x: underside.x, y: Math.min(underside.y + ROPE_LENGTH, lowestFeet - drop) };
+  const knot = { ...end, y: end.y - ROPE_LENGTH };
+
+  const rope = numberFigure(stretchLine('towRope', knot, end, level), getFigureNumber(figure));
+  const { shapes, steps, ...hanging } = placeSketch(figure, grip, end);
+  return [{ ...hanging, shapes: [...rope.shapes, ...shapes], steps: [...steps, ...rope.steps] }];
+}
+
+function findUnderside(host: SceneFigure, isAloft: boolean) {
+  const { under } = host.anchors;
+  const farBelow = { x: getCentre(measureExtent(host)).x, y: Infinity };
+  const below = isAloft ? farBelow : under && getMidpoint(under);
+  if (!below) return undefined;
+  const overhead = sampleOutlines(host.shapes).filter(
+    ({ x, y }) => Math.abs(x - below.x) < KNOT_REACH && y < below.y,
+  );
+  return maxBy(overhead, point => point.y);
+}
+
+/** A figure hangs by one hand, or by its top if it has none. */
+function poseHanging(figure: SceneFigure) {
+  const arm = findArm(figure, -1);
+  if (!arm) return { figure, grip: findEdge(figure, { x: 0, y: -1 }) };
+  const grip = findPointInReach(arm, -1, BY_ONE_HAND.reach);
+  const swing = toRadians(BY_ONE_HAND.swing);
+  return { figure: rotateSketch(swingArm(figure, arm, grip), grip, swing), grip };
+}
