@@ -1,9 +1,10 @@
 import { intersection, uniq } from 'es-toolkit';
-import type { Size } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadAccessory, loadSetting } from '../library/props';
 import { loadSubject, type Subject } from '../library/subjects';
+import { measureGroup } from './geometry/measure';
+import { listSketches, type Group } from './group';
 import type { Figure, Idea } from './idea';
 import type { Framing } from './page/figureArea';
 import type { Frame } from './page/generatedShapes';
@@ -75,8 +76,9 @@ function findNeededSetting(figures: Figure[]) {
 }
 
 /** Figures that make a thin strip would leave most of a bare page empty, so they get a setting. */
-export function fillPage(idea: Idea, extent: Size): Idea {
-  const isStrip = idea.figures.length > 1 && extent.height < extent.width * STRIP_SHARE;
+export function fillPage(idea: Idea, group: Group): Idea {
+  const { width, height } = measureGroup(listSketches(group));
+  const isStrip = group.figures.length > 1 && height < width * STRIP_SHARE;
   if (idea.setting || !isStrip) return idea;
   return { ...idea, setting: listSuitableSettings(idea.figures).at(0) };
 }

@@ -7,7 +7,8 @@ import { chooseColouring, recolourPerson } from './figure/people';
 import { chooseVariant, hasVariant } from './figure/variants';
 import type { Figure, Idea } from './idea';
 import { numberFigure } from './parts';
-import { choosePlace, keepVisibleTwists } from './relations/places/places';
+import { choosePlace } from './relations/places/places';
+import { keepVisibleTwists } from './relations/places/visibleTwists';
 import { isPairRelation, RECIPES, type Place } from './relations/relationTable';
 import { addRoleTwists, removeBelongings, removeRoleTwists } from './relations/roles';
 import type { SceneFigure } from './sceneFigure';
@@ -42,7 +43,8 @@ export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions)
   const copies = range(asked.count).map(copy => {
     const number = countFigures(earlier) + copy + 1;
     const { figure } = copy === 0 ? first : rest;
-    const ready = role && (isInPair || role.isEmptyHanded) ? removeBelongings(figure, role) : figure;
+    const ready =
+      role && (isInPair || role.isEmptyHanded) ? removeBelongings(figure, role) : figure;
     return recolourPerson(numberFigure(ready, number), chooseColouring(plan, number, attempt));
   });
   return { copies, drawn: removeRoleTwists(first.drawn, visible), place };
@@ -70,7 +72,8 @@ function findRole(plan: Plan, index: number) {
 function pickVariant(plan: Plan, index: number, { level, attempt }: SceneOptions) {
   const figure = plan.figures[index];
   const { role } = findRole(plan, index);
-  if (role?.pose && !figure.action && hasVariant(figure.subject, role.pose, level)) return role.pose;
+  if (role?.pose && !figure.action && hasVariant(figure.subject, role.pose, level))
+    return role.pose;
   const asked = role ? addRoleTwists(figure, role, level) : figure;
   return chooseVariant(asked, listGuests(plan, index), level, attempt);
 }

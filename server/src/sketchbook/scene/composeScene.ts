@@ -8,9 +8,8 @@ import { loadSetting, type Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
 import { choosePresentation, fillPage, varyIdea } from './attempts';
 import { buildFigures } from './buildFigures';
-import { getBottom, listShapes, measureGroup } from './geometry/measure';
+import { getBottom, listShapes } from './geometry/measure';
 import { isCastShadow } from './geometry/transform';
-import { listSketches } from './group';
 import type { Figure, Idea } from './idea';
 import { layOutPage } from './page/layOutPage';
 import { findPartShapes, hasPart, PART_GROUPS } from './parts';
@@ -32,16 +31,23 @@ export function composeScene(
   const wanted = varyIdea(trimIdea(idea, level), level, attempt);
   const built = buildFigures(wanted, { level, attempt, setting: chooseSetting(wanted, level) });
   const layOut = (shown: Idea) =>
-    layOutPage(built.groups, choosePresentation(shown, attempt), level, chooseSetting(shown, level));
+    layOutPage(
+      built.groups,
+      choosePresentation(shown, attempt),
+      level,
+      chooseSetting(shown, level),
+    );
   const page = layOut(built.drawn);
-  const drawn = fillPage(built.drawn, measureGroup(listSketches(page.group)));
+  const drawn = fillPage(built.drawn, page.group);
   const { group, scenery } = drawn.setting === wanted.setting ? page : layOut(drawn);
 
   // Shadows lie on the ground, so one figure's must not fall across the figure behind it.
   const [shadows, figureShapes] = partition(listShapes(group.figures), isCastShadow);
   const groupShapes = surround(figureShapes, group.behind.shapes, group.inFront.shapes);
   // A nearer figure leaves gaps in those behind it, so it is taught before them.
-  const nearestFirst = sortBy(group.figures, [figure => -Math.round(getBottom(measureExtent(figure)))]);
+  const nearestFirst = sortBy(group.figures, [
+    figure => -Math.round(getBottom(measureExtent(figure))),
+  ]);
   const inTeachingOrder = [...nearestFirst, group.inFront, group.behind, scenery];
   const sketch = {
     shapes: surround([...shadows, ...groupShapes], scenery.behind, scenery.inFront),

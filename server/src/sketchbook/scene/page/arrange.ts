@@ -2,7 +2,14 @@ import { difference, meanBy, sortBy } from 'es-toolkit';
 import { measureBounds, type Box, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import type { Setting } from '../../library/props';
-import { getBottom, getRight, listShapes, measureFit, measureGroup, ORIGIN } from '../geometry/measure';
+import {
+  getBottom,
+  getRight,
+  listShapes,
+  measureFit,
+  measureGroup,
+  ORIGIN,
+} from '../geometry/measure';
 import { mirrorSketch, placeSketch, scaleSketch } from '../geometry/transform';
 import { joinGroups, listSketches, moveGroup, type Group } from '../group';
 import type { SceneFigure } from '../sceneFigure';
@@ -20,7 +27,7 @@ const RISES: Rises[] = [LEAST_RISE, 0.16, 0.3, 0.45, 0.7].flatMap(back =>
   [0.45, 0.75, 1.05].map(air => ({ back, air })),
 );
 /** Figures on one level look together, so a back row a whole height up must gain this share in size. */
-const COST_OF_RISE = { forTwo: 0.7, forMore: 0.35 };
+const COST_OF_RISE = { forTwo: 0.7, forMore: 0.6 };
 /** A group that fills less than `enough` of the height looks like a strip, which costs this much. */
 const FILLED_HEIGHT = { enough: 0.7, worth: 0.3 };
 
@@ -72,7 +79,9 @@ function packGroups(unsized: Group[], { area, level, setting }: Surroundings) {
   });
 
   const [{ shifts }] = sortBy(layouts, ['cost']);
-  const placed = groups.map((group, index) => moveGroup(group, sketch => placeSketch(sketch, ORIGIN, shifts[index])));
+  const placed = groups.map((group, index) =>
+    moveGroup(group, sketch => placeSketch(sketch, ORIGIN, shifts[index])),
+  );
   return [
     ...placed.filter((_, index) => rows[index] !== 'front'),
     ...placed.filter((_, index) => rows[index] === 'front'),
@@ -81,7 +90,9 @@ function packGroups(unsized: Group[], { area, level, setting }: Surroundings) {
 
 function scaleBySize(groups: Group[]) {
   const scales = chooseScales(groups.map(mergeGroup), LEAST_SCALE);
-  return groups.map((group, index) => moveGroup(group, sketch => scaleSketch(sketch, scales[index])));
+  return groups.map((group, index) =>
+    moveGroup(group, sketch => scaleSketch(sketch, scales[index])),
+  );
 }
 
 /** Side views face left, so the figures on the left turn round to face the others. */

@@ -1,7 +1,8 @@
 import { getCentre, type Box, type Point } from '../../../../../common/geometry';
 import { measureExtent } from '../../format/sketch';
-import { getBottom } from '../geometry/measure';
+import { getBottom, ORIGIN } from '../geometry/measure';
 import { measureShiftToClear, traceSilhouette, type Silhouette } from '../geometry/silhouette';
+import { placeSketch } from '../geometry/transform';
 import { isPartOf, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 
@@ -64,6 +65,19 @@ export function packFigures(footprints: Footprint[], rises: Rises): Point[] {
     shifts.push({ x: shifts.length === 0 ? 0 : Math.max(...clearOfEach), y });
   }
   return shifts;
+}
+
+/** The figures from left to right, with every other one higher. The lowest feet come to y = 0. */
+export function packInZigzag(figures: SceneFigure[], rise: number) {
+  if (figures.length === 1) {
+    const feet = { x: 0, y: getBottom(measureExtent(figures[0])) };
+    return [placeSketch(figures[0], feet, ORIGIN)];
+  }
+  const footprints = figures.map((figure, index) =>
+    measureFootprint(figure, index % 2 === 0 ? 'front' : 'back', figure.lives === 'land'),
+  );
+  const shifts = packFigures(footprints, { back: rise, air: 0 });
+  return figures.map((figure, index) => placeSketch(figure, ORIGIN, shifts[index]));
 }
 
 /** How much further than `left` the figure on its right must move, when it also moves `down`. */

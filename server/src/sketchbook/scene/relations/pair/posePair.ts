@@ -9,7 +9,7 @@ import {
   rotateSketch,
   scaleSketch,
 } from '../../geometry/transform';
-import { measureFootprint, packFigures } from '../../page/packing';
+import { packInZigzag } from '../../page/packing';
 import { chooseScales } from '../../page/scales';
 import { listAloft } from '../../page/support';
 import type { SceneFigure } from '../../sceneFigure';
@@ -103,16 +103,5 @@ function turn(figure: SceneFigure, role: Role, partner: Side, climb = 0) {
   return leanSketch(turned, role.lean * partner);
 }
 
-/** Stands the figures from left to right, with the nearest feet at y = 0. */
-function queueUp(figures: SceneFigure[]) {
-  if (figures.length === 1) {
-    const feet = getBottom(measureExtent(figures[0]));
-    return [placeSketch(figures[0], { x: 0, y: feet }, ORIGIN)];
-  }
-  const footprints = figures.map((figure, index) =>
-    measureFootprint(figure, index % 2 === 0 ? 'front' : 'back', figure.lives === 'land'),
-  );
-  const back = figures.length === 2 ? QUEUE_RISE.ofTwo : QUEUE_RISE.ofMore;
-  const shifts = packFigures(footprints, { back, air: 0 });
-  return figures.map((figure, index) => placeSketch(figure, ORIGIN, shifts[index]));
-}
+const queueUp = (figures: SceneFigure[]) =>
+  packInZigzag(figures, figures.length === 2 ? QUEUE_RISE.ofTwo : QUEUE_RISE.ofMore);

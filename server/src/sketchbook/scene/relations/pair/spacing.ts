@@ -4,7 +4,7 @@ import { keepShapes } from '../../geometry/crop';
 import { listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
 import { isTouching, measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
+import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { removeFloatingMarks } from '../spots';
 
@@ -34,7 +34,9 @@ export const bringTogether = (pair: Pair, gap: number) =>
 
 /** Legs show that a figure runs. One with none needs its speed lines, so they take up room. */
 const getBody = (figure: SceneFigure) =>
-  figure.lives !== 'land' || hasPart(figure, PART_GROUPS.legs) ? removeFloatingMarks(figure) : figure;
+  figure.lives !== 'land' || hasPart(figure, PART_GROUPS.legs)
+    ? removeFloatingMarks(figure)
+    : figure;
 
 export const traceBodies = (figures: SceneFigure[]) =>
   traceSilhouette(listShapes(figures.map(getBody)));
@@ -47,7 +49,9 @@ export function measureSpacing({ guests, hosts, isGuestInFront }: Pair, gap: num
   function measureShiftToShow(parts: string[]) {
     const further = listShapes(isGuestInFront ? hosts : guests);
     const kept = traceSilhouette(further.filter(shape => isPartOf(shape, parts)));
-    return isGuestInFront ? measureShiftToClear(leftWhole, kept) : measureShiftToClear(kept, rightWhole);
+    return isGuestInFront
+      ? measureShiftToClear(leftWhole, kept)
+      : measureShiftToClear(kept, rightWhole);
   }
 
   const stagger = (leftBox.width + rightBox.width) * STAGGER_SHARE;
@@ -69,6 +73,9 @@ export function removeCrowdedMarks(figures: SceneFigure[], pieces: Sketch[]) {
     const crowded = marks
       .filter(mark => obstacles.some(obstacle => isTouching(traceSilhouette([mark]), obstacle)))
       .map(mark => mark.part);
-    return keepShapes(figure, figure.shapes.filter(shape => !crowded.includes(shape.part)));
+    return keepShapes(
+      figure,
+      figure.shapes.filter(shape => !crowded.includes(shape.part)),
+    );
   });
 }

@@ -1,6 +1,7 @@
 import { clamp } from '../../../../../../common/geometry';
 import type { Shape } from '../../../format/sketch';
-import { listShapes } from '../../geometry/measure';
+import { createFilledRegion, listShapes } from '../../geometry/measure';
+import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 
 /** A guest's scale beside its host: that of an equal, and the limits that keep both drawable. */
@@ -26,13 +27,18 @@ export function joinInFront(host: SceneFigure, guests?: SceneFigure[]): SceneFig
   };
 }
 
-/** The host hides part of its passengers, so it is taught first. */
-export const joinInside = (
+/** The host hides part of its guests, so it is taught first. Nothing if it hides one's eyes. */
+export function joinInside(
   host: SceneFigure,
-  aboard: SceneFigure[],
+  guests: SceneFigure[],
   shapes: Shape[],
-): SceneFigure => ({
-  ...host,
-  shapes,
-  steps: [host, ...aboard].flatMap(figure => figure.steps),
-});
+): SceneFigure | undefined {
+  const hasHiddenEyes = (guest: SceneFigure) => {
+    const depth = shapes.findLastIndex(shape => guest.shapes.includes(shape));
+    const isHidden = createFilledRegion(shapes.slice(depth + 1));
+    const eyes = findPartShapes(guest, PART_GROUPS.eyes);
+    return eyes.length > 0 && eyes.every(eye => isHidden(eye.points[0]));
+  };
+  if (guests.some(guest => guest.steps.length === 0 || hasHiddenEyes(guest))) return undefined;
+  return { ...host, shapes, steps: [host, ...guests].flatMap(figure => figure.steps) };
+}

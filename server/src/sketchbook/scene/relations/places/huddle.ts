@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { measureExtent } from '../../../format/sketch';
 import { listShapes, ORIGIN } from '../../geometry/measure';
 import { isTouching, measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
@@ -9,12 +8,14 @@ import type { SceneFigure } from '../../sceneFigure';
 /** Neighbours are at least this share of a width apart. */
 const LEAST_SPACING_SHARE = 0.5;
 /** A back row rises by these shares of its height, until its faces show. */
-const RISE_SHARES = range(0.3, 1, 0.05);
+const RISE_SHARES = [0.3, 0.4, 0.5, 0.6, 0.7];
 
 /** What no neighbour may cover: a creature's features, or the whole of a thing. */
 const traceFace = (figure: SceneFigure) =>
   traceSilhouette(
-    hasPart(figure, PART_GROUPS.eyes) ? findPartShapes(figure, PART_GROUPS.features) : figure.shapes,
+    hasPart(figure, PART_GROUPS.eyes)
+      ? findPartShapes(figure, PART_GROUPS.features)
+      : figure.shapes,
   );
 
 /** Spreads figures that all lie at the origin into a row round it. Each overlaps the one before. */

@@ -1,8 +1,7 @@
 import type { Level } from '../../../../../../common/levels';
 import { ANCHORS, type AnchorName } from '../../../format/sketch';
-import { loadAccessory } from '../../../library/props';
+
 import type { Subject } from '../../../library/subjects';
-import { isHeldLow } from '../../figure/accessories';
 import { findEdge } from '../../figure/holding';
 import { getMidpoint } from '../../geometry/measure';
 import { removeCastShadow } from '../../geometry/transform';
@@ -22,7 +21,6 @@ import { hoverAbove, standBelow, standInBox, standOnTop } from './stack';
 import { putInWindow } from './window';
 
 const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
-const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
 
 /** The first of its relation's places that the host has. */
 export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
@@ -37,23 +35,6 @@ function hasPlace(host: Subject, place: Place) {
   if (place === 'nose') return findNose(host) !== undefined;
   if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);
   return ANCHORS.some(name => name === place) ? place in host.anchors : true;
-}
-
-/** The guest without the twists that its place would hide. */
-export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
-  const getAnchorName = (id: string) => loadAccessory(id).wornOn;
-  if (place === 'window') {
-    const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
-    return { ...guest, accessories, action: undefined, item: undefined };
-  }
-  if (place === 'rim') {
-    const accessories = guest.accessories.filter(
-      id => getAnchorName(id) !== 'waist' && !isHeldLow(id),
-    );
-    const action = guest.action === 'sing' ? guest.action : undefined;
-    return { ...guest, accessories, action, item: undefined };
-  }
-  return guest;
 }
 
 /** The host and its guests as one figure. Nothing if they do not fit the place. */

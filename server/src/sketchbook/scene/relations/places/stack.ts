@@ -1,9 +1,10 @@
-import { maxBy, range } from 'es-toolkit';
-import { getCentre, measureBounds, type Point } from '../../../../../../common/geometry';
+import { orderBy, range } from 'es-toolkit';
+import { clamp, getCentre, measureBounds, type Point } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor } from '../../../format/sketch';
 import {
   getBottom,
   getBottomCentre,
+  getRight,
   listShapes,
   measureFit,
   measureGroup,
@@ -11,6 +12,7 @@ import {
 } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
+import { packInZigzag } from '../../page/packing';
 import type { SceneFigure } from '../../sceneFigure';
 import { chooseGuestScale, LEAST_SCALE } from './guests';
 import { lineUp, listHuddles } from './huddle';
@@ -24,22 +26,31 @@ const OPEN_AIR_GROWTH = 1.15;
 /** One figure sinks towards another in steps of this size, and at most this share of its height. */
 const SINKING = { spacing: 24, mostShare: 0.3 };
 const AIR_GAP = 40;
-/** Several guests may spill over each side of a box by this share of its width. */
-const SPILL_SHARE = 0.35;
+/** Several guests may be this many times as wide as their box, unless it is a fishbowl. */
+const CROWD_OVERHANG = 1.55;
+const HEADROOM = { wanted: 380, longestStep: 90 };
+/** Every other one of a flock flies higher by this share of its height. */
+const FLOCK_RISE = 0.6;
 
 /** Stands the guests on the floor of the box that `diagonal` crosses. Nothing if they do not fit. */
 export function standInBox(guests: SceneFigure[], host: SceneFigure, diagonal: Anchor) {
   const box = measureBounds(diagonal);
-  const spill = guests.length > 1 ? box.width * SPILL_SHARE : 0;
-  const room = { ...box, x: box.x - spill, width: box.width + 2 * spill };
-  const huddles = listHuddles(standAtOrigin(guests, host, 1));
-  const measureShare = (huddle: SceneFigure[]) => Math.min(1, measureFit(measureGroup(huddle), room));
-  const row = maxBy(huddles, measureShare) ?? huddles[0];
-  const [extent, share] = [measureGroup(row), measureShare(row)];
+  const maySpill = guests.length > 1 && guests.every(guest => guest.lives !== 'water');
+  const room = { ...box, width: box.width * (maySpill ? CROWD_OVERHANG : 1) };
+  const huddles = listHuddles(standAtOrigin(guests, host, 1)).map(figures => {
+    const extent = measureGroup(figures);
+    return { figures, feet: getBottomCentre(extent), share: Math.min(1, measureFit(extent, room)) };
+  });
+  const [{ figures, feet, share }] = orderBy(huddles, ['share'], ['desc']);
   if (guests.some(guest => chooseGuestScale(guest, host) * share < LEAST_SCALE)) return undefined;
-  return row.map(guest =>
-    placeSketch(guest, getBottomCentre(extent), getBottomCentre(room), share),
-  );
+  return figures.map(guest => placeSketch(guest, feet, getBottomCentre(box), share));
+}
+
+/** Under a low host, such as a bed, guests gain room by standing a little nearer than it does. */
+export function standUnder(guests: SceneFigure[], host: SceneFigure, diagonal: Anchor) {
+  const box = measureBounds(diagonal);
+  const step = clamp(HEADROOM.wanted - box.height, 0, HEADROOM.longestStep);
+  return standInBox(guests, host, [box, { x: getRight(box), y: getBottom(box) + step }]);
 }
 
 /** There is room for one on a head or a tip. */
@@ -50,7 +61,7 @@ export function standOnTop(guests: SceneFigure[], top: Point) {
 }
 
 export function hoverAbove(guests: SceneFigure[], host: SceneFigure) {
-  const row = standInRow(guests, host, OPEN_AIR_GROWTH);
+  const row = packInZigzag(standAtOrigin(guests, host, OPEN_AIR_GROWTH), FLOCK_RISE);
   const shift = measureShiftToStack(row, [host]);
   return row.map(guest => placeSketch(guest, ORIGIN, shift));
 }

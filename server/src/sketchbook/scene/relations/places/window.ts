@@ -1,5 +1,6 @@
 import { chunk, maxBy } from 'es-toolkit';
-import { distance,
+import {
+  distance,
   getCentre,
   measureBounds,
   type Box,
@@ -43,13 +44,15 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   const depth = host.shapes.indexOf(opening);
   const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
 
-  const seatings = [1, 2].map(rowCount => shareOutPanes(passengers, room, rowCount));
+  const rowCounts = passengers.length > 2 ? [1, 2] : [1];
+  const seatings = rowCounts.map(rowCount => shareOutPanes(passengers, room, rowCount));
   const measureSmallest = (panes: Pane[]) => Math.min(...panes.map(pane => pane.scale));
   const panes = maxBy(seatings, measureSmallest) ?? [];
   if (measureSmallest(panes) < LEAST_SCALE) return undefined;
   const aboard = panes.map(({ passenger, box, bust, scale }) => {
     // In a crowd, a raised arm would cover a neighbour's face.
-    const tucked = passengers.length > 1 ? removeArms(removeTail(passenger)) : removeTail(passenger);
+    const tucked =
+      passengers.length > 1 ? removeArms(removeTail(passenger)) : removeTail(passenger);
     const placed = placeSketch(tucked, getBottomCentre(bust), getBottomCentre(box), scale);
     return cropSketch(placed, opening.points);
   });
@@ -79,7 +82,10 @@ function shareOutPanes(passengers: SceneFigure[], room: Box, rowCount: number): 
 }
 
 const removeArms = (figure: SceneFigure) =>
-  keepShapes(figure, figure.shapes.filter(shape => !isPartOf(shape, ['arms', 'hands'])));
+  keepShapes(
+    figure,
+    figure.shapes.filter(shape => !isPartOf(shape, ['arms', 'hands'])),
+  );
 
 /** The room in an opening: as wide as its anchor, and as high as no wheel or hull hides it. */
 function measureOpening(opening: Shape, across: Anchor, inFront: Shape[]): Box {

@@ -1,0 +1,36 @@
+import { measureExtent, type AnchorName } from '../../../format/sketch';
+import { loadAccessory } from '../../../library/props';
+import { loadSubject } from '../../../library/subjects';
+import { isHeldLow } from '../../figure/accessories';
+import { getMidpoint } from '../../geometry/measure';
+import type { Figure } from '../../idea';
+import type { Place } from '../relationTable';
+
+const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
+/** A hand that is no further than this share of its owner's height down can show above a rim. */
+const LOWEST_HAND_SHARE = 0.72;
+
+/** The guest without the twists that its place would hide. */
+export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
+  const getAnchorName = (id: string) => loadAccessory(id).wornOn;
+  if (place === 'window') {
+    const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
+    return { ...guest, accessories, action: undefined, item: undefined };
+  }
+  if (place === 'rim') {
+    const showsHand = hasRaisedHand(guest.subject);
+    const accessories = guest.accessories.filter(
+      id => getAnchorName(id) !== 'waist' && (showsHand || !isHeldLow(id)),
+    );
+    const action = guest.action === 'sing' ? guest.action : undefined;
+    const showsItem = guest.item?.use === 'eat' || (guest.item?.use === 'hold' && showsHand);
+    return { ...guest, accessories, action, item: showsItem ? guest.item : undefined };
+  }
+  return guest;
+}
+
+function hasRaisedHand(id: string) {
+  const subject = loadSubject(id);
+  const [{ y, height }, { hand }] = [measureExtent(subject), subject.anchors];
+  return hand !== undefined && getMidpoint(hand).y <= y + height * LOWEST_HAND_SHARE;
+}
