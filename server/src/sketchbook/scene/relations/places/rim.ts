@@ -12,7 +12,7 @@ import {
   ORIGIN,
 } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { chooseGuestScale, joinInside, LEAST_SCALE } from './guests';
 import { listHuddles } from './huddle';
