@@ -3,12 +3,14 @@ import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadAccessory, loadSetting } from '../library/props';
 import { loadSubject, type Subject } from '../library/subjects';
+import { getRecipe } from './figure/recipes';
 import { measureGroup } from './geometry/measure';
 import { listSketches, type Group } from './group';
 import type { Figure, Idea } from './idea';
 import type { Framing } from './page/figureArea';
 import type { Frame } from './page/generatedShapes';
 import { hasPart, PART_GROUPS } from './parts';
+import { standsByItself } from './relations/findHost';
 
 /** How an attempt shows its figures. */
 export type Presentation = Framing & { isMirrored: boolean; frame?: Frame };
@@ -71,8 +73,9 @@ export function varyIdea(idea: Idea, level: Level, attempt: number): Idea {
 /** Swimming cannot be seen without water, nor flying without a sky. */
 function findNeededSetting(figures: Figure[]) {
   if (loadSubject(figures[0].subject).lives === 'alone') return undefined;
-  if (figures.some(figure => figure.action === 'swim' && !figure.relation)) return 'sea';
-  return figures.every(figure => figure.action === 'fly') ? 'sky' : undefined;
+  if (figures.some(figure => figure.action === 'swim' && standsByItself(figure))) return 'sea';
+  if (figures.every(figure => figure.action === 'fly')) return 'sky';
+  return figures.map(figure => getRecipe(figure.action).setting).find(Boolean);
 }
 
 /** Figures that make a thin strip would leave most of a bare page empty, so they get a setting. */
@@ -93,7 +96,7 @@ function listSuitableSettings(figures: Figure[]) {
   if (figures.some(figure => figure.accessories.includes('mermaidTail'))) return ['underwater'];
   const getSettings = (figure: Figure) => loadSubject(figure.subject).settings;
   const shared = figures.map(getSettings).reduce((a, b) => intersection(a, b));
-  const leader = figures.find(figure => !figure.relation) ?? figures[0];
+  const leader = figures.find(standsByItself) ?? figures[0];
   return shared.length > 0 ? shared : getSettings(leader);
 }
 

@@ -13,6 +13,7 @@ import { isCastShadow } from './geometry/transform';
 import type { Figure, Idea } from './idea';
 import { layOutPage } from './page/layOutPage';
 import { findPartShapes, hasPart, PART_GROUPS } from './parts';
+import { standsByItself } from './relations/findHost';
 import { trimIdea } from './trimIdea';
 
 /** Nothing comes nearer than this to the edge of the canvas. */
@@ -59,8 +60,10 @@ export function composeScene(
 
 function chooseSetting({ figures, setting: id }: Idea, level: Level): Setting | undefined {
   if (!id) return undefined;
-  const leader = figures.find(figure => !figure.relation) ?? figures[0];
-  const setting = loadSetting(id === 'sea' && staysUnderWater(leader) ? 'underwater' : id, level);
+  const [leader = figures[0], ...others] = figures.filter(standsByItself);
+  const hasBoat = others.some(({ subject }) => loadSubject(subject).lives === 'surface');
+  const isUnderWater = id === 'sea' && staysUnderWater(leader) && !hasBoat;
+  const setting = loadSetting(isUnderWater ? 'underwater' : id, level);
 
   const doubled = PART_GROUPS.onePerScene.filter(part =>
     figures.some(({ subject }) => subject === part || hasPart(loadSubject(subject, level), [part])),

@@ -15,9 +15,9 @@ const TODDLER_LIMITS = { drawings: 2, accessories: 1 };
 export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
   const [first] = figures;
   const mostFigures = level === 'toddler' ? TODDLER_LIMITS.drawings : MAX_FIGURES;
-  const kinds = isLandscape(first.subject)
-    ? [{ ...first, count: 1 }]
-    : takeWhile(figures, figure => !isLandscape(figure.subject));
+  const kinds = canShareAPage(first)
+    ? takeWhile(figures, (figure, index) => canShareAPage(figure, figures[index - 1]))
+    : [{ ...first, count: 1 }];
   const counted = limitCounts(kinds.slice(0, Math.min(MAX_KINDS, mostFigures)), mostFigures);
 
   const hasRoomForItem = level !== 'toddler' || sumBy(counted, one => one.count) < mostFigures;
@@ -42,6 +42,12 @@ function emptySwimmersHands(figure: Figure): Figure {
   if (figure.action !== 'swim') return figure;
   const accessories = figure.accessories.filter(id => !isHeldLow(id));
   return { ...figure, accessories, item: undefined };
+}
+
+/** A hand or a skull beside a cat looks cut off, though a butterfly may sit on one. */
+function canShareAPage({ subject }: Figure, previous?: Figure) {
+  const isSeat = previous?.relation === 'on';
+  return !isLandscape(subject) && (readTraits(subject).takesCompany || isSeat);
 }
 
 function isLandscape(subject: string) {

@@ -13,8 +13,8 @@ import { chooseFigureArea, getAlignmentPoint } from './figureArea';
 import { createFrame, createGround } from './generatedShapes';
 import { fitScenery, type Scenery } from './scenery';
 
-/** Figures that crowd out a step of their setting try these sizes. A group is small already. */
-const SHRINKING = { forOne: [0.87, 0.76], forSeveral: [0.87] };
+/** Figures that crowd out a step of their setting try these shares of their size. */
+const SHRINKING = [0.87, 0.76];
 
 type Page = { group: Group; scenery: Scenery };
 
@@ -32,7 +32,9 @@ export function layOutPage(
   const group = moveGroup(arrangeGroups(unplaced, { area, level, setting }), turn);
 
   if (!setting) {
-    const behind = presentation.frame ? [createFrame(presentation.frame)] : createGround(group.figures);
+    const behind = presentation.frame
+      ? [createFrame(presentation.frame)]
+      : createGround(group.figures);
     const steps = behind.filter(isOutline).map(shape => shape.step);
     return { group, scenery: { behind, inFront: [], steps, isWhole: true } };
   }
@@ -44,8 +46,11 @@ export function layOutPage(
 /** Shrinks the figures towards `pivot`, but only if that wins back a step of the setting. */
 function makeRoomForScenery(group: Group, setting: Setting, pivot: Point): Page {
   let best = { group, scenery: fitScenery(group, setting) };
-  for (const share of group.figures.length === 1 ? SHRINKING.forOne : SHRINKING.forSeveral) {
-    if (best.scenery.isWhole) break;
+  // Several figures are small already, so they make do with any step of the setting.
+  const isEnough = ({ isWhole, steps }: Scenery) =>
+    isWhole || (group.figures.length > 1 && steps.some(step => setting.steps.includes(step)));
+  for (const share of SHRINKING) {
+    if (isEnough(best.scenery)) break;
     const smaller = moveGroup(group, sketch => placeSketch(sketch, pivot, pivot, share));
     const scenery = fitScenery(smaller, setting);
     if (scenery.steps.length > best.scenery.steps.length) best = { group: smaller, scenery };

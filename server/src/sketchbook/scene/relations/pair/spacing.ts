@@ -8,8 +8,8 @@ import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { removeFloatingMarks } from '../spots';
 
-/** Where one passes over the other, their middles are this share of their two widths apart. */
-const STAGGER_SHARE = 0.3;
+/** Even where one passes over the other, their middles are this share of their two widths apart. */
+const STAGGER_SHARE = { usual: 0.3, least: 0.18 };
 /** The nearer one may cover this much of the edge of the other's head, as when cheeks touch. */
 const MOST_OVER_HEAD = 55;
 
@@ -54,9 +54,10 @@ export function measureSpacing({ guests, hosts, isGuestInFront }: Pair, gap: num
       : measureShiftToClear(kept, rightWhole);
   }
 
-  const stagger = (leftBox.width + rightBox.width) * STAGGER_SHARE;
+  const widths = leftBox.width + rightBox.width;
+  const stagger = Math.max(widths * STAGGER_SHARE.usual + gap, widths * STAGGER_SHARE.least);
   return Math.max(
-    getCentre(leftBox).x + stagger - getCentre(rightBox).x + gap,
+    getCentre(leftBox).x + stagger - getCentre(rightBox).x,
     measureShiftToClear(leftWhole, rightWhole) + gap,
     measureShiftToShow(PART_GROUPS.features),
     measureShiftToShow(['head', 'face', 'snout']) - MOST_OVER_HEAD,

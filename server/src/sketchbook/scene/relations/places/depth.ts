@@ -13,7 +13,7 @@ import {
   type Side,
 } from '../../geometry/measure';
 import { isNear, isTouching, traceSilhouette } from '../../geometry/silhouette';
-import { leanSketch, mirrorSketch, placeSketch } from '../../geometry/transform';
+import { leanSketch, mirrorSketch, placeSketch, toRadians } from '../../geometry/transform';
 import { getSupport } from '../../page/support';
 import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
@@ -29,8 +29,8 @@ const PEEKING = { degrees: 12, sizeShares: [1, 0.82, 0.66, 0.54], faceMargin: 20
 const HIDDEN_SHARE = { best: 0.45, least: 0.12 };
 /** What a guest's size counts for, beside how well it is hidden. */
 const WORTH_OF_SIZE = 0.45;
-/** In the air, a guest slides up this many times as far as sideways. */
-const SLOPE_IN_AIR = 1.6;
+/** One on the ground slides out sideways. A flier may also rise, at these many degrees. */
+const BEARINGS = { onGround: [0], inAir: [45, 65, 85] };
 /** One point in this many is enough to tell how much is hidden. */
 const SAMPLE_EVERY = 6;
 /** One who hides has its feet this much higher on the page than its host's. */
@@ -58,8 +58,13 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
     points.filter(({ x, y }) => isHidden({ x: x + shift.x, y: y + shift.y }));
 
   const base = getBottomCentre(measureExtent(host));
-  const slope = getSupport(guest) === 'nothing' ? SLOPE_IN_AIR : 0;
-  const shifts = SLIDES.map(out => ({ x: base.x + out * side, y: base.y - STEP_BACK - out * slope }));
+  const bearings = getSupport(guest) === 'nothing' ? BEARINGS.inAir : BEARINGS.onGround;
+  const shifts = SLIDES.flatMap(out =>
+    bearings.map(toRadians).map(radians => ({
+      x: base.x + out * Math.cos(radians) * side,
+      y: base.y - STEP_BACK - out * Math.sin(radians),
+    })),
+  );
 
   const choices = PEEKING.sizeShares.flatMap(sizeShare => {
     const sized = placeSketch(leaning, feet, ORIGIN, chooseGuestScale(guest, host) * sizeShare);
@@ -75,7 +80,10 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
   const best = maxBy(choices, choice => choice.worth);
   if (!best) return undefined;
   const placed = placeSketch(best.sized, ORIGIN, best.shift);
-  return keepShapes(placed, placed.shapes.filter(shape => !shape.points.every(isHidden)));
+  return keepShapes(
+    placed,
+    placed.shapes.filter(shape => !shape.points.every(isHidden)),
+  );
 }
 
 /** What must show of one who hides: a grid over its features, or the middle of a thing. */

@@ -2,6 +2,7 @@ import { measureExtent, type AnchorName } from '../../../format/sketch';
 import { loadAccessory } from '../../../library/props';
 import { loadSubject } from '../../../library/subjects';
 import { isHeldLow } from '../../figure/accessories';
+import { showsAboveWaist } from '../../figure/recipes';
 import { getMidpoint } from '../../geometry/measure';
 import type { Figure } from '../../idea';
 import type { Place } from '../relationTable';
@@ -22,7 +23,7 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
     const accessories = guest.accessories.filter(
       id => getAnchorName(id) !== 'waist' && (showsHand || !isHeldLow(id)),
     );
-    const action = guest.action === 'sing' ? guest.action : undefined;
+    const action = showsAboveWaist(guest.action) ? guest.action : undefined;
     const showsItem = guest.item?.use === 'eat' || (guest.item?.use === 'hold' && showsHand);
     return { ...guest, accessories, action, item: showsItem ? guest.item : undefined };
   }
