@@ -1,22 +1,14 @@
-import { isEqual, omit } from 'es-toolkit';
-import { isInBox, measureBounds } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import { parseFacts } from '../../format/facts';
-import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
 import type { Setting } from '../../library/props';
 import { loadSubject, subjects, type Subject } from '../../library/subjects';
-import { keepShapes } from '../geometry/crop';
-import { getBottomCentre, measureFit, ORIGIN } from '../geometry/measure';
-import { placeSketch } from '../geometry/transform';
 import type { Figure } from '../idea';
 import { hasPart } from '../parts';
 import { readTraits } from '../traits';
 import { BODY_CHANGES, lean } from './bodyChanges';
 import { hasHands } from './hands';
-import { scaleToHold, scaleToStandBeside } from './itemSize';
-import { loadPiece, pieces } from './pieces';
-import { addAtPosition, addPieces, type Stage } from './positions';
-import { getRecipe, type Position, type Recipe } from './recipes';
+import { pieces } from './pieces';
+import { getRecipe, type Recipe } from './recipes';
 import { putInAir, putInWater } from './travel';
 
 /** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
@@ -62,50 +54,4 @@ export function moveFigure(figure: Subject, plan: ActionPlan, level: Level, sett
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
   if (plan.through === 'water') return putInWater(figure, level, setting);
   return plan.lean ? lean(figure, plan.lean) : figure;
-}
-
-/** Adds the action's pieces, and what it is done to. Nothing if one of them has no place. */
-export function addActionPieces(figure: Subject, plan: ActionPlan, stage: Stage, item?: Subject) {
-  let shown: Subject | undefined = figure;
-  for (const { piece, position } of listAdditions(plan, stage, item)) {
-    shown = shown && addAtPosition(shown, piece, position, stage);
-  }
-  return shown;
-}
-
-type Addition = { piece: Sketch; position: Position };
-
-/** An item takes the place of the piece at its position, or goes in that piece's `perch`. */
-function listAdditions(plan: ActionPlan, stage: Stage, item?: Subject): Addition[] {
-  const additions = Object.entries(plan.pieces ?? {}).map(([file, position]) => ({
-    piece: loadPiece(file, stage.level),
-    position,
-  }));
-  if (!item || !plan.item) return additions;
-
-  const position = omit(plan.item, ['pieces']);
-  const usual = additions.find(addition => isEqual(addition.position, position));
-  const piece = usual?.piece.anchors.perch
-    ? fillPerch(usual.piece, usual.piece.anchors.perch, item)
-    : prepareItem(item, plan.item, stage);
-  return [...additions.filter(addition => addition !== usual), { piece, position }];
-}
-
-/** The picture on an easel gives way to the thing that is painted. */
-function fillPerch(piece: Sketch, perch: Anchor, item: Subject): Sketch {
-  const [room, extent] = [measureBounds(perch), measureExtent(item)];
-  const scale = measureFit(extent, room);
-  const placed = placeSketch(item, getBottomCentre(extent), getBottomCentre(room), scale);
-  const { shapes, steps } = keepShapes(
-    piece,
-    piece.shapes.filter(shape => !shape.points.every(point => isInBox(point, room))),
-  );
-  return { shapes: [...shapes, ...placed.shapes], steps: [...steps, ...placed.steps], anchors: {} };
-}
-
-/** Sizes the item, stands it on the origin and gives it its own pieces, such as soapy foam. */
-function prepareItem(item: Subject, wanted: NonNullable<Recipe['item']>, { body, level }: Stage) {
-  const sized = wanted.at === 'held' ? scaleToHold(item, body) : scaleToStandBeside(item, body);
-  const standing = placeSketch(sized, getBottomCentre(measureExtent(sized)), ORIGIN);
-  return addPieces(standing, wanted.pieces, { body: standing, level });
 }

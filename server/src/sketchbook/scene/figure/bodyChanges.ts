@@ -5,7 +5,7 @@ import { densify } from '../../strokes/regions';
 import { getBottom, measureFeet } from '../geometry/measure';
 import { removeCastShadow, rotateSketch, toRadians } from '../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
-import { raiseArm, raiseArms } from './hands';
+import { raiseArm, raiseArms, reachOverHead, waveArm } from './hands';
 
 /** The legs are taken to be this share of a figure's height. */
 const LEG_SHARE = 0.26;
@@ -26,11 +26,13 @@ export const BODY_CHANGES = {
   still: figure => figure,
   step: figure => (hasLegs(figure) ? spreadLegs(figure, SWING.walking) : undefined),
   stride,
-  crouch: figure => bendLegs(stride(figure), BENT_LEGS.crouching),
+  crouch,
   foldLegs,
   slump,
   raiseArm,
   raiseArms,
+  reachOverHead,
+  waveArm,
 } satisfies Record<string, (figure: Subject) => Subject | undefined>;
 
 /** Turns a figure clockwise, so that one facing left lifts its front. */
@@ -43,6 +45,12 @@ const hasLegs = (figure: Subject) => figure.lives === 'land' && hasPart(figure, 
 function stride(figure: Subject) {
   if (!hasLegs(figure)) return figure;
   return lean(spreadLegs(figure, SWING.running), FORWARD_LEAN_IN_DEGREES);
+}
+
+function crouch(figure: Subject) {
+  if (!hasLegs(figure)) return undefined;
+  const low = bendLegs(spreadLegs(figure, SWING.walking), BENT_LEGS.crouching);
+  return lean(low, FORWARD_LEAN_IN_DEGREES / 2);
 }
 
 function foldLegs(figure: Subject) {

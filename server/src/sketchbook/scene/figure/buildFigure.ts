@@ -8,7 +8,8 @@ import type { Figure, FigureSize, Item } from '../idea';
 import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { addAccessories, listWearable } from './accessories';
-import { addActionPieces, changeBody, moveFigure, planAction, type ActionPlan } from './actions';
+import { addActionPieces, countItemCopies } from './actionPieces';
+import { changeBody, moveFigure, planAction, type ActionPlan } from './actions';
 import { applyColours, isColourShown } from './colours';
 import { redrawFace } from './expression';
 import { findFace, type Face } from './findFace';
@@ -77,7 +78,7 @@ function act(
   { level, setting, itemNumber, face }: FigureOptions & { face?: Face },
 ) {
   const isForAction = asked.item?.use === 'hold' && plan.item !== undefined;
-  const mostItems = isForAction ? (plan.item?.around?.length ?? 1) : MOST_ITEMS;
+  const mostItems = isForAction ? countItemCopies(plan) : MOST_ITEMS;
   const item = asked.item && limitCount(asked.item, level === 'toddler' ? 1 : mostItems);
   const thing = item && loadItem(item, level, itemNumber);
   const holding = thing && !isForAction ? addItem(figure, thing, item, { face, level }) : undefined;

@@ -3,14 +3,18 @@ import {
   distance,
   getCentre,
   getDirection,
+  interpolatePoint,
   measureBounds,
   type Point,
   getLongerSide,
 } from '../../../../../common/geometry';
 import type { Anchor, Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { isClosed, isOutline } from '../geometry/measure';
+import { getMidpoint, isClosed, isOutline } from '../geometry/measure';
 import { findPartShapes, PART_GROUPS } from '../parts';
+
+/** The open part of jaws is this share of the way from their tip to their corner. */
+const ALONG_JAWS = 0.25;
 
 /** `eyeball` is the outline of an eye that has a white. A plain dot has none. */
 export type Eye = { centre: Point; radius: number; eyeball?: Shape };
@@ -44,6 +48,18 @@ export function findFace(figure: Subject): Face | undefined {
     mouth,
     canRedrawMouth: mouth !== undefined && !jaws,
   };
+}
+
+/** Where things go into a figure's mouth and come out of it, whatever expression it has been given. */
+export function findMouthCentre(figure: Subject): Point | undefined {
+  const { jaws, mouth } = figure.anchors;
+  if (jaws && !mouth) return interpolatePoint(...jaws, ALONG_JAWS);
+  return findPartCentre(figure, ['mouth', 'beak']) ?? (mouth && getMidpoint(mouth));
+}
+
+export function findPartCentre(figure: Subject, parts: string[]): Point | undefined {
+  const points = findPartShapes(figure, parts).flatMap(shape => shape.points);
+  return points.length > 0 ? getCentre(measureBounds(points)) : undefined;
 }
 
 export const getFaceCentre = ({ eyes }: Face) =>

@@ -1,27 +1,38 @@
 import { compact } from 'es-toolkit';
-import { type Point } from '../../../../../common/geometry';
+import { distance, interpolatePoint, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import { measureExtent, moveSketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { getMidpoint, getSide, type Side } from '../geometry/measure';
+import { getMidpoint, getSide, sampleOutlines, type Side } from '../geometry/measure';
 import { mirrorSketch, toRadians } from '../geometry/transform';
 import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import { findArm, measureReach, swingArm } from '../relations/arms';
+import { findArm, measureReach, swingArm, type Arm } from '../relations/arms';
 import { canMirror } from '../traits';
 import { createLevelAnchor } from './anchors';
 import { findSideEdge } from './edges';
+import { findFace, findMouthCentre } from './findFace';
 import { findRaisedHand } from './holding';
 import { addBehind, loadPiece } from './pieces';
 
-/** A raised arm points this far above level, and grows this many times longer to clear the head. */
-const RAISED_ARM = { degrees: 40, growth: 1.15 };
+/** A raised arm takes the first of these angles above level that keeps its hand off the head. */
+const RAISED_ARM = { degrees: [55, 42, 30, 18], growth: 1.1 };
+/** A hand over the head is this far out from its shoulder, and its arm grows at most this many times. */
+const OVER_HEAD = { outwards: 190, mostGrowth: 1.9 };
+/** A waving hand is no further down the figure than this share of its height. */
+const LOWEST_WAVE_SHARE = 0.6;
+/** A `hand` anchor this near the mouth is the mouth. */
+const MOUTH_REACH = 100;
 const HAND_WIDTH = 60;
 
 const SIDES: Side[] = [-1, 1];
 
-/** A gorilla has arms too, but it stands on them. */
-export const hasHands = (figure: Subject) =>
-  hasPart(figure, ['arms', 'hands']) && findRaisedHand(figure) !== undefined;
+/** Flippers and claws count. A mouth, a trunk and a paw that is stood on do not. */
+export function hasHands(figure: Subject) {
+  const [hand, mouth] = [findRaisedHand(figure), findMouthCentre(figure)];
+  if (!hand || hasPart(figure, ['trunk'])) return false;
+  const isOffMouth = mouth === undefined || distance(hand, mouth) > MOUTH_REACH;
+  return hasPart(figure, ['arms', 'hands']) || (isOffMouth && 'eyes' in figure.anchors);
+}
 
 export const findBothHands = (figure: Subject): Point[] =>
   compact(SIDES.map(side => findArm(figure, side)?.hand));
@@ -47,26 +58,60 @@ export function addStickArms(thing: Subject, level: Level): Subject {
 export function turnHandForwards(figure: Subject): Subject {
   const { hand } = figure.anchors;
   const isOnRight = hand && getSide(getMidpoint(hand), figure) === 1;
-  return isOnRight && findRaisedHand(figure) && canMirror(figure) ? mirrorSketch(figure) : figure;
+  return isOnRight && hasHands(figure) && canMirror(figure) ? mirrorSketch(figure) : figure;
 }
 
-/** Raises whichever arm is free to move, and makes its hand the one that holds things. */
-export const raiseArm = (figure: Subject) => raiseArmOn(-1, figure) ?? raiseArmOn(1, figure);
+// An arm that cannot move stays as it is, and the rest of the recipe shows the action.
+export const raiseArm = (figure: Subject) => moveArm(figure, -1, aimUpwards) ?? figure;
+export const raiseArms = (figure: Subject) => moveBothArms(figure, aimUpwards);
+export const reachOverHead = (figure: Subject) => moveBothArms(figure, aimOverHead);
 
-/** A figure with no arms is left as it is, and the rest of its recipe shows the action. */
-export function raiseArms(figure: Subject) {
-  const oneRaised = raiseArmOn(1, figure) ?? figure;
-  return raiseArmOn(-1, oneRaised) ?? oneRaised;
+/** Nothing but a hand in the air shows waving. */
+export function waveArm(figure: Subject) {
+  const waving = raiseArm(figure);
+  const hand = hasHands(waving) ? findRaisedHand(waving) : undefined;
+  const { y, height } = measureExtent(waving);
+  return hand && hand.y < y + height * LOWEST_WAVE_SHARE ? waving : undefined;
 }
 
-function raiseArmOn(side: Side, figure: Subject): Subject | undefined {
-  const arm = findArm(figure, side);
-  if (!arm || arm.shapes.length === 0 || !findRaisedHand(figure)) return undefined;
-  const [radians, reach] = [toRadians(RAISED_ARM.degrees), measureReach(arm) * RAISED_ARM.growth];
-  const hand = {
-    x: arm.shoulder.x + Math.cos(radians) * reach * side,
-    y: arm.shoulder.y - Math.sin(radians) * reach,
-  };
+type Aim = (figure: Subject, arm: Arm, side: Side) => Point;
+
+/** Where the front arm is part of a coat, the other one rests on a hip and would look broken. */
+function moveBothArms(figure: Subject, aim: Aim) {
+  const frontMoved = moveArm(figure, -1, aim);
+  if (!frontMoved) return figure;
+  return { ...(moveArm(frontMoved, 1, aim) ?? frontMoved), anchors: frontMoved.anchors };
+}
+
+/** The hand that has moved becomes the one that holds things. */
+function moveArm(figure: Subject, side: Side, aim: Aim): Subject | undefined {
+  // In a side view, the arm on the right would point backwards.
+  const canMove = hasHands(figure) && (side === -1 || findFace(figure)?.view === 'front');
+  const arm = canMove ? findArm(figure, side) : undefined;
+  if (!arm || arm.shapes.length === 0) return undefined;
+  const hand = aim(figure, arm, side);
   const anchors = { ...figure.anchors, hand: createLevelAnchor(hand, HAND_WIDTH) };
   return { ...swingArm(figure, arm, hand), anchors };
+}
+
+function aimUpwards(figure: Subject, arm: Arm, side: Side) {
+  if (arm.hand.y < arm.shoulder.y) return arm.hand;
+  const reach = measureReach(arm) * RAISED_ARM.growth;
+  const targets = RAISED_ARM.degrees.map(toRadians).map(radians => ({
+    x: arm.shoulder.x + Math.cos(radians) * reach * side,
+    y: arm.shoulder.y - Math.sin(radians) * reach,
+  }));
+  const head = sampleOutlines(findPartShapes(figure, PART_GROUPS.head));
+  const isClear = (target: Point) => head.every(point => distance(point, target) > HAND_WIDTH);
+  return targets.find(isClear) ?? targets[targets.length - 1];
+}
+
+function aimOverHead(figure: Subject, arm: Arm, side: Side) {
+  const target = { x: arm.shoulder.x + OVER_HEAD.outwards * side, y: measureExtent(figure).y };
+  const longest = measureReach(arm) * OVER_HEAD.mostGrowth;
+  return interpolatePoint(
+    arm.shoulder,
+    target,
+    Math.min(1, longest / distance(arm.shoulder, target)),
+  );
 }

@@ -1,30 +1,18 @@
 import { compact, range, sortBy } from 'es-toolkit';
-import {
-  distance,
-  getCentre,
-  interpolatePoint,
-  measureBounds,
-  type Point,
-} from '../../../../../common/geometry';
+import { distance, getCentre, measureBounds, type Point } from '../../../../../common/geometry';
 import { measureExtent } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { groupNeighbours } from '../../strokes/groupNeighbours';
-import {
-  createFilledRegion,
-  getBottom,
-  getMidpoint,
-  measureFeet,
-  sampleOutlines,
-} from '../geometry/measure';
+import { createFilledRegion, getBottom, measureFeet, sampleOutlines } from '../geometry/measure';
 import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../parts';
 import { findSideEdge } from './edges';
-import { findBothHands } from './hands';
+import { findMouthCentre, findPartCentre } from './findFace';
+import { findBothHands, hasHands } from './hands';
 import { findEdge, findRaisedHand } from './holding';
 
-/** The open part of jaws or a beak is this share of the way from the tip to the corner. */
-const ALONG_JAWS = 0.25;
 /** As shares of a figure's height from the top. */
 const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
+const TOP_FRONT = { x: -0.5, y: -0.85 };
 /** A sole is what lies within `height` of the ground. Soles are further apart than `gap`. */
 const SOLE = { height: 26, gap: 26 };
 /** Spots on a body are tried on a grid, and keep their distance from its edge, its face and each other. */
@@ -34,14 +22,15 @@ const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
 export const LANDMARKS = {
   middle: figure => [getCentre(measureExtent(figure))],
   top: figure => [findEdge(figure, { x: 0, y: -1 })],
-  front: figure => [findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1)],
+  front: figure => [findFront(figure)],
   face: figure => compact([findPartCentre(figure, PART_GROUPS.eyes)]),
-  sideOfHead: findSideOfHead,
-  mouth: figure => compact([findMouth(figure)]),
-  breath: figure => compact([findMouth(figure)]),
-  hand: figure => compact([findHandOrMouth(figure)]),
+  mouth: figure => compact([findMouthCentre(figure)]),
+  breath: figure => compact([findMouthCentre(figure)]),
+  hand: figure => [findWorkingHand(figure)],
   eachHand: findBothHands,
-  spout: figure => [findHandOrMouth(figure) ?? findEdge(figure, { x: -0.5, y: -1 })],
+  spout: figure => [
+    findRaisedHand(figure) ?? findMouthCentre(figure) ?? findEdge(figure, TOP_FRONT),
+  ],
   tummy: figure => findSpotsOnBody(figure).slice(0, 1),
   allOver: findSpotsOnBody,
   rump: findRump,
@@ -57,23 +46,13 @@ function measureDown(figure: Subject, share: number) {
   return y + height * share;
 }
 
-function findPartCentre(figure: Subject, parts: string[]) {
-  const points = findPartShapes(figure, parts).flatMap(shape => shape.points);
-  return points.length > 0 ? getCentre(measureBounds(points)) : undefined;
-}
+const findFront = (figure: Subject) =>
+  findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1);
 
-function findMouth(figure: Subject) {
-  const { jaws, mouth } = figure.anchors;
-  if (jaws && !mouth) return interpolatePoint(...jaws, ALONG_JAWS);
-  return findPartCentre(figure, ['mouth', 'beak']) ?? (mouth && getMidpoint(mouth));
-}
-
-/** A creature that stands on its paws uses its mouth. */
-const findHandOrMouth = (figure: Subject) => findRaisedHand(figure) ?? findMouth(figure);
-
-function findSideOfHead(figure: Subject) {
-  const eyes = findPartCentre(figure, PART_GROUPS.eyes);
-  return eyes ? [findSideEdge(removeLimbs(figure, ['arms', 'hands']), eyes.y, -1)] : [];
+/** An animal works with its mouth. If it faces us, a tool there would cross its face. */
+function findWorkingHand(figure: Subject) {
+  const hand = findRaisedHand(figure);
+  return hand && (hasHands(figure) || !figure.anchors.eyes) ? hand : findFront(figure);
 }
 
 function findRump(figure: Subject) {

@@ -12,7 +12,7 @@ import { createRegion, densify, type Region } from '../../strokes/regions';
 import { findShapesAround, getMidpoint } from '../geometry/measure';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 import type { Face } from './findFace';
-import { loadPiece, placePiece } from './pieces';
+import { loadPiece, pieces, placePiece } from './pieces';
 
 /** The width at which mouths are drawn in their files. */
 const PIECE_WIDTH = 100;
@@ -23,6 +23,8 @@ const SIDE_DEPTH = { least: 0.6, most: 1.5 };
 const SHRINKING = [1, 0.85, 0.7, 0.55, 0.4];
 /** How much face stays in view under the mouth. */
 const CHIN_HEIGHT = 9;
+/** These may hang over the chin. */
+const HANGING_PARTS = ['tongue', 'drops'];
 /** Lips in profile lie on the head's outline, so only the mouth beyond this share is checked. */
 const LIPS_SHARE = 0.3;
 
@@ -55,18 +57,21 @@ export function drawMouth(
   name: string,
   level: Level,
 ): Shape[] {
-  const file = loadPiece(`${name}.mouth.${face.view}`, level);
-  const hasTeeth = hasPart(figure, ['teeth']);
+  const file = `${name}.mouth.${face.view}`;
+  const showsTeeth =
+    hasPart(figure, ['teeth']) || pieces.open(file).attributes['data-teeth'] === 'always';
+  const whole = loadPiece(file, level);
   const piece = {
-    ...file,
-    shapes: file.shapes.filter(shape => hasTeeth || shape.part !== 'teeth'),
+    ...whole,
+    shapes: whole.shapes.filter(shape => showsTeeth || shape.part !== 'teeth'),
   };
 
   const lipsX = face.view === 'side' ? interpolatePoint(...face.mouth, LIPS_SHARE).x : -Infinity;
   const isOnFace = createMuzzleRegion(figure, face.mouth);
   const isAboveChin: Region = ({ x, y }) => x < lipsX || isOnFace({ x, y: y + CHIN_HEIGHT });
   const sizes = SHRINKING.map(share => placeMouth(piece, face, share));
-  const fitting = sizes.find(shapes => shapes.every(shape => shape.points.every(isAboveChin)));
+  const fits = (shape: Shape) => isPartOf(shape, HANGING_PARTS) || shape.points.every(isAboveChin);
+  const fitting = sizes.find(shapes => shapes.every(fits));
   return fitting ?? sizes[sizes.length - 1];
 }
 

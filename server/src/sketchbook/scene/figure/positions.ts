@@ -6,7 +6,7 @@ import type { Subject } from '../../library/subjects';
 import { getBottom, ORIGIN } from '../geometry/measure';
 import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
 import { carry, isVehicle, loadOnto } from './carrying';
-import { applyColours, findMainHue } from './colours';
+import { applyColours } from './colours';
 import type { Face } from './findFace';
 import { findBothHands, hasHands } from './hands';
 import { holdAgainstChest } from './holding';
@@ -18,6 +18,8 @@ import type { Position } from './recipes';
 const USUAL_FIGURE_SIZE = 800;
 /** A piece that is stretched between the hands is drawn for a head that ends this far above them. */
 const USUAL_HEAD_ROOM = 500;
+/** Hands that are held out are at least this share of the figure's width apart. */
+const HANDS_APART_SHARE = 0.65;
 /** In a piece that reaches down to the ground, all that lies lower than this stands on it. */
 const STANDING_FROM_Y = 300;
 /** What comes out of a mouth that faces us leans down, to pass under the cheek. */
@@ -70,8 +72,9 @@ function listCopies({ towards, around }: Position) {
 }
 
 function fitPiece(piece: Sketch, point: Point, position: Position, { body, view }: Stage) {
-  const tinted = position.isTinted ? tint(piece, body) : piece;
-  const degrees = position.at === 'breath' && view ? BREATH_IN_DEGREES[view] : 0;
+  const tinted = position.isTinted ? applyColours(piece, [{ name: body.colours[0] }]) : piece;
+  const isBreathedOut = position.at === 'breath' || position.at === 'spout';
+  const degrees = isBreathedOut && view ? BREATH_IN_DEGREES[view] : 0;
   const turned = rotateSketch(tinted, ORIGIN, toRadians(degrees));
 
   const extent = measureExtent(body);
@@ -94,17 +97,13 @@ function fitPiece(piece: Sketch, point: Point, position: Position, { body, view 
 const scaleAxes = (piece: Sketch, across: number, down: number) =>
   moveSketch(piece, ({ x, y }) => ({ x: x * across, y: y * down }));
 
-function tint(piece: Sketch, body: Subject) {
-  const hue = findMainHue(body);
-  return hue && hue !== 'hair' ? applyColours(piece, [{ name: hue }]) : piece;
-}
-
-/** For a creature with no hands, the piece spans its whole body. */
+/** Unless a figure holds its hands out on both sides, the piece spans its whole body. */
 function stretchBetweenHands(piece: Sketch, body: Subject) {
   const extent = measureExtent(body);
-  const hands = hasHands(body) ? findBothHands(body) : [];
-  const span = hands.length === 2 ? measureBounds(hands) : extent;
-  const slope = hands.length === 2 ? (hands[1].y - hands[0].y) / span.width : 0;
+  const [left, right] = hasHands(body) ? findBothHands(body) : [];
+  const areApart = right && right.x - left.x > extent.width * HANDS_APART_SHARE;
+  const span = areApart ? measureBounds([left, right]) : extent;
+  const slope = areApart ? (right.y - left.y) / span.width : 0;
   const middle = getCentre(span);
   const headRoom = middle.y - extent.y;
   const scaled = scaleAxes(piece, span.width / USUAL_FIGURE_SIZE, headRoom / USUAL_HEAD_ROOM);

@@ -3,7 +3,7 @@ import type { AnchorName } from '../../format/sketch';
 import { loadAccessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
 import { keepShapes } from '../geometry/crop';
-import type { Figure } from '../idea';
+import type { Action, Figure } from '../idea';
 import { isPartOf } from '../parts';
 import { readTraits } from '../traits';
 import { addAccessories, listWearable } from './accessories';
@@ -22,7 +22,12 @@ export function prepareBody(drawing: Subject, asked: Figure, level: Level): Subj
   const lacking = getsHands || needsFace(asked) ? ['face'] : [];
   const alive = addAccessories(aged, listWearable(aged, lacking), level);
   const armed = getsHands ? addStickArms(alive, level) : alive;
-  return getRecipe(asked.action).needs === 'hands' ? turnHandForwards(armed) : armed;
+  return usesHands(asked.action) ? turnHandForwards(armed) : armed;
+}
+
+function usesHands(action?: Action) {
+  const { needs, withHands } = getRecipe(action);
+  return needs === 'hands' || withHands !== undefined;
 }
 
 const needsHands = ({ action, item }: Figure) =>
@@ -42,10 +47,13 @@ function needsFace({ mood, eyeCount, item, action, accessories }: Figure) {
 
 /** A parrot takes no branch aboard a ship, and Grandma puts down her cup to hold a cake. */
 function removeSpareParts(figure: Subject, asked: Figure): Subject {
-  const { relation, action, accessories } = asked;
+  const { relation, action, accessories, item } = asked;
   const { surroundings, holding } = readTraits(figure.id);
   const isElsewhere = relation || getRecipe(action).moves || accessories.includes('mermaidTail');
-  const spare = [...(isElsewhere ? surroundings : []), ...(needsHands(asked) ? holding : [])];
+  const spare = [
+    ...(isElsewhere ? surroundings : []),
+    ...(item || usesHands(action) ? holding : []),
+  ];
   if (spare.length === 0) return figure;
   return keepShapes(
     figure,

@@ -27,7 +27,15 @@ const position = z.strictObject({
   isBehind: z.boolean().optional(),
   isTinted: z.boolean().optional(),
 });
-const positionByPiece = z.record(z.string().refine(pieces.has), position);
+const piece = z.string().refine(pieces.has);
+const positionByPiece = z.record(piece, position);
+
+const itemInPiece = z.strictObject({ inside: piece });
+const itemByItself = position.extend({
+  insteadOf: z.array(piece).default([]),
+  pieces: positionByPiece.optional(),
+});
+
 const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
 
 const staging = z
@@ -46,7 +54,7 @@ const actionRecipe = staging.extend({
   mouth: mouth.optional(),
   accessory: z.enum(accessories.ids).optional(),
   setting: z.enum(settings.ids).optional(),
-  item: position.extend({ pieces: positionByPiece.optional() }).optional(),
+  item: z.union([itemInPiece, itemByItself]).optional(),
   props: z.array(z.enum(subjects.ids)).default([]),
 });
 
@@ -59,6 +67,7 @@ const moodRecipe = z.strictObject({
 
 export type Expression = z.infer<typeof expression>;
 export type Position = z.infer<typeof position>;
+export type ItemPosition = z.infer<typeof itemByItself>;
 export type Recipe = z.infer<typeof actionRecipe>;
 
 const ACTION_RECIPES = z.record(z.enum(ACTIONS), actionRecipe).parse(actionTable);
@@ -69,12 +78,12 @@ const NO_MOOD = moodRecipe.parse({ face: {} });
 export const getRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
 export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
 
-const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath', 'sideOfHead'];
+const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath'];
 
 /** Whether an action can be seen on a figure whose lower half is hidden, as it is in a boat. */
 export function showsAboveWaist(action?: Action) {
   const { needs, moves, lean, body, pieces: added = {} } = getRecipe(action);
   const isHigh = ({ at, stretch }: Position) =>
-    stretch === undefined && (body === 'raiseArm' || ON_THE_HEAD.some(landmark => landmark === at));
+    stretch === undefined && (body === 'waveArm' || ON_THE_HEAD.some(landmark => landmark === at));
   return needs !== 'pose' && !moves && !lean && Object.values(added).every(isHigh);
 }
