@@ -78,11 +78,16 @@ function findNeededSetting(figures: Figure[]) {
   return figures.map(figure => getRecipe(figure.action).setting).find(Boolean);
 }
 
-/** Figures that make a thin strip would leave most of a bare page empty, so they get a setting. */
+/**
+ * Gives a setting to figures that need one: a thin strip would leave most of a bare page empty, and
+ * a boat beside someone would seem to hang in the air.
+ */
 export function fillPage(idea: Idea, group: Group): Idea {
   const { width, height } = measureGroup(listSketches(group));
   const isStrip = group.figures.length > 1 && height < width * STRIP_SHARE;
-  if (idea.setting || !isStrip) return idea;
+  const isBoatWithCompany =
+    group.figures.length > 1 && group.figures.some(figure => figure.lives === 'surface');
+  if (idea.setting || !(isStrip || isBoatWithCompany)) return idea;
   return { ...idea, setting: listSuitableSettings(idea.figures).at(0) };
 }
 

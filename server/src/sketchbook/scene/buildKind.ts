@@ -10,7 +10,7 @@ import { numberFigure } from './parts';
 import { choosePlace } from './relations/places/places';
 import { keepVisibleTwists } from './relations/places/visibleTwists';
 import { isPairRelation, RECIPES, type Place } from './relations/relationTable';
-import { addRoleTwists, removeBelongings, removeRoleTwists } from './relations/roles';
+import { addRoleTwists, prepareForRole, removeRoleTwists } from './relations/roles';
 import type { SceneFigure } from './sceneFigure';
 
 export type SceneOptions = { level: Level; attempt: number; setting?: Setting };
@@ -32,8 +32,9 @@ export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions)
   const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
   const earlier = figures.slice(0, index);
   const itemNumber = countFigures(figures) + earlier.filter(figure => figure.item).length + 1;
-  const isCropped = place === 'window' || place === 'rim';
-  const variant = isCropped ? undefined : pickVariant(plan, index, sceneOptions);
+  // A sleeper who lay down in a bed or a boat would be out of sight.
+  const sitsUp = (place === 'window' || place === 'rim') && !asked.action && !asked.item;
+  const variant = sitsUp ? undefined : pickVariant(plan, index, sceneOptions);
   const options = { level, setting, variant, itemNumber };
 
   // Copies share one item, which the first of them has.
@@ -44,7 +45,7 @@ export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions)
     const number = countFigures(earlier) + copy + 1;
     const { figure } = copy === 0 ? first : rest;
     const ready =
-      role && (isInPair || role.isEmptyHanded) ? removeBelongings(figure, role) : figure;
+      role && (isInPair || role.isEmptyHanded) ? prepareForRole(figure, role, level) : figure;
     return recolourPerson(numberFigure(ready, number), chooseColouring(plan, number, attempt));
   });
   return { copies, drawn: removeRoleTwists(first.drawn, visible), place };

@@ -2,8 +2,9 @@ import { polygonHull } from 'd3-polygon';
 import { interpolatePoint, type Point } from '../../../../../common/geometry';
 import { formatPartKey, parsePartKey } from '../../../../../common/parts';
 import type { Shape, Sketch } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
 import { clipToRegion, createRegion, densify, type Region } from '../../strokes/regions';
-import { renameSteps } from '../parts';
+import { isPartOf, renameSteps } from '../parts';
 import { isClosed, isOutline } from './measure';
 
 /** A cropped line stops no further than this from the edge, so its round end still meets it. */
@@ -51,6 +52,14 @@ export function keepShapes<S extends Sketch>(sketch: S, shapes: Shape[]): S {
       ? formatPartKey('partsThatShow', parsePartKey(step).figure)
       : step,
   );
+}
+
+/** The figure without these parts of its own. What it holds or carries keeps them. */
+export function removeParts<S extends Subject>(figure: S, parts: readonly string[]): S {
+  const kept = figure.shapes.filter(
+    shape => shape.subject !== figure.id || !isPartOf(shape, parts),
+  );
+  return kept.length === figure.shapes.length ? figure : keepShapes(figure, kept);
 }
 
 /** A shape that is cut becomes its area, which has no line, and the stretches of its line. */

@@ -4,6 +4,7 @@ import {
   distance,
   getCentre,
   getDirection,
+  getLongerSide,
   interpolatePoint,
   measureBounds,
   type Point,
@@ -60,13 +61,16 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   const outlines = limbs.filter(
     shape => isOutline(shape) && (shape.fill === 'white' || !isPartOf(shape, PART_GROUPS.hands)),
   );
-  const points = maxBy(outlines.map(samplePoints), line => line.length) ?? [];
+  const points =
+    maxBy(outlines.map(samplePoints), line => getLongerSide(measureBounds(line))) ?? [];
   const root = minBy(points, point => distance(point, neck));
   const tip = root && maxBy(points, point => distance(point, root));
   if (!root || !tip) return undefined;
 
   const isJoined = (shape: Shape) =>
-    [getMiddle(shape), shape.points[0]].some(one => points.some(point => distance(point, one) < near));
+    [getMiddle(shape), shape.points[0]].some(one =>
+      points.some(point => distance(point, one) < near),
+    );
   const joined = shapes
     .filter(shape => limbs.includes(shape) || isPartOf(shape, PART_GROUPS.hands))
     .filter(isJoined);
@@ -75,7 +79,9 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   const isLine = joined.every(shape => shape.fill === 'none' || shape === palm);
   const top = isLine ? [root] : points.filter(point => distance(point, root) < shoulderSize);
   const shoulder = getCentre(measureBounds(top));
-  const hand = palm ? getMiddle(palm) : interpolatePoint(shoulder, tip, isLine ? 1 : ALONG_ARM.hand);
+  const hand = palm
+    ? getMiddle(palm)
+    : interpolatePoint(shoulder, tip, isLine ? 1 : ALONG_ARM.hand);
   return { shapes: joined, shoulder, hand };
 }
 

@@ -1,6 +1,5 @@
 import { getCentre, getDirection } from '../../../../../common/geometry';
 import { measureExtent } from '../../format/sketch';
-import { keepShapes } from '../geometry/crop';
 import { rotateSketch } from '../geometry/transform';
 import { findPartShapes } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
@@ -10,7 +9,7 @@ import { findMiddle, removeFloatingMarks } from './spots';
 export function pointLeft(figure: SceneFigure) {
   const flames = findMiddle(findPartShapes(figure, ['flames']));
   if (figure.lives !== 'space' || !flames) return figure;
-  const body = keepShapes(figure, removeFloatingMarks(figure).shapes);
+  const body = removeFloatingMarks(figure);
   const middle = getCentre(measureExtent(body));
   return rotateSketch(body, middle, -getDirection(middle, flames));
 }

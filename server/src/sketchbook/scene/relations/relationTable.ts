@@ -37,6 +37,7 @@ const roleSchema = z.strictObject({
   accessories: z.array(z.string()).default([]),
   pose: z.string().optional(),
   needsFace: z.boolean().default(false),
+  needsArms: z.boolean().default(false),
   isEmptyHanded: z.boolean().default(false),
   faces: z.enum(['towards', 'away']).default('towards'),
   lean: z.number().default(0),

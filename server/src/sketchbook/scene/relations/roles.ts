@@ -1,9 +1,10 @@
 import { intersection } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
 import { loadSubject } from '../../library/subjects';
-import { keepShapes } from '../geometry/crop';
+import { addStickArms } from '../figure/hands';
+import { removeParts } from '../geometry/crop';
 import type { Figure } from '../idea';
-import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import { hasPart, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { readTraits } from '../traits';
 import { limitAccessories } from '../trimIdea';
@@ -16,7 +17,8 @@ export function addRoleTwists(figure: Figure, role: Role, level: Level): Figure 
   const isAlive = hasFace || role.needsFace;
   // A volcano does not run after those who flee from it.
   const canMove = isAlive || subject.lives !== 'land' || hasPart(subject, ['wheels']);
-  const isBarred = figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === role.action);
+  const isBarred =
+    figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === role.action);
   const isDressed = figure.accessories.length > 0 || hasPart(subject, PART_GROUPS.clothes);
   const outfit = isDressed ? figure.accessories : role.accessories;
   const face = role.needsFace && !hasFace && !outfit.includes('face') ? ['face'] : [];
@@ -36,13 +38,13 @@ export const removeRoleTwists = (drawn: Figure, asked: Figure): Figure => ({
   accessories: intersection(drawn.accessories, asked.accessories),
 });
 
-/** A koala leaves its tree to join a pair, and a farmer puts down his fork to feed the hens. */
-export function removeBelongings(figure: SceneFigure, role: Role): SceneFigure {
+/**
+ * A koala leaves its tree to join a pair, a farmer puts down his fork to feed the hens, and the
+ * sun gets arms to hold hands with.
+ */
+export function prepareForRole(figure: SceneFigure, role: Role, level: Level): SceneFigure {
   const { surroundings, holding } = readTraits(figure.id);
-  const spare = [...surroundings, ...(role.isEmptyHanded ? holding : [])];
-  if (spare.length === 0) return figure;
-  const kept = figure.shapes.filter(
-    shape => shape.subject !== figure.id || !isPartOf(shape, spare),
-  );
-  return keepShapes(figure, kept);
+  const free = removeParts(figure, [...surroundings, ...(role.isEmptyHanded ? holding : [])]);
+  const getsArms = role.needsArms && !hasPart(free, PART_GROUPS.limbs);
+  return getsArms ? { ...free, ...addStickArms(free, level) } : free;
 }

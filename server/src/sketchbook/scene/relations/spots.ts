@@ -1,8 +1,9 @@
 import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
 import { measureExtent, type Shape } from '../../format/sketch';
 import { findEdge } from '../figure/holding';
+import { removeParts } from '../geometry/crop';
 import { getMidpoint, type Side } from '../geometry/measure';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
+import { findPartShapes, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { findArm } from './arms';
 import type { Spot } from './relationTable';
@@ -21,10 +22,8 @@ export const findSpot = (figure: SceneFigure, spots: Spot[], side: Side) =>
   spots.map(spot => SPOT_FINDERS[spot](figure, side)).find(point => point !== undefined);
 
 /** Speed lines and sparkles take no room between two figures. */
-export const removeFloatingMarks = (figure: SceneFigure): SceneFigure => ({
-  ...figure,
-  shapes: figure.shapes.filter(shape => !isPartOf(shape, PART_GROUPS.floating)),
-});
+export const removeFloatingMarks = (figure: SceneFigure) =>
+  removeParts(figure, PART_GROUPS.floating);
 
 function findMouth(figure: SceneFigure) {
   const anchor = figure.anchors.mouth ?? figure.anchors.jaws;

@@ -1,11 +1,24 @@
-import { distance, getCentre, interpolatePoint, type Point } from '../../../../../../common/geometry';
+import {
+  distance,
+  getCentre,
+  interpolatePoint,
+  type Point,
+} from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import { getBottom, getMidpoint, type Side } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { aimArm, findArm, findPointInReach, measureReach, removeArm, swingArm, type Arm } from '../arms';
+import {
+  aimArm,
+  findArm,
+  findPointInReach,
+  measureReach,
+  removeArm,
+  swingArm,
+  type Arm,
+} from '../arms';
 import { removeFloatingMarks } from '../spots';
 import { addArm } from './addArm';
 import { bringTogether, measureSpacing, shiftHosts, type Pair } from './spacing';
@@ -35,38 +48,40 @@ const replaceNearest = (pair: Pair, guest: SceneFigure, host: SceneFigure): Pair
 /** The pair without the arms that are about to move, which must not keep them apart. */
 function removeNearArms(pair: Pair) {
   const [[guest], [host]] = [pair.guests, pair.hosts];
-  return replaceNearest(pair, removeArm(guest, findArm(guest, 1)), removeArm(host, findArm(host, -1)));
-}
-
-/** The figure's own arm, or a new one if it has a face and no limbs at all, like the sun. */
-function provideArm(figure: SceneFigure, side: Side, level: Level) {
-  const arm = findArm(figure, side);
-  const needsOne = hasPart(figure, PART_GROUPS.eyes) && !hasPart(figure, PART_GROUPS.limbs);
-  return !arm && needsOne ? addArm(figure, side, level) : { figure, arm };
+  return replaceNearest(
+    pair,
+    removeArm(guest, findArm(guest, 1)),
+    removeArm(host, findArm(host, -1)),
+  );
 }
 
 function embrace(apart: Pair, gap: number, level: Level): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
   const pair = shiftHosts(apart, measureSpacing(removeNearArms(apart), gap));
-  const { guests: [guest], hosts: [host], isGuestInFront } = pair;
+  const {
+    guests: [guest],
+    hosts: [host],
+    isGuestInFront,
+  } = pair;
   const [nearer, further] = isGuestInFront ? [guest, host] : [host, guest];
 
-  const front = reachAcross(nearer, further, isGuestInFront ? 1 : -1, level);
+  const front = reachAcross(nearer, further, isGuestInFront ? 1 : -1);
   const { back, armsInFront } = reachRound(further, nearer, isGuestInFront ? -1 : 1, level);
   const [left, right] = isGuestInFront ? [front, back] : [back, front];
   return { ...replaceNearest(pair, left, right), armsInFront };
 }
 
-function reachAcross(nearer: SceneFigure, other: SceneFigure, side: Side, level: Level) {
-  const { figure, arm } = provideArm(nearer, side, level);
-  return arm ? swingArm(figure, arm, limitReach(arm, findChest(other))) : figure;
+function reachAcross(nearer: SceneFigure, other: SceneFigure, side: Side) {
+  const arm = findArm(nearer, side);
+  return arm ? swingArm(nearer, arm, limitReach(arm, findChest(other))) : nearer;
 }
 
 /** The further one's arm comes round in front of the other, unless it would cover a face. */
 function reachRound(further: SceneFigure, other: SceneFigure, side: Side, level: Level) {
   // The other hides an animal's near leg, so that leg can be drawn again as an arm.
-  const liftsLeg = !findArm(further, side) && hasPart(further, ['paws']);
-  const { figure, arm } = (liftsLeg ? addArm : provideArm)(further, side, level);
+  const own = findArm(further, side);
+  const liftsLeg = !own && hasPart(further, ['paws']);
+  const { figure, arm } = liftsLeg ? addArm(further, side, level) : { figure: further, arm: own };
   if (!arm) return { back: further };
   const armsInFront = aimArm(arm, limitReach(arm, findChest(other)));
   const face = traceSilhouette(findPartShapes(other, PART_GROUPS.features));
@@ -87,10 +102,10 @@ function limitReach(arm: Arm, target: Point) {
   return interpolatePoint(arm.shoulder, target, Math.min(1, share));
 }
 
-function joinHands(apart: Pair, gap: number, level: Level): Pair | undefined {
+function joinHands(apart: Pair, gap: number): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
-  const { figure: guest, arm: left } = provideArm(apart.guests[0], 1, level);
-  const { figure: host, arm: right } = provideArm(apart.hosts[0], -1, level);
+  const [[guest], [host]] = [apart.guests, apart.hosts];
+  const [left, right] = [findArm(guest, 1), findArm(host, -1)];
   if (!left || !right) return undefined;
 
   const [leftReach, rightReach] = [measureReach(left), measureReach(right)];

@@ -13,7 +13,7 @@ const SCALE_ON_SHOULDER = { child: 0.55, pet: 0.36 };
 /** A guest slides out along a shoulder until it is clear of the face, and then this much further. */
 const ALONG_SHOULDER = { slides: range(0, 200, 10), margin: 25 };
 /** To leave the eyes clear, a guest on a nose tries these scales, and these distances from its tip. */
-const ON_NOSE = { scales: [0.36, 0.29, 0.22], insets: range(30, -50, -10), settlesBy: 8 };
+const ON_NOSE = { scales: [0.36, 0.29, 0.22], insets: range(30, -80, -10), settlesBy: 8 };
 /** The parts that may serve as a nose, best first. */
 const NOSES = ['nose', 'snout', 'beak', 'trunk', 'mouth'];
 
@@ -29,7 +29,9 @@ export function seatOnShoulders(guests: SceneFigure[], host: SceneFigure) {
     const scale = isChild ? SCALE_ON_SHOULDER.child : SCALE_ON_SHOULDER.pet;
     const resting = placeSketch(figure, restsOn, shoulder, scale);
     const body = traceSilhouette(resting.shapes);
-    const slide = ALONG_SHOULDER.slides.find(out => !isTouching(body, face, { x: out * outwards, y: 0 }));
+    const slide = ALONG_SHOULDER.slides.find(
+      out => !isTouching(body, face, { x: out * outwards, y: 0 }),
+    );
     if (slide === undefined) return [];
     return placeSketch(resting, ORIGIN, { x: (slide + ALONG_SHOULDER.margin) * outwards, y: 0 });
   });
@@ -50,7 +52,10 @@ export function balanceOnNose(guests: SceneFigure[], host: SceneFigure) {
   const nose = findNose(host);
   if (!nose || guests.length > 1) return undefined;
   const eyes = traceSilhouette(findPartShapes(host, PART_GROUPS.eyes));
-  const shifts = ON_NOSE.insets.map(inset => ({ x: nose.x + inset, y: nose.y + ON_NOSE.settlesBy }));
+  const shifts = ON_NOSE.insets.map(inset => ({
+    x: nose.x + inset,
+    y: nose.y + ON_NOSE.settlesBy,
+  }));
   for (const scale of ON_NOSE.scales) {
     const sized = placeSketch(guests[0], getBottomCentre(measureExtent(guests[0])), ORIGIN, scale);
     const silhouette = traceSilhouette(sized.shapes);

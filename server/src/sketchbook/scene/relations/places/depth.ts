@@ -24,7 +24,9 @@ import { standInRow } from './stack';
 /** A guest slides out from the middle of its host by these distances, until a face is clear. */
 const SLIDES = range(0, 900, 20);
 /** One who hides leans out by this many degrees, and tries these shares of its usual size. */
-const PEEKING = { degrees: 12, sizeShares: [1, 0.82, 0.66, 0.54], faceMargin: 20 };
+const PEEKING = { degrees: 12, sizeShares: [1, 0.82, 0.66, 0.54], leastScale: 0.42 };
+/** This much shows all round the features of one who hides. */
+const FACE_MARGIN = 20;
 /** The share of its lines that is best hidden, and the least that still looks hidden. */
 const HIDDEN_SHARE = { best: 0.45, least: 0.12 };
 /** What a guest's size counts for, beside how well it is hidden. */
@@ -67,7 +69,8 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
   );
 
   const choices = PEEKING.sizeShares.flatMap(sizeShare => {
-    const sized = placeSketch(leaning, feet, ORIGIN, chooseGuestScale(guest, host) * sizeShare);
+    const scale = Math.max(chooseGuestScale(guest, host) * sizeShare, PEEKING.leastScale);
+    const sized = placeSketch(leaning, feet, ORIGIN, scale);
     const face = listFacePoints(sized);
     const shift = shifts.find(one => listHidden(face, one).length === 0);
     if (!shift) return [];
@@ -90,9 +93,9 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
 function listFacePoints(figure: SceneFigure): Point[] {
   const shapes = findPartShapes(figure, PART_GROUPS.features);
   if (shapes.length === 0) return [getCentre(measureExtent(figure))];
-  const [face, margin] = [measureExtent({ shapes }), PEEKING.faceMargin];
-  const columns = [face.x - margin, getCentre(face).x, getRight(face) + margin];
-  const rows = [face.y - margin, getCentre(face).y, getBottom(face) + margin];
+  const face = measureExtent({ shapes });
+  const columns = [face.x - FACE_MARGIN, getCentre(face).x, getRight(face) + FACE_MARGIN];
+  const rows = [face.y - FACE_MARGIN, getCentre(face).y, getBottom(face) + FACE_MARGIN];
   return rows.flatMap(y => columns.map(x => ({ x, y })));
 }
 

@@ -5,7 +5,7 @@ import type { Subject } from '../../../library/subjects';
 import { cropSketch } from '../../geometry/crop';
 import { getBottom, getBottomCentre, getRight, isOutline } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { joinInFront } from './guests';
 
@@ -17,13 +17,17 @@ const GUEST = { heightShare: 1.05, leastScale: 0.38, largestScale: 0.85 };
 const SHARE_INSIDE = 0.08;
 /** How much lower on the page than the sill a guest's feet are. */
 const STEP_DOWN = 45;
+/** One who leaps through a hole is this share of that size, and this share of the way across it. */
+const IN_HOLE = { sizeShare: 0.9, across: 0.3 };
 /** Further than any guest reaches. */
 const FAR = 2000;
 
 /** The outline of the host's largest door, hole or arch. */
 export function findDoorway(host: Subject) {
   const openings = findPartShapes(host, PART_GROUPS.doorways).filter(isOutline);
-  const tallEnough = openings.filter(({ points }) => measureBounds(points).height >= LOWEST_DOORWAY);
+  const tallEnough = openings.filter(
+    ({ points }) => measureBounds(points).height >= LOWEST_DOORWAY,
+  );
   return maxBy(tallEnough, ({ points }) => measureBounds(points).width);
 }
 
@@ -34,6 +38,13 @@ export function putInDoorway(guests: SceneFigure[], host: SceneFigure) {
   const [opening, extent] = [measureBounds(doorway.points), measureExtent(guests[0])];
   const toFit = (opening.height * GUEST.heightShare) / extent.height;
   const scale = clamp(toFit, GUEST.leastScale, GUEST.largestScale);
+  if (isPartOf(doorway, ['hole'])) {
+    const middle = { x: opening.x + opening.width * IN_HOLE.across, y: getCentre(opening).y };
+    return joinInFront(host, [
+      placeSketch(guests[0], getCentre(extent), middle, scale * IN_HOLE.sizeShare),
+    ]);
+  }
+
   const sill = { x: getRight(opening), y: getBottom(opening) + STEP_DOWN };
   // Someone upright has stepped right out, and leaves the doorway in view.
   if (extent.height > extent.width) {

@@ -2,9 +2,9 @@ import { measureExtent, type AnchorName } from '../../../format/sketch';
 import { loadAccessory } from '../../../library/props';
 import { loadSubject } from '../../../library/subjects';
 import { isHeldLow } from '../../figure/accessories';
-import { showsAboveWaist } from '../../figure/recipes';
+import { getRecipe, showsAboveWaist } from '../../figure/recipes';
 import { getMidpoint } from '../../geometry/measure';
-import type { Figure } from '../../idea';
+import type { Action, Figure } from '../../idea';
 import type { Place } from '../relationTable';
 
 const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
@@ -16,18 +16,27 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
   const getAnchorName = (id: string) => loadAccessory(id).wornOn;
   if (place === 'window') {
     const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
-    return { ...guest, accessories, action: undefined, item: undefined };
+    const action = guest.action === 'wave' && guest.count === 1 ? guest.action : undefined;
+    return { ...guest, accessories, action, item: undefined };
   }
   if (place === 'rim') {
     const showsHand = hasRaisedHand(guest.subject);
     const accessories = guest.accessories.filter(
       id => getAnchorName(id) !== 'waist' && (showsHand || !isHeldLow(id)),
     );
-    const action = showsAboveWaist(guest.action) ? guest.action : undefined;
+    const showsAction = showsAboveWaist(guest.action) || (showsHand && isDoneInHand(guest.action));
+    const action = showsAction ? guest.action : undefined;
     const showsItem = guest.item?.use === 'eat' || (guest.item?.use === 'hold' && showsHand);
     return { ...guest, accessories, action, item: showsItem ? guest.item : undefined };
   }
   return guest;
+}
+
+/** Reading or drinking needs only what is held. */
+function isDoneInHand(action?: Action) {
+  const { moves, needs, pieces = {} } = getRecipe(action);
+  const isHeld = Object.values(pieces).every(({ at }) => at === 'held' || at === 'chest');
+  return isHeld && !moves && needs !== 'pose';
 }
 
 function hasRaisedHand(id: string) {

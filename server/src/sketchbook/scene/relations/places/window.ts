@@ -9,18 +9,19 @@ import {
 import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
 import { createRegion, densify } from '../../../strokes/regions';
 import { removeTail } from '../../figure/mixing';
-import { cropSketch, keepShapes } from '../../geometry/crop';
+import { cropSketch, keepShapes, removeParts } from '../../geometry/crop';
 import {
   createFilledRegion,
   findShapesAround,
   getBottom,
   getBottomCentre,
   getMidpoint,
+  getRight,
   listShapes,
   measureFit,
 } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../../parts';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { joinInside, LEAST_SCALE } from './guests';
 
@@ -44,16 +45,16 @@ export function putInWindow(passengers: SceneFigure[], host: SceneFigure, across
   const depth = host.shapes.indexOf(opening);
   const room = measureOpening(opening, across, cleared.shapes.slice(depth + 1));
 
+  // In a crowd, a raised arm would cover a neighbour's face.
+  const unwanted = passengers.length > 2 ? ['arms', 'hands'] : [];
+  const tucked = passengers.map(passenger => removeParts(removeTail(passenger), unwanted));
   const rowCounts = passengers.length > 2 ? [1, 2] : [1];
-  const seatings = rowCounts.map(rowCount => shareOutPanes(passengers, room, rowCount));
+  const seatings = rowCounts.map(rowCount => shareOutPanes(tucked, room, rowCount));
   const measureSmallest = (panes: Pane[]) => Math.min(...panes.map(pane => pane.scale));
   const panes = maxBy(seatings, measureSmallest) ?? [];
   if (measureSmallest(panes) < LEAST_SCALE) return undefined;
   const aboard = panes.map(({ passenger, box, bust, scale }) => {
-    // In a crowd, a raised arm would cover a neighbour's face.
-    const tucked =
-      passengers.length > 1 ? removeArms(removeTail(passenger)) : removeTail(passenger);
-    const placed = placeSketch(tucked, getBottomCentre(bust), getBottomCentre(box), scale);
+    const placed = placeSketch(passenger, getBottomCentre(bust), getBottomCentre(box), scale);
     return cropSketch(placed, opening.points);
   });
 
@@ -80,12 +81,6 @@ function shareOutPanes(passengers: SceneFigure[], room: Box, rowCount: number): 
     }),
   );
 }
-
-const removeArms = (figure: SceneFigure) =>
-  keepShapes(
-    figure,
-    figure.shapes.filter(shape => !isPartOf(shape, ['arms', 'hands'])),
-  );
 
 /** The room in an opening: as wide as its anchor, and as high as no wheel or hull hides it. */
 function measureOpening(opening: Shape, across: Anchor, inFront: Shape[]): Box {
@@ -129,8 +124,12 @@ function measureHead(figure: SceneFigure): Box {
   return measureBounds([head, { x: head.x + head.width, y: getBottom(head) }, ...crown]);
 }
 
+/** The head and shoulders, and a hand that is raised beside them, as in a wave. */
 function measureBust(figure: SceneFigure): Box {
   const head = measureHead(figure);
   const withShoulders = head.height * (1 + SHOULDER_SHARE);
-  return { ...head, height: Math.min(withShoulders, getBottom(measureExtent(figure)) - head.y) };
+  const bottom = Math.min(head.y + withShoulders, getBottom(measureExtent(figure)));
+  const hand = figure.anchors.hand ?? [];
+  const isWaving = hasPart(figure, ['movementLines']) && hand.every(({ y }) => y < bottom);
+  return measureBounds([head, { x: getRight(head), y: bottom }, ...(isWaving ? hand : [])]);
 }
