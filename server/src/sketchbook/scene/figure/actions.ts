@@ -53,5 +53,13 @@ export function changeBody(figure: Subject, { only, needs, isPosed, body = 'stil
 export function moveFigure(figure: Subject, plan: ActionPlan, level: Level, setting?: Setting) {
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
   if (plan.through === 'water') return putInWater(figure, level, setting);
-  return plan.lean ? lean(figure, plan.lean) : figure;
+  const leaning = plan.lean ? lean(figure, plan.lean) : figure;
+  return figure.lives === 'air' && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
 }
+
+/** A witch comes down to her cauldron, or it would hang in the air with her. */
+const needsGround = (recipe: Recipe) =>
+  Object.values(recipe.pieces ?? {}).some(
+    ({ at, towards, stretch }) =>
+      stretch === 'ground' || (at === 'ground' && !towards?.includes('below')),
+  );

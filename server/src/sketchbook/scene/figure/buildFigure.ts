@@ -1,4 +1,4 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, omit, partition } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
 import { parsePartKey } from '../../../../../common/parts';
 import type { Setting } from '../../library/props';
@@ -11,13 +11,12 @@ import { addAccessories, listWearable } from './accessories';
 import { addActionPieces, countItemCopies } from './actionPieces';
 import { changeBody, moveFigure, planAction, type ActionPlan } from './actions';
 import { applyColours, isColourShown } from './colours';
-import { redrawFace } from './expression';
+import { addMoodPieces, canShowMood, redrawFace } from './expression';
 import { findFace, type Face } from './findFace';
 import { addItem } from './items';
 import { keepLevel } from './pieces';
-import { addPieces } from './positions';
 import { prepareBody } from './prepareBody';
-import { getMoodRecipe, showsAboveWaist } from './recipes';
+import { showsAboveWaist } from './recipes';
 import { MOST_ITEMS } from './several';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
@@ -36,21 +35,22 @@ type BuiltFigure = { figure: SceneFigure; drawn: Figure };
 export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure {
   const { level, variant } = options;
   const { action, mood, size, colours = [] } = asked;
-  const buildWithoutAction = () => buildFigure({ ...asked, action: undefined }, options);
+  const buildWithout = (twist: 'action' | 'mood') => buildFigure(omit(asked, [twist]), options);
 
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);
   const plain = prepareBody(applyColours(drawing, ownColours), asked, level);
   const plan = planAction(plain, asked, variant);
   const body = action ? changeBody(plain, plan) : plain;
-  if (!body) return buildWithoutAction();
+  if (!body) return buildWithout('action');
 
   const worn = listWearable(body, compact([...asked.accessories, plan.accessory]));
   const dressed = addAccessories(body, worn, level);
   const face = findFace(dressed);
+  if (mood && !canShowMood(face, mood)) return buildWithout('mood');
   const redrawn = face && redrawFace(dressed, face, asked, plan, level);
   const acting = act(redrawn?.figure ?? dressed, asked, plan, { ...options, face });
-  if (!acting) return buildWithoutAction();
+  if (!acting) return buildWithout('action');
 
   const figure = applyColours(acting.figure, detailColours);
   return {
@@ -62,7 +62,6 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
     drawn: {
       ...asked,
       accessories: worn.filter(id => asked.accessories.includes(id)),
-      mood: face && mood,
       eyeCount: redrawn?.eyeCount,
       colours: asked.colours?.filter(colour => isColourShown(figure, colour, level)),
       item: acting.item,
@@ -89,7 +88,7 @@ function act(
   const acting = addActionPieces(moved, plan, stage, isForAction ? thing : undefined);
   if (!acting) return undefined;
   return {
-    figure: face ? addPieces(acting, getMoodRecipe(asked.mood).pieces, stage) : acting,
+    figure: face ? addMoodPieces(acting, face, asked.mood, stage) : acting,
     item: isForAction || holding ? item : undefined,
   };
 }

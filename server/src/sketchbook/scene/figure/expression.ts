@@ -1,15 +1,32 @@
+import { distance } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
+import type { Paint } from '../../format/palette';
 import type { Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import type { Figure } from '../idea';
+import { getMidpoint } from '../geometry/measure';
+import type { Figure, Mood } from '../idea';
 import { findPartShapes, isPartOf, PART_GROUPS, renameSteps } from '../parts';
 import { drawCountedEyes, drawEyes } from './eyes';
 import type { Face } from './findFace';
 import { drawMouth, droopJaws } from './mouth';
+import { addPieces, type Stage } from './positions';
 import { getMoodRecipe, type Expression, type Recipe } from './recipes';
 
 const USUAL_EYE_COUNT = 2;
+const BLUSH_PAINTS: Paint[] = ['lightPink', 'pink', 'darkPink', 'lightRed'];
+/** A blush lies wholly within this distance of a mood's cheek. */
+const BLUSH_REACH = 170;
 const EYE_PARTS = [...PART_GROUPS.eyes, ...PART_GROUPS.aroundEyes];
+
+/** Nobody can be seen to wink from the side. */
+export const canShowMood = (face: Face | undefined, mood: Mood) =>
+  face !== undefined && (face.eyes.length === 2 || !getMoodRecipe(mood).needsTwoEyes);
+
+/** Adds what a cartoon puts round the head. A beak says little, so it may get more. */
+export function addMoodPieces(figure: Subject, face: Face, mood: Mood | undefined, stage: Stage) {
+  const { pieces, piecesWithoutMouth = pieces } = getMoodRecipe(mood);
+  return addPieces(figure, face.canRedrawMouth ? pieces : piecesWithoutMouth, stage);
+}
 
 /** Redraws the eyes and mouth for a figure's mood, its action and its count of eyes. */
 export function redrawFace(
@@ -34,7 +51,7 @@ export function redrawFace(
       : [];
 
   const { step = 'wholeFace', isUnhappy } = getMoodRecipe(asked.mood);
-  const needsDroop = isUnhappy && !face.canRedrawMouth && face.view === 'side';
+  const needsDroop = isUnhappy && !face.canRedrawMouth && hasJawsInProfile(face);
   const withMouth = replaceParts(
     needsDroop ? droopJaws(figure) : figure,
     PART_GROUPS.mouth,
@@ -42,7 +59,7 @@ export function redrawFace(
     step,
   );
   return {
-    figure: replaceParts(withMouth, EYE_PARTS, eyes, step),
+    figure: replaceParts(removeOldBlush(withMouth, eyes), EYE_PARTS, eyes, step),
     eyeCount: hasCountAlready || counted.length > 0 ? count : undefined,
   };
 }
@@ -52,6 +69,20 @@ function chooseExpression({ mood, item }: Figure, recipe: Recipe): Expression {
   const usual = mood ? getMoodRecipe(mood).face : recipe.face;
   const eating = item?.use === 'eat' ? 'happy' : undefined;
   return { ...usual, mouth: recipe.mouth ?? usual?.mouth ?? eating };
+}
+
+/** A crocodile shows both its eyes, but its jaws lie wholly ahead of them. */
+const hasJawsInProfile = ({ view, mouth, eyes }: Face) =>
+  view === 'side' || (mouth !== undefined && getMidpoint(mouth).x < eyes[0].centre.x);
+
+/** A drawing's rosy cheeks are only patches of colour, and would make four with a mood's own. */
+function removeOldBlush(figure: Subject, eyes: Shape[]): Subject {
+  const cheeks = eyes.filter(shape => shape.part === 'cheeks').map(shape => shape.points[0]);
+  const isOldBlush = ({ width, colour, points }: Shape) =>
+    width === 0 &&
+    BLUSH_PAINTS.some(paint => paint === colour) &&
+    cheeks.some(cheek => points.every(point => distance(point, cheek) < BLUSH_REACH));
+  return { ...figure, shapes: figure.shapes.filter(shape => !isOldBlush(shape)) };
 }
 
 /** The old parts' sentence may speak of a smile, so every step that drew them becomes `step`. */

@@ -64,7 +64,10 @@ export function turnHandForwards(figure: Subject): Subject {
 // An arm that cannot move stays as it is, and the rest of the recipe shows the action.
 export const raiseArm = (figure: Subject) => moveArm(figure, -1, aimUpwards) ?? figure;
 export const raiseArms = (figure: Subject) => moveBothArms(figure, aimUpwards);
-export const reachOverHead = (figure: Subject) => moveBothArms(figure, aimOverHead);
+
+/** Turned over, this is a handstand, which takes hands. */
+export const reachOverHead = (figure: Subject) =>
+  hasHands(figure) ? moveBothArms(figure, aimOverHead) : undefined;
 
 /** Nothing but a hand in the air shows waving. */
 export function waveArm(figure: Subject) {

@@ -12,6 +12,7 @@ import { findEdge, findRaisedHand } from './holding';
 
 /** As shares of a figure's height from the top. */
 const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
+const LOW_FRONT = { x: -0.95, y: 0.1 };
 const TOP_FRONT = { x: -0.5, y: -0.85 };
 /** A sole is what lies within `height` of the ground. Soles are further apart than `gap`. */
 const SOLE = { height: 26, gap: 26 };
@@ -22,7 +23,7 @@ const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
 export const LANDMARKS = {
   middle: figure => [getCentre(measureExtent(figure))],
   top: figure => [findEdge(figure, { x: 0, y: -1 })],
-  front: figure => [findFront(figure)],
+  front: figure => [findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1)],
   face: figure => compact([findPartCentre(figure, PART_GROUPS.eyes)]),
   mouth: figure => compact([findMouthCentre(figure)]),
   breath: figure => compact([findMouthCentre(figure)]),
@@ -46,13 +47,10 @@ function measureDown(figure: Subject, share: number) {
   return y + height * share;
 }
 
-const findFront = (figure: Subject) =>
-  findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1);
-
 /** An animal works with its mouth. If it faces us, a tool there would cross its face. */
 function findWorkingHand(figure: Subject) {
   const hand = findRaisedHand(figure);
-  return hand && (hasHands(figure) || !figure.anchors.eyes) ? hand : findFront(figure);
+  return hand && (hasHands(figure) || !figure.anchors.eyes) ? hand : findEdge(figure, LOW_FRONT);
 }
 
 function findRump(figure: Subject) {

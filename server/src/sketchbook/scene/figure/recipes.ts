@@ -61,8 +61,10 @@ const actionRecipe = staging.extend({
 const moodRecipe = z.strictObject({
   step: z.string().optional(),
   isUnhappy: z.boolean().default(false),
+  needsTwoEyes: z.boolean().default(false),
   face: expression,
   pieces: positionByPiece.optional(),
+  piecesWithoutMouth: positionByPiece.optional(),
 });
 
 export type Expression = z.infer<typeof expression>;

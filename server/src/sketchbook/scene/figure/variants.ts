@@ -34,10 +34,12 @@ export function chooseVariant(
 /** Best first. */
 function listPoses({ subject, action, item, mood }: Figure): string[] {
   if (action) {
-    const { sameAs, startsFrom, moves } = getRecipe(action);
-    // The boy's usual drawing runs, and nobody paints while running.
-    const standing = !moves && readTraits(subject).doing.includes('run') ? ['hold'] : [];
-    return [action, ...sameAs, ...startsFrom, ...standing];
+    const { sameAs, startsFrom, moves, through } = getRecipe(action);
+    const { doing } = readTraits(subject);
+    // The boy's usual drawing runs and the cat's sits, but nobody paints running or walks sitting.
+    const standing = !moves && doing.includes('run') ? ['hold'] : [];
+    const moving = moves && !through && doing.includes('sit') ? ['run'] : [];
+    return [action, ...sameAs, ...startsFrom, ...standing, ...moving];
   }
   if (item?.use === 'eat') return ['hold'];
   return mood === 'asleep' ? ['sleep'] : [];
