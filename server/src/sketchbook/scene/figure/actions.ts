@@ -50,7 +50,12 @@ export function changeBody(figure: Subject, { only, needs, isPosed, body = 'stil
 }
 
 /** Leans the figure, or puts it in the air or the water. Nothing if it cannot be there. */
-export function moveFigure(figure: Subject, plan: ActionPlan, level: Level, setting?: Setting) {
+export function moveFigure(
+  figure: Subject,
+  plan: ActionPlan,
+  level: Level,
+  setting?: Setting,
+): Subject | undefined {
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
   if (plan.through === 'water') return putInWater(figure, level, setting);
   const leaning = plan.lean ? lean(figure, plan.lean) : figure;

@@ -76,7 +76,7 @@ function act(
   plan: ActionPlan,
   { level, setting, itemNumber, face }: FigureOptions & { face?: Face },
 ) {
-  const isForAction = asked.item?.use === 'hold' && plan.item !== undefined;
+  const isForAction = plan.item !== undefined && asked.item?.use !== 'eat';
   const mostItems = isForAction ? countItemCopies(plan) : MOST_ITEMS;
   const item = asked.item && limitCount(asked.item, level === 'toddler' ? 1 : mostItems);
   const thing = item && loadItem(item, level, itemNumber);
