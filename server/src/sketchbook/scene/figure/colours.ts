@@ -37,6 +37,11 @@ export function isColourShown(figure: Sketch, { name, detail }: AskedColour, lev
 
 export const findMainHue = (figure: Sketch) => listHues(listPaintable(figure)).at(0);
 
+export function listShapesOfMainHue(figure: Sketch) {
+  const hue = findMainHue(figure);
+  return listPaintable(figure).filter(({ colour }) => colour && getHue(colour) === hue);
+}
+
 /** The coach's facts change with the paint, so that it names the colour that is on the page. */
 export function swapPaints(shape: Shape, swap: (paint: Paint) => Paint): Shape {
   const { colour, facts, holds } = shape;

@@ -17,18 +17,20 @@ import { createAreaAbove, cropSketch, keepShapes } from '../geometry/crop';
 import { createFilledRegion, getMidpoint, sampleOutlines } from '../geometry/measure';
 import { removeCastShadow, rotateSketch } from '../geometry/transform';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
-import { applyColours, findMainHue } from './colours';
+
+import { orientWaist } from './outfit/body';
+import { layOnAnchor } from './outfit/placing';
 import { addInFront } from './pieces';
 
 /** The clear patch round a face has radii of these shares of its features' width and height. */
 const CLEAR_PATCH = { ofWidth: 0.7, ofHeight: 0.85 };
 /** A tail starts as wide as the waist, and comes to the width of its own file over this length. */
 const TAPER_LENGTH = 330;
-/** For a creature that is the colour of the tail's own file. */
-const SPARE_TAIL_COLOUR = 'pink';
 
 /** Puts a face on a thing. Seeds and spots in its way go, and longer lines pass behind it. */
-export function addFace(thing: Subject, features: Shape[]): Subject {
+export function addFace(thing: Subject, face: Accessory): Subject | undefined {
+  if (!thing.anchors.face) return undefined;
+  const features = layOnAnchor(face, thing.anchors.face);
   const box = measureExtent({ shapes: features });
   const { x, y } = getCentre(box);
   const [points] = flattenPath(
@@ -49,16 +51,15 @@ export function addFace(thing: Subject, features: Shape[]): Subject {
 }
 
 /** Swaps all that is below a creature's waist, or behind it on four legs, for a mermaid's tail. */
-export function replaceLowerBody(creature: Subject, tail: Accessory, waist: Anchor): Subject {
-  const line = orientWaist(waist);
+export function replaceLowerBody(creature: Subject, tail: Accessory): Subject | undefined {
+  if (!creature.anchors.waist) return undefined;
+  const line = orientWaist(creature.anchors.waist);
   const withoutTail = removeTail(removeCastShadow(creature));
   const isSpared = (shape: Shape) =>
     isPartOf(shape, [...PART_GROUPS.hangingFromUpperBody, ...PART_GROUPS.head]);
   const upperBody = cropSketch(withoutTail, createAreaAbove(...line), isSpared);
   const swimmer: Subject = { ...upperBody, lives: 'water', settings: ['underwater'] };
-  const blendsIn = findMainHue(creature) === findMainHue(tail);
-  const contrasting = blendsIn ? applyColours(tail, [{ name: SPARE_TAIL_COLOUR }]) : tail;
-  return addInFront(swimmer, fitTail(contrasting, line));
+  return addInFront(swimmer, fitTail(tail, line));
 }
 
 /** The creature's own tail goes, with the stripes or tuft on it. */
@@ -71,12 +72,6 @@ export function removeTail<S extends Subject>(creature: S): S {
     return isOnBody(middle) || !isOnTail(middle);
   });
   return keepShapes(creature, kept);
-}
-
-/** An upright waist runs from the tummy to the back, so that the head is "above" it too. */
-function orientWaist([left, right]: Anchor): Anchor {
-  const runsDown = right.y - left.y > right.x - left.x;
-  return runsDown ? [right, left] : [left, right];
 }
 
 function fitTail(tail: Accessory, waist: Anchor): Accessory {

@@ -1,0 +1,167 @@
+import { maxBy, meanBy, minBy, partition, sortBy } from 'es-toolkit';
+import {
+  distance,
+  getCentre,
+  getLongerSide,
+  isInBox,
+  measureBounds,
+  type Point,
+} from '../../../../../../common/geometry';
+import { measureExtent, type Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { cutPieces } from '../../../strokes/cutPieces';
+import { sampleOutline } from '../../../strokes/hiddenLines';
+import { clipToRegion } from '../../../strokes/regions';
+import { createFilledRegion, getBottom, isClosed, isOutline } from '../../geometry/measure';
+import { toRadians } from '../../geometry/transform';
+import { isPartOf, PART_GROUPS } from '../../parts';
+import { findLargestSolid, growBox } from './body';
+import { isSolid } from './layers';
+
+/** The end of a leg is its foot, up to this height. */
+export const ANKLE_HEIGHT = 62;
+/** A leg's direction is measured over this length from its end. */
+const SHIN_LENGTH = 170;
+/** A leg that leans less than this is taken as upright. */
+const LEAST_LEAN = toRadians(32);
+/** A foot stands flat if this much of it is this near the ground. */
+const FLAT_SOLE = { length: 70, height: 30 };
+/** Paws higher than this share of a figure's height are its hands. */
+const HIGHEST_FOOT_SHARE = 0.27;
+/** Toes and the end of a leg that are this near a foot belong to it. */
+const SAME_FOOT_MARGIN = 22;
+/** A shorter line is a toe or a crease. */
+const SHORTEST_LEG = 45;
+const TALLEST_FOOT = 125;
+/** If the lowest stretch of a raised leg is longer than this, the leg is stretched out sideways. */
+const LONGEST_RAISED_FOOT = 150;
+
+export type Foot = {
+  /** The foot's own shape, or the leg or body whose outline includes it. */
+  shape: Shape;
+  isOwnShape: boolean;
+  outline: Point[];
+  /** Empty where a foot comes straight out of the body. */
+  leg: Point[];
+  /** Clockwise from straight down, in radians. */
+  lean: number;
+};
+
+/** One leg's line, or a pair's where they are drawn in one go. */
+type Limb = { shape: Shape; points: Point[] };
+
+export function findFeet(figure: Subject): Foot[] {
+  const body = findLargestSolid(figure);
+  if (!body) return [];
+  const [separate, legs] = partition(listLimbs(figure), ({ shape }) => isFootShape(shape));
+  const ground = getBottom(measureBounds([...separate, ...legs].flatMap(limb => limb.points)));
+  const middle = getCentre(measureBounds(body.points));
+  const highest = ground - measureExtent(figure).height * HIGHEST_FOOT_SHARE;
+
+  const ownFeet = separate.map(foot => attachToLeg(foot, legs, ground));
+  const isShod = separate.some(({ shape }) => shape.part === 'shoes');
+  const bareLegs = isShod ? [] : legs.filter(leg => !ownFeet.some(foot => foot.leg === leg.points));
+  const legEnds = bareLegs.flatMap(leg => findLegEnds(leg, middle, ground));
+  const candidates = [...ownFeet, ...sortBy(legEnds, [foot => measureBounds(foot.leg).y])].filter(
+    ({ outline }) => getBottom(measureBounds(outline)) > highest,
+  );
+  return candidates.filter(
+    (foot, index) =>
+      foot.isOwnShape || !candidates.slice(0, index).some(other => belongsTo(foot, other)),
+  );
+}
+
+/** A duck's "feet" are as tall as legs, and are treated as legs. */
+function isFootShape(shape: Shape) {
+  const isLow = measureBounds(shape.points).height < TALLEST_FOOT;
+  return isSolid(shape) && (shape.part === 'shoes' || (shape.part === 'feet' && isLow));
+}
+
+function belongsTo(foot: Foot, other: Foot) {
+  const box = growBox(measureBounds(other.outline), SAME_FOOT_MARGIN);
+  const isFarFoot = isSolid(foot.shape) && !other.isOwnShape;
+  return !isFarFoot && foot.outline.some(point => isInBox(point, box));
+}
+
+function listLimbs({ shapes }: Subject): Limb[] {
+  const isOnSolid = createFilledRegion(shapes.filter(isSolid));
+  const isStickLeg = ({ fill, points }: Shape) =>
+    fill === 'none' && !isOnSolid(getCentre(measureBounds(points)));
+  return shapes
+    .filter(shape => isOutline(shape) && shape.part !== 'paws')
+    .filter(shape => isSolid(shape) || isStickLeg(shape))
+    .flatMap(shape => listLegLines(shape).map(points => ({ shape, points })))
+    .filter(({ points }) => getLongerSide(measureBounds(points)) >= SHORTEST_LEG);
+}
+
+/** The stretches of an outline that its file calls legs or feet. */
+function listLegLines(shape: Shape): Point[][] {
+  const parts = [...PART_GROUPS.legs, 'trousers'];
+  if (isPartOf(shape, parts)) return [startAtTop(shape)];
+  if (!shape.pieces?.some(({ partName = '' }) => parts.includes(partName))) return [];
+  const marked = cutPieces(shape, sampleOutline(shape.points)).flatMap(({ part = '', points }) =>
+    points.map(point => ({ ...point, isLeg: parts.includes(part) })),
+  );
+  const legPoints = new Set<Point>(marked.filter(point => point.isLeg));
+  return clipToRegion(marked, point => legPoints.has(point));
+}
+
+/** Keeps a closed outline from breaking in the middle of a foot. */
+function startAtTop(shape: Shape): Point[] {
+  const points = sampleOutline(shape.points);
+  const top = measureBounds(points).y;
+  const start = isClosed(shape) ? points.findIndex(({ y }) => y === top) : 0;
+  return [...points.slice(start), ...points.slice(0, start)];
+}
+
+function attachToLeg({ shape, points }: Limb, legs: Limb[], ground: number): Foot {
+  const box = measureBounds(points);
+  const countTouching = (leg: Limb) =>
+    leg.points.filter(point => isInBox(point, growBox(box, SAME_FOOT_MARGIN))).length;
+  const leg = maxBy(legs.filter(countTouching), countTouching)?.points ?? [];
+  const lean = standsFlat(points, ground) ? 0 : measureLean(leg, getCentre(box));
+  return { shape, isOwnShape: true, outline: points, leg, lean };
+}
+
+function findLegEnds(leg: Limb, middleOfBody: Point, ground: number): Foot[] {
+  const upright = findEndsAlong(leg, 0);
+  const isStretchedOut = ({ outline }: Foot) =>
+    measureBounds(outline).width > LONGEST_RAISED_FOOT && !standsFlat(outline, ground);
+  if (!upright.some(isStretchedOut)) return upright;
+
+  const hip = minBy(leg.points, point => distance(point, middleOfBody)) ?? middleOfBody;
+  const tip = maxBy(leg.points, point => distance(point, hip)) ?? hip;
+  return findEndsAlong(leg, measureLean(leg.points, tip));
+}
+
+/** A foot is a stretch that reaches further in a direction than the line on both sides of it. */
+function findEndsAlong({ shape, points }: Limb, lean: number): Foot[] {
+  const measureReach = ({ x, y }: Point) => y * Math.cos(lean) - x * Math.sin(lean);
+
+  const reaches = points.map(measureReach);
+  const peaks = points.filter(
+    (_, at) => !(reaches[at - 1] >= reaches[at]) && !(reaches[at + 1] > reaches[at]),
+  );
+  return peaks.flatMap(peak => {
+    const ankle = measureReach(peak) - ANKLE_HEIGHT;
+    const runs = clipToRegion(points, point => measureReach(point) > ankle);
+    const outline = runs.find(run => maxBy(run, measureReach) === peak);
+    return outline ? { shape, isOwnShape: false, outline, leg: points, lean } : [];
+  });
+}
+
+const standsFlat = (points: Point[], ground: number) =>
+  measureBounds(points.filter(({ y }) => y > ground - FLAT_SOLE.height)).width > FLAT_SOLE.length;
+
+/** The direction from the upper half of the shin to the lower. */
+function measureLean(leg: Point[], end: Point) {
+  const shin = leg.filter(point => distance(point, end) < SHIN_LENGTH);
+  const [lower, upper] = partition(shin, point => distance(point, end) < SHIN_LENGTH / 2);
+  if (lower.length === 0 || upper.length === 0) return 0;
+  const [from, to] = [upper, lower].map(half => ({
+    x: meanBy(half, ({ x }) => x),
+    y: meanBy(half, ({ y }) => y),
+  }));
+  const lean = Math.atan2(from.x - to.x, to.y - from.y);
+  return Math.abs(lean) < LEAST_LEAN ? 0 : lean;
+}
