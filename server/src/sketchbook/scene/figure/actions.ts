@@ -9,7 +9,7 @@ import { BODY_CHANGES, lean } from './bodyChanges';
 import { hasHands } from './hands';
 import { pieces } from './pieces';
 import { getRecipe, type Recipe } from './recipes';
-import { putInAir, putInWater } from './travel';
+import { isAloft, putInAir, putInWater } from './travel';
 
 /** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
 export type ActionPlan = Recipe & { isPosed: boolean };
@@ -59,7 +59,7 @@ export function moveFigure(
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
   if (plan.through === 'water') return putInWater(figure, level, setting);
   const leaning = plan.lean ? lean(figure, plan.lean) : figure;
-  return figure.lives === 'air' && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
+  return isAloft(figure) && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
 }
 
 /** A witch comes down to her cauldron, or it would hang in the air with her. */

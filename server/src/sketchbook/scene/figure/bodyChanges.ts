@@ -5,7 +5,7 @@ import { densify } from '../../strokes/regions';
 import { getBottom, measureFeet } from '../geometry/measure';
 import { removeCastShadow, rotateSketch, toRadians } from '../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
-import { raiseArm, raiseArms, reachOverHead, waveArm } from './hands';
+import { hasHands, raiseArm, raiseArms, reachOverHead, waveArm } from './hands';
 
 /** The legs are taken to be this share of a figure's height. */
 const LEG_SHARE = 0.26;
@@ -21,10 +21,12 @@ const SLUMP = { height: 0.8, spread: 0.4 };
 /** Near enough together for a bent line to look smooth. */
 const SAMPLE_GAP = 14;
 
+const NOT_LEGS = [...PART_GROUPS.hangingFromUpperBody, ...PART_GROUPS.heldThings];
+
 /** Ways to bend a subject's usual drawing. Each gives nothing if the drawing does not allow it. */
 export const BODY_CHANGES = {
   still: figure => figure,
-  step: figure => (hasLegs(figure) ? spreadLegs(figure, SWING.walking) : undefined),
+  step,
   stride,
   crouch,
   foldLegs,
@@ -40,6 +42,12 @@ export const lean = (figure: Subject, degrees: number) =>
   rotateSketch(removeCastShadow(figure), getCentre(measureExtent(figure)), toRadians(degrees));
 
 const hasLegs = (figure: Subject) => figure.lives === 'land' && hasPart(figure, PART_GROUPS.legs);
+
+/** A floating astronaut's legs are apart already, and a long dress hides a princess's. */
+function step(figure: Subject) {
+  if (hasLegs(figure)) return spreadLegs(figure, SWING.walking);
+  return hasHands(figure) && hasPart(figure, ['legs', 'dress']) ? figure : undefined;
+}
 
 /** A car or a fish needs only the lines behind it to look fast. */
 function stride(figure: Subject) {
@@ -64,7 +72,7 @@ function spreadLegs(figure: Subject, swing: number) {
     x: x + Math.tanh((x - middle) / BLEND_WIDTH) * Math.max(y - hips, 0) * swing,
     y,
   });
-  return bend(figure, move, shape => isPartOf(shape, PART_GROUPS.hangingFromUpperBody));
+  return bend(figure, move, shape => isPartOf(shape, NOT_LEGS));
 }
 
 function bendLegs(figure: Subject, share: number) {

@@ -91,7 +91,9 @@ function moveArm(figure: Subject, side: Side, aim: Aim): Subject | undefined {
   // In a side view, the arm on the right would point backwards.
   const canMove = hasHands(figure) && (side === -1 || findFace(figure)?.view === 'front');
   const arm = canMove ? findArm(figure, side) : undefined;
-  if (!arm || arm.shapes.length === 0) return undefined;
+  // A paw may be a foot.
+  if (!arm || arm.shapes.length === 0 || arm.shapes.some(shape => shape.part === 'paws'))
+    return undefined;
   const hand = aim(figure, arm, side);
   const anchors = { ...figure.anchors, hand: createLevelAnchor(hand, HAND_WIDTH) };
   return { ...swingArm(figure, arm, hand), anchors };

@@ -17,12 +17,13 @@ const WATERLINE_SHARE = 0.68;
 /** Room for the waves between a swimmer's face and where it is cut off. */
 const FACE_ABOVE_WATER = 90;
 
+export const isAloft = ({ lives }: Subject) => lives === 'air' || lives === 'space';
+
 /** A flier with no wings or cape gets wings. */
 export function putInAir(figure: Subject, isPosed: boolean, level: Level): Subject {
-  const isAloft = figure.lives === 'air' || figure.lives === 'space';
-  const wings = isAloft || hasPart(figure, ['cape']) ? [] : listWearable(figure, ['wings']);
+  const wings = isAloft(figure) || hasPart(figure, ['cape']) ? [] : listWearable(figure, ['wings']);
   const winged = removeCastShadow(addAccessories(figure, wings, level));
-  const flier = isAloft || isPosed ? winged : lean(winged, FLYING_LEAN_IN_DEGREES);
+  const flier = isAloft(figure) || isPosed ? winged : lean(winged, FLYING_LEAN_IN_DEGREES);
   return { ...flier, lives: 'air' };
 }
 
