@@ -1,24 +1,17 @@
 import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import type { ColourName } from '../../sketchbook/format/palette';
-import {
-  ACTIONS,
-  MOODS,
-  SIZES,
-  type Figure,
-  type Idea,
-  type ItemUse,
-} from '../../sketchbook/scene/idea';
-import { PART_GROUPS } from '../../sketchbook/scene/parts';
+import { SIZES, type Figure, type Idea, type Item } from '../../sketchbook/scene/idea';
 import type { Relation } from '../../sketchbook/scene/relations/relationTable';
-import { getId, is, listIds, type IdeaMention } from './mentions';
+import { Hosts } from './Hosts';
+import { getAction, getId, getMood, is, listIds, type IdeaMention } from './mentions';
 import { nameEntry, nameRelation, nameSubject } from './names';
 
 /** An idea while it is put together. Whatever an idea has no room for is named in `missing`. */
 export class IdeaDraft {
   readonly missing: string[] = [];
+  readonly hosts = new Hosts();
   private setting?: string;
-  private readonly hosts = new Map<Figure, Figure>();
 
   constructor(private readonly language: Language) {}
 
@@ -31,9 +24,9 @@ export class IdeaDraft {
     figure.accessories = uniq([...figure.accessories, id]).sort();
   }
 
-  giveItem(figure: Figure, subject: string, use: ItemUse) {
+  giveItem(figure: Figure, { subject, use, count = 1 }: Item) {
     if (figure.item) this.missing.push(nameSubject(subject, this.language));
-    else figure.item = { subject, use };
+    else figure.item = count > 1 ? { subject, use, count } : { subject, use };
   }
 
   addColours(figure: Figure, names: ColourName[], detail?: string) {
@@ -47,17 +40,17 @@ export class IdeaDraft {
     if (size && figure.size !== 'baby') figure.size = size;
   }
 
+  /** The later of two wins, because the verb of "a muddy pig dancing" says the most. */
   setMoodAndAction(figure: Figure, word: IdeaMention) {
-    const mood = MOODS.find(id => id === getId(word, 'mood'));
-    if (mood) {
-      figure.mood ??= mood;
-      if (figure.mood !== mood) this.missing.push(nameEntry('moods', mood, this.language));
-    }
-    const action = ACTIONS.find(id => id === getId(word, 'action'));
-    if (action) {
-      figure.action ??= action;
-      if (figure.action !== action) this.missing.push(nameEntry('actions', action, this.language));
-    }
+    const mood = getMood(word) ?? figure.mood;
+    if (figure.mood && figure.mood !== mood)
+      this.missing.push(nameEntry('moods', figure.mood, this.language));
+    if (mood) figure.mood = mood;
+
+    const action = getAction(word) ?? figure.action;
+    if (figure.action && figure.action !== action)
+      this.missing.push(nameEntry('actions', figure.action, this.language));
+    if (action) figure.action = action;
   }
 
   /** An item has no mood or action of its own. An undrawn detail is named in the note already. */
@@ -69,45 +62,12 @@ export class IdeaDraft {
     );
   }
 
-  /** It is the dragon that flies in "a girl flying on a dragon". */
-  passFlyingToHosts() {
-    for (const [guest, host] of this.hosts) {
-      if (guest.action !== 'fly' || guest.relation === 'above' || guest.relation === 'under')
-        continue;
-      delete guest.action;
-      host.action ??= 'fly';
-    }
-  }
-
-  /** A scene has two storeys: a bird may be in a nest, but not the nest in a tree as well. */
   place(guest: Figure, relation: Relation, host: Figure, hostPart?: string) {
-    if (guest === host) return;
-    if (this.isPlaced(guest) || this.hosts.has(host)) {
-      this.missing.push(nameRelation(guest, relation, host, this.language));
-      return;
-    }
-    guest.relation = relation;
-    if (hostPart && PART_GROUPS.head.includes(hostPart)) guest.isOnHead = true;
-    this.hosts.set(guest, host);
+    const isPlaced = this.hosts.place(guest, relation, host, hostPart);
+    if (!isPlaced) this.missing.push(nameRelation(guest, relation, host, this.language));
   }
 
-  /** Puts a figure that has no place of its own where another one is. */
-  placeWith(companion: Figure, guest: Figure) {
-    const host = this.hosts.get(guest);
-    if (host && guest.relation && !this.isPlaced(companion))
-      this.place(companion, guest.relation, host);
-  }
-
-  private isPlaced(figure: Figure) {
-    return this.hosts.has(figure) || [...this.hosts.values()].includes(figure);
-  }
-
-  /** Keeps the figures in their order, but puts each host straight after its guests. */
   toIdea(figures: Figure[], impliedSetting?: string): Idea {
-    const ordered = figures.flatMap(figure => {
-      const host = this.hosts.get(figure) ?? figure;
-      return [...figures.filter(guest => this.hosts.get(guest) === host), host];
-    });
-    return { figures: uniq(ordered), setting: this.setting ?? impliedSetting };
+    return { figures: this.hosts.order(figures), setting: this.setting ?? impliedSetting };
   }
 }

@@ -11,7 +11,7 @@ import { nameSubject } from './names';
 const MANY = MAX_FIGURES + 1;
 
 /** How many are drawn for a plural that has no number. */
-export const SEVERAL = 2;
+const SEVERAL = 2;
 
 /** The number that a word or a run of digits gives. "Some" and "lots" give none. */
 export function readExactNumber(mention: IdeaMention | undefined) {
@@ -34,12 +34,21 @@ export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: 
 }
 
 /** "Ducks in a pond" are several. "I like ducks" only names what to draw. */
-export function asksForSeveral(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
-  const clause = getClause(noun, mentions);
-  const isInScene = clause.some(
-    word => word !== noun && (isLink(word) || isTwist(word) || isSubject(word)),
-  );
-  return isInScene && !findCountWord(noun, mentions, language) && isPlural(noun, language);
+export function readSceneCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const makesScene = (word: IdeaMention) =>
+    isLink(word) || isTwist(word) || isSubject(word) || is('hostFirst')(word);
+  const isSeveral =
+    getClause(noun, mentions).some(word => word !== noun && makesScene(word)) &&
+    !findCountWord(noun, mentions, language) &&
+    isPlural(noun, language);
+  return isSeveral ? SEVERAL : readCount(noun, mentions, language);
+}
+
+/** How many of a thing a figure has. "Some apples" are three, but "some cheese" is one piece. */
+export function readItemCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
+  const exact = readExactNumber(findCountWord(noun, mentions, language));
+  if (exact) return exact;
+  return isPlural(noun, language) ? Math.min(readCount(noun, mentions, language), MAX_FIGURES) : 1;
 }
 
 /** Only plurals in "s" are known. Other endings mark a case as often as a number. */

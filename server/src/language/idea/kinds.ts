@@ -1,14 +1,17 @@
 import { loadSubject, subjects } from '../../sketchbook/library/subjects';
-import { getSubjectId, listIds, type IdeaMention } from './mentions';
+import { getAction, getSubjectId, listIds, type IdeaMention } from './mentions';
 import { KINDS } from './tables';
 
 type Group = keyof typeof KINDS.groups;
 
-export function isInGroup(group: Group, subject: string | undefined) {
+/** Each member is a subject, or a folder of subjects with a slash after its name. */
+export function isAmong(members: string[], subject: string | undefined) {
   if (!subject) return false;
-  const members = KINDS.groups[group];
   return members.includes(subject) || members.includes(`${subjects.getGroup(subject)}/`);
 }
+
+export const isInGroup = (group: Group, subject: string | undefined) =>
+  isAmong(KINDS.groups[group], subject);
 
 export const namesOneOf = (group: Group) => (mention: IdeaMention) =>
   isInGroup(group, getSubjectId(mention));
@@ -29,6 +32,10 @@ export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) 
 export const isCreature = (subject: string | undefined) =>
   isInGroup('animals', subject) || isInGroup('people', subject);
 
+/** It is the snowman that melts in "a dragon melting a snowman". */
+export const happensToObject = (verb: IdeaMention) =>
+  KINDS.actionsOfObjects.some(action => action === getAction(verb));
+
 /** What the subject's drawing says of the part that a mention names, if it shows that part. */
 export function findDrawnPart(subject: string, mention: IdeaMention) {
   const named = listIds(mention, 'part', 'pattern', 'unwantedPart');
@@ -40,7 +47,7 @@ export function findDrawnPart(subject: string, mention: IdeaMention) {
 export const hasPart = (subject: string, mention: IdeaMention) =>
   findDrawnPart(subject, mention) !== undefined;
 
-export const isPartOfAnyCreature = (mention: IdeaMention) =>
+export const isPartOfAnyCreature = (mention?: IdeaMention) =>
   listIds(mention, 'part').some(part => KINDS.partsOfAnyCreature.includes(part));
 
 /** The part that a colour is asked of. "Pink fur" and "a pink stripy cat" colour the whole figure. */

@@ -45,7 +45,10 @@ function followsChatter(figure: IdeaMention, mentions: IdeaMention[]) {
 const isSmallWord = (mention: IdeaMention) =>
   !isDrawable(mention) && !isUnknown(mention) && !isLink(mention) && !is('and')(mention);
 
-/** "A wombat on a skateboard" is about the wombat, so a lone skateboard would be a wrong picture. */
+/**
+ * "A zorblat on a skateboard" is about the zorblat, so a lone skateboard would be a wrong picture.
+ * It serves for "a stapler on a skateboard", where the note can ask the learner to add the stapler.
+ */
 export function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], language: Language) {
   const ordered = orderHeadFirst(mentions, language);
   const before = ordered.slice(0, ordered.indexOf(main));
@@ -54,7 +57,10 @@ export function belongsToUnknown(main: IdeaMention, mentions: IdeaMention[], lan
   // The asking starts afresh in "stuck in traffic so give me a frog".
   if (before.slice(link + 1).some(is('wants'))) return false;
   const leadingClause = getClause(before[link - 1], mentions);
-  return before
+  const lacking = before
     .slice(0, link)
-    .some(mention => isUnknown(mention) && leadingClause.includes(mention));
+    .filter(mention => isUnknown(mention) && leadingClause.includes(mention));
+  // With a stand-in for the skateboard as well, nothing that was asked for would be left.
+  const canDrawTheRest = lacking.every(is('undrawable')) && is('subject')(main);
+  return lacking.length > 0 && !canDrawTheRest;
 }

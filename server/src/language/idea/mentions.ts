@@ -1,3 +1,5 @@
+import { ACTIONS, ITEM_USES, MOODS } from '../../sketchbook/scene/idea';
+import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 import { isUnknownWord, type Mention } from '../words/phraseMatcher';
 
 /** The plain lists of grammar.json. docs/languages.md explains each. */
@@ -8,10 +10,15 @@ export const GRAMMAR_KINDS = [
   'and',
   'with',
   'beside',
+  'passive',
   'dressedAs',
+  'madeOf',
+  'making',
   'me',
   'my',
   'its',
+  'them',
+  'shared',
   'parent',
   'correction',
   'negation',
@@ -19,6 +26,8 @@ export const GRAMMAR_KINDS = [
   'forWhom',
   'named',
   'surprise',
+  'undrawable',
+  'asides',
   'fillers',
 ] as const;
 
@@ -33,8 +42,10 @@ export type Kind =
   | ('part' | 'pattern' | 'unwantedPart' | 'hostPart')
   // The id is a key of `colours` in coach.json.
   | 'colour'
-  // The id is the number, the famous character's key, or the listed phrase itself.
-  | ('number' | 'famous' | 'undrawable' | 'undrawnDetail');
+  // The id is the number, or the famous character's key.
+  | ('number' | 'famous')
+  // These need no id. A `gift` is the bone of "giving a dog a bone".
+  | ('undrawnDetail' | 'gift');
 export type Meaning = { kind: Kind; id: string };
 export type IdeaMention = Mention<Meaning>;
 
@@ -48,6 +59,18 @@ export const getId = (mention: IdeaMention | undefined, ...kinds: Kind[]) =>
   listIds(mention, ...kinds).at(0);
 
 export const getSubjectId = (mention?: IdeaMention) => getId(mention, 'subject', 'near');
+
+/** Like `getId`, for a kind whose ids have a type. */
+function findTypedId<Id>(ids: readonly Id[], mention: IdeaMention | undefined, kind: Kind) {
+  const named = getId(mention, kind);
+  return ids.find(id => id === named);
+}
+
+export const getMood = (mention?: IdeaMention) => findTypedId(MOODS, mention, 'mood');
+export const getAction = (mention?: IdeaMention) => findTypedId(ACTIONS, mention, 'action');
+export const getUse = (mention?: IdeaMention) => findTypedId(ITEM_USES, mention, 'use');
+export const getRelation = (mention?: IdeaMention, kind: 'relation' | 'hostFirst' = 'relation') =>
+  findTypedId(RELATIONS, mention, kind);
 
 export const is =
   (...kinds: Kind[]) =>
@@ -63,8 +86,25 @@ export const markAs = (mention: IdeaMention, ...meanings: Meaning[]): IdeaMentio
 export const markAsFiller = (mention: IdeaMention) =>
   markAs(mention, { kind: 'fillers', id: 'fillers' });
 
+/** The same words, with one more meaning that needs no id. */
+export const addMeaning = (mention: IdeaMention, kind: Kind) =>
+  markAs(mention, ...mention.meanings, { kind, id: kind });
+
+/** The note says that something was left out here, but does not quote the word. */
+export const markAsUnnamed = (mention: IdeaMention): IdeaMention => ({
+  ...addMeaning(mention, 'undrawnDetail'),
+  entry: undefined,
+});
+
+/** The verb's two nouns only stand side by side, and the note quotes the verb. */
+export const markAsUndrawnLink = (verb: IdeaMention) =>
+  addMeaning(markAs(verb, { kind: 'beside', id: 'beside' }), 'undrawnDetail');
+
 export const dropMeanings = (mention: IdeaMention, ...kinds: Kind[]) =>
   markAs(mention, ...mention.meanings.filter(meaning => !kinds.includes(meaning.kind)));
+
+export const keepMeanings = (mention: IdeaMention, ...kinds: Kind[]) =>
+  markAs(mention, ...mention.meanings.filter(meaning => kinds.includes(meaning.kind)));
 
 export const isSubject = is('subject', 'near');
 /** A subject that cannot also be worn or be the setting. */

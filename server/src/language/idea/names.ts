@@ -4,7 +4,7 @@ import type { Figure } from '../../sketchbook/scene/idea';
 import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
-import { getId, type IdeaMention } from './mentions';
+import { getId, is, type IdeaMention } from './mentions';
 import { getSubjectTexts } from './vocabulary';
 
 // Every name comes from our own tables. Nothing that a user typed is ever said back.
@@ -21,7 +21,10 @@ export const nameColour = (name: ColourName, language: Language) =>
   translate(language, 'guide:quoted', { words: loadTexts(language, 'review').colours[name] });
 
 /** "A duck", "four ducks" or "me". */
-export function nameFigure({ subject, count, isMe }: Figure, language: Language) {
+export function nameFigure(
+  { subject, count, isMe }: Omit<Figure, 'accessories'>,
+  language: Language,
+) {
   if (isMe) return translate(language, 'guide:me');
   const { titles } = lookUp(getSubjectTexts(language), subject);
   if (count <= titles.length) return titles[count - 1];
@@ -40,10 +43,15 @@ export const nameRelation = (guest: Figure, relation: Relation, host: Figure, la
     second: nameFigure(host, language),
   });
 
-/** A famous character, or a word listed only by its stem, is just "one more thing". */
+/** The phrase as our list spells it. A stem is no word, so it cannot be quoted. */
+export const quoteEntry = ({ entry }: IdeaMention, language: Language) =>
+  entry && !entry.includes('*')
+    ? translate(language, 'guide:quoted', { words: entry })
+    : translate(language, 'guide:unnamed');
+
+/** A famous character is just "something else". */
 export function nameMention(mention: IdeaMention, language: Language): string {
-  const entry = getId(mention, 'undrawable', 'undrawnDetail');
-  if (entry && !entry.includes('*')) return translate(language, 'guide:quoted', { words: entry });
+  if (is('undrawable', 'undrawnDetail')(mention)) return quoteEntry(mention, language);
   const subject = getId(mention, 'subject', 'omitted', 'near');
   if (subject) return nameSubject(subject, language);
   const accessory = getId(mention, 'accessory');

@@ -38,17 +38,17 @@ test.each([
 
 test.each([
   ['a pig with a stapler', 'stapler'],
-  ['a pig juggling', 'juggling'],
+  ['a pig ironing', 'ironing'],
   ['a pig with antlers', 'the antlers'],
   ['a pig with six legs', 'the number'],
   ['a pig with one ear', 'the number'],
-  ['a pig with lots of balloons', 'the number'],
+  ['a pig with lots of scarves', 'the number'],
   ['a pig licking its nose', 'something else'],
-  ['a tiger roaring', 'roaring'],
+  ['a jealous tiger', 'jealous'],
   ['a pig in a dress', 'a dress'],
   ['a robot pig', 'a robot'],
   ['a cupcake with a strawberry', 'a strawberry'],
-  ['a pig singing and dancing', 'dancing'],
+  ['a pig singing and dancing', 'singing'],
   ['a pig in the jungle at night', 'the night sky'],
 ])('what an idea cannot hold of %j is named: %j', (text, name) => {
   expect(getNote(text)).toContain(name);

@@ -1,6 +1,7 @@
 import { compact, difference, uniq, differenceWith, isEqual } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
+import { findHost } from '../../sketchbook/scene/relations/findHost';
 import { translate } from '../text/texts';
 import { isInGroup } from './kinds';
 import { nameColour, nameEntry, nameFigure, nameRelation, nameSubject } from './names';
@@ -52,7 +53,7 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
   const figures = asked.figures.flatMap((figure, at) => {
     const shown = drawn.figures.at(at);
     if (!shown) return nameFigure(figure, language);
-    const host = drawn.figures.find((_, other) => other > at && !asked.figures[other].relation);
+    const host: Figure | undefined = drawn.figures[findHost(asked.figures, at)];
     const hasCompany = drawn.figures.length > 1;
     return [
       ...listUndrawnDetails(figure, shown, language),
@@ -79,8 +80,10 @@ function showsRelation(asked: Figure, shown: Figure, host: Figure) {
 
 function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {
   const lacksEyes = asked.eyeCount !== undefined && asked.eyeCount !== shown.eyeCount;
+  const lacksItems = shown.item && (shown.item.count ?? 1) < (asked.item?.count ?? 1);
   return [
-    (asked.count > shown.count || lacksEyes) && translate(language, 'guide:askedNumber'),
+    (asked.count > shown.count || lacksEyes || lacksItems) &&
+      translate(language, 'guide:askedNumber'),
     ...difference(asked.accessories, shown.accessories).map(id =>
       nameEntry('accessories', id, language),
     ),

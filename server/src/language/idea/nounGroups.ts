@@ -1,7 +1,8 @@
+import { partition } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { getGrammar, orderHeadFirst } from '../words/grammar';
 import { splitBefore, splitClauses } from './clauses';
-import { is, isLink, isNoun, isThing, isUnknown, type IdeaMention } from './mentions';
+import { is, isLink, isNoun, isSubject, isThing, isUnknown, type IdeaMention } from './mentions';
 
 /** "A sad cat on a big bed and a dog" has three: "a sad cat", "on a big bed", "and a dog". */
 export type NounGroup = {
@@ -13,6 +14,9 @@ export type NounGroup = {
   /** The noun that the links lead to. */
   object?: IdeaMention;
 };
+
+/** All that was said of an idea. `mentions` are in the order in which they were said. */
+export type Sentence = { mentions: IdeaMention[]; groups: NounGroup[]; language: Language };
 
 /** The noun groups of an idea, in the order in which English would say them. */
 export function splitNounGroups(mentions: IdeaMention[], language: Language): NounGroup[] {
@@ -30,6 +34,16 @@ export const findGroup = (mention: IdeaMention, groups: NounGroup[]) =>
 
 export const isObject = (mention: IdeaMention, groups: NounGroup[]) =>
   groups.some(group => group.object === mention);
+
+/** The link that the object belongs to: nothing is eaten in "eating next to a tree". */
+export const findObjectLink = ({ links, object }: NounGroup) =>
+  object && links.find(is('relation', 'use', 'beside'));
+
+/** Subjects come before their details, and an actor before what it rides or holds. */
+export function orderForReading({ nouns }: NounGroup, language: Language) {
+  const [subjects, details] = partition(nouns, noun => isSubject(noun));
+  return [...orderHeadFirst(subjects, language), ...details];
+}
 
 const isContent = (mention: IdeaMention) =>
   isNoun(mention) || isUnknown(mention) || is('me', 'soundsLike')(mention);
@@ -49,7 +63,8 @@ function describeGroup(mentions: IdeaMention[], language: Language): NounGroup {
   if (links.length === 0 || nouns.length === 0) return { mentions, nouns, links };
 
   const linksFollow = mentions.indexOf(links[0]) > mentions.indexOf(nouns[0]);
-  const object = linksFollow ? nouns.at(-1) : findObject(nouns, language);
+  const candidates = nouns.filter(noun => !is('gift')(noun));
+  const object = linksFollow ? candidates.at(-1) : findObject(candidates, language);
   return { mentions, nouns, links: links.toReversed(), object };
 }
 

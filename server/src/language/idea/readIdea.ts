@@ -6,12 +6,13 @@ import { isUnknownWord } from '../words/phraseMatcher';
 import { hasPart } from './kinds';
 import { belongsToUnknown, findMainSubject } from './mainSubject';
 import { getId, getSubjectId, is, isUnknown, type IdeaMention } from './mentions';
-import { nameMention } from './names';
+import { nameMention, quoteEntry } from './names';
 import { splitNounGroups } from './nounGroups';
 import { SceneReader } from './SceneReader';
 import { readStyle, type Style } from './styles';
 import { KINDS } from './tables';
 import { readMentions } from './tidy/tidyMentions';
+import { listUnshownLinks } from './unshownLinks';
 
 export type SceneReading = {
   kind: 'scene';
@@ -50,8 +51,9 @@ export function readIdea(text: string, language: Language): Reading {
   if (!noun || !subject) return readWithoutSubject(mentions, language);
   if (belongsToUnknown(noun, mentions, language)) return { kind: 'unknown' };
 
-  const reader = new SceneReader({ mentions, groups, language }, { noun, subject });
-  const { idea, missing } = reader.read();
+  const sentence = { mentions, groups, language };
+  const { idea, missing } = new SceneReader(sentence, { noun, subject }).read();
+  const undrawn = [...mentions.filter(is('undrawnDetail')), ...listUnshownLinks(groups, noun)];
   const unwanted = mentions
     .filter(is('unwantedPart'))
     .filter(part => idea.figures.some(figure => hasPart(figure.subject, part)));
@@ -62,7 +64,7 @@ export function readIdea(text: string, language: Language): Reading {
     hasStandIn:
       !is('subject', 'size')(noun) || mentions.some(other => other !== noun && isStandIn(other)),
     isPlaceOnly: false,
-    missing: uniq([...missing, ...nameEach(mentions.filter(is('undrawnDetail')), language)]),
+    missing: uniq([...missing, ...undrawn.map(word => quoteEntry(word, language))]),
     unwanted: nameEach(unwanted, language),
     hasUnknownWords: mentions.some(isUnknownWord),
   };
@@ -87,7 +89,7 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
 
 function isStandIn(mention: IdeaMention) {
   const hostPart = getId(mention, 'hostPart');
-  if (hostPart) return !KINDS.partsThatTakeGuests.includes(hostPart);
+  if (hostPart) return !(hostPart in KINDS.placesOnParts);
   if (is('setting')(mention)) return getId(mention, 'setting') === getId(mention, 'nearSetting');
   // A foal is drawn as what it is: a horse of a baby's size.
   return is('near')(mention) && !is('subject', 'accessory', 'size')(mention);

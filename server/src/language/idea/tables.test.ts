@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
-import { MOODS } from '../../sketchbook/scene/idea';
+import { ACTIONS, MOODS } from '../../sketchbook/scene/idea';
 import { loadTexts } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { splitList } from '../words/words';
@@ -30,7 +30,11 @@ test.each<[string, string[], readonly string[]]>([
   ['the accessories that they lend', Object.values(KINDS.mixes), accessories.ids],
   ['the young and their parents', Object.entries(KINDS.parents).flat(), subjects.ids],
   ['subjects and what they are made with', Object.entries(KINDS.madeWith).flat(2), subjects.ids],
-  ['the props of actions', Object.values(KINDS.actionProps), subjects.ids],
+  ['the ways of making things', Object.keys(KINDS.madeBy), ACTIONS],
+  ['the things that are made', Object.values(KINDS.madeBy).flat(), [...subjects.ids, ...folders]],
+  ['the materials', Object.keys(KINDS.materialColours), [...subjects.ids, ...settings.ids]],
+  ['the subjects with large parts', Object.values(KINDS.largeParts).flat(), subjects.ids],
+  ['the parts that take guests', Object.keys(KINDS.placesOnParts), parts],
   ['the parts of any creature', KINDS.partsOfAnyCreature, parts],
   [
     'the parts that have adjectives',

@@ -1,9 +1,13 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
+import { COLOURS } from '../../sketchbook/format/palette';
+import { ACTIONS } from '../../sketchbook/scene/idea';
+import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 
 // What is known of ideas in no language. docs/ideas.md explains each table.
 
 const ids = z.array(z.string());
+const relations = z.array(z.enum(RELATIONS));
 const textById = z.record(z.string(), z.string());
 const idsById = z.record(z.string(), ids);
 
@@ -46,10 +50,20 @@ export const KINDS = readTable(
     mixes: textById,
     parents: textById,
     madeWith: idsById,
-    actionProps: textById,
+    madeBy: idsById,
+    actionsOfObjects: z.array(z.enum(ACTIONS)),
     partsOfAnyCreature: ids,
     partsAllOver: ids,
     partsThatHold: ids,
-    partsThatTakeGuests: ids,
+    placesOnParts: z.record(z.string(), z.enum(RELATIONS)),
+    largeParts: idsById,
+    materialColours: z.record(z.string(), z.enum(COLOURS)),
+    relations: z.object({
+      mutual: relations,
+      ofMounts: relations,
+      withGifts: relations,
+      withSettings: relations,
+      prepositions: relations,
+    }),
   }),
 );

@@ -1,9 +1,10 @@
-import { isEqual, omit, partition } from 'es-toolkit';
+import { difference, isEqual, omit, partition } from 'es-toolkit';
 import { capitalise, type Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
-import type { Relation } from '../../sketchbook/scene/relations/relationTable';
+import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
-import { nameFigure, nameSubject } from './names';
+import { nameFigure } from './names';
+import { KINDS } from './tables';
 
 /** In characters. A longer title leaves out what its figures wear and do. */
 const LONGEST_TITLE = 90;
@@ -24,13 +25,31 @@ function describeIdea({ figures, setting }: Idea, describe: Describe, language: 
     if (figure.relation) {
       guests.push(figure);
     } else {
-      described.push(...describeHost(figure, guests, describe, language));
+      described.push(...describePair(figure, guests, describe, language));
       guests = [];
     }
   }
   const subject = joinNames(described, language);
   if (!setting) return subject;
   return fillSlots(lookUp(loadTexts(language, 'scenes').settings, setting).title, { subject });
+}
+
+/** Each of a pair may have guests of its own: "a knight on a horse" chasing "a witch in a car". */
+function describePair(host: Figure, guests: Figure[], describe: Describe, language: Language) {
+  const doers = guests.filter(guest => isPairRelation(guest.relation));
+  const doer = doers.at(-1);
+  if (!doer?.relation) return describeHost(host, guests, describe, language);
+
+  const at = guests.indexOf(doer);
+  const riders = difference(guests.slice(0, at), doers);
+  const first = doers.flatMap(figure =>
+    describeHost(figure, figure === doer ? riders : [], describe, language),
+  );
+  const second = describeHost(host, guests.slice(at + 1), describe, language);
+  const { title } = loadTexts(language, 'scenes').relations[doer.relation];
+  return [
+    fillSlots(title, { first: joinNames(first, language), second: joinNames(second, language) }),
+  ];
 }
 
 /** A title has room for one relation to a host. Guests that are elsewhere on it are only listed. */
@@ -70,10 +89,16 @@ function describeFigure(figure: Figure, language: Language) {
   let subject = nameFigure(figure, language);
   if (mood) subject = fillSlots(moods[mood].title, { subject });
   if (accessory) subject = fillSlots(lookUp(accessories, accessory).title, { subject });
-  if (action) subject = fillSlots(actions[action].title, { subject });
-  if (!item) return subject;
-  return fillSlots(uses[item.use].title, { subject, item: nameSubject(item.subject, language) });
+  const doing: { title: string; itemTitle?: string } | undefined = action && actions[action];
+  const itemName = item ? nameFigure({ count: 1, ...item }, language) : '';
+  if (item && doing?.itemTitle) return fillSlots(doing.itemTitle, { subject, item: itemName });
+  if (doing && !hasVerbalRelation(figure)) subject = fillSlots(doing.title, { subject });
+  return item ? fillSlots(uses[item.use].title, { subject, item: itemName }) : subject;
 }
+
+/** Such a relation is the title's verb, and an action would make a second one: "running chasing". */
+const hasVerbalRelation = ({ relation }: Figure) =>
+  relation !== undefined && !KINDS.relations.prepositions.includes(relation);
 
 /** A big elephant and a baby one are "two elephants". */
 function mergeAlike(figures: Figure[]) {

@@ -1,26 +1,49 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
 import type { Figure } from '../../sketchbook/scene/idea';
-import { isCreature } from './kinds';
-import { getId, getSubjectId, is, isLink, isThing, type IdeaMention } from './mentions';
+import { happensToObject, isCreature } from './kinds';
+import { getId, getSubjectId, is, isLink, isThing, type IdeaMention, type Kind } from './mentions';
 import type { NounGroup } from './nounGroups';
 
 // A twist is a word for a mood, an action or a size. `mentions` are in the order in which they were said.
 
 /** The thing in its group that a twist describes. With none, it is about the actor. */
 export function findDescribedNoun(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
+  // It is not the sledge that is big in "a sledge down a big hill".
+  const sized = group.nouns.find(noun => findSizeWord(noun, mentions) === twist);
+  if (sized && is('setting')(sized)) return undefined;
+
   const candidates = mentions
     .filter(mention => group.nouns.includes(mention) && isThing(mention) && !is('setting')(mention))
     .filter(noun => noun !== group.object || !comesBeforeLink(twist, group));
   const next = candidates.find(noun => mentions.indexOf(noun) >= mentions.indexOf(twist));
-  // It is the fish that jumps in "a fish jumping out of a bucket".
-  const [before, after] = [-1, 1].map(step => mentions[mentions.indexOf(twist) + step]);
-  if (is('action')(twist) && candidates.includes(before) && next !== after) return before;
-  if (next) return next;
+  const earlier = candidates.findLast(noun => mentions.indexOf(noun) < mentions.indexOf(twist));
+  if (next) return earlier && isSaidOfEarlier(twist, earlier, next, mentions) ? earlier : next;
 
   // It is not the bed that sleeps in "on a bed, asleep".
   const previous = candidates.at(-1);
   const isLifelessObject = previous === group.object && !isCreature(getSubjectId(previous));
   return isLifelessObject && !is('size')(twist) ? undefined : previous;
+}
+
+/** It is the pig that dances in "a pig that is dancing past a barn", and in "a pig dancing home". */
+function isSaidOfEarlier(
+  twist: IdeaMention,
+  earlier: IdeaMention,
+  next: IdeaMention,
+  mentions: IdeaMention[],
+) {
+  // An affix on the earlier noun may be the "and" that sets it apart.
+  if (is('size')(twist) || earlier.hasAffix || happensToObject(twist)) return false;
+  const isNeighbour = mentions.indexOf(next) === mentions.indexOf(twist) + 1;
+  return !isNeighbour || (isCreature(getSubjectId(earlier)) && !isCreature(getSubjectId(next)));
+}
+
+/** The "big" of "big ears" and of "big pink ears". */
+export function findSizeWord(noun: IdeaMention, mentions: IdeaMention[]) {
+  const before = mentions
+    .slice(0, mentions.indexOf(noun))
+    .findLast(word => is('size')(word) || !is('colour', 'fillers')(word) || isLink(word));
+  return is('size')(before) && !isThing(before) ? before : undefined;
 }
 
 /** "Asleep on a horse" and "chasing a cat" say nothing of the horse or the cat. */
@@ -29,16 +52,22 @@ function comesBeforeLink(twist: IdeaMention, { mentions, object }: NounGroup) {
   return mentions.slice(mentions.indexOf(twist), mentions.indexOf(object)).some(isLink);
 }
 
-/** Both dance in "a cat and a dog dancing", but only one in "a cat and a dancing dog". */
-export function isSharedAction(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
-  const isOnlyAction = is('action')(twist) && mentions.filter(is('action')).length === 1;
-  return (
-    isOnlyAction && group.nouns.every(noun => mentions.indexOf(noun) < mentions.indexOf(twist))
-  );
+/**
+ * Both dance in "a cat and a dog dancing", but only one in "a cat and a dancing dog".
+ * A mood is shared only with a word such as "both".
+ */
+export function isSharedTwist(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
+  const isOnly = (kind: Kind) => is(kind)(twist) && mentions.filter(is(kind)).length === 1;
+  const canShare = isOnly('action') || (isOnly('mood') && group.mentions.some(is('shared')));
+  const isSaidAfter = (noun: IdeaMention) => mentions.indexOf(noun) < mentions.indexOf(twist);
+  return canShare && (comesBeforeLink(twist, group) || group.nouns.every(isSaidAfter));
 }
 
 /** Flying happens in the sky, but the castle of "a dragon flying over a castle" stays on the ground. */
 export function findImpliedSetting(mentions: IdeaMention[], figures: Figure[]) {
+  // Whoever swims in a teacup is not under the sea.
+  if (figures.some(({ action, relation }) => action === 'swim' && relation === 'in'))
+    return undefined;
   const setting = getId(mentions.find(is('action')), 'setting');
   const needsGround = ({ subject, action, relation }: Figure) =>
     loadSubject(subject).lives === 'land' && action !== 'fly' && !relation;

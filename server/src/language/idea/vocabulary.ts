@@ -1,7 +1,6 @@
 import { type Language } from '../../../../common/languages';
 import { loadTexts } from '../text/texts';
 import { getGrammar } from '../words/grammar';
-import { splitList } from '../words/words';
 import { GRAMMAR_KINDS, type Kind, type Meaning } from './mentions';
 import { CHARACTERS, EMOJI } from './tables';
 
@@ -61,15 +60,14 @@ function listSceneWords(language: Language) {
 
 function listGrammarWords(language: Language) {
   const grammar = getGrammar(language);
-  const undrawable = [grammar.undrawable, ...Object.values(grammar.remindsOf)];
   return [
-    ...GRAMMAR_KINDS.map((kind): WordList => [grammar[kind], { kind, id: kind }]),
+    ...GRAMMAR_KINDS.map(kind => readList(kind, grammar[kind])),
     ...readLists('number', grammar.numbers),
     ...readLists('hostFirst', grammar.hostFirst),
     ...readLists('pattern', grammar.patterns),
     ...readLists('remindsOf', grammar.remindsOf),
-    ...undrawable.flatMap(list => readEachEntry('undrawable', list)),
-    ...readEachEntry('undrawnDetail', grammar.undrawnDetails),
+    ...Object.values(grammar.remindsOf).map(list => readList('undrawable', list)),
+    readList('undrawnDetail', grammar.undrawnDetails),
   ];
 }
 
@@ -81,6 +79,8 @@ const listWordsOfAllLanguages = () => [
   ...readColumn('famous', CHARACTERS, 'names'),
 ];
 
+const readList = (kind: Kind, list: string): WordList => [list, { kind, id: kind }];
+
 const readLists = (kind: Kind, table: Record<string, string>) =>
   Object.entries(table).map(([id, list]): WordList => [list, { kind, id }]);
 
@@ -89,7 +89,3 @@ const readColumn = <Column extends string>(
   table: Record<string, Partial<Record<NoInfer<Column>, string>>>,
   column: Column,
 ) => Object.entries(table).map(([id, row]): WordList => [row[column], { kind, id }]);
-
-/** The entry is its own id, so that a note can name it in our spelling and not the user's. */
-const readEachEntry = (kind: Kind, list: string) =>
-  splitList(list).map((entry): WordList => [entry, { kind, id: entry }]);

@@ -4,8 +4,17 @@ import { LANGUAGES } from '../../../../common/languages';
 import { formatIdea } from '../../../../dev/testing/formatIdea';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
-import { ACTIONS, ITEM_USES, ME, MOODS, type Figure, type Idea } from '../../sketchbook/scene/idea';
-import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
+import { getRecipe } from '../../sketchbook/scene/figure/recipes';
+import {
+  ACTIONS,
+  ITEM_USES,
+  ME,
+  MOODS,
+  type Figure,
+  type Idea,
+  type Item,
+} from '../../sketchbook/scene/idea';
+import { isPairRelation, RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 import { buildNote } from '../idea/notes';
 import { readIdea } from '../idea/readIdea';
 import { buildTitle } from '../idea/titles';
@@ -82,16 +91,28 @@ describe.each(LANGUAGES)('in [%s]', language => {
     );
   });
 
+  test('every action with an object is understood by its title', () => {
+    const item: Item = { subject: 'apple', use: 'hold' };
+    const actions = ACTIONS.filter(action => getRecipe(action).item);
+    expectTitlesToReadBack(
+      actions.map(action => createIdea('cat', { action, item })),
+      title => read(title, { ignoresSetting: true }),
+    );
+  });
+
   test('holding, eating and playing are understood by their titles', () => {
     expectTitlesToReadBack(
       ITEM_USES.map(use => createIdea('cat', { item: { subject: 'apple', use } })),
     );
   });
 
-  test('in, on, under, above and beside are understood by their titles', () => {
+  test('every relation, and standing beside, is understood by its title', () => {
     expectTitlesToReadBack(
       [...RELATIONS, undefined].map(relation => ({
-        figures: [createFigure('cat', { relation }), createFigure('bus')],
+        figures: [
+          createFigure('cat', { relation }),
+          createFigure(isPairRelation(relation) ? 'dog' : 'bus'),
+        ],
       })),
     );
   });

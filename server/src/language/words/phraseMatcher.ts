@@ -13,12 +13,18 @@ const SHORTEST_INSIDE_A_WORD = 3;
 const EXACT_SPELLING_BONUS = 0.5;
 
 type ListedWord = Pick<Word, 'exact' | 'plain'> & { isStem: boolean };
-type Phrase<Meaning> = { words: ListedWord[]; letters: number; meaning: Meaning };
+type Phrase<Meaning> = { entry: string; words: ListedWord[]; letters: number; meaning: Meaning };
 /** A word as it was said, followed by its forms without a prefix or a suffix. */
 type WordForms = Word[];
 
 /** A stretch of what was said. A word that is in no list has no meanings. */
-export type Mention<Meaning> = { words: Word[]; meanings: Meaning[]; hasAffix: boolean };
+export type Mention<Meaning> = {
+  words: Word[];
+  meanings: Meaning[];
+  hasAffix: boolean;
+  /** The phrase as our list spells it. Unlike the user's own words, it is safe to say back. */
+  entry?: string;
+};
 
 /** Finds listed phrases in a text, on whole words, longest first, whatever the case or accents. */
 export function createPhraseMatcher<Meaning>(
@@ -51,6 +57,7 @@ export function createPhraseMatcher<Meaning>(
       words: said.slice(0, best?.length ?? 1).map(([word]) => word),
       meanings: uniq(matches.filter(({ rank }) => rank === best?.rank).map(match => match.meaning)),
       hasAffix: best?.hasAffix ?? false,
+      entry: best?.entry,
     };
   }
 
@@ -76,7 +83,7 @@ function parsePhrase<Meaning>(entry: string, meaning: Meaning, language: Languag
       isStem: piece.endsWith('*') && at === all.length - 1,
     })),
   );
-  return { words, letters: sumBy(words, word => word.plain.length), meaning };
+  return { entry, words, letters: sumBy(words, word => word.plain.length), meaning };
 }
 
 /** The whole word, then the word without each ending that a stem may take. */
@@ -84,7 +91,7 @@ const listPossibleStems = ({ plain }: Word) =>
   range(Math.min(LONGEST_ENDING + 1, plain.length)).map(cut => plain.slice(0, plain.length - cut));
 
 function matchPhrase<Meaning>(
-  { words, letters, meaning }: Phrase<Meaning>,
+  { entry, words, letters, meaning }: Phrase<Meaning>,
   said: WordForms[],
   usesAccents: boolean,
 ) {
@@ -106,7 +113,7 @@ function matchPhrase<Meaning>(
 
   const hasAffix = !words.every((listed, at) => isSameWord(listed, said[at][0], 'plain'));
   const rank = letters + (isExact ? EXACT_SPELLING_BONUS : 0);
-  return { meaning, hasAffix, length: words.length, rank };
+  return { entry, meaning, hasAffix, length: words.length, rank };
 }
 
 function isSameWord(listed: ListedWord, said: Word, spelling: 'plain' | 'exact') {

@@ -3,7 +3,14 @@ import type { Language } from '../../../../../common/languages';
 import { getGrammar } from '../../words/grammar';
 import { isUnknownWord } from '../../words/phraseMatcher';
 import { isEmoji } from '../../words/words';
-import { findSubjectEntry, isCreature, isGeneralWordFor, isRelative, namesOneOf } from '../kinds';
+import {
+  findSubjectEntry,
+  isCreature,
+  isGeneralWordFor,
+  isPartOfAnyCreature,
+  isRelative,
+  namesOneOf,
+} from '../kinds';
 import {
   dropMeanings,
   getSubjectId,
@@ -112,14 +119,17 @@ function resolveModifier(modifier: IdeaMention, head: IdeaMention): IdeaMention 
     : markAs(modifier, { kind: 'omitted', id: subject });
 }
 
-/** "A witch's black cat" is a cat. */
+/** "Grandma's cat" is a cat. So is "a witch's cat", but there the note names the witch. */
 export function dropOwners(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map((mention, at) => {
     const [next, ...later] = mentions.slice(at + 1);
     const owned = later.find(each => isThing(each) || !(is('fillers')(each) || isTwist(each)));
-    const isOwner =
-      isSubject(mention) && owned && isPossessive(next) && isThing(owned) && !isFace(owned);
-    return isOwner ? markAsFiller(mention) : mention;
+    const owner = getSubjectId(mention);
+    if (!owner || !owned || !isPossessive(next) || !isThing(owned) || isPartOfAnyCreature(owned))
+      return mention;
+    return isRelative(mention)
+      ? markAsFiller(mention)
+      : markAs(mention, { kind: 'omitted', id: owner });
   });
 }
 

@@ -1,7 +1,10 @@
 import { windowed } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
+import { isCreature } from '../kinds';
 import {
   getId,
+  getSubjectId,
+  getUse,
   is,
   isFigure,
   isOnlyPart,
@@ -10,8 +13,10 @@ import {
   markAsFiller,
   type IdeaMention,
 } from '../mentions';
-import { splitNounGroups, type NounGroup } from '../nounGroups';
+import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
 import { KINDS } from '../tables';
+
+const HANDS = ['hands', 'paws', 'flippers'];
 
 /** The head only says where the bird is, in "a bird on a cow's head" and "a cow with a bird on its head". */
 export function resolveHostParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -25,8 +30,9 @@ export function resolveHostParts(mentions: IdeaMention[], language: Language): I
 
     const namesHost = group.nouns.some(isFigure);
     if (!namesHost && !bringsGuest(groups[at - 1])) continue;
+    const relation = KINDS.placesOnParts[partId] ?? 'on';
     resolved.set(part, markAs(part, { kind: 'hostPart', id: partId }));
-    if (!namesHost) resolved.set(on, markAs(on, { kind: 'hostFirst', id: 'on' }));
+    resolved.set(on, markAs(on, { kind: namesHost ? 'relation' : 'hostFirst', id: relation }));
   }
   return mentions.map(mention => resolved.get(mention) ?? mention);
 }
@@ -47,5 +53,19 @@ export function resolveHoldingParts(mentions: IdeaMention[], language: Language)
   return mentions.map(mention => resolved.get(mention) ?? mention);
 }
 
+/** "With a hen" or "carrying a hen". */
 const bringsGuest = ({ links, object }: NounGroup) =>
-  object !== undefined && isFigure(object) && links.some(is('with'));
+  object !== undefined &&
+  isFigure(object) &&
+  links.some(link => is('with')(link) || getUse(link) === 'hold');
+
+/** "Holding a monkey's hand" is holding hands with the monkey. */
+export function resolveHeldHands(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const hand = mentions.find(word => listIds(word, 'part').some(id => HANDS.includes(id)));
+  const group = hand && findGroup(hand, splitNounGroups(mentions, language));
+  const holding = group?.links.find(link => getUse(link) === 'hold');
+  if (!holding || !group?.nouns.some(noun => isCreature(getSubjectId(noun)))) return mentions;
+  return mentions
+    .filter(word => word !== hand)
+    .map(word => (word === holding ? markAs(word, { kind: 'relation', id: 'holdHands' }) : word));
+}

@@ -1,7 +1,7 @@
 import type { Language } from '../../../../../common/languages';
 import { ME } from '../../../sketchbook/scene/idea';
 import { getGrammar, listWordForms, orderHeadFirst } from '../../words/grammar';
-import { isRelative } from '../kinds';
+import { isPartOfAnyCreature, isRelative } from '../kinds';
 import {
   is,
   isLink,
@@ -9,13 +9,17 @@ import {
   isSubject,
   isTwist,
   isUnknown,
+  keepMeanings,
   markAs,
   type IdeaMention,
+  type Meaning,
 } from '../mentions';
-import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
+import { findGroup, isObject, splitNounGroups, type NounGroup } from '../nounGroups';
 
 /** "Me, please" asks for a picture. "Can I please draw now" does not. */
 const MOST_WORDS_AFTER_LONE_ME = 1;
+
+const CHILD: Meaning = { kind: 'subject', id: ME.subject };
 
 /** "Me" is drawn in "me and my dog", and only asks in "draw me a dog". */
 export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -25,15 +29,26 @@ export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMent
     .findLast(
       word =>
         isAlone(word, mentions) ||
+        isDoingSomething(word, mentions) ||
         opensFamilyList(word, mentions) ||
         isJoined(word, groups) ||
         isJoinedByAffix(word, mentions, language),
     );
   if (!me) return mentions;
-  return mentions.with(
-    mentions.indexOf(me),
-    markAs(me, { kind: 'subject', id: ME.subject }, ...me.meanings),
+  return mentions.with(mentions.indexOf(me), markAs(me, CHILD, ...me.meanings));
+}
+
+/** "A bee on my nose" and "Dad holding my hand" need me in the picture. */
+export function resolveMyParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const at = mentions.findIndex(
+    (word, index) => is('my')(word) && isPartOfAnyCreature(mentions.at(index + 1)),
   );
+  const figures = mentions.slice(0, at).filter(isSubject);
+  if (at < 0 || figures.length === 0 || figures.some(is('me'))) return mentions;
+  if (!isObject(mentions[at + 1], splitNounGroups(mentions, language))) return mentions;
+
+  const me = markAs(mentions[at], CHILD, { kind: 'me', id: 'me' });
+  return mentions.toSpliced(at, 2, me, keepMeanings(mentions[at + 1], 'part'));
 }
 
 const asksForSomething = (mention: IdeaMention) =>
@@ -41,10 +56,15 @@ const asksForSomething = (mention: IdeaMention) =>
 
 function isAlone(me: IdeaMention, mentions: IdeaMention[]) {
   if (mentions.some(asksForSomething)) return false;
-  const later = mentions
-    .slice(mentions.indexOf(me) + 1)
-    .filter(word => !isTwist(word) && !is('undrawnDetail')(word));
+  const later = mentions.slice(mentions.indexOf(me) + 1);
+  if (later.some(word => isTwist(word) || is('undrawnDetail')(word))) return true;
   return later.length <= MOST_WORDS_AFTER_LONE_ME && later.every(is('fillers'));
+}
+
+/** "Me polishing a car". */
+function isDoingSomething(me: IdeaMention, mentions: IdeaMention[]) {
+  const next = mentions.at(mentions.indexOf(me) + 1);
+  return is('action', 'undrawnDetail')(next) && !is('wants', 'fillers')(next);
 }
 
 /** "Me, Mummy and Grandma". */

@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { orderHeadFirst } from '../../words/grammar';
 import { listIntroduced } from '../clauses';
@@ -19,7 +20,8 @@ export function dropOnlookers(mentions: IdeaMention[], language: Language): Idea
   const wish = mentions.findLastIndex(mention => opensWish(mention, mentions, language));
   const askers = mentions.slice(0, wish + 1);
 
-  const ordered = orderHeadFirst(mentions, language);
+  // After a verb, as in "baking a cake for Mum", the one it is for belongs in the picture.
+  const ordered = takeWhile(orderHeadFirst(mentions, language), word => !is('use')(word));
   const recipients = ordered.flatMap((mention, at) =>
     is('forWhom')(mention) ? (ordered.slice(at + 1).find(isDrawable) ?? []) : [],
   );

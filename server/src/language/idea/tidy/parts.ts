@@ -9,7 +9,6 @@ import {
   isFigure,
   isLink,
   isOnlyPart,
-  isSubject,
   markAs,
   markAsFiller,
   type IdeaMention,
@@ -19,15 +18,6 @@ import { KINDS } from '../tables';
 
 const isWorn = namesOneOf('worn');
 const canBePart = (mention: IdeaMention) => namesOneOf('bodyParts')(mention) || isWorn(mention);
-
-/** Whoever reads is drawn with a book, so "reading a book" needs no second one. */
-export function dropActionProps(mentions: IdeaMention[]): IdeaMention[] {
-  const props = mentions
-    .flatMap(mention => getId(mention, 'action') ?? [])
-    .flatMap(action => KINDS.actionProps[action] ?? []);
-  const kept = mentions.filter(mention => !props.some(prop => prop === getSubjectId(mention)));
-  return kept.some(isSubject) ? kept : mentions;
-}
 
 /** No eye stands beside "a cat with big eyes", and no dress beside "a fox in a dress". */
 export function resolveOwnParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -60,6 +50,7 @@ export function resolveMaterials(mentions: IdeaMention[], language: Language): I
     const subject = getSubjectId(mention);
     const group = findGroup(mention, groups);
     if (!subject || !whole || !group || !isFigure(mention) || mention === whole) return mention;
+    if (is('me')(mention)) return mention;
 
     const headSide = getGrammar(language).compoundHeadComesLast
       ? mentions.slice(at)

@@ -1,8 +1,11 @@
 import type { Language } from '../../../../../common/languages';
 import { dropMeanings, is, isDrawable, isTwist, type IdeaMention } from '../mentions';
 import { matchMentions } from '../matchMentions';
+import { dropActionProps, linkActionsToObjects, resolveMaking } from './actionObjects';
+import { resolveAsides } from './asides';
 import { dropOwners, resolveCompounds, splitGluedMixes } from './compounds';
 import { applyCorrections, dropNegated, dropRestated } from './corrections';
+import { resolveCostumes } from './costumes';
 import {
   fillInSecondSize,
   groupFamily,
@@ -10,8 +13,11 @@ import {
   resolveBabies,
   resolveOffspring,
 } from './family';
-import { resolveHoldingParts, resolveHostParts } from './hostParts';
-import { resolveMe } from './me';
+import { markGifts } from './gifts';
+import { resolveHeldHands, resolveHoldingParts, resolveHostParts } from './hostParts';
+import { chooseLinkSenses } from './linkSenses';
+import { resolveMadeOf } from './madeOf';
+import { resolveMe, resolveMyParts } from './me';
 import {
   correctSoundAlikes,
   correctTwoWordTypos,
@@ -19,7 +25,8 @@ import {
   resolveLoneSymbol,
 } from './mishearings';
 import { dropOnlookers, dropWhereabouts } from './onlookers';
-import { dropActionProps, resolveMaterials, resolveOwnParts } from './parts';
+import { resolveMaterials, resolveOwnParts } from './parts';
+import { turnPassivesRound } from './passives';
 import { addVerbProps } from './verbProps';
 
 /** Each step takes the mentions that the one before it left. */
@@ -30,7 +37,9 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   correctTwoWordTypos,
   correctTypos,
   correctSoundAlikes,
+  resolveMadeOf,
   resolveBabies,
+  resolveCostumes,
   resolveCompounds,
   dropOwners,
   applyCorrections,
@@ -44,11 +53,19 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   resolveAnimalParents,
   groupFamily,
   dropActionProps,
+  resolveMyParts,
+  resolveHeldHands,
   resolveOwnParts,
   resolveHoldingParts,
   resolveHostParts,
   resolveMaterials,
+  resolveMaking,
+  linkActionsToObjects,
+  resolveAsides,
+  turnPassivesRound,
   addVerbProps,
+  markGifts,
+  chooseLinkSenses,
 ];
 
 /** What a speaker meant to mention, with the slips and corrections of real speech taken out. */

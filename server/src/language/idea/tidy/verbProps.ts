@@ -7,8 +7,9 @@ import {
   getId,
   getSubjectId,
   is,
-  isFigure,
   isLink,
+  isNoun,
+  isUnknown,
   markAs,
   type IdeaMention,
 } from '../mentions';
@@ -16,6 +17,9 @@ import {
 /** A link that is also in a subject's `soundsLike`. */
 export const isVerbWithProp = (mention: IdeaMention) =>
   isLink(mention) && is('soundsLike')(mention);
+
+const canBeObject = (word: IdeaMention) =>
+  (isNoun(word) || isUnknown(word)) && !is('setting')(word);
 
 /** "A dog surfing" is a dog on a surfboard, unless it says what the dog is surfing on. */
 export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -25,10 +29,10 @@ export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaM
     if (!prop || !isVerbWithProp(mention)) return mention;
 
     const verb = dropMeanings(mention, 'soundsLike');
-    const hasObject = takeWhile(
-      ordered.slice(at + 1),
-      word => !is('and', 'with', 'beside')(word),
-    ).some(isFigure);
+    // One may surf on a whale, but "drinking on a whale" still needs its cup.
+    const endsReach = (word: IdeaMention) =>
+      is('and', 'with', 'beside')(word) || (is('use')(verb) && isLink(word));
+    const hasObject = takeWhile(ordered.slice(at + 1), word => !endsReach(word)).some(canBeObject);
     const isNamed = ordered.some(word => getSubjectId(word) === prop);
     // "A bus driving" needs no car.
     const movesByItself = ordered.slice(0, at).some(namesOneOf('vehicles'));

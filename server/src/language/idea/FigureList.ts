@@ -1,0 +1,72 @@
+import { uniq } from 'es-toolkit';
+import { ME, type Figure } from '../../sketchbook/scene/idea';
+import { readCount, readSceneCount } from './counts';
+import { isCreature } from './kinds';
+import { is, isLink, type IdeaMention } from './mentions';
+import { isObject, type Sentence } from './nounGroups';
+
+/** The figures of an idea, and the nouns that name them. */
+export class FigureList {
+  readonly byNoun = new Map<IdeaMention, Figure>();
+
+  constructor(private readonly sentence: Sentence) {}
+
+  add(noun: IdeaMention, subject: string) {
+    const count = readCount(noun, this.sentence.mentions, this.sentence.language);
+    const figure: Figure = is('me')(noun) ? { ...ME } : { subject, count, accessories: [] };
+    this.byNoun.set(noun, figure);
+    return figure;
+  }
+
+  findOrAdd(noun: IdeaMention, subject: string) {
+    const figure = this.byNoun.get(noun) ?? this.findRepeated(noun, subject);
+    if (figure) this.byNoun.set(noun, figure);
+    return figure ?? this.add(noun, subject);
+  }
+
+  countPlural(noun: IdeaMention, figure: Figure) {
+    if (figure.isMe) return;
+    const { mentions, language } = this.sentence;
+    figure.count = Math.max(figure.count, readSceneCount(noun, mentions, language));
+  }
+
+  /** In the order in which they were named. */
+  list(mentions = this.sentence.mentions) {
+    return uniq(mentions.flatMap(noun => this.byNoun.get(noun) ?? []));
+  }
+
+  /** The creatures that are listed before a figure: the cat of "a cat with a hat and a dog". */
+  listCompanions(figure: Figure, mentions = this.sentence.mentions) {
+    const listed = this.list(mentions.filter(noun => !isObject(noun, this.sentence.groups)));
+    if (!listed.includes(figure)) return [];
+    return listed.slice(0, listed.indexOf(figure)).filter(other => isCreature(other.subject));
+  }
+
+  /** The companions of which nothing else is said: the cat of "a cat and a dog". */
+  listPlainCompanions(figure: Figure) {
+    const { mentions } = this.sentence;
+    const at = mentions.findIndex(noun => this.byNoun.get(noun) === figure);
+    const lastLink = mentions.slice(0, at).findLastIndex(word => isLink(word) && !is('and')(word));
+    return this.listCompanions(figure, mentions.slice(lastLink + 1));
+  }
+
+  /** Whom a figure hugs or chases when the verb has no object. With none, its copies pair up. */
+  findPartner(figure: Figure) {
+    const others = this.list().filter(other => other !== figure);
+    const creature = others.findLast(other => isCreature(other.subject));
+    return creature ?? (figure.count > 1 ? undefined : others.at(-1));
+  }
+
+  /** "A cat, a cat with a hat" is one cat. "A big cat and a little cat" are two. */
+  private findRepeated(noun: IdeaMention, subject: string) {
+    const { mentions } = this.sentence;
+    for (const [other, figure] of this.byNoun) {
+      if (figure.subject !== subject || figure.isMe || is('me')(noun)) continue;
+      const positions = [mentions.indexOf(noun), mentions.indexOf(other)];
+      const span = mentions.slice(Math.min(...positions), Math.max(...positions) + 1);
+      const isAdded = span.some(word => is('and', 'parent', 'undrawnDetail')(word) || isLink(word));
+      if (!isAdded || span.some(is('wants'))) return figure;
+    }
+    return undefined;
+  }
+}

@@ -1,0 +1,84 @@
+import { findKey } from 'es-toolkit';
+import type { Language } from '../../../../../common/languages';
+import { getRecipe } from '../../../sketchbook/scene/figure/recipes';
+import { getGrammar } from '../../words/grammar';
+import { happensToObject, isAmong, isCreature } from '../kinds';
+import {
+  getAction,
+  getSubjectId,
+  is,
+  isLink,
+  isNoun,
+  isSubject,
+  markAs,
+  markAsUndrawnLink,
+  markAsUnnamed,
+  type IdeaMention,
+  type Meaning,
+} from '../mentions';
+import { findGroup, splitNounGroups, type NounGroup } from '../nounGroups';
+import { KINDS } from '../tables';
+
+const HOLD: Meaning = { kind: 'use', id: 'hold' };
+
+/** Whoever reads is drawn with a book, so "reading a book" needs no second one. */
+export function dropActionProps(mentions: IdeaMention[]): IdeaMention[] {
+  const props = mentions.flatMap(mention => getRecipe(getAction(mention)).props);
+  const kept = mentions.filter(mention => !props.some(prop => prop === getSubjectId(mention)));
+  return kept.some(isSubject) ? kept : mentions;
+}
+
+/** "Making a cake" is baking, and "making a nest" is building. */
+export function resolveMaking(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const verb = mentions.find(is('making'));
+  const made = verb && findGroup(verb, splitNounGroups(mentions, language))?.object;
+  const action = findKey(KINDS.madeBy, members => isAmong(members, getSubjectId(made)));
+  if (!verb || !action) return mentions;
+  return mentions.with(mentions.indexOf(verb), markAs(verb, { kind: 'action', id: action }, HOLD));
+}
+
+/** The eggs of "juggling eggs" are the juggler's item. "Waving a sock" has no way to show its sock. */
+export function linkActionsToObjects(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const verbs = mentions.filter(word => is('action')(word) && !isNoun(word) && !isLink(word));
+  if (verbs.length === 0 || mentions.filter(isNoun).length < 2) return mentions;
+
+  const groups = splitNounGroups(mentions, language);
+  return mentions.map(word => {
+    const group = verbs.includes(word) ? findGroup(word, groups) : undefined;
+    const object = group && findActionObject(word, group, language);
+    if (!object || is('undrawable')(object)) return word;
+    const hasDoer = mentions.some(other => other !== object && isSubject(other));
+    return hasDoer ? linkToObject(word, object, language) : markAsUndrawnLink(word);
+  });
+}
+
+function linkToObject(verb: IdeaMention, object: IdeaMention, language: Language) {
+  if (!isSubject(object)) return markAsUnnamed(verb);
+  if (getRecipe(getAction(verb)).item) return markAs(verb, ...verb.meanings, HOLD);
+  // Where the verb comes last, the noun beside it may as well be a companion.
+  const mayBeCompanion = getGrammar(language).mainSubjectComesLast;
+  return mayBeCompanion || happensToObject(verb) ? verb : markAsUnnamed(verb);
+}
+
+function findActionObject(verb: IdeaMention, group: NounGroup, language: Language) {
+  const { verbMayComeLast, prefixes } = getGrammar(language);
+  const later = group.mentions.slice(group.mentions.indexOf(verb) + 1);
+  const isClosing = verbMayComeLast && !later.some(isNoun);
+  const object = isClosing ? group.nouns.at(-1) : later.find(isNoun);
+  if (!object) return is('them')(later.at(0)) ? later[0] : undefined;
+  if (object === group.object || is('setting')(object)) return undefined;
+  // A prefix on the noun may be the "and" or "with" that sets it apart.
+  if (object.hasAffix && prefixes !== '') return undefined;
+  return isDoneBy(object, verb, group, language) ? undefined : object;
+}
+
+/** The clown does it in "…and a juggling clown", but not in "…and he's lifting a clown". */
+function isDoneBy(noun: IdeaMention, verb: IdeaMention, group: NounGroup, language: Language) {
+  const [verbAt, nounAt] = [verb, noun].map(word => group.mentions.indexOf(word));
+  const { mainSubjectComesLast } = getGrammar(language);
+  const doers = mainSubjectComesLast ? group.mentions : group.mentions.slice(0, verbAt);
+  if (doers.some(word => word !== noun && isNoun(word))) return false;
+  if (!group.nouns.some(word => isCreature(getSubjectId(word))))
+    return getRecipe(getAction(verb)).item === undefined;
+  return mainSubjectComesLast || nounAt <= verbAt + 1;
+}

@@ -1,0 +1,107 @@
+import { sum, takeWhile } from 'es-toolkit';
+import type { Language } from '../../../../../common/languages';
+import { loadSubject } from '../../../sketchbook/library/subjects';
+import { getRecipe } from '../../../sketchbook/scene/figure/recipes';
+import type { ItemUse } from '../../../sketchbook/scene/idea';
+import {
+  isPairRelation,
+  RECIPES,
+  type Relation,
+} from '../../../sketchbook/scene/relations/relationTable';
+import { readSceneCount } from '../counts';
+import { isCreature, isInGroup } from '../kinds';
+import {
+  dropMeanings,
+  getAction,
+  getRelation,
+  getSubjectId,
+  getUse,
+  is,
+  isLink,
+  isNoun,
+  isSubject,
+  markAs,
+  markAsUndrawnLink,
+  type IdeaMention,
+  type Kind,
+} from '../mentions';
+import { findObjectLink, splitNounGroups, type NounGroup, type Sentence } from '../nounGroups';
+import { KINDS } from '../tables';
+
+/** On the sketchbook's scale of 1 to 5. A child flies a kite by hand, and an aeroplane from inside. */
+const LARGEST_TOY_SIZE = 2;
+
+/** A verb may be in several lists. What follows it decides which of them is meant. */
+export function chooseLinkSenses(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(is('relation', 'use'))) return mentions;
+  const sentence = { mentions, groups: splitNounGroups(mentions, language), language };
+  return mentions.map(word => {
+    const group = sentence.groups.find(({ links }) => links.includes(word));
+    if (!group) return word;
+    const object = word === findObjectLink(group) ? group.object : undefined;
+    if (!object || is('setting')(object)) return chooseWithoutObject(word, group, sentence);
+    const subject = getSubjectId(object);
+    return subject ? chooseByObject(word, subject, group) : word;
+  });
+}
+
+/** "…and a dog chasing it" and "…and a dog hugging" are about a figure that was named before. */
+function chooseWithoutObject(link: IdeaMention, group: NounGroup, sentence: Sentence) {
+  const relation = getRelation(link);
+  const hasPronoun = endsInPronoun(link, group);
+  // "Eating it" is not just having a meal.
+  if (!relation) return hasPronoun ? dropMeanings(link, 'action') : link;
+  const pointsBack = KINDS.relations.mutual.includes(relation) || hasPronoun;
+  return pointsBack && hasSeveralFigures(sentence) ? markAsHostFirst(link, relation) : link;
+}
+
+/** "Chasing her" does, but not "chasing her ball". */
+function endsInPronoun(link: IdeaMention, { mentions }: NounGroup) {
+  const phrase = [
+    link,
+    ...takeWhile(mentions.slice(mentions.indexOf(link) + 1), word => !isLink(word)),
+  ];
+  return phrase.some(is('them')) && !phrase.some(isNoun);
+}
+
+function hasSeveralFigures({ mentions, language }: Sentence) {
+  const counts = mentions.filter(isSubject).map(noun => readSceneCount(noun, mentions, language));
+  return sum(counts) > 1;
+}
+
+function chooseByObject(link: IdeaMention, object: string, group: NounGroup) {
+  const relation = getRelation(link);
+  const use = getUse(link);
+  if (relation && (!use || suitsRelation(relation, object))) return keepRelation(link, relation);
+  if (!use || getRecipe(getAction(link)).item) return dropMeanings(link, 'relation');
+  // The cat is no item in "carrying a cat on his head".
+  if (group.mentions.some(is('hostFirst'))) return markAs(link, { kind: 'with', id: 'with' });
+  return canBeItem(object, use)
+    ? dropMeanings(link, 'relation', 'action')
+    : markAsUndrawnLink(link);
+}
+
+function markAsHostFirst(link: IdeaMention, relation: Relation) {
+  const { meanings } = dropMeanings(keepRelation(link, relation), 'relation', 'beside', 'with');
+  return markAs(link, ...meanings, { kind: 'hostFirst', id: relation });
+}
+
+/** One plays with a friend, or with a ball. One flies a rocket, or a kite. */
+const suitsRelation = (relation: Relation, subject: string) =>
+  isPairRelation(relation) ? isCreature(subject) : loadSubject(subject).size > LARGEST_TOY_SIZE;
+
+/** The scene makes a chaser run and a lover smile, so the verb need not ask for those as well. */
+function keepRelation(link: IdeaMention, relation: Relation) {
+  const action = getAction(link);
+  const isPosed = action === relation || action === RECIPES[relation].guest.action;
+  const implied: Kind[] = ['use'];
+  if (isPosed) implied.push('action');
+  if (isPairRelation(relation)) implied.push('mood');
+  return dropMeanings(link, ...implied);
+}
+
+/** Nobody eats a boy or holds a grandma in one hand, and an animal is no toy. */
+function canBeItem(subject: string, use: ItemUse) {
+  if (use === 'play') return !isCreature(subject);
+  return !isInGroup('relatives', subject) || (subject === 'baby' && use === 'hold');
+}
