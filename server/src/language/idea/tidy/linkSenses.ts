@@ -92,10 +92,8 @@ const suitsRelation = (relation: Relation, subject: string) =>
 
 /** The scene makes a chaser run and a lover smile, so the verb need not ask for those as well. */
 function keepRelation(link: IdeaMention, relation: Relation) {
-  const action = getAction(link);
-  const isPosed = action === relation || action === RECIPES[relation].guest.action;
   const implied: Kind[] = ['use'];
-  if (isPosed) implied.push('action');
+  if (getAction(link) === RECIPES[relation].guest.action) implied.push('action');
   if (isPairRelation(relation)) implied.push('mood');
   return dropMeanings(link, ...implied);
 }
