@@ -1,4 +1,4 @@
-import { intersection, uniq } from 'es-toolkit';
+import { difference, intersection, uniq } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadAccessory, loadSetting } from '../library/props';
@@ -9,6 +9,7 @@ import { listSketches, type Group } from './group';
 import type { Figure, Idea } from './idea';
 import type { Framing } from './page/figureArea';
 import type { Frame } from './page/generatedShapes';
+import { getSupport, listAloft } from './page/support';
 import { hasPart, PART_GROUPS } from './parts';
 import { standsByItself } from './relations/findHost';
 
@@ -36,7 +37,7 @@ const LITTLE_ALONE_SHARE = 0.75;
 const PARTS_COVERING_ANCHOR: Partial<Record<AnchorName, string[]>> = PART_GROUPS.coveringAnchor;
 
 /** Figures that are less than this share as high as they are wide make a strip. */
-const STRIP_SHARE = 0.5;
+const STRIP_SHARE = 0.46;
 
 const SUITS_ANY_SETTING = 'hat';
 
@@ -79,15 +80,15 @@ function findNeededSetting(figures: Figure[]) {
 }
 
 /**
- * Gives a setting to figures that need one: a thin strip would leave most of a bare page empty, and
- * a boat beside someone would seem to hang in the air.
+ * Gives a setting to several figures that need one. A thin strip would leave most of a bare page
+ * empty, and a boat or a fish beside a cat would seem to hang in the air.
  */
 export function fillPage(idea: Idea, group: Group): Idea {
+  if (idea.setting || group.figures.length === 1) return idea;
   const { width, height } = measureGroup(listSketches(group));
-  const isStrip = group.figures.length > 1 && height < width * STRIP_SHARE;
-  const isBoatWithCompany =
-    group.figures.length > 1 && group.figures.some(figure => figure.lives === 'surface');
-  if (idea.setting || !(isStrip || isBoatWithCompany)) return idea;
+  const supported = difference(group.figures, listAloft(group.figures));
+  const needsWater = supported.some(figure => getSupport(figure) === 'water');
+  if (height >= width * STRIP_SHARE && !needsWater) return idea;
   return { ...idea, setting: listSuitableSettings(idea.figures).at(0) };
 }
 
@@ -106,7 +107,7 @@ function listSuitableSettings(figures: Figure[]) {
 }
 
 function hasRoomFor(wearer: Subject, accessory: string) {
-  const { wornOn } = loadAccessory(accessory);
-  const isCovered = hasPart(wearer, PARTS_COVERING_ANCHOR[wornOn] ?? []);
-  return hasPart(wearer, PART_GROUPS.eyes) && wornOn in wearer.anchors && !isCovered;
+  const { anchorName } = loadAccessory(accessory);
+  const isCovered = hasPart(wearer, PARTS_COVERING_ANCHOR[anchorName] ?? []);
+  return hasPart(wearer, PART_GROUPS.eyes) && anchorName in wearer.anchors && !isCovered;
 }

@@ -45,6 +45,18 @@ describe('what is drawn', () => {
     expect(reportScene('sunset,cat@snow')).toEqual(parseScene('sunset'));
   });
 
+  test('a study of a hand is no company for a cat', () => {
+    expect(reportScene('cat,hand')).toEqual(parseScene('cat'));
+  });
+
+  test('figures that would make a thin strip get a setting', () => {
+    expect(reportScene('truck+pull,car').setting).toBe('road');
+  });
+
+  test('a boat with company gets water to float on', () => {
+    expect(reportScene('sailingBoat,whale').setting).toBe('sea');
+  });
+
   test('a second attempt adds a setting that suits', () => {
     expect(reportScene('rocket', 'kid', 1)).toEqual(parseScene('rocket@space'));
   });
@@ -59,6 +71,14 @@ describe('the layout', () => {
 
   test.each(['cat,dog', 'cat,dog,rabbit', '5duck'])('%s fills over half of the height', scene => {
     expect(measureExtent(sketchScene(scene)).height).toBeGreaterThan(500);
+  });
+
+  test('figures that stand at different depths get ground under them', () => {
+    expect(sketchScene('cat,dog,rabbit').steps).toContain('ground');
+  });
+
+  test('figures that stand level get no ground', () => {
+    expect(sketchScene('girl+talkTo,woman').steps).not.toContain('ground');
   });
 
   test('the sun is higher than the house beside it', () => {

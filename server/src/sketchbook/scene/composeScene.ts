@@ -1,23 +1,22 @@
 import { partition, sortBy, uniq } from 'es-toolkit';
-import { clamp } from '../../../../common/geometry';
+import { clamp, isInBox, type Box } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
 import type { Level } from '../../../../common/levels';
 import { formatPartKey } from '../../../../common/parts';
-import { measureExtent, moveSketch, type Shape, type Sketch } from '../format/sketch';
+import { measureExtent, type Shape, type Sketch } from '../format/sketch';
 import { loadSetting, type Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
 import { choosePresentation, fillPage, varyIdea } from './attempts';
 import { buildFigures } from './buildFigures';
-import { getBottom, listShapes } from './geometry/measure';
+import { getBottom, getRight, listShapes } from './geometry/measure';
 import { isCastShadow } from './geometry/transform';
 import type { Figure, Idea } from './idea';
 import { layOutPage } from './page/layOutPage';
-import { findPartShapes, hasPart, PART_GROUPS } from './parts';
 import { standsByItself } from './relations/findHost';
 import { trimIdea } from './trimIdea';
 
-/** Nothing comes nearer than this to the edge of the canvas. */
-const EDGE_MARGIN = 5;
+/** The canvas, less a margin that nothing enters. */
+const PAGE: Box = { x: 5, y: 5, width: CANVAS - 10, height: CANVAS - 10 };
 
 /**
  * The picture of an idea, the same every time. `drawn` is what it really shows: the idea less
@@ -51,11 +50,13 @@ export function composeScene(
   ]);
   const inTeachingOrder = [...nearestFirst, group.inFront, group.behind, scenery];
   const sketch = {
-    shapes: surround([...shadows, ...groupShapes], scenery.behind, scenery.inFront),
+    shapes: surround([...shadows, ...groupShapes], scenery.behind, scenery.inFront).map(
+      clampToCanvas,
+    ),
     steps: uniq(inTeachingOrder.flatMap(({ steps }) => steps)),
     anchors: {},
   };
-  return { sketch: clampToCanvas(sketch), drawn };
+  return { sketch, drawn };
 }
 
 function chooseSetting({ figures, setting: id }: Idea, level: Level): Setting | undefined {
@@ -63,13 +64,7 @@ function chooseSetting({ figures, setting: id }: Idea, level: Level): Setting | 
   const [leader = figures[0], ...others] = figures.filter(standsByItself);
   const hasBoat = others.some(({ subject }) => loadSubject(subject).lives === 'surface');
   const isUnderWater = id === 'sea' && staysUnderWater(leader) && !hasBoat;
-  const setting = loadSetting(isUnderWater ? 'underwater' : id, level);
-
-  const doubled = PART_GROUPS.onePerScene.filter(part =>
-    figures.some(({ subject }) => subject === part || hasPart(loadSubject(subject, level), [part])),
-  );
-  const spareSteps = findPartShapes(setting, doubled).map(shape => shape.step);
-  return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
+  return loadSetting(isUnderWater ? 'underwater' : id, level);
 }
 
 /** In the sea, a dolphin leaps over the waves and an octopus stays under them. */
@@ -92,8 +87,11 @@ function surround(shapes: Shape[], behind: Shape[], inFront: Shape[]): Shape[] {
 }
 
 /** The layout measures outlines only, so a construction line or a shadow may reach too far. */
-const clampToCanvas = (sketch: Sketch) =>
-  moveSketch(sketch, ({ x, y }) => ({
-    x: clamp(x, EDGE_MARGIN, CANVAS - EDGE_MARGIN),
-    y: clamp(y, EDGE_MARGIN, CANVAS - EDGE_MARGIN),
+function clampToCanvas(shape: Shape): Shape {
+  if (shape.points.every(point => isInBox(point, PAGE))) return shape;
+  const points = shape.points.map(({ x, y }) => ({
+    x: clamp(x, PAGE.x, getRight(PAGE)),
+    y: clamp(y, PAGE.y, getBottom(PAGE)),
   }));
+  return { ...shape, points };
+}

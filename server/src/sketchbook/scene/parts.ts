@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import partGroups from '../../../sketchbook/partGroups.json' with { type: 'json' };
 import type { Shape, Sketch } from '../format/sketch';
@@ -7,9 +7,12 @@ import type { Subject } from '../library/subjects';
 /** Parts that a scene treats alike. docs/scenes.md says what each group is for. */
 export const PART_GROUPS = partGroups;
 
+// A layout asks this thousands of times, of a few hundred keys.
+const getPlainName = memoize((key: string) => parsePartKey(key).name);
+
 /** Compares plain names, so a shape of `tail.2` is part of `tail`. */
 export const isPartOf = ({ part = '' }: Shape, parts: readonly string[]) =>
-  parts.includes(parsePartKey(part).name);
+  parts.includes(getPlainName(part));
 
 /** A part counts even if another's outline holds it, as a body's may hold the legs. */
 export const hasPart = ({ shapes }: Sketch, parts: readonly string[]) =>

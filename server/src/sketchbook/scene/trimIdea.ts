@@ -2,7 +2,7 @@ import { sumBy, takeWhile } from 'es-toolkit';
 import { clamp } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
 import { loadSubject } from '../library/subjects';
-import { isHeldLow } from './figure/accessories';
+import { isHeldLow, isWornLow } from './figure/accessories';
 import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
 import { readTraits } from './traits';
 
@@ -29,7 +29,7 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
   });
   const takesSetting = loadSubject(first.subject).lives !== 'alone';
   return {
-    figures: counted.map(emptySwimmersHands).map(trimFigure),
+    figures: counted.map(removeSunkenTwists).map(trimFigure),
     setting: takesSetting ? setting : undefined,
   };
 }
@@ -37,10 +37,12 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
 export const limitAccessories = (accessories: string[], level: Level) =>
   level === 'toddler' ? accessories.slice(0, TODDLER_LIMITS.accessories) : accessories;
 
-/** What a swimmer held would be lost under the water. */
-function emptySwimmersHands(figure: Figure): Figure {
+/** What a swimmer held, or wore on its legs, would be lost under the water. */
+function removeSunkenTwists(figure: Figure): Figure {
   if (figure.action !== 'swim') return figure;
-  const accessories = figure.accessories.filter(id => !isHeldLow(id));
+  const accessories = figure.accessories.filter(
+    id => id === 'mermaidTail' || !(isHeldLow(id) || isWornLow(id)),
+  );
   return { ...figure, accessories, item: undefined };
 }
 

@@ -99,6 +99,7 @@ function clipByEdge(polygon: Point[], from: Point, to: Point): Point[] {
   // A hull runs anticlockwise, so this cross product is positive inside it.
   const measureSide = ({ x, y }: Point) =>
     (x - from.x) * (to.y - from.y) - (y - from.y) * (to.x - from.x);
+  if (polygon.every(point => measureSide(point) >= 0)) return polygon;
   return polygon.flatMap((point, index) => {
     const next = polygon[(index + 1) % polygon.length];
     const [side, nextSide] = [measureSide(point), measureSide(next)];

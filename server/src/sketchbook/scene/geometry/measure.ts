@@ -46,8 +46,8 @@ export const sampleOutlines = (shapes: Shape[]) => shapes.filter(isOutline).flat
 
 export function measureFeet(sketch: Sketch): Box {
   const ankles = getBottom(measureExtent(sketch)) - FOOT_HEIGHT;
-  const points = sketch.shapes.filter(isOutline).flatMap(shape => shape.points);
-  return measureBounds(points.filter(point => point.y > ankles));
+  const outlines = sketch.shapes.filter(isOutline);
+  return measureBounds(outlines.flatMap(({ points }) => points.filter(({ y }) => y > ankles)));
 }
 
 /** All that the filled ones among the shapes cover. */

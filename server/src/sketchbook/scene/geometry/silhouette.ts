@@ -1,6 +1,5 @@
 import { minBy } from 'es-toolkit';
 import type { Point } from '../../../../../common/geometry';
-import { densify } from '../../strokes/regions';
 import type { Shape } from '../../format/sketch';
 import { isOutline, ORIGIN } from './measure';
 
@@ -13,16 +12,27 @@ export type Silhouette = Map<number, { left: number; right: number }>;
 
 export function traceSilhouette(shapes: Shape[]): Silhouette {
   const rows: Silhouette = new Map();
-  for (const shape of shapes.filter(isOutline)) {
-    for (const { x, y } of densify(shape.points, ROW_HEIGHT)) {
-      const row = Math.round(y / ROW_HEIGHT);
-      const span = rows.get(row);
-      if (!span) rows.set(row, { left: x, right: x });
-      else if (x < span.left) span.left = x;
-      else if (x > span.right) span.right = x;
+  for (const { points } of shapes.filter(isOutline)) {
+    let from = points[0];
+    for (const to of points) {
+      // A steep stretch is visited in each row that it crosses.
+      const count = Math.ceil(Math.abs(to.y - from.y) / ROW_HEIGHT) || 1;
+      for (let step = 1; step <= count; step++) {
+        const share = step / count;
+        widenRow(rows, from.x + (to.x - from.x) * share, from.y + (to.y - from.y) * share);
+      }
+      from = to;
     }
   }
   return rows;
+}
+
+function widenRow(rows: Silhouette, x: number, y: number) {
+  const row = Math.round(y / ROW_HEIGHT);
+  const span = rows.get(row);
+  if (!span) rows.set(row, { left: x, right: x });
+  else if (x < span.left) span.left = x;
+  else if (x > span.right) span.right = x;
 }
 
 /** Whether `moving`, shifted by `shift`, would touch `still` or come too near to look separate. */

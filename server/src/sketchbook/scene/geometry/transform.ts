@@ -18,12 +18,13 @@ export function placeSketch<S extends Sketch>(sketch: S, from: Point, to: Point,
     x: to.x + (x - from.x) * scale,
     y: to.y + (y - from.y) * scale,
   }));
+  if (scale === 1) return moved;
   const shapes = moved.shapes.map(shape => ({ ...shape, width: shape.width * Math.sqrt(scale) }));
   return { ...moved, shapes };
 }
 
 export const scaleSketch = <S extends Sketch>(sketch: S, scale: number) =>
-  placeSketch(sketch, ORIGIN, ORIGIN, scale);
+  scale === 1 ? sketch : placeSketch(sketch, ORIGIN, ORIGIN, scale);
 
 /** Turns a sketch clockwise about `pivot`. */
 export function rotateSketch<S extends Sketch>(sketch: S, pivot: Point, radians: number): S {

@@ -15,7 +15,10 @@ const WAVE = { length: 110, depth: 26 };
 const POND_DEPTH = 110;
 const SUNK_SHARE_OF_HEIGHT = 0.025;
 const LEGS_SHARE_OF_HEIGHT = 0.3;
-const GROUND = { leastDepth: 45, margin: 25, behindFeet: 45, beforeFeet: 50, bulge: 70 };
+/** Feet that differ by less than this in height look level. */
+const LEAST_DEPTH = 45;
+/** How far the ground reaches past the feet and stays from the page's sides, and how it curves up. */
+const GROUND = { behindFeet: 45, beforeFeet: 50, margin: 25, bulge: 70 };
 
 const FRAMES = {
   square: toPathData('rect', { x: '60', y: '60', width: '880', height: '880', rx: '30' }),
@@ -48,15 +51,14 @@ export function createGround(figures: Subject[]): Shape[] {
   const standing = figures.filter(figure => getSupport(figure) === 'ground');
   const feet = standing.map(figure => getBottom(measureExtent(figure)));
   const [furthest, nearest] = [Math.min(...feet), Math.max(...feet)];
-  if (nearest - furthest < GROUND.leastDepth) return [];
+  if (nearest - furthest < LEAST_DEPTH) return [];
 
   const [left, right] = [GROUND.margin, CANVAS - GROUND.margin];
   const horizon = furthest - GROUND.behindFeet;
   const line = `M${left} ${horizon} Q${CANVAS / 2} ${horizon - GROUND.bulge} ${right} ${horizon}`;
   const front = nearest + GROUND.beforeFeet;
-  const [patch] = flattenPath(
-    `${line} C${right} ${front} ${right} ${front} ${CANVAS / 2} ${front} C${left} ${front} ${left} ${front} ${left} ${horizon}`,
-  );
+  const nearEdge = `Q${right} ${front} ${CANVAS / 2} ${front} Q${left} ${front} ${left} ${nearest}`;
+  const [patch] = flattenPath(`${line} V${nearest} ${nearEdge} Z`);
   return [
     { ...createMask(patch, 'ground'), fill: 'none', colour: 'grass' },
     createLine(flattenPath(line)[0], 'ground', 'ground'),

@@ -9,7 +9,7 @@ import { FEET_Y, HORIZON_Y } from './figureArea';
 import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
 import { getBottom, isOutline, listShapes, measureGroup } from '../geometry/measure';
 import { listSketches, type Group } from '../group';
-import { isPartOf } from '../parts';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
 import { groupIntoClusters, moveToFreeSpots } from './scatter';
 import { traceSilhouette } from '../geometry/silhouette';
 import { getSupport } from './support';
@@ -27,6 +27,16 @@ const LEAST_FOR_A_PLURAL = 2;
 
 /** `isWhole` is false when the figures left no room for one of the setting's steps. */
 export type Scenery = { behind: Shape[]; inFront: Shape[]; steps: string[]; isWhole: boolean };
+
+/** A picture of the sun gets no second sun, and a cook's kitchen no second stove. */
+export function removeDoubles(setting: Setting, figures: Subject[]): Setting {
+  const shapes = listShapes(figures);
+  const doubled = PART_GROUPS.onePerScene.filter(part =>
+    shapes.some(shape => shape.subject === part || isPartOf(shape, [part])),
+  );
+  const spareSteps = findPartShapes(setting, doubled).map(shape => shape.step);
+  return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
+}
 
 /** Fits the setting around figures that are already in place. */
 export function fitScenery(group: Group, setting: Setting): Scenery {

@@ -56,7 +56,11 @@ export function findArm(figure: Subject, side: Side): Arm | undefined {
 }
 
 function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | undefined {
-  const limbs = shapes.filter(shape => isPartOf(shape, PART_GROUPS.arms));
+  // A paw counts only where there is no arm, since a teddy's other paws are its feet.
+  const limbs =
+    PART_GROUPS.arms
+      .map(part => shapes.filter(shape => isPartOf(shape, [part])))
+      .find(found => found.length > 0) ?? [];
   // An open line on a paw is only its toes.
   const outlines = limbs.filter(
     shape => isOutline(shape) && (shape.fill === 'white' || !isPartOf(shape, PART_GROUPS.hands)),
@@ -74,7 +78,7 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   const joined = shapes
     .filter(shape => limbs.includes(shape) || isPartOf(shape, PART_GROUPS.hands))
     .filter(isJoined);
-  const palm = joined.find(shape => isOutline(shape) && !limbs.includes(shape));
+  const palm = joined.find(shape => shape.fill === 'white' && !limbs.includes(shape));
   const shoulderSize = distance(root, tip) * ALONG_ARM.shoulder;
   const isLine = joined.every(shape => shape.fill === 'none' || shape === palm);
   const top = isLine ? [root] : points.filter(point => distance(point, root) < shoulderSize);

@@ -51,7 +51,7 @@ const pairSchema = z.strictObject({
   riseInAir: z.number().default(0.6),
   scaleInAir: z.number().positive().default(1),
   leastScale: z.number().positive().default(0.5),
-  hasLevelFaces: z.boolean().default(false),
+  facesMeet: z.boolean().default(false),
   arms: z.enum(['embrace', 'joinHands', 'push']).optional(),
 });
 
@@ -88,9 +88,11 @@ export type Role = z.infer<typeof roleSchema>;
 export type PairLayout = z.infer<typeof pairSchema>;
 export type LineRecipe = z.infer<typeof lineSchema>;
 export type PieceRecipe = z.infer<typeof pieceSchema>;
-export type Recipe = z.infer<typeof recipeSchema>;
+export type RelationRecipe = z.infer<typeof recipeSchema>;
 
-export const RECIPES: Record<Relation, Recipe> = mapValues(table, row => recipeSchema.parse(row));
+export const RECIPES: Record<Relation, RelationRecipe> = mapValues(table, row =>
+  recipeSchema.parse(row),
+);
 
 /** Whether the two stand side by side, rather than one in a place on the other. */
 export const isPairRelation = (relation?: Relation) =>

@@ -1,4 +1,5 @@
 import { compact, sortBy } from 'es-toolkit';
+import { distance } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import type { Setting } from '../../../library/props';
@@ -6,12 +7,16 @@ import { getBottom } from '../../geometry/measure';
 import { joinSketches, type Group } from '../../group';
 import { hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import type { Recipe, Role } from '../relationTable';
+import type { RelationRecipe, Role } from '../relationTable';
+import { findSpot } from '../spots';
 import { drawLines, makeRoomForLine } from './pairLines';
 import { placeSharedPiece, putPieceInHand } from './pairPieces';
 import { posePair } from './posePair';
 import { bringTogether, removeCrowdedMarks, type Pair } from './spacing';
 import { TOUCHES } from './touches';
+
+/** Two mouths that are further apart than this do not look as if they meet, even cheek to cheek. */
+const FURTHEST_FACES = 400;
 
 type PairOptions = { level: Level; setting?: Setting };
 
@@ -19,7 +24,7 @@ type PairOptions = { level: Level; setting?: Setting };
 export function formPair(
   guests: SceneFigure[],
   hosts: SceneFigure[],
-  recipe: Recipe,
+  recipe: RelationRecipe,
   { level, setting }: PairOptions,
 ): Group | undefined {
   const { pair: layout, line, piece } = recipe;
@@ -31,7 +36,7 @@ export function formPair(
   const together = move(apart, layout.gap, level);
   const pair = together && line ? makeRoomForLine(together, line) : together;
   const lines = pair && line ? drawLines(pair, line, level) : [];
-  if (!pair || !lines) return undefined;
+  if (!pair || !lines || (layout.facesMeet && !doFacesMeet(pair))) return undefined;
 
   const shared = compact([piece && placeSharedPiece(pair, piece, level)]);
   const [behind, over] = piece?.at === 'between' ? [shared, []] : [[], shared];
@@ -45,6 +50,13 @@ export function formPair(
 
 const canPlay = (figures: SceneFigure[], { needsFace }: Role) =>
   figures.length > 0 && (!needsFace || figures.every(one => hasPart(one, PART_GROUPS.eyes)));
+
+function doFacesMeet({ guests, hosts }: Pair) {
+  const [left, right] = [guests[0], hosts[0]].map(one =>
+    findSpot(one, ['mouth', 'eye', 'edge'], -1),
+  );
+  return left && right && distance(left, right) <= FURTHEST_FACES;
+}
 
 const listFromBack = ({ guests, hosts, isGuestInFront }: Pair) =>
   (isGuestInFront ? [hosts, guests] : [guests, hosts]).flatMap(figures =>

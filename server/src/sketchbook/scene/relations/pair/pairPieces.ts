@@ -6,6 +6,7 @@ import { loadPiece } from '../../figure/pieces';
 import { getBottom, listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
 import {
   findNarrowestGap,
+  getSpan,
   isTouching,
   measureShiftToClear,
   traceSilhouette,
@@ -22,6 +23,8 @@ const SEARCH = { spacing: 20, reach: 1400, bearings: [0, -30, 30] };
 /** A piece between two is at least this share of the shorter one's height off the ground. */
 const LEAST_HEIGHT_SHARE = 0.55;
 const GAP_AHEAD = 30;
+/** A held piece starts no further than this inside its holder's outline. */
+const DEEPEST_GRIP = 45;
 
 /** Each gives the point where the piece's origin goes. */
 const POSITIONS = { over: findPointOver, between: findPointBetween, ahead: findPointAhead };
@@ -36,7 +39,10 @@ export function putPieceInHand(pair: Pair, recipe: PieceRecipe, level: Level): P
   const hand = findSpot(guest, ['hand', 'mouth', 'edge'], 1);
   if (!hand || isReplaced(pair, recipe)) return pair;
   const piece = numberFigure(loadPiece(recipe.file, level), getFigureNumber(guest));
-  const shapes = listShapes([placeSketch(piece, ORIGIN, hand), guest]);
+  // A mouth seen from the front lies deep inside the figure, where the piece would be hidden.
+  const edge = getSpan(traceBodies([guest]), hand.y)?.right ?? hand.x;
+  const grip = { ...hand, x: Math.max(hand.x, edge - DEEPEST_GRIP) };
+  const shapes = listShapes([placeSketch(piece, ORIGIN, grip), guest]);
   const holding = { ...guest, shapes, steps: [...guest.steps, ...piece.steps] };
   return { ...pair, guests: pair.guests.with(0, holding) };
 }
@@ -59,7 +65,9 @@ function findPointOver({ guests, hosts }: Pair, piece: Sketch): Point {
       .map(toRadians)
       .map(radians => ({ x: x + Math.sin(radians) * out, y: y - Math.cos(radians) * out })),
   );
-  const [moving, ...obstacles] = [piece, ...guests, ...hosts].map(one => traceSilhouette(one.shapes));
+  const [moving, ...obstacles] = [piece, ...guests, ...hosts].map(one =>
+    traceSilhouette(one.shapes),
+  );
   const isFree = (point: Point) => !obstacles.some(obstacle => isTouching(moving, obstacle, point));
   return points.find(isFree) ?? { x, y: y - SEARCH.reach };
 }

@@ -76,7 +76,7 @@ function scalePair({ guests, hosts }: Unposed, recipe: PairRecipe, hostShare: nu
   const bySize = chooseScales([...guests, ...hosts], layout.leastScale);
   const guestScales = bySize.slice(0, guests.length).map(scale => scale * guest.scale);
   let hostScales = bySize.slice(guests.length).map(scale => scale * host.scale * hostShare);
-  if (layout.hasLevelFaces) {
+  if (layout.facesMeet) {
     const guestMouth = measureMouthHeight(guests[0]) * guestScales[0];
     const hostMouth = measureMouthHeight(hosts[0]) * hostScales[0];
     const growth = clamp(guestMouth / hostMouth, 1 / MOST_LEVELLING, MOST_LEVELLING);

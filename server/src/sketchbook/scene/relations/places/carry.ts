@@ -3,9 +3,9 @@ import { measureExtent, type Sketch } from '../../../format/sketch';
 import { getBottomCentre, ORIGIN } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { getPosture, poseSitting, poseStanding } from './posture';
+import { poseSitting, poseStanding } from './posture';
 
 // Each function here gives the guests in their places, in the host's own canvas.
 
@@ -24,7 +24,7 @@ export function seatOnShoulders(guests: SceneFigure[], host: SceneFigure) {
   const face = traceSilhouette(findPartShapes(host, [...PART_GROUPS.features, 'patches']));
   const seated = guests.flatMap((guest, index) => {
     const [shoulder, outwards] = index === 0 ? [right, 1] : [left, -1];
-    const isChild = getPosture(guest) === 'upright';
+    const isChild = hasPart(guest, PART_GROUPS.clothes);
     const { figure, restsOn } = isChild ? poseSitting(guest) : poseStanding(guest);
     const scale = isChild ? SCALE_ON_SHOULDER.child : SCALE_ON_SHOULDER.pet;
     const resting = placeSketch(figure, restsOn, shoulder, scale);

@@ -1,4 +1,9 @@
-import { clamp, getCentre, getDirection, interpolatePoint } from '../../../../../../common/geometry';
+import {
+  clamp,
+  getCentre,
+  getDirection,
+  interpolatePoint,
+} from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
 import { getBottom, getBottomCentre } from '../../geometry/measure';
 import { getSpan, traceSilhouette } from '../../geometry/silhouette';
@@ -30,11 +35,15 @@ const FOOTHOLD = 22;
 export function climbSide(guests: SceneFigure[], host: SceneFigure) {
   const side = findSide(host);
   if (!side || guests.length > 1) return undefined;
-  const scale = Math.min(chooseGuestScale(guests[0], host) * CLIMBER.sizeShare, CLIMBER.largestScale);
+  const scale = Math.min(
+    chooseGuestScale(guests[0], host) * CLIMBER.sizeShare,
+    CLIMBER.largestScale,
+  );
   const climber = scaleSketch(guests[0], scale);
   const [extent, arm] = [measureExtent(climber), findArm(climber, -1)];
 
-  if (!arm && extent.width > extent.height * LONG_BODY) {
+  const isLong = 'seat' in climber.anchors || extent.width > extent.height * LONG_BODY;
+  if (isLong && !arm) {
     const feet = getBottomCentre(extent);
     const foothold = { ...side.middle, x: side.middle.x - FOOTHOLD };
     return [placeSketch(rotateSketch(climber, feet, side.slope), feet, foothold)];
@@ -43,7 +52,10 @@ export function climbSide(guests: SceneFigure[], host: SceneFigure) {
   const reaching = arm ? swingArm(climber, arm, findPointInReach(arm, -1, UPRIGHT.reach)) : climber;
   const rungs = findMiddle(findPartShapes(host, ['rungs']));
   if (rungs) return [placeSketch(reaching, getCentre(extent), rungs)];
-  const knee = { x: extent.x + extent.width * KNEE.across, y: extent.y + extent.height * KNEE.down };
+  const knee = {
+    x: extent.x + extent.width * KNEE.across,
+    y: extent.y + extent.height * KNEE.down,
+  };
   const lean = toRadians(UPRIGHT.lean) - (Math.PI / 2 - side.slope) * SHARE_OF_SLOPE;
   return [placeSketch(rotateSketch(reaching, knee, lean), knee, side.middle)];
 }

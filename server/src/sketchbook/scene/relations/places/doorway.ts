@@ -15,6 +15,8 @@ const LOWEST_DOORWAY = 170;
 const GUEST = { heightShare: 1.05, leastScale: 0.38, largestScale: 0.85 };
 /** This share of a long guest is still inside, behind the far edge of the opening. */
 const SHARE_INSIDE = 0.08;
+/** An upright guest stands this share of the way across the opening. */
+const DOORSTEP_SHARE = 0.2;
 /** How much lower on the page than the sill a guest's feet are. */
 const STEP_DOWN = 45;
 /** One who leaps through a hole is this share of that size, and this share of the way across it. */
@@ -48,7 +50,7 @@ export function putInDoorway(guests: SceneFigure[], host: SceneFigure) {
   const sill = { x: getRight(opening), y: getBottom(opening) + STEP_DOWN };
   // Someone upright has stepped right out, and leaves the doorway in view.
   if (extent.height > extent.width) {
-    const doorstep = { ...sill, x: opening.x };
+    const doorstep = { ...sill, x: opening.x + opening.width * DOORSTEP_SHARE };
     return joinInFront(host, [placeSketch(guests[0], getBottomCentre(extent), doorstep, scale)]);
   }
 

@@ -3,7 +3,7 @@ import { getCentre } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import { findEdge } from '../../figure/holding';
-import { getBottom, getMidpoint, sampleOutlines } from '../../geometry/measure';
+import { createFilledRegion, getBottom, getMidpoint, sampleOutlines } from '../../geometry/measure';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
 import { getSupport } from '../../page/support';
 import { getFigureNumber, numberFigure } from '../../parts';
@@ -13,6 +13,7 @@ import { stretchLine } from '../stretchLine';
 import { chooseGuestScale } from './guests';
 
 const ROPE_LENGTH = 170;
+const SHORTEST_ROPE = 25;
 /** Under a host that stands, a guest is no larger than this scale, with its feet this far up. */
 const OVER_GROUND = { largestScale: 0.42, clearance: 120 };
 /** In degrees: how high the hand reaches, and how far the body swings out under it. */
@@ -31,9 +32,11 @@ export function hangByRope(guests: SceneFigure[], host: SceneFigure, level: Leve
   const { figure, grip } = poseHanging(scaleSketch(guests[0], scale));
   const lowestFeet = isAloft ? Infinity : getBottom(measureExtent(host)) - OVER_GROUND.clearance;
   const drop = getBottom(measureExtent(figure)) - grip.y;
-  // Where there is too little room, the rope starts higher, among the leaves.
   const end = { x: underside.x, y: Math.min(underside.y + ROPE_LENGTH, lowestFeet - drop) };
-  const knot = { ...end, y: end.y - ROPE_LENGTH };
+  // Where there is too little room, the rope starts higher up among the leaves, or is shorter.
+  const top = { ...end, y: end.y - ROPE_LENGTH };
+  const knot = createFilledRegion(host.shapes)(top) ? top : underside;
+  if (end.y - knot.y < SHORTEST_ROPE) return undefined;
 
   const rope = numberFigure(stretchLine('towRope', knot, end, level), getFigureNumber(figure));
   const { shapes, steps, ...hanging } = placeSketch(figure, grip, end);
@@ -41,11 +44,14 @@ export function hangByRope(guests: SceneFigure[], host: SceneFigure, level: Leve
 }
 
 function findUnderside(host: SceneFigure, isAloft: boolean) {
-  const { under } = host.anchors;
+  const { under, grip } = host.anchors;
+  if (isAloft && grip) return getMidpoint(grip);
   const farBelow = { x: getCentre(measureExtent(host)).x, y: Infinity };
   const below = isAloft ? farBelow : under && getMidpoint(under);
   if (!below) return undefined;
-  const overhead = sampleOutlines(host.shapes).filter(
+  // A gust of wind under a cloud is nothing to tie a rope to.
+  const solids = host.shapes.filter(shape => shape.fill === 'white' || !isAloft);
+  const overhead = sampleOutlines(solids).filter(
     ({ x, y }) => Math.abs(x - below.x) < KNOT_REACH && y < below.y,
   );
   return maxBy(overhead, point => point.y);

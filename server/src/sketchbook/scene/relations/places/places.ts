@@ -17,7 +17,7 @@ import { hangByRope } from './hang';
 import { putInOrbit } from './orbit';
 import { seatRiders } from './ride';
 import { putBehindRim } from './rim';
-import { hoverAbove, standBelow, standInBox, standOnTop } from './stack';
+import { hoverAbove, standBelow, standInBox, standOnTop, standUnder } from './stack';
 import { putInWindow } from './window';
 
 const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
@@ -85,7 +85,7 @@ function putAtAnchor(guests: SceneFigure[], host: SceneFigure, place: Place & An
     case 'under': {
       // A rainbow with someone under it no longer hangs in the air.
       const lives = host.lives === 'air' ? guests[0].lives : host.lives;
-      return joinInFront({ ...host, lives }, standInBox(guests, host, anchor));
+      return joinInFront({ ...host, lives }, standUnder(guests, host, anchor));
     }
   }
 }

@@ -35,7 +35,7 @@ export function poseSitting(figure: SceneFigure): Posed {
     : { figure, restsOn: { x: getCentre(feet).x, y: hips } };
 }
 
-export function getPosture(figure: SceneFigure): keyof typeof SHARE_BELOW_SEAT {
+function getPosture(figure: SceneFigure): keyof typeof SHARE_BELOW_SEAT {
   if (figure.anchors.seat) return 'onAllFours';
   const hasLimbs = hasPart(figure, ['arms']) && hasPart(figure, ['legs']);
   return hasLimbs || hasPart(figure, PART_GROUPS.clothes) ? 'upright' : 'sitting';

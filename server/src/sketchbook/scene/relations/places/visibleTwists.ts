@@ -1,28 +1,27 @@
-import { measureExtent, type AnchorName } from '../../../format/sketch';
-import { loadAccessory } from '../../../library/props';
+import { measureExtent } from '../../../format/sketch';
 import { loadSubject } from '../../../library/subjects';
-import { isHeldLow } from '../../figure/accessories';
+import { isHeldLow, isWornLow, isWornOnHead } from '../../figure/accessories';
 import { getRecipe, showsAboveWaist } from '../../figure/recipes';
 import { getMidpoint } from '../../geometry/measure';
 import type { Action, Figure } from '../../idea';
 import type { Place } from '../relationTable';
 
-const WORN_ON_HEAD: AnchorName[] = ['hat', 'eyes', 'face'];
+/** A window shows a head, and a hand that is raised beside it. */
+const ACTIONS_IN_A_WINDOW: Action[] = ['wave'];
 /** A hand that is no further than this share of its owner's height down can show above a rim. */
 const LOWEST_HAND_SHARE = 0.72;
 
 /** The guest without the twists that its place would hide. */
 export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
-  const getAnchorName = (id: string) => loadAccessory(id).wornOn;
   if (place === 'window') {
-    const accessories = guest.accessories.filter(id => WORN_ON_HEAD.includes(getAnchorName(id)));
-    const action = guest.action === 'wave' && guest.count === 1 ? guest.action : undefined;
+    const accessories = guest.accessories.filter(isWornOnHead);
+    const action = ACTIONS_IN_A_WINDOW.find(one => one === guest.action && guest.count === 1);
     return { ...guest, accessories, action, item: undefined };
   }
   if (place === 'rim') {
     const showsHand = hasRaisedHand(guest.subject);
     const accessories = guest.accessories.filter(
-      id => getAnchorName(id) !== 'waist' && (showsHand || !isHeldLow(id)),
+      id => !isWornLow(id) && (showsHand || !isHeldLow(id)),
     );
     const showsAction = showsAboveWaist(guest.action) || (showsHand && isDoneInHand(guest.action));
     const action = showsAction ? guest.action : undefined;
