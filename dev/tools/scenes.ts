@@ -7,10 +7,9 @@ import { getAllStrokes } from '../../common/guide';
 import { LEVELS } from '../../common/levels';
 import { buildDrawing } from '../../server/src/language/teaching/buildDrawing';
 import { getUsualSubject, settings } from '../../server/src/sketchbook/library/props';
-import { loadSubject, subjects } from '../../server/src/sketchbook/library/subjects';
+import { subjects } from '../../server/src/sketchbook/library/subjects';
 import { composeScene } from '../../server/src/sketchbook/scene/composeScene';
-import { findFace } from '../../server/src/sketchbook/scene/figure/findFace';
-import { MOODS, type Idea } from '../../server/src/sketchbook/scene/idea';
+import { ACTIONS, MOODS, type Idea } from '../../server/src/sketchbook/scene/idea';
 import { formatIdea } from '../testing/formatIdea';
 import { anyIdea } from './scenes/anyIdea';
 import { parseScene } from './scenes/notation';
@@ -66,11 +65,9 @@ function buildTwistSheet() {
   return buildSheet(scenes.map(parseScene));
 }
 
-function buildMoodSheet() {
-  const creatures = listSubjects().filter(id => findFace(loadSubject(id, chosenLevel)));
-  const ideas = creatures.flatMap(id => MOODS.map(mood => parseScene(`${id}+${mood}`)));
-  const creaturesPerRow = creatures.length > MOODS.length ? 2 : 1;
-  return buildSheet(ideas, MOODS.length * creaturesPerRow);
+function buildSheetOfEach(twists: string[]) {
+  const scenes = listSubjects().flatMap(id => twists.map(twist => `${id}+${twist}`));
+  return buildSheet(scenes.map(parseScene));
 }
 
 const views: Partial<Record<string, () => Tile[][]>> = {
@@ -82,7 +79,8 @@ const views: Partial<Record<string, () => Tile[][]>> = {
       range(ATTEMPT_COUNT).map(attempt => buildTile(idea, chosenLevel, attempt)),
     ),
   twists: buildTwistSheet,
-  moods: buildMoodSheet,
+  moods: () => buildSheetOfEach(MOODS),
+  actions: () => buildSheetOfEach(ACTIONS),
   random: () =>
     buildSheet(fc.sample(anyIdea, { seed: Number(values.seed), numRuns: RANDOM_SCENE_COUNT })),
 };

@@ -24,7 +24,14 @@ const anyFigure: fc.Arbitrary<Figure> = fc.record({
   size: onceIn(8, fc.constantFrom(...SIZES)),
   mood: onceIn(3, fc.constantFrom(...MOODS)),
   action: onceIn(4, fc.constantFrom(...ACTIONS)),
-  item: onceIn(5, fc.record({ subject: anySubject, use: fc.constantFrom(...ITEM_USES) })),
+  item: onceIn(
+    5,
+    fc.record({
+      subject: anySubject,
+      use: fc.constantFrom(...ITEM_USES),
+      count: onceIn(4, fc.integer({ min: 2, max: 8 })),
+    }),
+  ),
   eyeCount: onceIn(15, fc.integer({ min: 1, max: 12 })),
   relation: onceIn(2, fc.constantFrom(...RELATIONS)),
 });

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { Level } from '../../../common/levels';
 import { loadSubject, subjects } from '../../../server/src/sketchbook/library/subjects';
 import { findFace } from '../../../server/src/sketchbook/scene/figure/findFace';
+import { ACTIONS } from '../../../server/src/sketchbook/scene/idea';
 import { readTraits } from '../../../server/src/sketchbook/scene/traits';
 
 /** Scenes that between them use every twist anchor and pose that a subject has. */
@@ -17,7 +18,7 @@ export function listTrials(id: string, level: Level): string[] {
     hasFace && `${id}+asleep`,
     hasFace && `${id}+eat:apple`,
     anchors.waist && `${id}+mermaidTail+surprised`,
-    ...['run', 'jump', 'fly', 'swim', 'dance'].map(pose => hasVariant(pose) && `${id}+${pose}`),
+    ...ACTIONS.map(pose => hasVariant(pose) && `${id}+${pose}`),
     !hasFace && `${id}+face`,
     anchors.grip && `girl+hold:${id}`,
     readTraits(id).play !== 'toy' && `girl+play:${id}`,

@@ -3,34 +3,50 @@ import { parseFacts } from '../../format/facts';
 import type { Setting } from '../../library/props';
 import { loadSubject, subjects, type Subject } from '../../library/subjects';
 import type { Figure } from '../idea';
-import { hasPart } from '../parts';
+import { hasPart, PART_GROUPS } from '../parts';
 import { readTraits } from '../traits';
 import { BODY_CHANGES, lean } from './bodyChanges';
 import { hasHands } from './hands';
 import { pieces } from './pieces';
-import { getRecipe, type Recipe } from './recipes';
+import { getRecipe, type Position, type Recipe } from './recipes';
 import { isAloft, putInAir, putInWater } from './travel';
+
+const IN_HAND: Position['at'][] = ['held', 'hand', 'eachHand'];
 
 /** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
 export type ActionPlan = Recipe & { isPosed: boolean };
 
 /** Fits the recipe to a drawing, and leaves out of it whatever the drawing shows by itself. */
-export function planAction(drawing: Subject, { action }: Figure, variant?: string): ActionPlan {
+export function planAction(
+  drawing: Subject,
+  { action, item }: Figure,
+  { variant, sharesPieces }: { variant?: string; sharesPieces?: boolean },
+): ActionPlan {
   const usual = getRecipe(action);
-  const recipe = hasHands(drawing) ? { ...usual, ...usual.withHands } : usual;
+  // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.
+  const isHandy = hasHands(drawing) || hasPart(drawing, PART_GROUPS.clothes);
+  const recipe = isHandy ? { ...usual, ...usual.withHands } : usual;
+
   const shown: string[] = variant ? [variant] : readTraits(drawing.id).doing;
   const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
-
-  const posed = { ...recipe, body: undefined, lean: undefined, isPosed: true };
-  if (action && shows([action])) {
-    const lacking = Object.entries(recipe.pieces ?? {}).filter(
-      ([file]) => !drawsPiece(drawing, file, variant),
-    );
-    return { ...posed, face: undefined, mouth: undefined, pieces: Object.fromEntries(lacking) };
-  }
-  if (shows(recipe.sameAs)) return posed;
-  return { ...recipe, body: shows(recipe.startsFrom) ? undefined : recipe.body, isPosed: false };
+  const isOwnPose = action !== undefined && shows([action]);
+  const isPosed = isOwnPose || shows(recipe.sameAs);
+  const lacking = Object.entries(recipe.pieces ?? {})
+    .filter(([, { isShared }]) => !(isShared && sharesPieces && !item))
+    .filter(([file]) => !(isOwnPose && drawsPiece(drawing, file, variant)));
+  return {
+    ...recipe,
+    isPosed,
+    body: isPosed || shows(recipe.startsFrom) ? undefined : recipe.body,
+    lean: isPosed ? undefined : recipe.lean,
+    face: isOwnPose ? undefined : recipe.face,
+    mouth: isOwnPose ? undefined : recipe.mouth,
+    pieces: Object.fromEntries(lacking),
+  };
 }
+
+export const fillsHand = (plan: ActionPlan) =>
+  Object.values(plan.pieces ?? {}).some(({ at, towards }) => IN_HAND.includes(at) && !towards);
 
 /** A monkey that hangs has its own branch. Its usual parts do not count: its `stripes` are no mat's. */
 function drawsPiece(drawing: Subject, file: string, variant?: string) {

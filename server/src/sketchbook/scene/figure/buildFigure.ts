@@ -7,14 +7,14 @@ import { removeCastShadow } from '../geometry/transform';
 import type { Figure, FigureSize, Item } from '../idea';
 import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
-import { addAccessories, listWearable } from './accessories';
+import { dressFigure } from './accessories';
 import { addActionPieces, countItemCopies } from './actionPieces';
-import { changeBody, moveFigure, planAction, type ActionPlan } from './actions';
+import { changeBody, fillsHand, moveFigure, planAction, type ActionPlan } from './actions';
 import { applyColours, isColourShown } from './colours';
 import { addMoodPieces, canShowMood, redrawFace } from './expression';
 import { findFace, type Face } from './findFace';
 import { addItem } from './items';
-import { keepLevel } from './pieces';
+import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
 import { showsAboveWaist } from './recipes';
 import { MOST_ITEMS } from './several';
@@ -27,6 +27,8 @@ export type FigureOptions = {
   setting?: Setting;
   /** The figure number of what it holds, which is taught as a drawing of its own. */
   itemNumber: number;
+  /** It does without a table or pond of its own: another figure has one, or it is in a boat. */
+  sharesPieces?: boolean;
 };
 
 type BuiltFigure = { figure: SceneFigure; drawn: Figure };
@@ -40,12 +42,14 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);
   const plain = prepareBody(applyColours(drawing, ownColours), asked, level);
-  const plan = planAction(plain, asked, variant);
+  const plan = planAction(plain, asked, options);
   const body = action ? changeBody(plain, plan) : plain;
   if (!body) return buildWithout('action');
 
-  const worn = listWearable(body, compact([...asked.accessories, plan.accessory]));
-  const dressed = addAccessories(body, worn, level);
+  const outfit = compact([...asked.accessories, plan.accessory]);
+  const { figure: dressed, worn } = dressFigure(body, outfit, level);
+  if (plan.accessory && !worn.includes(plan.accessory)) return buildWithout('action');
+
   const face = findFace(dressed);
   if (mood && !canShowMood(face, mood)) return buildWithout('mood');
   const redrawn = face && redrawFace(dressed, face, asked, plan, level);
@@ -80,7 +84,10 @@ function act(
   const mostItems = isForAction ? countItemCopies(plan) : MOST_ITEMS;
   const item = asked.item && limitCount(asked.item, level === 'toddler' ? 1 : mostItems);
   const thing = item && loadItem(item, level, itemNumber);
-  const holding = thing && !isForAction ? addItem(figure, thing, item, { face, level }) : undefined;
+  const holding =
+    thing && !isForAction
+      ? addItem(figure, thing, item, { face, level, isHandFull: fillsHand(plan) })
+      : undefined;
 
   const moved = moveFigure(holding ?? figure, plan, level, setting);
   if (!moved) return undefined;
@@ -105,10 +112,4 @@ const loadItem = ({ subject }: Item, level: Level, number: number) =>
 const removeItem = (figure: Subject): Subject => ({
   ...figure,
   shapes: figure.shapes.filter(shape => parsePartKey(shape.step).figure === 1),
-});
-
-/** Marks what was added from accessories and pieces as belonging to the figure's subject. */
-const claimShapes = (figure: Subject): Subject => ({
-  ...figure,
-  shapes: figure.shapes.map(shape => ({ ...shape, subject: shape.subject ?? figure.id })),
 });

@@ -3,7 +3,7 @@ import { measureExtent, type Sketch } from '../../format/sketch';
 import { subjects, type Subject } from '../../library/subjects';
 import { getBottomCentre, getMidpoint } from '../geometry/measure';
 import { placeSketch } from '../geometry/transform';
-import { findPartShapes } from '../parts';
+import { findPartShapes, hasPart } from '../parts';
 import { findEdge, holdOrSetDown, setDownAhead } from './holding';
 import { addBehind, addInFront } from './pieces';
 
@@ -13,10 +13,15 @@ const LOAD_OVERLAP = 25;
 const TOP = { x: 0, y: -1 };
 const BOTTOM = { x: 0, y: 1 };
 
-export const isVehicle = ({ id }: Subject) => subjects.getGroup(id) === 'vehicles';
+/** A spacecraft is filed among the stars and planets, which have nothing to look out of. */
+export function isVehicle(figure: Subject) {
+  const group = subjects.getGroup(figure.id);
+  return group === 'vehicles' || (group === 'space' && hasPart(figure, ['window', 'dome']));
+}
 
-/** A truck or a basket carries things without hands. */
-export const takesLoad = (figure: Subject) => isVehicle(figure) || 'rim' in figure.anchors;
+/** A truck or a basket carries things without hands. An apple's rim is only for its worm. */
+export const takesLoad = (figure: Subject) =>
+  isVehicle(figure) || ('rim' in figure.anchors && subjects.getGroup(figure.id) !== 'food');
 
 /** Gives the figure a thing to carry. One that has no way to gets it on the ground, close ahead. */
 export function carry(figure: Subject, thing: Sketch): Subject {
@@ -27,8 +32,10 @@ export function carry(figure: Subject, thing: Sketch): Subject {
 /** A load hangs from a hook or under an aircraft. Otherwise it rides in a scoop or on the back. */
 export function loadOnto(carrier: Subject, load: Sketch): Subject {
   const hook = findPartShapes(carrier, ['hook']);
-  if (hook.length > 0) return addInFront(carrier, hangUnder({ ...carrier, shapes: hook }, load));
-  if (carrier.lives === 'air') return addBehind(carrier, hangUnder(carrier, load));
+  if (hook.length > 0)
+    return addInFront(carrier, hangFrom(getBottomCentre(measureExtent({ shapes: hook })), load));
+  if (carrier.lives === 'air' || carrier.lives === 'space')
+    return addBehind(carrier, hangFrom(findEdge(carrier, BOTTOM), load));
 
   const scoop = findPartShapes(carrier, ['frontScoop']);
   const { rim, seat } = carrier.anchors;
@@ -38,10 +45,8 @@ export function loadOnto(carrier: Subject, load: Sketch): Subject {
   return addBehind(carrier, standOn(seat ? getMidpoint(seat) : findEdge(carrier, TOP), load));
 }
 
-function hangUnder(support: Sketch, load: Sketch) {
-  const { x, y } = findEdge(support, BOTTOM);
-  return placeSketch(load, findEdge(load, TOP), { x, y: y - LOAD_OVERLAP });
-}
+const hangFrom = ({ x, y }: Point, load: Sketch) =>
+  placeSketch(load, findEdge(load, TOP), { x, y: y - LOAD_OVERLAP });
 
 const standOn = ({ x, y }: Point, load: Sketch) =>
   placeSketch(load, getBottomCentre(measureExtent(load)), { x, y: y + LOAD_OVERLAP });

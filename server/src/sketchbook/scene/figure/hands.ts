@@ -1,25 +1,25 @@
 import { compact } from 'es-toolkit';
 import { distance, interpolatePoint, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
-import { measureExtent, moveSketch } from '../../format/sketch';
+import { measureExtent } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { getMidpoint, getSide, sampleOutlines, type Side } from '../geometry/measure';
 import { mirrorSketch, toRadians } from '../geometry/transform';
 import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
 import { findArm, measureReach, swingArm, type Arm } from '../relations/arms';
 import { canMirror } from '../traits';
+import { dressFigure } from './accessories';
 import { createLevelAnchor } from './anchors';
-import { findSideEdge } from './edges';
-import { findFace, findMouthCentre } from './findFace';
+import { findFace, findMouthCentre, findPartCentre } from './findFace';
 import { findRaisedHand } from './holding';
-import { addBehind, loadPiece } from './pieces';
+import { claimShapes } from './pieces';
 
 /** A raised arm takes the first of these angles above level that keeps its hand off the head. */
 const RAISED_ARM = { degrees: [55, 42, 30, 18], growth: 1.1 };
 /** A hand over the head is this far out from its shoulder, and its arm grows at most this many times. */
 const OVER_HEAD = { outwards: 190, mostGrowth: 1.9 };
-/** A waving hand is no further down the figure than this share of its height. */
-const LOWEST_WAVE_SHARE = 0.6;
+/** A waving hand is no further than this below the eyes. */
+const LOWEST_WAVE = 300;
 /** A `hand` anchor this near the mouth is the mouth. */
 const MOUTH_REACH = 100;
 const HAND_WIDTH = 60;
@@ -37,21 +37,10 @@ export function hasHands(figure: Subject) {
 export const findBothHands = (figure: Subject): Point[] =>
   compact(SIDES.map(side => findArm(figure, side)?.hand));
 
-/** Gives a pizza or the sun a pair of thin arms, level with its mouth. */
+/** Gives arms to a thing with a face, or to the sun. */
 export function addStickArms(thing: Subject, level: Level): Subject {
-  const features = findPartShapes(thing, PART_GROUPS.features);
-  if (thing.anchors.hand || features.length === 0) return thing;
-  const { y, height } = measureExtent({ shapes: features });
-  const [left, right] = SIDES.map(side => {
-    const shoulder = findSideEdge(thing, y + height, side);
-    return moveSketch(loadPiece('stickArm', level), point => ({
-      x: shoulder.x - point.x * side,
-      y: shoulder.y + point.y,
-    }));
-  });
-  const shapes = [...left.shapes, ...right.shapes].map(shape => ({ ...shape, subject: thing.id }));
-  const anchors = { ...thing.anchors, ...left.anchors };
-  return addBehind({ ...thing, anchors }, { shapes, steps: left.steps });
+  if (thing.anchors.hand || !hasPart(thing, PART_GROUPS.eyes)) return thing;
+  return claimShapes(dressFigure(thing, ['arms'], level).figure);
 }
 
 /** What a figure works at stands on its left, so one whose free hand is on the right turns round. */
@@ -73,8 +62,8 @@ export const reachOverHead = (figure: Subject) =>
 export function waveArm(figure: Subject) {
   const waving = raiseArm(figure);
   const hand = hasHands(waving) ? findRaisedHand(waving) : undefined;
-  const { y, height } = measureExtent(waving);
-  return hand && hand.y < y + height * LOWEST_WAVE_SHARE ? waving : undefined;
+  const eyes = findPartCentre(waving, PART_GROUPS.eyes);
+  return hand && eyes && hand.y < eyes.y + LOWEST_WAVE ? waving : undefined;
 }
 
 type Aim = (figure: Subject, arm: Arm, side: Side) => Point;

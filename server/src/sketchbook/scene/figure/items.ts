@@ -29,9 +29,10 @@ export function addItem(
   figure: Subject,
   thing: Subject,
   { use, count = 1 }: Item,
-  { face, level }: { face?: Face; level: Level },
+  { face, level, isHandFull }: { face?: Face; level: Level; isHandFull: boolean },
 ) {
   const small = scaleToHold(thing, figure);
+  if (use === 'hold' && isHandFull) return addPileAhead(figure, small, count);
   if (use === 'hold') return carrySeveral(figure, small, count);
   if (!face) return undefined;
   const busy =

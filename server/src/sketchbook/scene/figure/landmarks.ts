@@ -1,21 +1,27 @@
 import { compact, range, sortBy } from 'es-toolkit';
-import { distance, getCentre, measureBounds, type Point } from '../../../../../common/geometry';
-import { measureExtent } from '../../format/sketch';
+import { distance, getCentre, type Point } from '../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { groupNeighbours } from '../../strokes/groupNeighbours';
-import { createFilledRegion, getBottom, measureFeet, sampleOutlines } from '../geometry/measure';
-import { findPartShapes, hasPart, isPartOf, PART_GROUPS } from '../parts';
-import { findSideEdge } from './edges';
+import {
+  createFilledRegion,
+  getBottom,
+  isClosed,
+  measureFeet,
+  sampleOutlines,
+  type Side,
+} from '../geometry/measure';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
 import { findMouthCentre, findPartCentre } from './findFace';
 import { findBothHands, hasHands } from './hands';
 import { findEdge, findRaisedHand } from './holding';
 
 /** As shares of a figure's height from the top. */
 const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
+/** Sides from which to come at a figure's outline. */
 const LOW_FRONT = { x: -0.95, y: 0.1 };
 const TOP_FRONT = { x: -0.5, y: -0.85 };
-/** A sole is what lies within `height` of the ground. Soles are further apart than `gap`. */
-const SOLE = { height: 26, gap: 26 };
+/** At an edge, missing the wanted height by one unit is as bad as lying this many further in. */
+const COST_PER_HEIGHT = 4;
 /** Spots on a body are tried on a grid, and keep their distance from its edge, its face and each other. */
 const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
 
@@ -37,7 +43,6 @@ export const LANDMARKS = {
   rump: findRump,
   ground: figure => [{ x: getCentre(measureFeet(figure)).x, y: measureDown(figure, 1) }],
   frontFoot: findFrontFoot,
-  eachFoot: findSoles,
 } satisfies Record<string, (figure: Subject) => Point[]>;
 
 export type Landmark = keyof typeof LANDMARKS;
@@ -53,6 +58,13 @@ function findWorkingHand(figure: Subject) {
   return hand && (hasHands(figure) || !figure.anchors.eyes) ? hand : findEdge(figure, LOW_FRONT);
 }
 
+/** The left or right edge of a figure at a height. Whiskers and rays do not count. */
+function findSideEdge({ shapes }: Pick<Sketch, 'shapes'>, y: number, side: Side): Point {
+  const solid = sampleOutlines(shapes.filter(shape => shape.fill === 'white' || isClosed(shape)));
+  const points = solid.length > 0 ? solid : sampleOutlines(shapes);
+  return sortBy(points, [point => Math.abs(point.y - y) * COST_PER_HEIGHT - point.x * side])[0];
+}
+
 function findRump(figure: Subject) {
   const trunk = removeLimbs(figure, PART_GROUPS.hangingFromUpperBody);
   return [findSideEdge(trunk, measureDown(figure, SHARE_DOWN.rump), 1)];
@@ -65,16 +77,6 @@ const removeLimbs = ({ shapes }: Subject, parts: string[]) => ({
 function findFrontFoot(figure: Subject) {
   const { x } = findSideEdge(figure, measureDown(figure, SHARE_DOWN.frontFoot), -1);
   return [{ x, y: measureDown(figure, 1) }];
-}
-
-function findSoles(figure: Subject): Point[] {
-  if (!hasPart(figure, PART_GROUPS.legs)) return [];
-  const ankles = measureDown(figure, 1) - SOLE.height;
-  const { shapes } = removeLimbs(figure, PART_GROUPS.hangingFromUpperBody);
-  const low = sampleOutlines(shapes).filter(({ y }) => y > ankles);
-  return groupNeighbours(sortBy(low, ['x']), (a, b) => b.x - a.x < SOLE.gap)
-    .map(measureBounds)
-    .map(sole => ({ x: getCentre(sole).x, y: getBottom(sole) }));
 }
 
 /** The one nearest the middle of the body comes first. */

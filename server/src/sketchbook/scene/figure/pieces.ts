@@ -41,6 +41,12 @@ export function placePiece(piece: Sketch, { at, scaleX, scaleY, radians }: Place
   return rotateSketch(moved, at, radians).shapes;
 }
 
+/** Marks what was added from accessories and pieces as belonging to the figure's subject. */
+export const claimShapes = (figure: Subject): Subject => ({
+  ...figure,
+  shapes: figure.shapes.map(shape => ({ ...shape, subject: shape.subject ?? figure.id })),
+});
+
 /** Puts shapes over a figure, and teaches them after it. */
 export function addInFront(figure: Subject, { shapes, steps }: Omit<Sketch, 'anchors'>): Subject {
   return { ...figure, shapes: [...figure.shapes, ...shapes], steps: [...figure.steps, ...steps] };

@@ -5,11 +5,11 @@ import { measureExtent, moveSketch, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import { getBottom, ORIGIN } from '../geometry/measure';
 import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
-import { carry, isVehicle, loadOnto } from './carrying';
+import { isVehicle, loadOnto } from './carrying';
 import { applyColours } from './colours';
 import type { Face } from './findFace';
 import { findBothHands, hasHands } from './hands';
-import { holdAgainstChest } from './holding';
+import { holdAgainstChest, holdOrSetDown } from './holding';
 import { LANDMARKS } from './landmarks';
 import { addBehind, addInFront, loadPiece, moveClear, TOWARDS } from './pieces';
 import type { Position } from './recipes';
@@ -24,6 +24,8 @@ const HANDS_APART_SHARE = 0.65;
 const STANDING_FROM_Y = 300;
 /** What comes out of a mouth that faces us leans down, to pass under the cheek. */
 const BREATH_IN_DEGREES = { side: -4, front: -26 };
+
+const FALLBACKS = { held: 'hand', lifted: 'top' } as const;
 
 /** `body` is the figure before it was given any piece or item. Landmarks are found on it. */
 export type Stage = { body: Subject; level: Level; view?: Face['view'] };
@@ -45,11 +47,12 @@ export function addAtPosition(
   stage: Stage,
 ): Subject | undefined {
   const { at, isBehind } = position;
-  if (at === 'held') return carry(figure, piece);
+  if (at === 'held' && figure.anchors.hand) return holdOrSetDown(figure, piece);
   if (at === 'chest') return holdAgainstChest(figure, piece);
   if (at === 'lifted' && isVehicle(figure)) return loadOnto(figure, piece);
 
-  const points = LANDMARKS[at === 'lifted' ? 'top' : at](stage.body);
+  const landmark = at === 'held' || at === 'lifted' ? FALLBACKS[at] : at;
+  const points = LANDMARKS[landmark](stage.body);
   if (points.length === 0) return undefined;
   const add = isBehind ? addBehind : addInFront;
   let shown = figure;

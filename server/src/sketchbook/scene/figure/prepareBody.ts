@@ -1,28 +1,29 @@
+import { compact } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
-import type { AnchorName } from '../../format/sketch';
 import { loadAccessory } from '../../library/props';
 import type { Subject } from '../../library/subjects';
 import { keepShapes } from '../geometry/crop';
 import type { Action, Figure } from '../idea';
 import { isPartOf } from '../parts';
 import { readTraits } from '../traits';
-import { addAccessories, listWearable } from './accessories';
+import { dressFigure } from './accessories';
 import { enlargeHead } from './baby';
-import { takesLoad } from './carrying';
+import { isVehicle, takesLoad } from './carrying';
 import { addStickArms, turnHandForwards } from './hands';
 import { getRecipe } from './recipes';
-
-const WORN_BY_A_FACE: AnchorName[] = ['eyes', 'neck'];
 
 /** The subject's drawing without what is in the way of its twists, and with what they need. */
 export function prepareBody(drawing: Subject, asked: Figure, level: Level): Subject {
   const bare = removeSpareParts(drawing, asked);
   const aged = asked.size === 'baby' ? enlargeHead(bare) : bare;
-  const getsHands = needsHands(asked) && !takesLoad(aged);
-  const lacking = getsHands || needsFace(asked) ? ['face'] : [];
-  const alive = addAccessories(aged, listWearable(aged, lacking), level);
-  const armed = getsHands ? addStickArms(alive, level) : alive;
-  return usesHands(asked.action) ? turnHandForwards(armed) : armed;
+  const getsArms = needsArms(asked) && !takesLoad(aged);
+  const lacking = compact([
+    (getsArms || needsFace(asked)) && 'face',
+    getRecipe(asked.action).isOnFoot && canGrowLegs(aged) && 'legs',
+  ]);
+  const alive = dressFigure(aged, lacking, level).figure;
+  const whole = getsArms ? addStickArms(alive, level) : alive;
+  return usesHands(asked.action) ? turnHandForwards(whole) : whole;
 }
 
 function usesHands(action?: Action) {
@@ -30,20 +31,24 @@ function usesHands(action?: Action) {
   return needs === 'hands' || withHands !== undefined;
 }
 
-const needsHands = ({ action, item }: Figure) =>
-  getRecipe(action).needs === 'hands' || (item !== undefined && !getRecipe(action).item);
-
-/** A pizza can only be happy, sing, eat or wear glasses once it has a face. */
-function needsFace({ mood, eyeCount, item, action, accessories }: Figure) {
-  if (accessories.some(id => WORN_BY_A_FACE.includes(loadAccessory(id).wornOn))) return true;
+/** A pizza can only be happy, sing or eat once it has a face. */
+function needsFace({ mood, eyeCount, item, action }: Figure) {
   const isUsingItem = item !== undefined && item.use !== 'hold';
-  return (
-    mood !== undefined ||
-    eyeCount !== undefined ||
-    isUsingItem ||
-    getRecipe(action).needs === 'face'
-  );
+  return Boolean(mood ?? eyeCount) || isUsingItem || getRecipe(action).needs === 'face';
 }
+
+function needsArms({ action, item, accessories }: Figure) {
+  const recipe = getRecipe(action);
+  const holdsAccessory = accessories.some(id => loadAccessory(id).wornOn === 'hand');
+  return recipe.needs === 'hands' || holdsAccessory || (item !== undefined && !recipe.item);
+}
+
+/** A car races on its wheels, and a ball bounces by itself. */
+const canGrowLegs = (thing: Subject) =>
+  'face' in thing.anchors &&
+  thing.lives === 'land' &&
+  !isVehicle(thing) &&
+  readTraits(thing.id).play !== 'ball';
 
 /** A parrot takes no branch aboard a ship, and Grandma puts down her cup to hold a cake. */
 function removeSpareParts(figure: Subject, asked: Figure): Subject {

@@ -25,6 +25,7 @@ const position = z.strictObject({
   around: z.array(keyOf(TOWARDS)).optional(),
   stretch: z.enum(['width', 'figure', 'hands', 'ground']).optional(),
   isBehind: z.boolean().optional(),
+  isShared: z.boolean().optional(),
   isTinted: z.boolean().optional(),
 });
 const piece = z.string().refine(pieces.has);
@@ -46,6 +47,7 @@ const actionRecipe = staging.extend({
   needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
   only: z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)]))).optional(),
   moves: z.boolean().default(false),
+  isOnFoot: z.boolean().default(false),
   sameAs: poses,
   startsFrom: poses,
   withHands: staging.optional(),

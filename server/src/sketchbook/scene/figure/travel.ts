@@ -7,7 +7,7 @@ import { createAreaAbove, cropSketch } from '../geometry/crop';
 import { getBottom } from '../geometry/measure';
 import { removeCastShadow } from '../geometry/transform';
 import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import { addAccessories, listWearable } from './accessories';
+import { dressFigure } from './accessories';
 import { lean } from './bodyChanges';
 import { addBeside, loadPiece, TOWARDS } from './pieces';
 
@@ -21,8 +21,8 @@ export const isAloft = ({ lives }: Subject) => lives === 'air' || lives === 'spa
 
 /** A flier with no wings or cape gets wings. */
 export function putInAir(figure: Subject, isPosed: boolean, level: Level): Subject {
-  const wings = isAloft(figure) || hasPart(figure, ['cape']) ? [] : listWearable(figure, ['wings']);
-  const winged = removeCastShadow(addAccessories(figure, wings, level));
+  const wings = isAloft(figure) || hasPart(figure, ['cape']) ? [] : ['wings'];
+  const winged = removeCastShadow(dressFigure(figure, wings, level).figure);
   const flier = isAloft(figure) || isPosed ? winged : lean(winged, FLYING_LEAN_IN_DEGREES);
   return { ...flier, lives: 'air' };
 }
