@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { countToddlerLines } from '../../../../dev/tools/sketchbook/faults';
 import { loadSubject, subjects } from './subjects';
 import { loadTexts } from '../../language/text/texts';
-import { accessories, loadSetting, settings, getUsualSubject } from './props';
+import { accessories, loadAccessory, loadSetting, settings, getUsualSubject } from './props';
 
 describe.each(settings.ids)('the setting %s', id => {
   test('gives a toddler two to four lines', () => {
@@ -27,4 +27,15 @@ test('every setting and accessory has its title and words', () => {
 test('subjects name only settings that are in the sketchbook', () => {
   const named = subjects.ids.flatMap(id => loadSubject(id).settings);
   expect(named.filter(id => !settings.ids.includes(id))).toEqual([]);
+});
+
+test('accessories name only files and subjects that are in the sketchbook', () => {
+  const unknown = accessories.ids.flatMap(id => {
+    const { needs, otherFiles, notFor } = loadAccessory(id);
+    return [
+      ...[...needs, ...otherFiles].filter(file => !accessories.has(file)),
+      ...notFor.filter(subject => !subjects.has(subject)),
+    ];
+  });
+  expect(unknown).toEqual([]);
 });

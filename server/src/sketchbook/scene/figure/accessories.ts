@@ -43,6 +43,12 @@ const PARTS_BY_ACCESSORY: Partial<Record<string, string[]>> = PART_GROUPS.sameAs
 const isBuiltIn = (id: string, subject: Subject) =>
   hasPart(subject, PARTS_BY_ACCESSORY[id] ?? [id]);
 
+function isRuledOut(id: string, subject: Subject) {
+  const { notFor, suitsThings } = loadAccessory(id);
+  const isThing = subject.anchors.face !== undefined;
+  return notFor.includes(subject.id) || (isThing && !suitsThings);
+}
+
 export const isWornOnHead = (id: string) => PLACES_ON_HEAD.includes(loadAccessory(id).wornOn);
 
 /** Boots and a skirt are out of sight behind a rim or under water. */
@@ -61,7 +67,7 @@ export const addAccessories = (subject: Subject, ids: string[], level: Level) =>
 
 /** `worn` is those of `ids` that the figure shows: any that it had, and one more to a place. */
 export function dressFigure(subject: Subject, ids: string[], level: Level) {
-  const suitable = uniq(ids).filter(id => !loadAccessory(id).notFor.includes(subject.id));
+  const suitable = uniq(ids).filter(id => !isRuledOut(id, subject));
   const shown = suitable.filter(id => isBuiltIn(id, subject));
   const lacking = uniqBy(
     suitable.filter(id => !shown.includes(id)),

@@ -17,7 +17,6 @@ import { createAreaAbove, cropSketch, keepShapes } from '../geometry/crop';
 import { createFilledRegion, getMidpoint, sampleOutlines } from '../geometry/measure';
 import { removeCastShadow, rotateSketch } from '../geometry/transform';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
-
 import { orientWaist } from './outfit/body';
 import { layOnAnchor } from './outfit/placing';
 import { addInFront } from './pieces';

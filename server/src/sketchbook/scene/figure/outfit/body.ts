@@ -10,7 +10,7 @@ import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
 import { measureArea, type Region } from '../../../strokes/regions';
 import { createFilledRegion, getBottom, getMidpoint } from '../../geometry/measure';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
 import { findFace } from '../findFace';
 import { isSolid } from './layers';
 
@@ -55,6 +55,14 @@ export const measureFeatures = (subject: Subject) =>
 
 export const findLargestSolid = ({ shapes }: Subject) =>
   maxBy(shapes.filter(isSolid), shape => measureArea(shape.points));
+
+/** What goes round the body lies over the legs too, but under arms and wings that are in front. */
+export function findFrontOfBody(subject: Subject) {
+  const { shapes } = subject;
+  const body = shapes.findLast(shape => isSolid(shape) && isPartOf(shape, PART_GROUPS.clothed));
+  // A thing has no such parts, or only legs that were added behind it.
+  return body && !subject.anchors.face ? body : shapes[shapes.length - 1];
+}
 
 /** The waist of a creature on four legs, or of a fish, stands upright. */
 export const isBodyLevel = ([start, end]: Anchor) =>

@@ -1,4 +1,4 @@
-import { compact, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 import {
   distance,
@@ -17,14 +17,7 @@ import { sampleOutline } from '../../../strokes/hiddenLines';
 import { measureArea } from '../../../strokes/regions';
 import { findShapesAround, getBottom, getMidpoint, getRight } from '../../geometry/measure';
 import { findPartShapes, PART_GROUPS } from '../../parts';
-import {
-  findLargestSolid,
-  findWaist,
-  growBox,
-  isBodyLevel,
-  measureDownLegs,
-  measureFeatures,
-} from './body';
+import { findWaist, growBox, isBodyLevel, measureDownLegs, measureFeatures } from './body';
 import { cutDesign, growOutline, intersectOutlines } from './cloth';
 import { addCovers, isSolid } from './layers';
 import { stretchOverBox } from './placing';
@@ -34,7 +27,9 @@ const THICKNESS = 7;
 /** In square units. A smaller piece of cloth is a scrap. */
 const LEAST_PANEL_AREA = 1200;
 /** A narrower or shorter garment would not be recognised. */
-const LEAST_GARMENT_SIDE = 105;
+const LEAST_GARMENT_SIDE = 85;
+/** A top hangs at least this far under the neck, even where the waist is nearer. */
+const SHORTEST_TOP = 150;
 /** Where there is no neck, a garment starts this far from the face. */
 const FACE_MARGIN = 25;
 /** A body that still shows this far above the neck line is one shape with the neck or the head. */
@@ -54,7 +49,7 @@ type Panel = { covered: Shape; outline: Point[] };
 /** Cuts a garment from the wearer's own outlines. Its file's first shape is the cloth. */
 export function putOnClothes(wearer: Subject, garment: Accessory) {
   const waist = findWaist(wearer);
-  if (!waist) return undefined;
+  if (!waist || !findPartShapes(wearer, PART_GROUPS.torso).some(isSolid)) return undefined;
   const body = cutBody(wearer, garment, waist);
   const box = measureBounds(body.flatMap(panel => panel.outline));
   if (Math.min(box.width, box.height) < LEAST_GARMENT_SIDE) return undefined;
@@ -73,7 +68,10 @@ function cutBody(wearer: Subject, garment: Accessory, waist: Anchor): Panel[] {
   const clothed = findClothedShapes(wearer, garment, waist);
   const whole = clothed.map(covered => ({ covered, outline: leaveOutTail(covered) }));
   const rump = getRight(measureBounds(whole.flatMap(panel => panel.outline)));
-  const hemmed = cutPanels(whole, createAreaWithinHems(wearer, garment, waist, rump));
+  const withinHems = isBodyLevel(waist)
+    ? createLevelArea(wearer, garment, waist, rump)
+    : createUprightArea(wearer, garment, waist);
+  const hemmed = cutPanels(whole, withinHems);
   return includesHead(clothed, wearer)
     ? cutPanels(hemmed, createAreaPastHead(wearer, waist))
     : hemmed;
@@ -83,9 +81,7 @@ function findClothedShapes(wearer: Subject, garment: Accessory, waist: Anchor): 
   // The near legs are one shape with a level body, so the far ones are dressed to match.
   const legs = isBodyLevel(waist) ? ['legs'] : [];
   const parts = [...PART_GROUPS.torso, ...garment.enclosedParts, ...legs];
-  const largest = findLargestSolid(wearer);
-  const hasTorso = findPartShapes(wearer, PART_GROUPS.torso).some(isSolid);
-  return hasTorso ? findPartShapes(wearer, parts).filter(isSolid) : compact([largest]);
+  return findPartShapes(wearer, parts).filter(isSolid);
 }
 
 /** A penguin's head is one shape with its body, and so is a horse's neck. */
@@ -123,22 +119,29 @@ function cutSleeves(wearer: Subject, { sleeves }: Accessory): Panel[] {
   });
 }
 
+/** Where a cut leaves a shape in several pieces, only the largest is dressed. */
 const cutPanels = (panels: Panel[], area: Point[]) =>
-  panels.flatMap(panel =>
-    intersectOutlines(panel.outline, area).map(outline => ({ ...panel, outline })),
-  );
+  panels.flatMap(panel => {
+    const outline = maxBy(intersectOutlines(panel.outline, area), measureArea);
+    return outline ? { ...panel, outline } : [];
+  });
 
-function createAreaWithinHems(wearer: Subject, garment: Accessory, waist: Anchor, rump: number) {
-  const { top, hem, reach } = garment;
-  const bottom = measureDownLegs(wearer, waist, hem);
-  if (!isBodyLevel(waist)) {
-    const y = top === undefined ? -FAR : measureDownLegs(wearer, waist, top);
-    return listCorners({ x: -FAR, y }, { x: FAR, y: bottom });
-  }
+function createUprightArea(wearer: Subject, { top, hem }: Accessory, waist: Anchor) {
+  const neck = getMidpoint(wearer.anchors.neck ?? waist);
+  const bottom = Math.max(measureDownLegs(wearer, waist, hem), neck.y + SHORTEST_TOP);
+  const y = top === undefined ? -FAR : measureDownLegs(wearer, waist, top);
+  return listCorners({ x: -FAR, y }, { x: FAR, y: bottom });
+}
+
+function createLevelArea(wearer: Subject, garment: Accessory, waist: Anchor, rump: number) {
   const middle = getMidpoint(waist).x;
   const measureAlongBack = (share: number) => middle + share * (rump - middle);
-  const x = top === undefined ? -FAR : measureAlongBack(top);
-  return listCorners({ x, y: -FAR }, { x: measureAlongBack(reach), y: bottom });
+  const x = garment.top === undefined ? -FAR : measureAlongBack(garment.top);
+  const end = {
+    x: measureAlongBack(garment.reach),
+    y: measureDownLegs(wearer, waist, garment.hem),
+  };
+  return listCorners({ x, y: -FAR }, end);
 }
 
 function createAreaPastHead(wearer: Subject, waist: Anchor): Point[] {

@@ -9,14 +9,12 @@ import {
 } from '../../../../../../common/geometry';
 import { measureExtent, type Shape } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
-import { cutPieces } from '../../../strokes/cutPieces';
-import { sampleOutline } from '../../../strokes/hiddenLines';
 import { clipToRegion } from '../../../strokes/regions';
-import { createFilledRegion, getBottom, isClosed, isOutline } from '../../geometry/measure';
+import { getBottom } from '../../geometry/measure';
 import { toRadians } from '../../geometry/transform';
-import { isPartOf, PART_GROUPS } from '../../parts';
 import { findLargestSolid, growBox } from './body';
 import { isSolid } from './layers';
+import { listLimbs, type Limb } from './legLines';
 
 /** The end of a leg is its foot, up to this height. */
 export const ANKLE_HEIGHT = 62;
@@ -30,8 +28,7 @@ const FLAT_SOLE = { length: 70, height: 30 };
 const HIGHEST_FOOT_SHARE = 0.27;
 /** Toes and the end of a leg that are this near a foot belong to it. */
 const SAME_FOOT_MARGIN = 22;
-/** A shorter line is a toe or a crease. */
-const SHORTEST_LEG = 45;
+/** A duck's "feet" are taller than this, and are treated as legs. */
 const TALLEST_FOOT = 125;
 /** If the lowest stretch of a raised leg is longer than this, the leg is stretched out sideways. */
 const LONGEST_RAISED_FOOT = 150;
@@ -46,9 +43,6 @@ export type Foot = {
   /** Clockwise from straight down, in radians. */
   lean: number;
 };
-
-/** One leg's line, or a pair's where they are drawn in one go. */
-type Limb = { shape: Shape; points: Point[] };
 
 export function findFeet(figure: Subject): Foot[] {
   const body = findLargestSolid(figure);
@@ -71,7 +65,6 @@ export function findFeet(figure: Subject): Foot[] {
   );
 }
 
-/** A duck's "feet" are as tall as legs, and are treated as legs. */
 function isFootShape(shape: Shape) {
   const isLow = measureBounds(shape.points).height < TALLEST_FOOT;
   return isSolid(shape) && (shape.part === 'shoes' || (shape.part === 'feet' && isLow));
@@ -81,37 +74,6 @@ function belongsTo(foot: Foot, other: Foot) {
   const box = growBox(measureBounds(other.outline), SAME_FOOT_MARGIN);
   const isFarFoot = isSolid(foot.shape) && !other.isOwnShape;
   return !isFarFoot && foot.outline.some(point => isInBox(point, box));
-}
-
-function listLimbs({ shapes }: Subject): Limb[] {
-  const isOnSolid = createFilledRegion(shapes.filter(isSolid));
-  const isStickLeg = ({ fill, points }: Shape) =>
-    fill === 'none' && !isOnSolid(getCentre(measureBounds(points)));
-  return shapes
-    .filter(shape => isOutline(shape) && shape.part !== 'paws')
-    .filter(shape => isSolid(shape) || isStickLeg(shape))
-    .flatMap(shape => listLegLines(shape).map(points => ({ shape, points })))
-    .filter(({ points }) => getLongerSide(measureBounds(points)) >= SHORTEST_LEG);
-}
-
-/** The stretches of an outline that its file calls legs or feet. */
-function listLegLines(shape: Shape): Point[][] {
-  const parts = [...PART_GROUPS.legs, 'trousers'];
-  if (isPartOf(shape, parts)) return [startAtTop(shape)];
-  if (!shape.pieces?.some(({ partName = '' }) => parts.includes(partName))) return [];
-  const marked = cutPieces(shape, sampleOutline(shape.points)).flatMap(({ part = '', points }) =>
-    points.map(point => ({ ...point, isLeg: parts.includes(part) })),
-  );
-  const legPoints = new Set<Point>(marked.filter(point => point.isLeg));
-  return clipToRegion(marked, point => legPoints.has(point));
-}
-
-/** Keeps a closed outline from breaking in the middle of a foot. */
-function startAtTop(shape: Shape): Point[] {
-  const points = sampleOutline(shape.points);
-  const top = measureBounds(points).y;
-  const start = isClosed(shape) ? points.findIndex(({ y }) => y === top) : 0;
-  return [...points.slice(start), ...points.slice(0, start)];
 }
 
 function attachToLeg({ shape, points }: Limb, legs: Limb[], ground: number): Foot {

@@ -12,9 +12,9 @@ import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import { getBottom, getRight } from '../../geometry/measure';
 import { isPartOf, PART_GROUPS } from '../../parts';
-import { getBodyView, growBox } from './body';
+import { findFrontOfBody, getBodyView, growBox } from './body';
 import { ANKLE_HEIGHT, findFeet, type Foot } from './findFeet';
-import { addCovers, isSolid, removeShapes } from './layers';
+import { addCovers, removeShapes } from './layers';
 import { lowerShadow } from './limbs';
 import { chooseScale } from './placing';
 
@@ -28,24 +28,22 @@ const LEG_SEARCH = { height: 4, aside: 45 };
 const OPENING_SHARE = 0.62;
 /** Toes and claws that stick out from a foot by no more than this go with it. */
 const TOE_MARGIN = 75;
-/** A boot's opening follows a slanting leg this far to either side. */
-const MOST_SLANT = 20;
+/** A boot's opening widens by up to this much on each side, to go round the leg. */
+const MOST_FLARE = 20;
 
 type Span = { front: number; back: number };
 
 /** Puts a copy of the file's boot or shoe on each of the wearer's feet. */
 export function putOnFeet(wearer: Subject, boot: Accessory): Subject | undefined {
   const feet = findFeet(wearer);
+  // One boot means that the other foot was not found, and would be left bare.
   if (feet.length < 2) return undefined;
 
   const middle = getCentre(measureBounds(feet.flatMap(foot => foot.outline))).x;
   const isTurnedOut = ({ outline }: Foot) =>
     getBodyView(wearer) === 'front' && getCentre(measureBounds(outline)).x > middle;
-  const frontOfLegs = wearer.shapes.findLast(
-    shape => isSolid(shape) && isPartOf(shape, PART_GROUPS.clothed),
-  );
   const covers = feet.map(foot => ({
-    covered: (foot.isOwnShape && frontOfLegs) || foot.shape,
+    covered: foot.isOwnShape ? findFrontOfBody(wearer) : foot.shape,
     shapes: fitBoot(boot, foot, isTurnedOut(foot)),
   }));
 
@@ -67,7 +65,8 @@ function fitBoot(boot: Accessory, foot: Foot, isTurnedOut: boolean): Shape[] {
   const [outline, leg] = [foot.outline, foot.leg].map(points =>
     points.map(point => rotatePoint(point, -foot.lean)),
   );
-  const sign = (pointsRight(measureBounds(outline), leg) ?? isTurnedOut) ? -1 : 1;
+  const facesRight = pointsRight(measureBounds(outline), leg) ?? isTurnedOut;
+  const sign = facesRight ? -1 : 1;
   const flip = ({ x, y }: Point) => ({ x: x * sign, y });
   const fitted = stretchBoot(boot, measureBounds(outline.map(flip)), leg.map(flip));
   return moveSketch(fitted, point => rotatePoint(flip(point), foot.lean)).shapes;
@@ -110,9 +109,8 @@ function stretchBoot(boot: Accessory, foot: Box, leg: Point[]): Accessory {
   const top = sole - (instep.y - extent.y) * scale;
   const shin = measureLeg(leg, foot, top);
   const opening = shin ? widenSpan(shin, ankle.back - ankle.front) : ankle;
-  const [frontSlant, backSlant] = [opening.front - ankle.front, opening.back - ankle.back].map(
-    slant => clamp(slant, -MOST_SLANT, MOST_SLANT),
-  );
+  const frontFlare = clamp(ankle.front - opening.front, 0, MOST_FLARE);
+  const backFlare = clamp(opening.back - ankle.back, 0, MOST_FLARE);
   const toeLength = instep.x - extent.x;
   const toe = Math.min(foot.x - 2 * THICKNESS, ankle.front - toeLength * scale);
   const soleScale = (ankle.back - toe) / (boot.grip[1].x - extent.x);
@@ -123,8 +121,8 @@ function stretchBoot(boot: Accessory, foot: Box, leg: Point[]): Accessory {
     if (drop > 0) return { x: toe + (point.x - extent.x) * soleScale, y: sole + drop * soleScale };
     const y = sole + drop * scale;
     const upShin = top < foot.y ? clamp((foot.y - y) / (foot.y - top), 0, 1) : 0;
-    const front = ankle.front + frontSlant * upShin;
-    const back = ankle.back + backSlant * upShin;
+    const front = ankle.front - frontFlare * upShin;
+    const back = ankle.back + backFlare * upShin;
     const along = point.x - instep.x;
     const stretch =
       along < 0 ? (ankle.front - toe) / toeLength : (back - front) / distance(...boot.grip);

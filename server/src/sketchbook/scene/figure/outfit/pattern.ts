@@ -11,7 +11,7 @@ import { measureExtent, type Shape } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import { createRegion, measureArea, type Region } from '../../../strokes/regions';
-import { isOutline, sampleOutlines } from '../../geometry/measure';
+import { isOutline, samplePoints } from '../../geometry/measure';
 import { shiftShapes } from '../../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import { listShapesOfMainHue } from '../colours';
@@ -64,7 +64,7 @@ function findRoomForSpots(subject: Subject, area: Shape, reach: number): Point[]
   const inFront = listShapesInFront(subject, area);
   const [isInArea, isHidden] = [createRegion(area.points), createPaintedRegion(inFront)];
   const isOnFace = createFaceRegion(subject);
-  const lines = sampleOutlines([area, ...inFront]);
+  const lines = [area, ...inFront].filter(shape => shape.role === 'line').flatMap(samplePoints);
   const { least, spotsToAShape } = SPOT_SPACING;
   const spacing = Math.max(least, Math.sqrt(measureArea(area.points) / spotsToAShape));
 

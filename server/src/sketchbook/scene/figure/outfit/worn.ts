@@ -6,7 +6,7 @@ import {
   type Box,
   type Point,
 } from '../../../../../../common/geometry';
-import type { Anchor, AnchorName, Shape } from '../../../format/sketch';
+import { moveSketch, type Anchor, type AnchorName, type Shape } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import {
@@ -17,10 +17,17 @@ import {
   isOutline,
   sampleOutlines,
 } from '../../geometry/measure';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
+import { findPartShapes, PART_GROUPS } from '../../parts';
 import { findAnchor } from '../anchors';
 import { findFace, getFaceCentre, type Face } from '../findFace';
-import { findWaist, isBodyLevel, measureDownLegs, measureFeatures, spanAcross } from './body';
+import {
+  findFrontOfBody,
+  findWaist,
+  isBodyLevel,
+  measureDownLegs,
+  measureFeatures,
+  spanAcross,
+} from './body';
 import { addCovers, addLayer, isSolid } from './layers';
 import { layOnAnchor, stretchAlongAnchor, stretchOverBox } from './placing';
 
@@ -28,17 +35,33 @@ import { layOnAnchor, stretchAlongAnchor, stretchOverBox } from './placing';
 const SHARE_ALONG_SIDE_MOUTH = 0.35;
 /** With more of its line hidden than this, an accessory is not recognised. */
 const MOST_HIDDEN_SHARE = 0.8;
+const SCALES_BEHIND = [1, 1.45];
 /** A head with no outline of its own reaches this far under the mouth, and behind a side view's eye. */
 const UNMARKED_HEAD = { chin: 35, back: 110 };
+/** An apron that hung less far than this would look like a belt. */
+const SHORTEST_FRONT = 150;
 /** A flatter head is given room above it, so that what goes round it stays round. */
 const LEAST_HEAD_HEIGHT_PER_WIDTH = 0.75;
 
 export function putOnAnchor(wearer: Subject, accessory: Accessory) {
   const anchor = findPlace(wearer, accessory.anchorName);
   if (!anchor) return undefined;
-  const shapes = layOnAnchor(accessory, anchor);
-  if (accessory.layer === 'behind' && isLostBehind(wearer, shapes)) return undefined;
-  return addLayer(wearer, accessory, shapes);
+  const shapes =
+    accessory.layer === 'behind'
+      ? layBehind(wearer, accessory, anchor)
+      : layOnAnchor(accessory, anchor);
+  return shapes && addLayer(wearer, accessory, shapes);
+}
+
+/** A cape grows until enough of it shows round a wide wearer. */
+function layBehind(wearer: Subject, accessory: Accessory, anchor: Anchor) {
+  const middle = getMidpoint(accessory.grip);
+  return SCALES_BEHIND.map(scale =>
+    layOnAnchor(
+      moveSketch(accessory, point => interpolatePoint(middle, point, scale)),
+      anchor,
+    ),
+  ).find(shapes => !isLostBehind(wearer, shapes));
 }
 
 function isLostBehind(wearer: Subject, shapes: Shape[]) {
@@ -71,14 +94,9 @@ export function putOnFront(wearer: Subject, accessory: Accessory) {
   );
   const { x, y } = getMidpoint(neck);
   const height = measureDownLegs(wearer, waist, accessory.hem) - y;
+  if (height < SHORTEST_FRONT) return undefined;
   const shapes = stretchOverBox(accessory, { x: x - width / 2, y, width, height });
   return addCovers(wearer, accessory, [{ covered: findFrontOfBody(wearer), shapes }]);
-}
-
-/** What goes round the body lies over the legs too, but under arms and wings that are in front. */
-function findFrontOfBody({ shapes }: Subject) {
-  const body = shapes.findLast(shape => isSolid(shape) && isPartOf(shape, PART_GROUPS.clothed));
-  return body ?? shapes[shapes.length - 1];
 }
 
 function findPlace(wearer: Subject, name: AnchorName): Anchor | undefined {
