@@ -2,7 +2,7 @@ import type { Level } from '../../../../../common/levels';
 import { parseFacts } from '../../format/facts';
 import type { Setting } from '../../library/props';
 import { loadSubject, subjects, type Subject } from '../../library/subjects';
-import type { Figure } from '../idea';
+import type { Action, Figure } from '../idea';
 import { hasPart, PART_GROUPS } from '../parts';
 import { readTraits } from '../traits';
 import { BODY_CHANGES, lean } from './bodyChanges';
@@ -22,11 +22,7 @@ export function planAction(
   { action, item }: Figure,
   { variant, sharesPieces }: { variant?: string; sharesPieces?: boolean },
 ): ActionPlan {
-  const usual = getRecipe(action);
-  // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.
-  const isHandy = hasHands(drawing) || hasPart(drawing, PART_GROUPS.clothes);
-  const recipe = isHandy ? { ...usual, ...usual.withHands } : usual;
-
+  const recipe = chooseRecipe(drawing, action);
   const shown: string[] = variant ? [variant] : readTraits(drawing.id).doing;
   const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
   const isOwnPose = action !== undefined && shows([action]);
@@ -43,6 +39,14 @@ export function planAction(
     mouth: isOwnPose ? undefined : recipe.mouth,
     pieces: Object.fromEntries(lacking),
   };
+}
+
+function chooseRecipe(drawing: Subject, action?: Action): Recipe {
+  const usual = getRecipe(action);
+  if (!usual.withHands) return usual;
+  // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.
+  const isPerson = hasPart(drawing, PART_GROUPS.clothes);
+  return isPerson || hasHands(drawing) ? { ...usual, ...usual.withHands } : usual;
 }
 
 export const fillsHand = (plan: ActionPlan) =>
