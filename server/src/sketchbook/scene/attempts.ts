@@ -89,7 +89,10 @@ export function fillPage(idea: Idea, group: Group): Idea {
   const supported = difference(group.figures, listAloft(group.figures));
   const needsWater = supported.some(figure => getSupport(figure) === 'water');
   if (height >= width * STRIP_SHARE && !needsWater) return idea;
-  return { ...idea, setting: listSuitableSettings(idea.figures).at(0) };
+  // An island or a cloud is too small for figures that were spaced for a bare page.
+  const needsGround = supported.some(figure => getSupport(figure) === 'ground');
+  const hasRoom = (id: string) => !needsGround || !loadSetting(id).footingStep;
+  return { ...idea, setting: listSuitableSettings(idea.figures).find(hasRoom) };
 }
 
 /** A surprise could hide a twist, or cost a rider its place on the seat. */

@@ -5,10 +5,11 @@ import { loadSubject } from '../library/subjects';
 import { buildFigure } from './figure/buildFigure';
 import { chooseColouring, recolourPerson } from './figure/people';
 import { chooseVariant, hasVariant } from './figure/variants';
+import { makeOpaque } from './geometry/transform';
 import type { Figure, Idea } from './idea';
 import { numberFigure } from './parts';
 import { choosePlace } from './relations/places/places';
-import { keepVisibleTwists } from './relations/places/visibleTwists';
+import { keepVisiblePose, keepVisibleTwists } from './relations/places/visibleTwists';
 import { isPairRelation, RECIPES, type Place } from './relations/relationTable';
 import { addRoleTwists, prepareForRole, removeRoleTwists } from './relations/roles';
 import type { SceneFigure } from './sceneFigure';
@@ -32,18 +33,21 @@ export function buildKind(plan: Plan, index: number, sceneOptions: SceneOptions)
   const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
   const earlier = figures.slice(0, index);
   const itemNumber = countFigures(figures) + earlier.filter(figure => figure.item).length + 1;
-  // A sleeper who lay down in a bed or a boat would be out of sight.
-  const sitsUp = (place === 'window' || place === 'rim') && !asked.action && !asked.item;
-  const variant = sitsUp ? undefined : pickVariant(plan, index, sceneOptions);
-  const options = { level, setting, variant, itemNumber };
+  const variant = keepVisiblePose(pickVariant(plan, index, sceneOptions), asked, place);
+  // Two bakers share one table, and nobody takes a pond aboard a boat.
+  const sharesPieces = place === 'rim' || earlier.some(figure => figure.action === asked.action);
+  const options = { level, setting, variant, itemNumber, sharesPieces };
 
-  // Copies share one item, which the first of them has.
+  // The first copy has the item and the pieces that they all share.
   const first = buildFigure(asked, options);
   const rest =
-    asked.item && asked.count > 1 ? buildFigure({ ...asked, item: undefined }, options) : first;
+    asked.count > 1 && (asked.item ?? asked.action)
+      ? buildFigure({ ...asked, item: undefined }, { ...options, sharesPieces: true })
+      : first;
   const copies = range(asked.count).map(copy => {
     const number = countFigures(earlier) + copy + 1;
-    const { figure } = copy === 0 ? first : rest;
+    const built = copy === 0 ? first.figure : rest.figure;
+    const figure = role ? makeOpaque(built) : built;
     const ready =
       role && (isInPair || role.isEmptyHanded) ? prepareForRole(figure, role, level) : figure;
     return recolourPerson(numberFigure(ready, number), chooseColouring(plan, number, attempt));

@@ -41,6 +41,10 @@ export const isOutline = (shape: Shape) => shape.role === 'line' && shape.width 
 export const isClosed = ({ points }: Shape) =>
   distance(points[0], points[points.length - 1]) <= CLOSING_GAP;
 
+/** A toddler's drawing colours some outlines without filling them, since nothing lies behind. */
+export const isSolid = (shape: Shape) =>
+  isOutline(shape) && (shape.fill === 'white' || shape.colour !== undefined);
+
 export const samplePoints = (shape: Shape) => densify(shape.points, SAMPLE_GAP);
 export const sampleOutlines = (shapes: Shape[]) => shapes.filter(isOutline).flatMap(samplePoints);
 

@@ -2,7 +2,7 @@ import { getCentre, measureBounds, type Point } from '../../../../../common/geom
 import { CANVAS } from '../../../../../common/guide';
 import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format/sketch';
 import { isPartOf, PART_GROUPS } from '../parts';
-import { getBottom, measureFeet, ORIGIN } from './measure';
+import { getBottom, isSolid, measureFeet, ORIGIN } from './measure';
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -40,6 +40,22 @@ export function leanSketch<S extends Sketch>(sketch: S, degrees: number): S {
   if (degrees === 0) return sketch;
   const [ground, slope] = [getBottom(measureExtent(sketch)), Math.tan(toRadians(degrees))];
   return moveSketch(sketch, ({ x, y }) => ({ x: x + (ground - y) * slope, y }));
+}
+
+/** Makes a drawing hide whatever is put behind it, by backing the solids that have no fill. */
+export function makeOpaque<S extends Sketch>(sketch: S): S {
+  const backing = sketch.shapes
+    .filter(shape => isSolid(shape) && shape.fill === 'none')
+    .map(({ points, step, part, subject }): Shape => ({
+      points,
+      step,
+      part,
+      subject,
+      width: 0,
+      fill: 'white',
+      role: 'line',
+    }));
+  return { ...sketch, shapes: [...backing, ...sketch.shapes] };
 }
 
 export const isCastShadow = (shape: Shape) => shape.shade === 'cast';

@@ -52,6 +52,7 @@ const pairSchema = z.strictObject({
   scaleInAir: z.number().positive().default(1),
   leastScale: z.number().positive().default(0.5),
   facesMeet: z.boolean().default(false),
+  notFor: z.array(z.string()).default([]),
   arms: z.enum(['embrace', 'joinHands', 'push']).optional(),
 });
 

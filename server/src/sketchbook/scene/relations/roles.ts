@@ -12,7 +12,7 @@ import type { Role } from './relationTable';
 
 /** The figure with the action, mood and outfit of its role, wherever it was asked for none. */
 export function addRoleTwists(figure: Figure, role: Role, level: Level): Figure {
-  const subject = loadSubject(figure.subject, level);
+  const subject = loadSubject(figure.subject);
   const hasFace = hasPart(subject, PART_GROUPS.eyes);
   const isAlive = hasFace || role.needsFace;
   // A volcano does not run after those who flee from it.

@@ -29,6 +29,7 @@ export function formPair(
 ): Group | undefined {
   const { pair: layout, line, piece } = recipe;
   if (!layout || !canPlay(guests, recipe.guest) || !canPlay(hosts, recipe.host)) return undefined;
+  if ([...guests, ...hosts].some(figure => layout.notFor.includes(figure.id))) return undefined;
 
   const posed = posePair({ guests, hosts }, { ...recipe, layout }, setting);
   const apart = piece?.at === 'hand' ? putPieceInHand(posed, piece, level) : posed;

@@ -68,6 +68,10 @@ describe('roles', () => {
     expect(listParts(sketchScene('girl+hug,tree'))).not.toContain('eyes.2');
   });
 
+  test('a child marries nobody', () => {
+    expect(reportFigures('girl+marry,king')[0].relation).toBeUndefined();
+  });
+
   test('a farmer puts down his fork to feed a pig', () => {
     expect(listParts(sketchScene('farmer+feed,pig'))).not.toContain('fork');
   });

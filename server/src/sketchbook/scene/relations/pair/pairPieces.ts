@@ -21,7 +21,7 @@ import { traceBodies, type Pair } from './spacing';
 /** A piece over a pair is tried this much further out each time, at these degrees from straight up. */
 const SEARCH = { spacing: 20, reach: 1400, bearings: [0, -30, 30] };
 /** A piece between two is at least this share of the shorter one's height off the ground. */
-const LEAST_HEIGHT_SHARE = 0.55;
+const LEAST_HEIGHT_SHARE = 0.72;
 const GAP_AHEAD = 30;
 /** A held piece starts no further than this inside its holder's outline. */
 const DEEPEST_GRIP = 45;

@@ -47,10 +47,12 @@ export function posePair(unposed: Unposed, recipe: PairRecipe, setting?: Setting
   const hosts = queueUp(sized.hosts.map(one => turn(one, recipe.host, -1)));
 
   const [guestHeight, hostHeight] = [guests, hosts].map(figures => measureGroup(figures).height);
+  // An island or a cloud has no depth to stand further back in.
+  const rise = setting?.footingStep ? 0 : layout.rise;
   const lift =
     isGuestAloft || isHostAloft
       ? measureLiftInAir(riseInAir, guestHeight, hostHeight)
-      : measureLiftOnGround(layout.rise, guestHeight, hostHeight);
+      : measureLiftOnGround(rise, guestHeight, hostHeight);
   return {
     guests: guests.reverse(),
     hosts: hosts.map(host => placeSketch(host, ORIGIN, { x: 0, y: -lift })),

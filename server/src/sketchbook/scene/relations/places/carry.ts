@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 import { measureExtent, type Sketch } from '../../../format/sketch';
+import { subjects } from '../../../library/subjects';
 import { getBottomCentre, ORIGIN } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { poseSitting, poseStanding } from './posture';
 
@@ -24,7 +25,7 @@ export function seatOnShoulders(guests: SceneFigure[], host: SceneFigure) {
   const face = traceSilhouette(findPartShapes(host, [...PART_GROUPS.features, 'patches']));
   const seated = guests.flatMap((guest, index) => {
     const [shoulder, outwards] = index === 0 ? [right, 1] : [left, -1];
-    const isChild = hasPart(guest, PART_GROUPS.clothes);
+    const isChild = subjects.getGroup(guest.id) === 'people';
     const { figure, restsOn } = isChild ? poseSitting(guest) : poseStanding(guest);
     const scale = isChild ? SCALE_ON_SHOULDER.child : SCALE_ON_SHOULDER.pet;
     const resting = placeSketch(figure, restsOn, shoulder, scale);

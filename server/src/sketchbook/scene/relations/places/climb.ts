@@ -5,7 +5,7 @@ import {
   interpolatePoint,
 } from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
-import { getBottom, getBottomCentre } from '../../geometry/measure';
+import { getBottom, getBottomCentre, isSolid } from '../../geometry/measure';
 import { getSpan, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../../parts';
@@ -64,7 +64,7 @@ export function climbSide(guests: SceneFigure[], host: SceneFigure) {
 function findSide(host: SceneFigure) {
   const trunk = findPartShapes(host, PART_GROUPS.climbed);
   const isTall = measureExtent({ shapes: trunk }).height > measureExtent(host).height / 3;
-  const shapes = isTall ? trunk : host.shapes.filter(shape => shape.fill === 'white');
+  const shapes = isTall ? trunk : host.shapes.filter(isSolid);
   const [extent, silhouette] = [measureExtent({ shapes }), traceSilhouette(shapes)];
   const [low, high] = HEIGHT_SHARES.map(share => {
     const y = getBottom(extent) - extent.height * share;

@@ -3,7 +3,13 @@ import { getCentre } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import { findEdge } from '../../figure/holding';
-import { createFilledRegion, getBottom, getMidpoint, sampleOutlines } from '../../geometry/measure';
+import {
+  createFilledRegion,
+  getBottom,
+  getMidpoint,
+  isSolid,
+  sampleOutlines,
+} from '../../geometry/measure';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
 import { getSupport } from '../../page/support';
 import { getFigureNumber, numberFigure } from '../../parts';
@@ -50,7 +56,7 @@ function findUnderside(host: SceneFigure, isAloft: boolean) {
   const below = isAloft ? farBelow : under && getMidpoint(under);
   if (!below) return undefined;
   // A gust of wind under a cloud is nothing to tie a rope to.
-  const solids = host.shapes.filter(shape => shape.fill === 'white' || !isAloft);
+  const solids = host.shapes.filter(shape => isSolid(shape) || !isAloft);
   const overhead = sampleOutlines(solids).filter(
     ({ x, y }) => Math.abs(x - below.x) < KNOT_REACH && y < below.y,
   );

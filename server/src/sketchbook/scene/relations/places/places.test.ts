@@ -218,3 +218,7 @@ test("a guest on a nose is ahead of its host's eye", () => {
 test('a nose seen from the front has no room, so the guest is only on its host', () => {
   expect(reportScene('bee+onNose,girl')).toEqual(parseScene('bee/girl'));
 });
+
+test("a toddler's host hides a guest, though its outlines have no fill", () => {
+  expect(reportScene('lion+behind,tent', 'toddler').figures[0].relation).toBe('behind');
+});

@@ -31,10 +31,19 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
   return guest;
 }
 
+/** One who lay down in a bed or a boat would be out of sight, so only its arms may be posed. */
+export function keepVisiblePose(pose: string | undefined, { action }: Figure, place?: Place) {
+  const isHalfHidden = place === 'window' || place === 'rim';
+  return !isHalfHidden || pose === 'hold' || pose === action ? pose : undefined;
+}
+
 /** Reading or drinking needs only what is held. */
 function isDoneInHand(action?: Action) {
   const { moves, needs, pieces = {} } = getRecipe(action);
-  const isHeld = Object.values(pieces).every(({ at }) => at === 'held' || at === 'chest');
+  const own = Object.values(pieces).filter(position => !position.isShared);
+  const isHeld =
+    own.length > 0 &&
+    own.every(({ at, stretch }) => ['held', 'chest', 'hand'].includes(at) && !stretch);
   return isHeld && !moves && needs !== 'pose';
 }
 
