@@ -60,11 +60,6 @@ export function isHeldLow(id: string) {
   return wornOn === 'hand' && overhead === undefined;
 }
 
-export const listWearable = (subject: Subject, ids: string[]) =>
-  dressFigure(subject, ids, 'kid').worn;
-export const addAccessories = (subject: Subject, ids: string[], level: Level) =>
-  dressFigure(subject, ids, level).figure;
-
 /** `worn` is those of `ids` that the figure shows: any that it had, and one more to a place. */
 export function dressFigure(subject: Subject, ids: string[], level: Level) {
   const suitable = uniq(ids).filter(id => !isRuledOut(id, subject));

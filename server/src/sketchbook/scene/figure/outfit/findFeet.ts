@@ -2,7 +2,6 @@ import { maxBy, meanBy, minBy, partition, sortBy } from 'es-toolkit';
 import {
   distance,
   getCentre,
-  getLongerSide,
   isInBox,
   measureBounds,
   type Point,
