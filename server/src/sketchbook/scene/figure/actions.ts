@@ -1,14 +1,14 @@
 import type { Level } from '../../../../../common/levels';
 import { parseFacts } from '../../format/facts';
 import type { Setting } from '../../library/props';
-import { loadSubject, subjects, type Subject } from '../../library/subjects';
+import { loadSubject, type Subject } from '../../library/subjects';
 import type { Action, Figure } from '../idea';
 import { hasPart, PART_GROUPS } from '../parts';
 import { readTraits } from '../traits';
 import { BODY_CHANGES, lean } from './bodyChanges';
 import { hasHands } from './hands';
 import { pieces } from './pieces';
-import { getRecipe, type Position, type Recipe } from './recipes';
+import { getRecipe, isAllowed, type Position, type Recipe } from './recipes';
 import { isAloft, putInAir, putInWater } from './travel';
 
 const IN_HAND: Position['at'][] = ['held', 'hand', 'eachHand'];
@@ -61,12 +61,8 @@ function drawsPiece(drawing: Subject, file: string, variant?: string) {
 
 /** Bends the figure as its action needs. Nothing if its drawing cannot show the action. */
 export function changeBody(figure: Subject, { only, needs, isPosed, body = 'still' }: ActionPlan) {
-  const isAllowed =
-    !only || only.includes(figure.id) || only.includes(subjects.getGroup(figure.id));
-  const lacksPose = needs === 'pose' && !isPosed;
-  return isAllowed && !lacksPose && figure.lives !== 'alone'
-    ? BODY_CHANGES[body](figure)
-    : undefined;
+  if (figure.lives === 'alone' || !isAllowed(figure.id, only)) return undefined;
+  return needs === 'pose' && !isPosed ? undefined : BODY_CHANGES[body](figure);
 }
 
 /** Leans the figure, or puts it in the air or the water. Nothing if it cannot be there. */

@@ -16,7 +16,7 @@ import { findFace, type Face } from './findFace';
 import { addItem } from './items';
 import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
-import { showsAboveWaist } from './recipes';
+import { getRecipe, isAllowed, showsAboveWaist } from './recipes';
 import { MOST_ITEMS } from './several';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
@@ -36,8 +36,10 @@ type BuiltFigure = { figure: SceneFigure; drawn: Figure };
 /** Draws one figure with its twists. `drawn` has only those that the drawing really shows. */
 export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure {
   const { level, variant } = options;
-  const { action, mood, size, colours = [] } = asked;
-  const buildWithout = (twist: 'action' | 'mood') => buildFigure(omit(asked, [twist]), options);
+  const { action, mood, item, size, colours = [] } = asked;
+  const buildWithout = (twist: 'action' | 'mood' | 'item') =>
+    buildFigure(omit(asked, [twist]), options);
+  if (item && !isAllowed(item.subject, getRecipe(action).onlyItems)) return buildWithout('item');
 
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);

@@ -40,7 +40,7 @@ export function drawEyes(
   level: Level,
 ): Shape[] {
   const { eyes: eyeLine } = figure.anchors;
-  const noseX = (eyeLine ? getMidpoint(eyeLine) : getFaceCentre(face)).x;
+  const nose = eyeLine ? getMidpoint(eyeLine) : getFaceCentre(face);
   const apart = face.eyes[1] ? distance(face.eyes[0].centre, face.eyes[1].centre) : Infinity;
 
   const drawnEyes = face.eyes.map((eye, index) => {
@@ -53,7 +53,7 @@ export function drawEyes(
     const largest = apart * LARGEST_RADIUS_SHARE[kind];
     const scale = Math.min(Math.max(wanted, SMALLEST_RADIUS[kind]), largest) / PIECE_RADIUS[kind];
     // The files show an eye with the nose to its left, as in a side view.
-    const scaleX = eye.centre.x < noseX ? -scale : scale;
+    const scaleX = Math.cos(getDirection(nose, eye.centre) - face.tilt) < 0 ? -scale : scale;
     const placement = { at: eye.centre, scaleX, scaleY: scale, radians: face.tilt };
     const shapes = placePiece(loadPiece(`${name}.${kind}`, level), placement);
     return keepsWhite ? shapes : [...drawLid(eye, figure), ...shapes];

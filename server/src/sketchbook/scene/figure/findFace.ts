@@ -44,10 +44,17 @@ export function findFace(figure: Subject): Face | undefined {
   return {
     view: eyeLine ? 'front' : 'side',
     eyes,
-    tilt: eyeLine ? getDirection(...eyeLine) : 0,
+    tilt: eyeLine ? measureTilt(eyeLine, mouth) : 0,
     mouth,
     canRedrawMouth: mouth !== undefined && !jaws,
   };
+}
+
+/** A face whose mouth is above the line of its eyes is upside down. */
+function measureTilt(eyeLine: Anchor, mouth?: Anchor) {
+  const tilt = getDirection(...eyeLine);
+  const isUpsideDown = mouth && Math.sin(getDirection(eyeLine[0], getMidpoint(mouth)) - tilt) < 0;
+  return isUpsideDown ? tilt + Math.PI : tilt;
 }
 
 /** Where things go into a figure's mouth and come out of it, whatever expression it has been given. */

@@ -41,6 +41,10 @@ describe('what an action is done to', () => {
     expect(measurePart(sketch, 'foam').left).toBeLessThan(bus.x + bus.width / 2);
   });
 
+  test.each(['cook', 'bake', 'stomp', 'throw', 'dig'])('nobody is drawn to %s a baby', action => {
+    expect(reportScene(`elf+${action}+hold:baby`).figures[0].item).toBeUndefined();
+  });
+
   test('food that is eaten is not painted', () => {
     expect(listParts(sketchScene('elf+paint+eat:pear'))).toContain('picture');
   });

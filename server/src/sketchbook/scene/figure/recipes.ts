@@ -37,6 +37,7 @@ const itemByItself = position.extend({
   pieces: positionByPiece.optional(),
 });
 
+const subjectsOrGroups = z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)])));
 const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
 
 const staging = z
@@ -45,7 +46,7 @@ const staging = z
 
 const actionRecipe = staging.extend({
   needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
-  only: z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)]))).optional(),
+  only: subjectsOrGroups.optional(),
   moves: z.boolean().default(false),
   isOnFoot: z.boolean().default(false),
   sameAs: poses,
@@ -57,6 +58,7 @@ const actionRecipe = staging.extend({
   accessory: z.enum(accessories.ids).optional(),
   setting: z.enum(settings.ids).optional(),
   item: z.union([itemInPiece, itemByItself]).optional(),
+  onlyItems: subjectsOrGroups.optional(),
   props: z.array(z.enum(subjects.ids)).default([]),
 });
 
@@ -81,6 +83,10 @@ const NO_MOOD = moodRecipe.parse({ face: {} });
 
 export const getRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
 export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
+
+/** Nothing that would hurt is drawn on a person or an animal, so such actions list their subjects. */
+export const isAllowed = (subject: string, only?: string[]) =>
+  !only || only.includes(subject) || only.includes(subjects.getGroup(subject));
 
 const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath'];
 

@@ -8,7 +8,10 @@ import {
 } from '../../../../../dev/testing/scenes';
 import { parseScene } from '../../../../../dev/tools/scenes/notation';
 import { measureExtent } from '../../format/sketch';
-import { isClosed } from '../geometry/measure';
+import { loadSubject } from '../../library/subjects';
+import { isClosed, ORIGIN } from '../geometry/measure';
+import { rotateSketch } from '../geometry/transform';
+import { findFace } from './findFace';
 
 describe('moods', () => {
   test('a sad mouth turns down at its corners', () => {
@@ -58,6 +61,11 @@ describe('moods', () => {
 
   test('a thing gets a face to show its mood', () => {
     expect(listParts(sketchScene('tree+sad'))).toContain('tears');
+  });
+
+  test('a face that is drawn upside down is known to be', () => {
+    const turned = rotateSketch(loadSubject('smiley'), ORIGIN, Math.PI);
+    expect(findFace(turned)?.tilt).toBeCloseTo(Math.PI);
   });
 
   test('a wink shuts only one eye', () => {
