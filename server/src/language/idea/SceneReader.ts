@@ -5,7 +5,7 @@ import { readColours } from './colours';
 import { nameUnmetWishes, readEyeCount } from './details';
 import { FigureList } from './FigureList';
 import { IdeaDraft } from './IdeaDraft';
-import { findPaintedPart, hasPart, isCreature } from './kinds';
+import { canOwn, findPaintedPart, isCreature } from './kinds';
 import { getId, getRelation, is, isThing, isTwist, type IdeaMention } from './mentions';
 import { nameMention, quoteEntry } from './names';
 import { orderForReading, type NounGroup, type Sentence } from './nounGroups';
@@ -71,7 +71,7 @@ export class SceneReader {
     if (noun === this.main.noun) return this.readFigure(noun, this.main.subject, group);
 
     const { sentence, actor, latest } = this;
-    const owner = isCreature(latest.subject) || hasPart(latest.subject, noun) ? latest : actor;
+    const owner = canOwn(latest.subject, noun) ? latest : actor;
     const role = chooseRole(noun, { owner, group, sentence });
     switch (role.kind) {
       case 'figure':
@@ -139,9 +139,8 @@ export class SceneReader {
   }
 
   private readTwists(group: NounGroup, actor: Figure) {
-    const { mentions } = this.sentence;
     for (const twist of group.mentions.filter(isTwist)) {
-      const noun = findDescribedNoun(twist, group, mentions);
+      const noun = findDescribedNoun(twist, group, this.sentence);
       const described = noun && this.figures.byNoun.get(noun);
       if (described) this.draft.setSize(described, twist);
       if (isThing(twist)) continue;
@@ -150,7 +149,7 @@ export class SceneReader {
         continue;
       }
       const doer = described ?? actor;
-      const isShared = isSharedTwist(twist, group, mentions);
+      const isShared = isSharedTwist(twist, group, this.sentence.mentions);
       const companions = isShared ? this.figures.listPlainCompanions(doer) : [];
       for (const figure of [doer, ...companions]) this.draft.setMoodAndAction(figure, twist);
     }

@@ -47,6 +47,13 @@ export function findDrawnPart(subject: string, mention: IdeaMention) {
 export const hasPart = (subject: string, mention: IdeaMention) =>
   findDrawnPart(subject, mention) !== undefined;
 
+export const isPattern = (mention: IdeaMention) =>
+  listIds(mention, 'accessory').some(id => KINDS.patterns.includes(id));
+
+/** The scarf of "a pig in a bus with a scarf" is the pig's, but wheels or spots would be the bus's. */
+export const canOwn = (subject: string, detail: IdeaMention) =>
+  isCreature(subject) || isPattern(detail) || hasPart(subject, detail);
+
 export const isPartOfAnyCreature = (mention?: IdeaMention) =>
   listIds(mention, 'part').some(part => KINDS.partsOfAnyCreature.includes(part));
 

@@ -20,6 +20,8 @@ export const GRAMMAR_KINDS = [
   'them',
   'shared',
   'parent',
+  'peers',
+  'indefinite',
   'correction',
   'negation',
   'wants',

@@ -39,19 +39,52 @@ test.each([
 test.each([
   ['a pig with a stapler', 'stapler'],
   ['a pig ironing', 'ironing'],
-  ['a pig with antlers', 'the antlers'],
+  ['a pig with tusks', 'the tusks'],
   ['a pig with six legs', 'the number'],
   ['a pig with one ear', 'the number'],
   ['a pig with lots of scarves', 'the number'],
-  ['a pig licking its nose', 'something else'],
   ['a jealous tiger', 'jealous'],
-  ['a pig in a dress', 'a dress'],
+  ['a pig pulling', 'pulling'],
+  ['a pig hugging', 'hugging'],
+  ['a pig pushing the snow', 'pushing'],
+  ['a pig playing with its tail', 'playing with'],
+  ['a cake and a pig is eating it', 'eating'],
+  ['a pig with its head in the snow', 'something else'],
+  ['a pig with socks on its head', 'something else'],
+  ['a pig knitting a pear', 'something else'],
+  ['a pig washing its ears', 'something else'],
+  ['a pig trying to make a bed', 'something else'],
+  ['a pig with huge ears', 'the size'],
+  ['a pig in a stripy scarf', 'stripes'],
+  ['a pig carrying grandma', 'carrying'],
+  ['a pig made of cheese', 'made of cheese'],
+  ['a wizard’s pig', 'a wizard'],
+  ['me dressed as a pear', 'a pear'],
+  ['a stapler riding a pig', 'stapler'],
+  ['a pig hugging a hen in a bus', 'a hen in a bus'],
+  ['a pig on a sofa watching a hen', 'a pig looking at a hen'],
   ['a robot pig', 'a robot'],
   ['a cupcake with a strawberry', 'a strawberry'],
   ['a pig singing and dancing', 'singing'],
   ['a pig in the jungle at night', 'the night sky'],
 ])('what an idea cannot hold of %j is named: %j', (text, name) => {
   expect(getNote(text)).toContain(name);
+});
+
+test.each([
+  ['a part that is drawn large already', 'an elephant with big ears'],
+  ['a word that only asks for the drawing', 'can you help me make a pig'],
+  ['a verb that is near in one sense and drawn in another', 'a pig giving a hen a pear'],
+  ['a way through the setting', 'a pig running through the jungle'],
+])('%s needs no note: %j', (_, text) => {
+  expect(getNote(text)).toBeUndefined();
+});
+
+test('fewer items than were asked for are owned up to', () => {
+  const drawOnePear = ({ figures: [pig] }: Idea): Idea => ({
+    figures: [{ ...pig, item: { subject: 'pear', use: 'hold' } }],
+  });
+  expect(getNote('a pig holding three pears', drawOnePear)).toContain('the number');
 });
 
 test('a mood on an item is named, and not given to its holder', () => {
@@ -61,6 +94,7 @@ test('a mood on an item is named, and not given to its holder', () => {
 test.each([
   ['a pig in a lemon', true],
   ['a pig in a chair', false],
+  ['a bee on a pig’s nose', true],
 ])('drawing %j as “on” is owned up to: %s', (text, hasNote) => {
   const drawOnTop = ({ figures: [guest, host] }: Idea): Idea => ({
     figures: [{ ...guest, relation: 'on' }, host],

@@ -75,7 +75,7 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
 function showsRelation(asked: Figure, shown: Figure, host: Figure) {
   if (asked.relation === 'in' && shown.relation === 'on')
     return isInGroup('seats', host.subject) || isInGroup('animals', host.subject);
-  return shown.relation !== undefined;
+  return shown.relation === asked.relation || (asked.relation === 'on' && shown.relation === 'in');
 }
 
 function listUndrawnDetails(asked: Figure, shown: Figure, language: Language) {

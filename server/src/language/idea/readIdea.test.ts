@@ -18,6 +18,9 @@ describe('moods and actions', () => {
     ['a mood may follow its figure', 'a panda who is crying', 'panda crying'],
     ['one phrase may be a mood and a place', 'a panda afraid of the dark', 'panda scared @night'],
     ['a mood can be taken back', 'a panda that is not crying', 'panda'],
+    ['what a figure cannot do is not drawn', 'a panda who can’t get to sleep', 'panda'],
+    ['the later of two actions is drawn', 'a muddy panda dancing', 'panda dance'],
+    ['a swimmer in a host needs no sea', 'a duck swimming in a cup', 'duck swim in, cup'],
     ['a mood after a thing is the actor’s', 'a fox under a tree snoring', 'fox asleep under, tree'],
     ['an action before the host is the host’s', 'a boy on a galloping zebra', 'boy on, zebra run'],
     ['an action after a list is shared', 'a pig and a cow singing', 'pig sing, cow sing'],
@@ -75,6 +78,86 @@ describe('relations', () => {
   ]);
 });
 
+describe('who does it to whom', () => {
+  testEach('en', [
+    [
+      'the doer has the relation, and the scene poses it',
+      'a goat chasing a duck',
+      'goat chase, duck',
+    ],
+    ['an asked action stays', 'a goat flying after a duck', 'goat fly chase, duck'],
+    ['a passive is turned round', 'a bus pulled by two goats', '2 goat pull, bus'],
+    ['a passive may make an item', 'a pear being eaten by a goat', 'goat eat:pear'],
+    ['with no object, the listed two do it', 'a goat and a duck hugging', 'duck hug, goat'],
+    ['two of a kind pair up', 'two goats holding hands', 'goat holdHands, goat'],
+    ['a pronoun points back', 'a barn with a goat behind it', 'goat behind, barn'],
+    ['a creature is a playmate', 'a boy playing with a goat', 'boy playWith, goat'],
+    ['a thing is a toy', 'a boy playing with a kite', 'boy play:kite'],
+    ['a gift may follow its taker', 'a boy giving a goat a pear', 'boy hold:pear give, goat'],
+    [
+      'of two creatures the smaller is the gift',
+      'a boy feeding a worm to a goat',
+      'boy hold:worm feed, goat',
+    ],
+    ['several may be fed', 'a boy feeding the goats', 'boy feed, 2 goat'],
+    ['a rider’s mount does the chasing', 'a boy on a cow chasing a hen', 'boy on, cow chase, hen'],
+    [
+      'a place after a pair is the second one’s',
+      'a fox watching a hen in a bus',
+      'fox lookAt, hen in, bus',
+    ],
+    [
+      '“and” goes back to the first one',
+      'a fox following a hen and singing',
+      'fox sing follow, hen',
+    ],
+    [
+      'the puller comes before the passenger',
+      'a hen in a bus and a cow pulling it',
+      'cow pull, hen in, bus',
+    ],
+    ['a held hand is someone’s', 'a bear holding my hand', 'bear holdHands, me'],
+    [
+      'a part may have a relation of its own',
+      'a bear carrying a hen on his shoulders',
+      'hen onShoulder, bear',
+    ],
+  ]);
+});
+
+describe('actions with an object', () => {
+  testEach('en', [
+    ['the object is the doer’s item', 'a bear juggling pears', 'bear juggle hold:pear'],
+    ['a creature may be the object', 'a bear and he is lifting a cow', 'bear lift hold:cow'],
+    ['a verb before its doer has no object', 'a bear and a juggling cow', 'bear, cow juggle'],
+    [
+      'a later figure does not take the action',
+      'a bear throwing a pear to a cow',
+      'bear throw hold:pear, cow',
+    ],
+    ['what is made decides how', 'a bear making a nest', 'bear build hold:nest'],
+    ['some actions happen to the object', 'a dragon melting an igloo', 'dragon, igloo melt'],
+    ['eating a thing is no meal as well', 'a bear eating a pear', 'bear eat:pear'],
+    ['what is beside an eater is not eaten', 'a bear eating next to a barn', 'bear eatMeal, barn'],
+    ['a thing that cannot be drawn takes its verb along', 'a stapler lifting a cow', 'cow'],
+    ['several balloons are a counted item', 'a bear with three balloons', 'bear hold:3balloon'],
+    ['a hat that is held is not worn', 'a bear holding a hat', 'bear hold:hat'],
+  ]);
+});
+
+describe('what figures share', () => {
+  testEach('en', [
+    ['a mood', 'a pig and a cow, both grumpy', 'pig angry, cow angry'],
+    ['what they wear', 'a pig and a cow wearing scarves', 'pig +scarf, cow +scarf'],
+    [
+      'not with one who has its own',
+      'a pig with a cape and a cow wearing a scarf',
+      'pig +cape, cow +scarf',
+    ],
+    ['an action done with another', 'a pig dancing with a cow', 'pig dance, cow dance'],
+  ]);
+});
+
 describe('verbs that bring a prop', () => {
   testEach('en', [
     ['the prop may be a host', 'a goat surfing', 'goat on, surfboard'],
@@ -108,6 +191,11 @@ describe('me and family', () => {
     ['some young have another subject for a parent', 'a chick with its mother', 'chick, hen'],
     ['its baby is that animal', 'a whale with her baby', 'whale, baby whale'],
     ['a word for the young needs no animal', 'a tiger and her cub', 'tiger, baby tiger'],
+    ['an animal’s friend is that animal', 'a whale and her friend', 'whale, whale'],
+    ['a friend may be named', 'a whale and her friend the crab', 'whale, crab'],
+    ['a parent may share the baby’s noun', 'mummy and baby whale', 'whale, baby whale'],
+    ['my son only asks', 'my son has a kite', 'kite'],
+    ['any boy is drawn', 'a boy has a kite', 'boy, kite'],
     ['a size alone repeats the subject', 'a huge snail and a tiny one', 'big snail, little snail'],
     ['a subject said twice is one figure', 'a snail, a snail with a hat', 'snail +hat'],
     ['four kinds of people are a family', 'mum, dad, granny and my brother', 'family'],
@@ -119,6 +207,10 @@ describe('mixing, parts and counts', () => {
     ['a unicorn lends its horn', 'a unicorn pig', 'pig +horn'],
     ['a mix is the same in either order', 'a pig unicorn', 'pig +horn'],
     ['a costume is a mix', 'a frog dressed as a king', 'frog +crown'],
+    ['a child in a costume is still a child', 'me dressed as a butterfly', 'me +wings'],
+    ['a rainbow colours a thing too', 'a rainbow bus', 'bus +rainbowColours'],
+    ['a pattern stays on its own thing', 'a pig in a spotty bus', 'pig in, bus +spots'],
+    ['a material gives its colour, and is no place', 'a bus made of snow', 'bus white'],
     ['a thing can be given a face', 'a pear with a face', 'pear +face'],
     ['a creature has a face already', 'a frog with a sad face', 'frog sad'],
     ['eyes are counted', 'an alien with 4 eyes', 'alien eyes:4'],
@@ -129,7 +221,7 @@ describe('mixing, parts and counts', () => {
     ['a count passes over an adjective', 'four winged pigs', '4 pig +wings'],
     ['a part of the drawing is no second thing', 'a rainbow with clouds', 'rainbow'],
     ['a topping is no second thing', 'a cupcake with a strawberry', 'cupcake'],
-    ['what a part is like is no second thing', 'a girl with rabbit ears', 'girl'],
+    ['what a part is like is no second thing', 'a girl with donkey ears', 'girl'],
   ]);
 });
 

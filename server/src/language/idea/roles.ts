@@ -1,9 +1,18 @@
+import { loadAccessory } from '../../sketchbook/library/props';
 import { loadSubject } from '../../sketchbook/library/subjects';
 import type { Figure, ItemUse } from '../../sketchbook/scene/idea';
 import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { readItemCount } from './counts';
-import { hasPart, isCreature, isInGroup, isPartOfAnyCreature } from './kinds';
-import { getId, getRelation, getSubjectId, getUse, is, type IdeaMention } from './mentions';
+import { hasPart, isCreature, isInGroup, isPartOfAnyCreature, isPattern } from './kinds';
+import {
+  getId,
+  getRelation,
+  getSubjectId,
+  getUse,
+  is,
+  isSubject,
+  type IdeaMention,
+} from './mentions';
 import { findObjectLink, type NounGroup, type Sentence } from './nounGroups';
 
 /** On the sketchbook's scale of 1 to 5. Apples decorate a tree, and a house stands beside it. */
@@ -63,10 +72,14 @@ function isAccessory(noun: IdeaMention, subject: string, count: number, link?: I
 
 function chooseDetailRole(noun: IdeaMention, { owner, group }: Context): Role {
   if (isCreature(owner.subject) && isPartOfAnyCreature(noun)) {
-    // After an accessory, "on its head" only says where that goes.
-    const isGesture = owner.accessories.length === 0 && asksForGesture(group);
+    const isGesture = asksForGesture(group) && !saysWhereAccessoryGoes(noun, owner);
     return { kind: isGesture ? 'gesture' : 'drawnPart' };
   }
+  // A pattern covers a whole figure, so "a stripy scarf" cannot have one.
+  const isOnDetail =
+    group.links.some(is('use')) ||
+    group.nouns.some(other => !isPattern(other) && !isSubject(other));
+  if (isPattern(noun) && isOnDetail) return { kind: 'missing' };
   const accessory = getId(noun, 'accessory');
   if (accessory) return { kind: 'accessory', id: accessory };
   return { kind: hasPart(owner.subject, noun) ? 'drawnPart' : 'missing' };
@@ -76,6 +89,14 @@ function chooseDetailRole(noun: IdeaMention, { owner, group }: Context): Role {
 function asksForGesture({ links, mentions }: NounGroup) {
   if (mentions.some(is('colour', 'size', 'undrawnDetail'))) return false;
   return links.some(is('with')) ? mentions.some(is('its')) : links.some(is('relation'));
+}
+
+/** "On its head" adds nothing to a hat, but it does to socks. */
+function saysWhereAccessoryGoes(part: IdeaMention, { accessories }: Figure) {
+  const isHead = getId(part, 'part') === 'head';
+  return accessories
+    .map(id => loadAccessory(id))
+    .some(({ fit, wornOn }) => isHead === (fit === 'head' || wornOn === 'hat'));
 }
 
 /** "A butterfly and a flower" only lists things: no link leads to anything but the setting. */

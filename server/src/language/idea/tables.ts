@@ -48,6 +48,7 @@ export const KINDS = readTable(
     }),
     kindsOf: idsById,
     mixes: textById,
+    patterns: ids,
     parents: textById,
     madeWith: idsById,
     madeBy: idsById,

@@ -10,6 +10,14 @@ test.each([
     'a pig on a bus and a hen under it',
     'A pig on a bus and a hen',
   ],
+  ['one of a pair may have a rider', 'boy riding cow chasing hen', 'A boy on a cow chasing a hen'],
+  [
+    'a relation’s verb hides the action',
+    'pig flying after hen in space',
+    'A pig chasing a hen in space',
+  ],
+  ['an action names its object', 'pig digs up pear', 'A pig digging for a pear'],
+  ['an item is counted', 'pig carrying 3 pears', 'A pig holding three pears'],
   ['a count above three takes its own word', '5 pigs', 'Five pigs'],
   ['figures that differ only in size are counted together', 'a piglet with its dad', 'Two pigs'],
   [

@@ -1,13 +1,20 @@
 import { loadSubject } from '../../sketchbook/library/subjects';
 import type { Figure } from '../../sketchbook/scene/idea';
+import { getGrammar } from '../words/grammar';
 import { happensToObject, isCreature } from './kinds';
 import { getId, getSubjectId, is, isLink, isThing, type IdeaMention, type Kind } from './mentions';
-import type { NounGroup } from './nounGroups';
+import type { NounGroup, Sentence } from './nounGroups';
 
 // A twist is a word for a mood, an action or a size. `mentions` are in the order in which they were said.
 
 /** The thing in its group that a twist describes. With none, it is about the actor. */
-export function findDescribedNoun(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
+export function findDescribedNoun(
+  twist: IdeaMention,
+  group: NounGroup,
+  { mentions, language }: Sentence,
+) {
+  // Only where the verb comes last can the one who does it be in the verb's own group.
+  if (comesBeforeLink(twist, group) && !getGrammar(language).mainSubjectComesLast) return undefined;
   // It is not the sledge that is big in "a sledge down a big hill".
   const sized = group.nouns.find(noun => findSizeWord(noun, mentions) === twist);
   if (sized && is('setting')(sized)) return undefined;
@@ -34,8 +41,9 @@ function isSaidOfEarlier(
 ) {
   // An affix on the earlier noun may be the "and" that sets it apart.
   if (is('size')(twist) || earlier.hasAffix || happensToObject(twist)) return false;
-  const isNeighbour = mentions.indexOf(next) === mentions.indexOf(twist) + 1;
-  return !isNeighbour || (isCreature(getSubjectId(earlier)) && !isCreature(getSubjectId(next)));
+  const [before, after] = [-1, 1].map(step => mentions[mentions.indexOf(twist) + step]);
+  if (before === earlier || after !== next) return true;
+  return isCreature(getSubjectId(earlier)) && !isCreature(getSubjectId(next));
 }
 
 /** The "big" of "big ears" and of "big pink ears". */
@@ -57,7 +65,9 @@ function comesBeforeLink(twist: IdeaMention, { mentions, object }: NounGroup) {
  * A mood is shared only with a word such as "both".
  */
 export function isSharedTwist(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
-  const isOnly = (kind: Kind) => is(kind)(twist) && mentions.filter(is(kind)).length === 1;
+  const isOnly = (kind: Kind) =>
+    is(kind)(twist) &&
+    mentions.filter(is(kind)).every(word => getId(word, kind) === getId(twist, kind));
   const canShare = isOnly('action') || (isOnly('mood') && group.mentions.some(is('shared')));
   const isSaidAfter = (noun: IdeaMention) => mentions.indexOf(noun) < mentions.indexOf(twist);
   return canShare && (comesBeforeLink(twist, group) || group.nouns.every(isSaidAfter));

@@ -94,8 +94,11 @@ function pickModifier(first: IdeaMention, second: IdeaMention, language: Languag
   return getGrammar(language).compoundHeadComesLast ? first : second;
 }
 
-const canMixInto = (modifier: IdeaMention, head: IdeaMention) =>
-  findMix(modifier) !== undefined && isCreature(getSubjectId(head)) && !isRelative(head);
+function canMixInto(modifier: IdeaMention, head: IdeaMention) {
+  const mix = findMix(modifier);
+  if (!mix) return false;
+  return KINDS.patterns.includes(mix) || (isCreature(getSubjectId(head)) && !isRelative(head));
+}
 
 /** The second word of "my rabbit Cookie", "a penguin wizard" or "a pirate lady". */
 function isNameOrCostume(first: IdeaMention, second: IdeaMention) {

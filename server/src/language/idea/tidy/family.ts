@@ -1,8 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { MAX_KINDS } from '../../../sketchbook/scene/idea';
-import { findSubjectEntry, isRelative, namesOneOf } from '../kinds';
+import { findSubjectEntry, isInGroup, isRelative, namesOneOf } from '../kinds';
 import {
+  addMeaning,
   getId,
   getSubjectId,
   is,
@@ -12,6 +13,7 @@ import {
   isThing,
   isUnknown,
   markAs,
+  markAsFiller,
   type IdeaMention,
   type Meaning,
 } from '../mentions';
@@ -21,7 +23,8 @@ import { KINDS } from '../tables';
 const BABY_SIZE: Meaning = { kind: 'size', id: 'baby' };
 const PARENT: Meaning = { kind: 'parent', id: 'parent' };
 
-const hasBabySize = (mention: IdeaMention) => getId(mention, 'size') === BABY_SIZE.id;
+const hasBabySize = (mention?: IdeaMention) => getId(mention, 'size') === BABY_SIZE.id;
+const isOnlyBabySize = (mention?: IdeaMention) => hasBabySize(mention) && !isSubject(mention);
 const isAnimal = namesOneOf('animals');
 const isBaby = (mention: IdeaMention) => getSubjectId(mention) === 'baby';
 
@@ -72,15 +75,32 @@ export function resolveOffspring(mentions: IdeaMention[]): IdeaMention[] {
   });
 }
 
+/** The friends of "a unicorn and her friends" are unicorns. "Her friend the owl" is only an owl. */
+export function resolvePeers(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  return mentions.map((peer, at) => {
+    if (!is('peers')(peer)) return peer;
+    const group = findGroup(peer, splitNounGroups(mentions, language));
+    // "A penguin family" needs no "its".
+    const isFamily = getSubjectId(peer) === 'family';
+    if (!group?.mentions.some(is('its')) && !(isFamily && isSubject(mentions[at - 1]))) return peer;
+    if (isSubject(mentions.slice(at + 1).find(word => !is('fillers')(word))))
+      return markAsFiller(peer);
+
+    const subject = getSubjectId(mentions.slice(0, at).findLast(isSubject));
+    if (!subject || isInGroup('people', subject)) return peer;
+    const same = markAs(peer, { kind: 'subject', id: subject });
+    return is('dual')(peer) || isFamily ? addMeaning(same, 'dual') : same;
+  });
+}
+
 /** A baby animal's mum is that animal. "My mum" is always a person. */
 export function resolveAnimalParents(mentions: IdeaMention[]): IdeaMention[] {
   const resolved = [...mentions];
   for (const [at, parent] of mentions.entries()) {
-    // Turkish says "with its mum" first, as one word.
-    const young = findAnimalBefore(
-      parent.hasAffix || is('its')(parent) ? mentions.length : at,
-      mentions,
-    );
+    // The animal comes later in "mummy and baby bear", and after Turkish "with its mum", one word.
+    const sharesNoun = is('and')(mentions[at + 1]) && isOnlyBabySize(mentions.at(at + 2));
+    const mayComeFirst = sharesNoun || parent.hasAffix || is('its')(parent);
+    const young = findAnimalBefore(mayComeFirst ? mentions.length : at, mentions);
     const subject = getSubjectId(young);
     if (!young || !subject || !is('parent')(parent) || [mentions[at - 1], parent].some(is('my')))
       continue;

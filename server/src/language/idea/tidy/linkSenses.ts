@@ -92,10 +92,10 @@ const suitsRelation = (relation: Relation, subject: string) =>
 
 /** The scene makes a chaser run and a lover smile, so the verb need not ask for those as well. */
 function keepRelation(link: IdeaMention, relation: Relation) {
-  const implied: Kind[] = ['use'];
-  if (getAction(link) === RECIPES[relation].guest.action) implied.push('action');
-  if (isPairRelation(relation)) implied.push('mood');
-  return dropMeanings(link, ...implied);
+  const otherSenses: Kind[] = is('use')(link) ? ['use', 'undrawnDetail'] : [];
+  if (getAction(link) === RECIPES[relation].guest.action) otherSenses.push('action');
+  if (isPairRelation(relation)) otherSenses.push('mood');
+  return dropMeanings(link, ...otherSenses);
 }
 
 /** Nobody eats a boy or holds a grandma in one hand, and an animal is no toy. */

@@ -9,6 +9,7 @@ import {
   isFigure,
   isLink,
   isThing,
+  isTwist,
   isUnknown,
   type IdeaMention,
 } from '../mentions';
@@ -26,10 +27,16 @@ export function dropOnlookers(mentions: IdeaMention[], language: Language): Idea
     is('forWhom')(mention) ? (ordered.slice(at + 1).find(isDrawable) ?? []) : [],
   );
 
-  const onlookers = [...askers, ...recipients].filter(isRelative);
+  const onlookers = [...askers, ...recipients].filter(
+    word => isRelative(word) && !isAnyone(word, mentions),
+  );
   const kept = mentions.filter(mention => !onlookers.includes(mention));
   return kept.some(isIdea) ? kept : mentions;
 }
+
+/** "A boy" is nobody whom the speaker knows, so he belongs in the picture. */
+const isAnyone = (person: IdeaMention, mentions: IdeaMention[]) =>
+  is('indefinite')(mentions.slice(0, mentions.indexOf(person)).findLast(word => !isTwist(word)));
 
 function opensWish(cue: IdeaMention, mentions: IdeaMention[], language: Language) {
   if (!is('wants')(cue) || is('action')(cue)) return false;

@@ -3,6 +3,7 @@ import { dropMeanings, is, isDrawable, isTwist, type IdeaMention } from '../ment
 import { matchMentions } from '../matchMentions';
 import { dropActionProps, linkActionsToObjects, resolveMaking } from './actionObjects';
 import { resolveAsides } from './asides';
+import { shareActionWithCompany } from './company';
 import { dropOwners, resolveCompounds, splitGluedMixes } from './compounds';
 import { applyCorrections, dropNegated, dropRestated } from './corrections';
 import { resolveCostumes } from './costumes';
@@ -12,6 +13,7 @@ import {
   resolveAnimalParents,
   resolveBabies,
   resolveOffspring,
+  resolvePeers,
 } from './family';
 import { markGifts } from './gifts';
 import { resolveHeldHands, resolveHoldingParts, resolveHostParts } from './hostParts';
@@ -39,6 +41,7 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   correctSoundAlikes,
   resolveMadeOf,
   resolveBabies,
+  resolvePeers,
   resolveCostumes,
   resolveCompounds,
   dropOwners,
@@ -61,6 +64,7 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   resolveMaterials,
   resolveMaking,
   linkActionsToObjects,
+  shareActionWithCompany,
   resolveAsides,
   turnPassivesRound,
   addVerbProps,
