@@ -1,5 +1,5 @@
 import { chunk, range, zip } from 'es-toolkit';
-import { distance, type Point } from '../../../../../common/geometry';
+import { distance, getDirection, type Point } from '../../../../../common/geometry';
 import type { Level } from '../../../../../common/levels';
 import type { Paint } from '../../format/palette';
 import type { Shape } from '../../format/sketch';

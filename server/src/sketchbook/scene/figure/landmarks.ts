@@ -4,7 +4,6 @@ import { measureExtent, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import {
   createFilledRegion,
-  getBottom,
   isClosed,
   measureFeet,
   sampleOutlines,
