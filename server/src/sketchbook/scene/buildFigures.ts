@@ -69,7 +69,12 @@ function listParties({ figures, hosts }: Plan, kinds: Kind[]): Party[] {
 }
 
 /** Guests are dealt out in turn, so two girls on two horses have one each. */
-function dealGuests(hosts: SceneFigure[], guests: SceneFigure[], place: Place, { level }: SceneOptions) {
+function dealGuests(
+  hosts: SceneFigure[],
+  guests: SceneFigure[],
+  place: Place,
+  { level }: SceneOptions,
+) {
   const filled = hosts.map((host, index) => {
     const share = guests.filter((_, turn) => turn % hosts.length === index);
     return share.length > 0 ? addGuests(host, share, place, level) : host;

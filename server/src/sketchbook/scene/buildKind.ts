@@ -77,8 +77,8 @@ function findRole(plan: Plan, index: number) {
 function pickVariant(plan: Plan, index: number, { level, attempt }: SceneOptions) {
   const figure = plan.figures[index];
   const { role } = findRole(plan, index);
-  if (role?.pose && !figure.action && hasVariant(figure.subject, role.pose, level))
-    return role.pose;
+  const pose = figure.action || figure.mood === 'asleep' ? undefined : role?.pose;
+  if (pose && hasVariant(figure.subject, pose, level)) return pose;
   const asked = role ? addRoleTwists(figure, role, level) : figure;
   return chooseVariant(asked, listGuests(plan, index), level, attempt);
 }

@@ -1,8 +1,6 @@
 import { compact, sortBy } from 'es-toolkit';
 import { distance } from '../../../../../../common/geometry';
-import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
-import type { Setting } from '../../../library/props';
 import { getBottom } from '../../geometry/measure';
 import { joinSketches, type Group } from '../../group';
 import { hasPart, PART_GROUPS } from '../../parts';
@@ -11,27 +9,26 @@ import type { RelationRecipe, Role } from '../relationTable';
 import { findSpot } from '../spots';
 import { drawLines, makeRoomForLine } from './pairLines';
 import { placeSharedPiece, putPieceInHand } from './pairPieces';
-import { posePair } from './posePair';
+import { posePair, type PairOptions } from './posePair';
 import { bringTogether, removeCrowdedMarks, type Pair } from './spacing';
 import { TOUCHES } from './touches';
 
 /** Two mouths that are further apart than this do not look as if they meet, even cheek to cheek. */
 const FURTHEST_FACES = 400;
 
-type PairOptions = { level: Level; setting?: Setting };
-
 /** The guests on the left and the hosts on the right. Nothing if the recipe would not show. */
 export function formPair(
   guests: SceneFigure[],
   hosts: SceneFigure[],
   recipe: RelationRecipe,
-  { level, setting }: PairOptions,
+  options: PairOptions,
 ): Group | undefined {
+  const { level } = options;
   const { pair: layout, line, piece } = recipe;
   if (!layout || !canPlay(guests, recipe.guest) || !canPlay(hosts, recipe.host)) return undefined;
   if ([...guests, ...hosts].some(figure => layout.notFor.includes(figure.id))) return undefined;
 
-  const posed = posePair({ guests, hosts }, { ...recipe, layout }, setting);
+  const posed = posePair({ guests, hosts }, { ...recipe, layout }, options);
   const apart = piece?.at === 'hand' ? putPieceInHand(posed, piece, level) : posed;
   const move = layout.arms ? TOUCHES[layout.arms] : bringTogether;
   const together = move(apart, layout.gap, level);

@@ -1,4 +1,5 @@
 import { clamp, getCentre } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import type { Setting } from '../../../library/props';
 import { getBottom, measureGroup, ORIGIN, type Side } from '../../geometry/measure';
@@ -28,11 +29,16 @@ const MOST_LEVELLING = 1.25;
 /** How steeply an aimed flier climbs, for each whole height that its host is above it. */
 const SLOPE_PER_RISE = 0.85;
 
+export type PairOptions = { level: Level; setting?: Setting };
 type Unposed = Pick<Pair, 'guests' | 'hosts'>;
 type PairRecipe = { layout: PairLayout; guest: Role; host: Role };
 
 /** Gives guests and hosts their size, facing, lean and height. They have yet to be moved apart. */
-export function posePair(unposed: Unposed, recipe: PairRecipe, setting?: Setting): Pair {
+export function posePair(
+  unposed: Unposed,
+  recipe: PairRecipe,
+  { level, setting }: PairOptions,
+): Pair {
   const { layout } = recipe;
   const aloft = listAloft([...unposed.guests, ...unposed.hosts], setting);
   const [isGuestAloft, isHostAloft] = [unposed.guests, unposed.hosts].map(figures =>
@@ -47,8 +53,8 @@ export function posePair(unposed: Unposed, recipe: PairRecipe, setting?: Setting
   const hosts = queueUp(sized.hosts.map(one => turn(one, recipe.host, -1)));
 
   const [guestHeight, hostHeight] = [guests, hosts].map(figures => measureGroup(figures).height);
-  // An island or a cloud has no depth to stand further back in.
-  const rise = setting?.footingStep ? 0 : layout.rise;
+  // An island or a cloud has no depth to stand further back in, and nor has a toddler's picture.
+  const rise = setting?.footingStep || level === 'toddler' ? 0 : layout.rise;
   const lift =
     isGuestAloft || isHostAloft
       ? measureLiftInAir(riseInAir, guestHeight, hostHeight)
@@ -98,8 +104,9 @@ function measureMouthHeight(figure: SceneFigure) {
 
 /** `partner` is the side on which the other of the pair is. `climb` lifts the nose, in radians. */
 function turn(figure: SceneFigure, role: Role, partner: Side, climb = 0) {
-  const level = role.isAimed || role.action ? pointLeft(figure) : figure;
-  const aimed = climb === 0 ? level : rotateSketch(level, getCentre(measureExtent(level)), climb);
+  const pointed = role.isAimed || role.action ? pointLeft(figure) : figure;
+  const aimed =
+    climb === 0 ? pointed : rotateSketch(pointed, getCentre(measureExtent(pointed)), climb);
   const facing = role.faces === 'towards' ? partner : -partner;
   const turned = facing === 1 && canMirror(aimed) ? mirrorSketch(aimed) : aimed;
   return leanSketch(turned, role.lean * partner);

@@ -58,11 +58,8 @@ function removeNearArms(pair: Pair) {
 function embrace(apart: Pair, gap: number, level: Level): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
   const pair = shiftHosts(apart, measureSpacing(removeNearArms(apart), gap));
-  const {
-    guests: [guest],
-    hosts: [host],
-    isGuestInFront,
-  } = pair;
+  const { isGuestInFront } = pair;
+  const [[guest], [host]] = [pair.guests, pair.hosts];
   const [nearer, further] = isGuestInFront ? [guest, host] : [host, guest];
 
   const front = reachAcross(nearer, further, isGuestInFront ? 1 : -1);

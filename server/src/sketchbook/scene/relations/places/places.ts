@@ -1,6 +1,5 @@
 import type { Level } from '../../../../../../common/levels';
 import { ANCHORS, type AnchorName } from '../../../format/sketch';
-
 import type { Subject } from '../../../library/subjects';
 import { findEdge } from '../../figure/holding';
 import { getMidpoint } from '../../geometry/measure';
