@@ -32,6 +32,12 @@ export const readTraits = memoize((subject: string) =>
   traitAttributes.parse(subjects.open(subject).attributes),
 );
 
+/** The pieces that one of a subject's files draws itself, as a hanging monkey does its branch. */
+export const listOwnPieces = (subject: string, variant?: string) =>
+  wordList.parse(
+    subjects.open(variant ? `${subject}.${variant}` : subject).attributes['data-draws'],
+  );
+
 /** A picture with a letter or a clock in it would be wrong back to front. */
 export const canMirror = ({ shapes }: Sketch) =>
   shapes.every(({ subject }) => !subject || readTraits(subject).canMirror);

@@ -1,13 +1,11 @@
 import type { Level } from '../../../../../common/levels';
-import { parseFacts } from '../../format/facts';
 import type { Setting } from '../../library/props';
-import { loadSubject, type Subject } from '../../library/subjects';
+import type { Subject } from '../../library/subjects';
 import type { Action, Figure } from '../idea';
 import { hasPart, PART_GROUPS } from '../parts';
-import { readTraits } from '../traits';
+import { listOwnPieces, readTraits } from '../traits';
 import { BODY_CHANGES, lean } from './bodyChanges';
 import { hasHands } from './hands';
-import { pieces } from './pieces';
 import { getRecipe, isAllowed, type Position, type Recipe } from './recipes';
 import { isAloft, putInAir, putInWater } from './travel';
 
@@ -29,7 +27,7 @@ export function planAction(
   const isPosed = isOwnPose || shows(recipe.sameAs);
   const lacking = Object.entries(recipe.pieces ?? {})
     .filter(([, { isShared }]) => !(isShared && sharesPieces && !item))
-    .filter(([file]) => !(isOwnPose && drawsPiece(drawing, file, variant)));
+    .filter(([file]) => !listOwnPieces(drawing.id, variant).includes(file));
   return {
     ...recipe,
     isPosed,
@@ -51,13 +49,6 @@ function chooseRecipe(drawing: Subject, action?: Action): Recipe {
 
 export const fillsHand = (plan: ActionPlan) =>
   Object.values(plan.pieces ?? {}).some(({ at, towards }) => IN_HAND.includes(at) && !towards);
-
-/** A monkey that hangs has its own branch. Its usual parts do not count: its `stripes` are no mat's. */
-function drawsPiece(drawing: Subject, file: string, variant?: string) {
-  const [{ name: mainPart }] = parseFacts(pieces.open(file).attributes['data-facts']);
-  const isUsualPart = variant !== undefined && hasPart(loadSubject(drawing.id), [mainPart]);
-  return hasPart(drawing, [mainPart]) && !isUsualPart;
-}
 
 /** Bends the figure as its action needs. Nothing if its drawing cannot show the action. */
 export function changeBody(figure: Subject, { only, needs, isPosed, body = 'still' }: ActionPlan) {
