@@ -30,7 +30,7 @@ describe('what is drawn', () => {
   });
 
   test('an accessory with nowhere to go is left out', () => {
-    expect(reportScene('house+wand')).toEqual(parseScene('house'));
+    expect(reportScene('sunset+wand')).toEqual(parseScene('sunset'));
   });
 
   test('of two hats, only the first is worn', () => {

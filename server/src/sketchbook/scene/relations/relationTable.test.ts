@@ -22,10 +22,10 @@ test('no relation shares its id with another twist', () => {
   expect(intersection<string>(RELATIONS, [...ACTIONS, ...MOODS, ...ITEM_USES])).toEqual([]);
 });
 
-test.each(RELATIONS.filter(isPairRelation))('a girl and a woman can show %s', relation => {
+test.each(RELATIONS.filter(isPairRelation))('a princess and a king can show %s', relation => {
   const levels = ['toddler', 'kid'] as const;
   const shown = levels.map(
-    level => reportScene(`girl+${relation},woman`, level).figures[0].relation,
+    level => reportScene(`princess+${relation},king`, level).figures[0].relation,
   );
   expect(shown).toEqual([relation, relation]);
 });

@@ -53,12 +53,12 @@ export function posePair(
   const hosts = queueUp(sized.hosts.map(one => turn(one, recipe.host, -1)));
 
   const [guestHeight, hostHeight] = [guests, hosts].map(figures => measureGroup(figures).height);
-  // An island or a cloud has no depth to stand further back in, and nor has a toddler's picture.
-  const rise = setting?.footingStep || level === 'toddler' ? 0 : layout.rise;
+  // An island has no depth to stand further back in. A toddler gets depth only to avoid an overlap.
+  const isFlat = setting?.footingStep !== undefined || (level === 'toddler' && layout.gap > 0);
   const lift =
     isGuestAloft || isHostAloft
       ? measureLiftInAir(riseInAir, guestHeight, hostHeight)
-      : measureLiftOnGround(rise, guestHeight, hostHeight);
+      : measureLiftOnGround(isFlat ? 0 : layout.rise, guestHeight, hostHeight);
   return {
     guests: guests.reverse(),
     hosts: hosts.map(host => placeSketch(host, ORIGIN, { x: 0, y: -lift })),

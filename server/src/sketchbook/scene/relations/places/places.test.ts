@@ -12,6 +12,7 @@ import { readSketch } from '../../../format/readSketch';
 import type { Anchor } from '../../../format/sketch';
 import { loadSubject } from '../../../library/subjects';
 import { getBottom, getRight } from '../../geometry/measure';
+import { joinInside } from './guests';
 import { putInWindow } from './window';
 
 /** A hut whose window has a hedge in front of its lower third. */
@@ -136,6 +137,11 @@ test('a guest that does not fit keeps the twists that its place would have hidde
     accessories: ['mermaidTail'],
     relation: undefined,
   });
+});
+
+test('a guest whose eyes the host would hide is not put inside it', () => {
+  const cat = { ...loadSubject('cat'), sizeFactor: 1, keepsPose: false };
+  expect(joinInside({ ...cat, ...hut }, [cat], [...cat.shapes, ...hut.shapes])).toBeUndefined();
 });
 
 test('four passengers share a window in two rows', () => {
