@@ -56,7 +56,7 @@ test.each([
   ['a pig trying to make a bed', 'something else'],
   ['a pig with huge ears', 'the size'],
   ['a pig in a stripy scarf', 'stripes'],
-  ['a pig carrying grandma', 'carrying'],
+  ['a pig nibbling grandma', 'nibbling'],
   ['a pig made of cheese', 'made of cheese'],
   ['a wizard’s pig', 'a wizard'],
   ['me dressed as a pear', 'a pear'],

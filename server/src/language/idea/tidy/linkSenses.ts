@@ -98,8 +98,8 @@ function keepRelation(link: IdeaMention, relation: Relation) {
   return dropMeanings(link, ...otherSenses);
 }
 
-/** Nobody eats a boy or holds a grandma in one hand, and an animal is no toy. */
+/** An animal is no toy, and "a dog nibbling a boy" must not have the boy in its mouth. */
 function canBeItem(subject: string, use: ItemUse) {
   if (use === 'play') return !isCreature(subject);
-  return !isInGroup('relatives', subject) || (subject === 'baby' && use === 'hold');
+  return use === 'hold' || !isInGroup('relatives', subject);
 }
