@@ -64,13 +64,15 @@ function describeGroup(mentions: IdeaMention[], language: Language): NounGroup {
 
   const linksFollow = mentions.indexOf(links[0]) > mentions.indexOf(nouns[0]);
   const candidates = nouns.filter(noun => !is('gift')(noun));
-  const object = linksFollow ? candidates.at(-1) : findObject(candidates, language);
+  const object = linksFollow ? candidates.at(-1) : findObject(candidates, mentions, language);
   return { mentions, nouns, links: links.toReversed(), object };
 }
 
-/** In English a detail may come before the object, as in "on a winged horse". */
-function findObject(nouns: IdeaMention[], language: Language) {
+/** In English a detail may come before the object: "on a winged horse", "on a snowy fence". */
+function findObject(nouns: IdeaMention[], mentions: IdeaMention[], language: Language) {
   // Such a language's mentions have been reversed, so its last noun is now the first.
   if (getGrammar(language).mainSubjectComesLast) return nouns[0];
-  return nouns.find(noun => isThing(noun) || is('setting')(noun)) ?? nouns[0];
+  const describesNext = (noun: IdeaMention) => isThing(mentions[mentions.indexOf(noun) + 1]);
+  const isPlace = (noun: IdeaMention) => is('setting')(noun) && !describesNext(noun);
+  return nouns.find(noun => isThing(noun) || isPlace(noun)) ?? nouns[0];
 }

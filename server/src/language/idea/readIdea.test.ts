@@ -70,6 +70,7 @@ describe('relations', () => {
     ['what is next to a figure is not held', 'a pig next to a flower', 'pig, flower'],
     ['a flying rider’s mount does the flying', 'a boy flying on a pig', 'boy on, pig fly @sky'],
     ['a host’s own place is no “in it”', 'an owl in its nest', 'owl in, nest'],
+    ['a place may only describe the host', 'a hen on a snowy bus', 'hen on, bus @snow'],
     ['a head may be the place', 'a hen on a cow’s head', 'hen onHead, cow'],
     ['the head’s owner may come first', 'a cow with a hen on its head', 'hen onHead, cow'],
     ['a hat is worn, not sat in', 'a pig in a hat', 'pig +hat'],
@@ -90,6 +91,7 @@ describe('who does it to whom', () => {
     ['a passive may make an item', 'a pear being eaten by a goat', 'goat eat:pear'],
     ['with no object, the listed two do it', 'a goat and a duck hugging', 'duck hug, goat'],
     ['two of a kind pair up', 'two goats holding hands', 'goat holdHands, goat'],
+    ['a pair that crash need no crash each', 'two buses crashing', 'bus crashInto, bus'],
     ['a pronoun points back', 'a barn with a goat behind it', 'goat behind, barn'],
     ['a creature is a playmate', 'a boy playing with a goat', 'boy playWith, goat'],
     ['a thing is a toy', 'a boy playing with a kite', 'boy play:kite'],
@@ -229,6 +231,7 @@ describe('recogniser spellings and emoji', () => {
   testEach('en', [
     ['a word alone is what it sounds like', 'a hoarse', 'horse'],
     ['before a noun it keeps its meaning', 'a plain doughnut', 'doughnut'],
+    ['after “an” it is a noun', 'a seal throwing an orange', 'seal throw hold:orange'],
     ['in an aside it keeps its meaning', 'oh dear, a doughnut', 'doughnut'],
     ['a night that rides is a knight', 'a night riding a dragon', 'knight on, dragon'],
     ['any other night is the setting', 'a dragon at night', 'dragon @night'],

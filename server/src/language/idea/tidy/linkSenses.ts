@@ -93,7 +93,8 @@ const suitsRelation = (relation: Relation, subject: string) =>
 /** The scene makes a chaser run and a lover smile, so the verb need not ask for those as well. */
 function keepRelation(link: IdeaMention, relation: Relation) {
   const otherSenses: Kind[] = is('use')(link) ? ['use', 'undrawnDetail'] : [];
-  if (getAction(link) === RECIPES[relation].guest.action) otherSenses.push('action');
+  const isPosed = getAction(link) === RECIPES[relation].guest.action;
+  if (isPosed || KINDS.relations.mutual.includes(relation)) otherSenses.push('action');
   if (isPairRelation(relation)) otherSenses.push('mood');
   return dropMeanings(link, ...otherSenses);
 }

@@ -63,13 +63,20 @@ export function correctSoundAlikes(mentions: IdeaMention[], language: Language):
     if (!id || !group || isSubject(mention)) return mention;
     if (isVerbWithProp(mention) && mentions.some(is('subject', 'near', 'me'))) return mention;
 
-    const describesAnother = group.mentions.some(
-      other => other !== mention && (isNoun(other) || isUnknown(other)),
-    );
     const isAside = mentions.some(isSubject) && !getClause(mention, mentions).some(isSubject);
     const makesSenseAsSpelt = isDrawable(mention) && !actsAsFigure(group, groups);
-    return describesAnother || isAside || makesSenseAsSpelt ? mention : markAsSubject(mention, id);
+    return describesAnother(mention, group) || isAside || makesSenseAsSpelt
+      ? mention
+      : markAsSubject(mention, id);
   });
+}
+
+/** After "an", as in "a seal throwing an orange", a word can only describe what follows it. */
+function describesAnother(word: IdeaMention, { mentions }: NounGroup) {
+  const opening = mentions.slice(0, mentions.indexOf(word)).findLastIndex(is('indefinite'));
+  return mentions
+    .slice(opening + 1)
+    .some(other => other !== word && (isNoun(other) || isUnknown(other)));
 }
 
 /** "A night" is a knight only when it rides or carries something. */
