@@ -1,7 +1,6 @@
 import { isInBox, measureBounds } from '../../../../../common/geometry';
 import { measureExtent, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { keepShapes } from '../geometry/crop';
 import { getBottomCentre, measureFit, ORIGIN } from '../geometry/measure';
 import { placeSketch } from '../geometry/transform';
 import { scaleToStandBeside } from './itemSize';
@@ -52,10 +51,8 @@ function putInPerch(item: Subject, piece: Sketch): Sketch {
   const extent = measureExtent(item);
   const scale = measureFit(extent, room);
   const placed = placeSketch(item, getBottomCentre(extent), getBottomCentre(room), scale);
-  const { shapes, steps } = keepShapes(
-    piece,
-    piece.shapes.filter(shape => !shape.points.every(point => isInBox(point, room))),
-  );
+  const shapes = piece.shapes.filter(shape => !shape.points.every(point => isInBox(point, room)));
+  const steps = piece.steps.filter(step => shapes.some(shape => shape.step === step));
   return { shapes: [...shapes, ...placed.shapes], steps: [...steps, ...placed.steps], anchors: {} };
 }
 

@@ -133,6 +133,11 @@ describe('pieces', () => {
     expect([parts.includes('spoon'), parts.includes('stove')]).toEqual([true, false]);
   });
 
+  test('a second cook keeps the stove that their own dish is on', () => {
+    const { figure } = build('elf+cook+hold:pear', { sharesPieces: true });
+    expect(listParts(figure)).toContain('stove');
+  });
+
   test('mud keeps off the face', () => {
     const sketch = sketchScene('smiley+getMuddy');
     const face = ['eyes', 'mouth'].flatMap(part => findLines(sketch, part));

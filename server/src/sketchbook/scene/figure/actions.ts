@@ -25,9 +25,13 @@ export function planAction(
   const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
   const isOwnPose = action !== undefined && shows([action]);
   const isPosed = isOwnPose || shows(recipe.sameAs);
-  const lacking = Object.entries(recipe.pieces ?? {})
-    .filter(([, { isShared }]) => !(isShared && sharesPieces && !item))
-    .filter(([file]) => !listOwnPieces(drawing.id, variant).includes(file));
+  const ownPieces = listOwnPieces(drawing.id, variant);
+  const holdsItem = (file: string) =>
+    item && recipe.item && 'inside' in recipe.item && recipe.item.inside === file;
+  const lacking = Object.entries(recipe.pieces ?? {}).filter(([file, { isShared }]) => {
+    const isThereAlready = ownPieces.includes(file) || (isShared && sharesPieces);
+    return holdsItem(file) || !isThereAlready;
+  });
   return {
     ...recipe,
     isPosed,
@@ -35,6 +39,7 @@ export function planAction(
     lean: isPosed ? undefined : recipe.lean,
     face: isOwnPose ? undefined : recipe.face,
     mouth: isOwnPose ? undefined : recipe.mouth,
+    accessory: isOwnPose ? undefined : recipe.accessory,
     pieces: Object.fromEntries(lacking),
   };
 }

@@ -11,7 +11,6 @@ import { addBehind, addInFront } from './pieces';
 const LOAD_OVERLAP = 25;
 
 const TOP = { x: 0, y: -1 };
-const BOTTOM = { x: 0, y: 1 };
 
 /** A spacecraft is filed among the stars and planets, which have nothing to look out of. */
 export function isVehicle(figure: Subject) {
@@ -35,7 +34,7 @@ export function loadOnto(carrier: Subject, load: Sketch): Subject {
   if (hook.length > 0)
     return addInFront(carrier, hangFrom(getBottomCentre(measureExtent({ shapes: hook })), load));
   if (carrier.lives === 'air' || carrier.lives === 'space')
-    return addBehind(carrier, hangFrom(findEdge(carrier, BOTTOM), load));
+    return addBehind(carrier, hangFrom(getBottomCentre(measureExtent(carrier)), load));
 
   const scoop = findPartShapes(carrier, ['frontScoop']);
   const { rim, seat } = carrier.anchors;

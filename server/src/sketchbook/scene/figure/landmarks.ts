@@ -28,6 +28,7 @@ const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
 export const LANDMARKS = {
   middle: figure => [getCentre(measureExtent(figure))],
   top: figure => [findEdge(figure, { x: 0, y: -1 })],
+  ceiling: figure => [{ x: getCentre(measureExtent(figure)).x, y: measureDown(figure, 0) }],
   front: figure => [findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1)],
   face: figure => compact([findPartCentre(figure, PART_GROUPS.eyes)]),
   mouth: figure => compact([findMouthCentre(figure)]),
