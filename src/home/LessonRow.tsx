@@ -1,13 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HorizontalScrollRow } from '../../components/HorizontalScrollRow';
+import { HorizontalList } from '../../components/HorizontalScrollRow';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { PictureTile } from '../../components/PictureTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACE, TOUCH } from '../../constants/theme';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,6 +26,7 @@ export function LessonRow() {
   const navigation = useStack();
   const { bundled } = useServices();
   const { level, language } = useProfile();
+  const { width } = useContentSize();
   const openLesson = useOpenLesson();
 
   return (
@@ -42,21 +44,20 @@ export function LessonRow() {
         </Text>
         <Icon icon={ChevronRight} size={18} colour={theme.accentText} />
       </Touchable>
-      <HorizontalScrollRow>
-        {listLessons(level)
-          .slice(0, LESSONS_SHOWN)
-          .map(lesson => (
-            <PictureTile
-              key={lesson.id}
-              source={bundled.lessonThumbnail(lesson.thumbUrl)}
-              level={level}
-              index={lesson.order}
-              title={lesson.title[language]}
-              width={TILE_WIDTH}
-              onPress={() => openLesson(lesson)}
-            />
-          ))}
-      </HorizontalScrollRow>
+      <HorizontalList
+        data={listLessons(level).slice(0, LESSONS_SHOWN)}
+        initialNumToRender={Math.ceil(width / TILE_WIDTH)}
+        renderItem={({ item: lesson }) => (
+          <PictureTile
+            source={bundled.lessonThumbnail(lesson.thumbUrl)}
+            level={level}
+            index={lesson.order}
+            title={lesson.title[language]}
+            width={TILE_WIDTH}
+            onPress={() => openLesson(lesson)}
+          />
+        )}
+      />
     </View>
   );
 }
