@@ -39,7 +39,6 @@ export function planAction(
     lean: isPosed ? undefined : recipe.lean,
     face: isOwnPose ? undefined : recipe.face,
     mouth: isOwnPose ? undefined : recipe.mouth,
-    accessory: isOwnPose ? undefined : recipe.accessory,
     pieces: Object.fromEntries(lacking),
   };
 }

@@ -4,6 +4,7 @@ import { measureExtent, type Sketch } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
 import {
   createFilledRegion,
+  getMidpoint,
   isClosed,
   measureFeet,
   sampleOutlines,
@@ -27,7 +28,7 @@ const SPOTS = { grid: 36, fromEdge: 36, fromFace: 105, apart: 170, most: 4 };
 /** The points of a figure where a piece can go. There are none if the figure lacks the place. */
 export const LANDMARKS = {
   middle: figure => [getCentre(measureExtent(figure))],
-  top: figure => [findEdge(figure, { x: 0, y: -1 })],
+  top: findTop,
   ceiling: figure => [{ x: getCentre(measureExtent(figure)).x, y: measureDown(figure, 0) }],
   front: figure => [findSideEdge(figure, measureDown(figure, SHARE_DOWN.front), -1)],
   face: figure => compact([findPartCentre(figure, PART_GROUPS.eyes)]),
@@ -50,6 +51,12 @@ export type Landmark = keyof typeof LANDMARKS;
 function measureDown(figure: Subject, share: number) {
   const { y, height } = measureExtent(figure);
   return y + height * share;
+}
+
+/** Over the head, even where an ear or a raised hand is the highest point. */
+function findTop(figure: Subject) {
+  const [edge, { hat }] = [findEdge(figure, { x: 0, y: -1 }), figure.anchors];
+  return [{ x: hat ? getMidpoint(hat).x : edge.x, y: edge.y }];
 }
 
 /** An animal works with its mouth. If it faces us, a tool there would cross its face. */
