@@ -9,7 +9,7 @@ import { getSubjectTexts } from './vocabulary';
 
 // Every name comes from our own tables. Nothing that a user typed is ever said back.
 
-type NamedTable = 'settings' | 'accessories' | 'moods' | 'actions' | 'uses';
+type NamedTable = 'settings' | 'accessories' | 'moods' | 'actions';
 
 export const nameEntry = (table: NamedTable, id: string, language: Language) =>
   lookUp<{ name: string }>(loadTexts(language, 'scenes')[table], id).name;

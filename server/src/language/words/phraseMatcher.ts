@@ -95,11 +95,9 @@ function matchPhrase<Meaning>(
   said: WordForms[],
   usesAccents: boolean,
 ) {
-  const fitsBy = (spelling: 'plain' | 'exact') =>
-    words.every((listed, at) => said[at]?.some(form => isSameWord(listed, form, spelling)));
-  if (!fitsBy('plain')) return undefined;
+  if (!startsWithWords(said, words, 'plain')) return undefined;
 
-  const isExact = fitsBy('exact');
+  const isExact = startsWithWords(said, words, 'exact');
   const longestWord = Math.max(...words.map(word => word.plain.length));
   if (usesAccents && !isExact && longestWord < SHORTEST_WITH_LOOSE_ACCENTS) return undefined;
   const isWhole = said[0][0].startsWord && (said[words.length]?.[0].startsWord ?? true);
@@ -115,6 +113,9 @@ function matchPhrase<Meaning>(
   const rank = letters + (isExact ? EXACT_SPELLING_BONUS : 0);
   return { entry, meaning, hasAffix, length: words.length, rank };
 }
+
+const startsWithWords = (said: WordForms[], words: ListedWord[], spelling: 'plain' | 'exact') =>
+  words.every((listed, at) => said[at]?.some(form => isSameWord(listed, form, spelling)));
 
 function isSameWord(listed: ListedWord, said: Word, spelling: 'plain' | 'exact') {
   const ending = said[spelling].length - listed[spelling].length;

@@ -30,6 +30,7 @@ const isBaby = (mention: IdeaMention) => getSubjectId(mention) === 'baby';
 
 /** In "a baby elephant" and "bebé de elefante", the baby is only the elephant's size. */
 export function resolveBabies(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(isBaby)) return mentions;
   const groups = splitNounGroups(mentions, language);
   return mentions.map((mention, at) => {
     const group = findGroup(mention, groups);

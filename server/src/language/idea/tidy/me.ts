@@ -23,6 +23,7 @@ const CHILD: Meaning = { kind: 'subject', id: ME.subject };
 
 /** "Me" is drawn in "me and my dog", and only asks in "draw me a dog". */
 export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(is('me'))) return mentions;
   const groups = splitNounGroups(mentions, language);
   const me = mentions
     .filter(is('me'))

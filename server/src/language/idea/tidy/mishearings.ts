@@ -56,6 +56,7 @@ export function correctTypos(mentions: IdeaMention[], language: Language): IdeaM
 
 /** A recogniser writes "a plain" for a plane. The word keeps its own meaning in "a plain cake". */
 export function correctSoundAlikes(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(is('soundsLike'))) return mentions;
   const groups = splitNounGroups(mentions, language);
   return mentions.map(mention => {
     const id = getId(mention, 'soundsLike');

@@ -80,7 +80,7 @@ export function readMentions(text: string, language: Language): IdeaMention[] {
 
 /**
  * A phrase that is listed both as something we draw and as something we lack is drawn. An undrawn
- * detail keeps both meanings: "roaring" gets an angry face, and is still named in the note.
+ * detail keeps both meanings: "jealous" gets an angry face, and is still named in the note.
  */
 export function preferWhatIsDrawn(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map(mention =>
