@@ -59,7 +59,7 @@ export function findSketchFaults(
   sentences: Record<string, string> = loadTexts('en', 'steps'),
 ): string[] {
   const parts = loadTexts('en', 'parts');
-  const covers = findOccluders(shapes);
+  const covers = findOccluders(shapes, 0);
   const shapeFaults = shapes.flatMap((shape, depth) => {
     if (shape.role !== 'line' || shape.width === 0) return [];
     const { part = '(none)', step, points } = shape;

@@ -1,4 +1,4 @@
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, uniq, memoize } from 'es-toolkit';
 import type { Cue, Step } from '../../../../common/guide';
 import type { Language } from '../../../../common/languages';
 import type { Learner } from '../../../../common/levels';
@@ -44,8 +44,9 @@ export function wordStages(stages: Stage[], wording: Wording): Step[] {
   });
 }
 
-const formatList = (items: string[], language: Language) =>
-  new Intl.ListFormat(language).format(items);
+const getListFormat = memoize((language: Language) => new Intl.ListFormat(language));
+
+const formatList = (items: string[], language: Language) => getListFormat(language).format(items);
 
 const listFigures = (cues: CuePlan[]) =>
   uniq(compact(cues.filter(cue => cue.kind === 'line').map(getFigureKey)));

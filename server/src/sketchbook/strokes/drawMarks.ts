@@ -1,12 +1,12 @@
-import simplify from 'simplify-js';
 import type { Point } from '../../../../common/geometry';
 import type { Stroke } from '../../../../common/guide';
 import { isChildLevel, reachesLevel, type Level } from '../../../../common/levels';
 import { toPath } from '../../../../common/path';
 import type { Shape, Sketch } from '../format/sketch';
-import { hatchShape } from './hatching';
+import { hatchShape, SHADOW_REACH } from './hatching';
 import { findOccluders, findVisibleLines, type OutlinePoint } from './hiddenLines';
 import type { Form } from './inflate';
+import { simplifyLine } from './simplifyLine';
 
 // Lengths are in canvas units.
 const SIMPLIFY_TOLERANCE = 0.3;
@@ -34,7 +34,7 @@ export const selectShapes = ({ shapes }: Pick<Sketch, 'shapes'>, level: Level) =
 export function drawMarks(sketch: Sketch, level: Level, getTone?: Form['getTone']) {
   const isChild = isChildLevel(level);
   const shapes = selectShapes(sketch, level).map(shape => (isChild ? shape : sharpenPencil(shape)));
-  const covers = findOccluders(shapes);
+  const covers = findOccluders(shapes, isChild ? 0 : SHADOW_REACH);
 
   const marks = shapes.map((shape, depth): Mark => ({
     shape,
@@ -52,7 +52,7 @@ export function drawMarks(sketch: Sketch, level: Level, getTone?: Form['getTone'
 const sharpenPencil = (shape: Shape) =>
   shape.role === 'line' ? { ...shape, width: shape.width * FINE_PENCIL_SHARE } : shape;
 
-export const toSimplePath = (line: Point[]) => toPath(simplify(line, SIMPLIFY_TOLERANCE, true));
+export const toSimplePath = (line: Point[]) => toPath(simplifyLine(line, SIMPLIFY_TOLERANCE));
 
 export function toStroke(
   line: Point[],

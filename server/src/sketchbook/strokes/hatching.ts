@@ -23,6 +23,8 @@ const TOWARDS_LIGHT = [
   { x: -64, y: -104 },
 ];
 
+export const SHADOW_REACH = Math.max(...TOWARDS_LIGHT.flatMap(({ x, y }) => [-x, -y]));
+
 /** A layer covers whatever is at least as dark as `fromTone`. `bend` curves it round the form. */
 type Layer = { step: string; degrees: number; gap: number; bend: number; fromTone: number };
 

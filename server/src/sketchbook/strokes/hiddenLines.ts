@@ -5,6 +5,7 @@ import {
   distance,
   measureLength,
   type Point,
+  type Box,
 } from '../../../../common/geometry';
 import { densify, createRegion, clipToRegion, type Region } from './regions';
 import type { Shape } from '../format/sketch';
@@ -20,16 +21,23 @@ export const SHORTEST_SCRAP = 11;
 /** `share` says how far along its shape's outline the point lies. */
 export type OutlinePoint = Point & { share: number };
 
-/** For each shape, the region that the filled shapes in front of it cover. */
-export function findOccluders(shapes: readonly Shape[]): Region[] {
+/** For each shape, what the filled shapes in front cover of it and of a margin round it. */
+export function findOccluders(shapes: readonly Shape[], margin: number): Region[] {
+  const boxes = shapes.map(shape => measureBounds(shape.points));
   const fills = shapes.flatMap((shape, depth) =>
     shape.fill === 'none' ? [] : [{ depth, contains: createRegion(shape.points) }],
   );
-  return shapes.map((_, depth) => {
-    const inFront = fills.filter(fill => fill.depth > depth);
+  return boxes.map((box, depth) => {
+    const inFront = fills.filter(
+      fill => fill.depth > depth && areNear(box, boxes[fill.depth], margin),
+    );
     return point => inFront.some(fill => fill.contains(point));
   });
 }
+
+const areNear = (a: Box, b: Box, margin: number) =>
+  Math.max(a.x, b.x) - margin <= Math.min(a.x + a.width, b.x + b.width) &&
+  Math.max(a.y, b.y) - margin <= Math.min(a.y + a.height, b.y + b.height);
 
 /** What the pencil draws of a shape. Construction lines are drawn through everything. */
 export function findVisibleLines(shape: Shape, isCovered: Region): OutlinePoint[][] {
@@ -47,8 +55,10 @@ export function sampleOutline(outline: Point[]): OutlinePoint[] {
   const length = measureLength(points);
   const samples: OutlinePoint[] = [];
   let along = 0;
-  for (const [index, point] of points.entries()) {
-    if (index > 0) along += distance(points[index - 1], point);
+  let previous = points[0];
+  for (const point of points) {
+    along += distance(previous, point);
+    previous = point;
     samples.push({ x: point.x, y: point.y, share: along / length });
   }
   return samples;

@@ -1,5 +1,4 @@
 import { meanBy, sumBy } from 'es-toolkit';
-import simplify from 'simplify-js';
 import {
   distance,
   getDirection,
@@ -8,6 +7,7 @@ import {
   type Point,
 } from '../../../../common/geometry';
 import { groupNeighbours } from './groupNeighbours';
+import { simplifyLine } from './simplifyLine';
 
 // Lengths are in canvas units and angles in degrees. Lines here have a point every few units.
 
@@ -48,15 +48,17 @@ export const measureRise = (from: Point, to: Point) =>
 export function measureCourse(line: Point[]) {
   const [start, end] = [line[0], getEnd(line)];
   const between = interpolatePoint(start, end, 0.5);
-  let [reach, depth] = [0, 0];
+  const chord = distance(start, end);
+  let reach = 0;
+  let depth = 0;
   for (const point of line) {
     reach = Math.max(reach, distance(point, between));
-    depth = Math.max(depth, measureOffset(point, start, end));
+    depth = Math.max(depth, measureOffset(point, start, end, chord));
   }
   return {
     length: measureLength(line),
     /** The gap between its ends. */
-    chord: distance(start, end),
+    chord,
     /** How far it gets from the spot between its ends. */
     reach,
     /** How far it strays to the side of the straight way. */
@@ -88,7 +90,7 @@ export function measureTraits(line: Point[]) {
 
 /** The turns that remain when everything smaller than `tolerance` is straightened out. */
 export function findTurns(line: Point[], tolerance: number): Turn[] {
-  const vertices = simplify(line, tolerance, true);
+  const vertices = simplifyLine(line, tolerance);
   return vertices.slice(1, -1).map((vertex, previous) => {
     const index = line.indexOf(vertex);
     const before = line[Math.max(0, index - CORNER_REACH)];
@@ -125,9 +127,8 @@ function measureTurn(before: Point, at: Point, after: Point) {
   return toDegrees(Math.atan2(Math.sin(radians), Math.cos(radians)));
 }
 
-function measureOffset(point: Point, start: Point, end: Point) {
+function measureOffset(point: Point, start: Point, end: Point, chord: number) {
   const cross = (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
-  const chord = distance(start, end);
   return chord < MEETING_GAP ? distance(point, start) : Math.abs(cross) / chord;
 }
 
