@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import * as z from 'zod';
 import { getAllStrokes } from '../../common/guide';
 import { LEVELS } from '../../common/levels';
-import { loadPhotoModels } from '../../server/src/imaging/photo/photoModels';
+import { startPhotoModels } from '../../server/src/imaging/photo/photoModels';
 import { tracePhoto } from '../../server/src/imaging/photo/tracePhoto';
 import { readImage } from '../../server/src/imaging/raster/readImage';
 import { toStepTiles, writeContactSheet, type Tile } from './sketchbook/contactSheet';
@@ -30,7 +30,7 @@ if (positionals.length !== 2) {
 const [folder, file] = positionals;
 const level = z.enum(LEVELS).parse(values.level);
 const attempt = z.int().min(0).parse(Number(values.attempt));
-const models = await loadPhotoModels(fileURLToPath(CUT_OUT_MODEL));
+const { models, stop } = await startPhotoModels(fileURLToPath(CUT_OUT_MODEL));
 
 async function traceToTiles(name: string): Promise<Tile[]> {
   const image = await readImage(await readFile(join(folder, name), 'base64'));
@@ -47,4 +47,5 @@ for (const name of photos) {
   rows.push(await traceToTiles(name));
   console.log(`${name}: ${Math.round(performance.now() - start)} ms`);
 }
+await stop();
 await writeContactSheet(file, values.steps ? rows : chunk(rows.flat(), PICTURES_A_ROW));

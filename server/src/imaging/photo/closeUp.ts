@@ -1,13 +1,12 @@
 import { clamp, type Box, type Size } from '../../../../common/geometry';
 import { linearStep, quantile, quantiles } from '../../../../common/statistics';
 import { createRegion, type Region } from '../../sketchbook/strokes/regions';
-import { distanceTransform, gaussianBlur, medianBlur, resizePlane } from '../raster/filters';
+import { distanceTransform, filterAtHalfSize, gaussianBlur, medianBlur } from '../raster/filters';
 import type { Polyline } from '../raster/lines';
 import { createPlane, sampleWithin, threshold, type Plane } from '../raster/plane';
-import type { RgbImage } from '../raster/readImage';
 import { fillPolygons, findContours } from './lines/contours';
 import { LIKELIHOOD } from './silhouette';
-import { cropPhoto, MAX_LEVEL, VIEW, viewToPhoto, type LabImage } from './view';
+import { MAX_LEVEL, VIEW, viewToPhoto, type Crop, type LabImage } from './view';
 
 /** The cut-out's edge is blurred by the first where the model is sure, and by the second where not. */
 const EDGE_SIGMA_PX = { sure: 1.6, unsure: 9 };
@@ -15,8 +14,10 @@ const EDGE_SIGMA_PX = { sure: 1.6, unsure: 9 };
 const DOUBT = { low: 0.36, high: 0.52 };
 /** A hole is a gap, as inside a handle, if it is this big and this share of it is surely background. */
 const GAP = { minAreaPx: 250, minBackgroundShare: 0.4 };
-/** Grain is what a median of the first radius removes. Texture is its median over the second. */
-const TEXTURE_PX = { grainRadius: 3, sigma: 1, poolingRadius: 12 };
+/** Grain is what a median of this radius removes. */
+export const GRAIN_RADIUS_PX = 3;
+/** Texture is the grain after this blur and a median of this radius. */
+const TEXTURE_PX = { sigma: 1, poolingRadius: 12 };
 /** Furriness is judged on the smoothest quarter of a subject, between these levels of texture. */
 const FUR = { quantile: 0.25, texture: { low: 0.9, high: 2.8 } };
 const MIN_FURRINESS = 0.4;
@@ -35,6 +36,8 @@ const BORDER_SHARE = 0.012;
 export type CloseUp = {
   frame: Box;
   lab: LabImage;
+  /** The lightness after a median of `GRAIN_RADIUS_PX`. */
+  withoutGrain: Plane;
   /** How rough the surface is at each pixel, in levels of lightness. */
   texture: Plane;
   /** From 0 for plastic or china to 1 for a thick coat. */
@@ -50,17 +53,18 @@ export type CloseUp = {
 export const isFurry = ({ furriness }: CloseUp) => furriness > MIN_FURRINESS;
 
 /** `likelihood` is the cut-out in the view. It gives nothing when that marks nothing. */
-export function createCloseUp(photo: RgbImage, likelihood: Plane, frame: Box): CloseUp | undefined {
+export function createCloseUp({ lab, frame, photo }: Crop, likelihood: Plane): CloseUp | undefined {
   const rings = findRings(blurUnsureEdges(likelihood));
   if (rings.length === 0) return undefined;
 
   const mask = fillPolygons(rings, VIEW);
-  const cropped = cropPhoto(photo, frame);
-  const lightness = stretchContrast(cropped.lightness, mask);
-  const texture = measureTexture(lightness);
+  const lightness = stretchContrast(lab.lightness, mask);
+  const withoutGrain = medianBlur(lightness, GRAIN_RADIUS_PX);
+  const texture = measureTexture(lightness, withoutGrain);
   return {
     frame,
-    lab: { lightness, hues: cropped.hues },
+    lab: { lightness, hues: lab.hues },
+    withoutGrain,
     texture,
     furriness: linearStep(quantile(sampleWithin(texture, mask), FUR.quantile), FUR.texture),
     rings,
@@ -115,24 +119,15 @@ function stretchContrast(lightness: Plane, mask: Plane) {
 }
 
 /** The median keeps a lone line from counting as texture itself. */
-function measureTexture(lightness: Plane) {
-  const smooth = medianBlur(lightness, TEXTURE_PX.grainRadius).data;
-  const grain = createPlane(lightness, pixel => Math.abs(lightness.data[pixel] - smooth[pixel]));
+function measureTexture(lightness: Plane, withoutGrain: Plane) {
+  const grain = createPlane(VIEW, pixel =>
+    Math.abs(lightness.data[pixel] - withoutGrain.data[pixel]),
+  );
   return filterAtHalfSize(
     medianBlur,
     gaussianBlur(grain, TEXTURE_PX.sigma),
     TEXTURE_PX.poolingRadius,
   );
-}
-
-/** A wide filter gives much the same on a half-size copy, in a fraction of the time. */
-function filterAtHalfSize(
-  filter: (plane: Plane, sizePx: number) => Plane,
-  plane: Plane,
-  sizePx: number,
-) {
-  const half = resizePlane(plane, { width: plane.width / 2, height: plane.height / 2 });
-  return resizePlane(filter(half, sizePx / 2), plane);
 }
 
 function createPhotoRegion(photo: Size, frame: Box): Region {

@@ -5,7 +5,7 @@ import { isChildLevel, type Level } from '../../../../common/levels';
 import type { Shape } from '../../sketchbook/format/sketch';
 import { distanceTransform } from '../raster/filters';
 import { convexHull, type Polyline } from '../raster/lines';
-import { indexToPoint, type Plane } from '../raster/plane';
+import { indexToPoint, SAMPLE_STRIDE, type Plane } from '../raster/plane';
 import { findContours } from './lines/contours';
 import { drawCircle, drawEllipse, fitEllipse, measureFitError } from './lines/ellipses';
 import { createConstructionLine } from './shapes';
@@ -37,7 +37,9 @@ export function blockIn(mask: Plane, level: Level): Shape[] {
 function inscribeCircles(mask: Plane): Polyline[] {
   const depth = distanceTransform(mask).data;
   const circles: Polyline[] = [];
-  let centres = range(depth.length).filter(pixel => depth[pixel] >= MIN_RADIUS_PX);
+  let centres = range(0, depth.length, SAMPLE_STRIDE).filter(
+    pixel => depth[pixel] >= MIN_RADIUS_PX,
+  );
 
   while (circles.length < MAX_CIRCLES) {
     const deepest = maxBy(centres, pixel => depth[pixel]);

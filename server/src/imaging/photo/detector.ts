@@ -15,7 +15,7 @@ export type Detections = { faces: DetectedFace[]; objects: DetectedObject[] };
 export type Detect = (image: RgbImage) => Promise<Detections>;
 
 /** The models stretch their input to a square, so the photo is first padded to one of this side. */
-const INPUT_SIDE_PX = 1024;
+const INPUT_SIDE_PX = 512;
 const PADDING_COLOUR = 'grey';
 /** Weaker finds are not reported. `identifySubject` decides which of the rest to trust. */
 const MIN_SCORE = 0.2;

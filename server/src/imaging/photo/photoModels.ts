@@ -1,15 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import workerpool from 'workerpool';
 import { loadCutOut, type CutOut } from './cutOut';
-import { loadDetector, type Detect } from './detector';
+import type { Detect } from './detector';
 
 export type PhotoModels = { cutOut: CutOut; detect: Detect };
 
-const BLACK_PIXEL = { data: new Uint8Array(3), width: 1, height: 1 };
+const DETECTOR_SCRIPT = fileURLToPath(new URL('detectorThread.js', import.meta.url));
 
-export async function loadPhotoModels(cutOutPath: string): Promise<PhotoModels> {
-  const cutOut = await loadCutOut(cutOutPath);
-  const detect = await loadDetector();
-  // A first run is a second slower while WebAssembly compiles, so no user's photo takes it.
-  await cutOut(BLACK_PIXEL);
-  await detect(BLACK_PIXEL);
-  return { cutOut, detect };
+/** The detector runs beside the cut-out, on a thread that keeps the process alive until `stop`. */
+export async function startPhotoModels(cutOutPath: string) {
+  const thread = workerpool.pool(DETECTOR_SCRIPT, {
+    workerType: 'thread',
+    minWorkers: 1,
+    maxWorkers: 1,
+  });
+  const models: PhotoModels = {
+    cutOut: await loadCutOut(cutOutPath),
+    detect: async image => thread.exec('detect', [image]),
+  };
+  return { models, stop: async () => thread.terminate() };
 }

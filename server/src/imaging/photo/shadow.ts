@@ -1,6 +1,6 @@
 import { quantiles } from '../../../../common/statistics';
 import type { Region } from '../../sketchbook/strokes/regions';
-import { gaussianBlur, medianBlur } from '../raster/filters';
+import { filterAtHalfSize, gaussianBlur, medianBlur } from '../raster/filters';
 import { createPlane, sampleWithin, type Plane } from '../raster/plane';
 import type { CloseUp } from './closeUp';
 import { despeckle } from './lines/contours';
@@ -21,7 +21,10 @@ const MIN_PATCH_AREA_PX = 500;
  * not be split into several layers of darkness: see the legal review in docs/releasing.md.
  */
 export function findShadow(lightness: Plane, mask: Plane): Plane {
-  const broad = gaussianBlur(medianBlur(lightness, MEDIAN_RADIUS_PX), BLUR_SIGMA_PX);
+  const broad = gaussianBlur(
+    filterAtHalfSize(medianBlur, lightness, MEDIAN_RADIUS_PX),
+    BLUR_SIGMA_PX,
+  );
   const [dark, lit] = quantiles(sampleWithin(broad, mask), MAX_SHADOW_SHARE, LIT_QUANTILE);
   // One more level takes in the whole of an evenly dark patch.
   const limit = Math.min(dark + 1, lit - MIN_DROP_LEVELS);

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import simplify from 'simplify-js';
 import type { Box, Point, Size } from '../../../../common/geometry';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { buildDrawing, type Drawing } from '../../language/teaching/buildDrawing';
@@ -9,10 +10,16 @@ import { canvasToView, clampToCanvas, listCorners, photoToView, viewToCanvas } f
 
 /** On the hatching's scale, this is dark enough for its first layer and too light for its second. */
 const SHADOW_TONE = 0.9;
+/** Traced lines have a point at every pixel, which makes cues slow to find. Those that add less than this are dropped. */
+const MIN_DEVIATION_PX = 0.05;
 
 /** Hands a tracing to the code that teaches the sketchbook's drawings, which gives it steps and cues. */
 export function teachTracing(tracing: Tracing, photo: Size, { level, language }: Learner): Drawing {
-  const { shapes, steps, frame, isInShadow } = tracing;
+  const { steps, frame, isInShadow } = tracing;
+  const shapes = tracing.shapes.map(shape => ({
+    ...shape,
+    points: simplify(shape.points, MIN_DEVIATION_PX, true),
+  }));
   const sketch = moveSketch({ shapes, steps, anchors: {} }, point =>
     clampToCanvas(viewToCanvas(point)),
   );

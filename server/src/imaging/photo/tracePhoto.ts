@@ -15,7 +15,7 @@ import { cropCutOut, findSilhouette } from './silhouette';
 import { teachTracing } from './teachTracing';
 import { traceThing } from './thing/traceThing';
 import type { Tracing } from './tracing';
-import { frameSubject, listCorners } from './view';
+import { cropPhoto, frameSubject, listCorners } from './view';
 
 /** `subject` is set when the models are sure of what the photo shows. */
 export type TracedPhoto = Drawing & { subject?: PhotoSubject };
@@ -27,7 +27,8 @@ export async function tracePhoto(
   request: Learner & { attempt: number },
 ): Promise<TracedPhoto | undefined> {
   const detail = chooseDetail(request.level, request.attempt);
-  const tracing = traceSubject(image, await cutOut(image), await detect(image), detail);
+  const [detections, cut] = await Promise.all([detect(image), cutOut(image)]);
+  const tracing = traceSubject(image, cut, detections, detail);
   return tracing && { ...teachTracing(tracing, image, request), subject: tracing.subject };
 }
 
@@ -43,22 +44,24 @@ function traceSubject(
   const landmarks = findPersonFace(detections, silhouette && measureBounds(silhouette));
   if (landmarks) return tracePortrait(image, cut, landmarks, detail);
 
-  // The model cuts out a sheet of paper, and not the drawing on it.
-  if (silhouette && isSheet(silhouette)) {
-    const marks = findPageMarks(image, silhouette);
-    if (marks) return traceDrawing(marks, detail);
-  }
-  // Where paper fills the photo, it cuts out one figure or nothing.
-  const mayBePaper = silhouette ? isOutlined(image, silhouette) : !isPatterned(image);
-  if (mayBePaper) {
-    const marks = findPageMarks(image, listCorners(image));
-    const drawing = marks && traceDrawing(marks, detail);
-    if (drawing) return drawing;
-  }
-  if (!silhouette) return undefined;
+  // Where paper fills the photo, the model cuts out nothing or just one of the figures on it.
+  if (!silhouette) return isPatterned(image) ? undefined : traceWholePage(image, detail);
+
+  // Where a sheet lies on a desk, it cuts out the sheet and not the drawing.
+  const marksOnSheet = isSheet(silhouette) && findPageMarks(image, silhouette);
+  if (marksOnSheet) return traceDrawing(marksOnSheet, detail);
 
   const bounds = measureBounds(silhouette);
   const frame = frameSubject(bounds);
-  const closeUp = createCloseUp(image, cropCutOut(cut, image, frame), frame);
+  const crop = cropPhoto(image, frame);
+  const drawing = isOutlined(crop, silhouette) && traceWholePage(image, detail);
+  if (drawing) return drawing;
+
+  const closeUp = createCloseUp(crop, cropCutOut(cut, image, frame));
   return closeUp && traceThing(closeUp, identifySubject(detections, bounds), detail);
+}
+
+function traceWholePage(image: RgbImage, detail: Detail) {
+  const marks = findPageMarks(image, listCorners(image));
+  return marks && traceDrawing(marks, detail);
 }

@@ -58,8 +58,11 @@ export const MAX_LEVEL = 255;
 /** CIELAB, each channel in levels from 0 to 255. Its hues run from green to red and from blue to yellow. */
 export type LabImage = { lightness: Plane; hues: Plane[] };
 
-/** What the view shows of a frame. Where the frame overhangs the photo, the photo's edge repeats. */
-export function cropPhoto(photo: RgbImage, frame: Box): LabImage {
+/** What the view shows of a frame of the photo. */
+export type Crop = { lab: LabImage; frame: Box; photo: Size };
+
+/** Where the frame overhangs the photo, the photo's edge repeats. */
+export function cropPhoto(photo: RgbImage, frame: Box): Crop {
   const zoom = VIEW.width / frame.width;
   // Warping alone would alias, so a big photo is first shrunk by averaging.
   const shrink = Math.min(1, zoom);
@@ -80,5 +83,5 @@ export function cropPhoto(photo: RgbImage, frame: Box): LabImage {
       data: new Float32Array(own(channels.get(index)).data),
     }));
   });
-  return { lightness, hues };
+  return { lab: { lightness, hues }, frame, photo };
 }

@@ -1,6 +1,5 @@
 import { gaussianBlur } from './filters';
-import { stepFrom } from './lines';
-import { createPlane, indexToPoint, sampleBilinear, type Plane } from './plane';
+import { createBlankPlane, indexToPoint, sampleBilinear, type Plane } from './plane';
 
 /** At each pixel, how strongly a line shows there, and the direction straight across it. */
 export type Field = { strength: Plane; across: Plane };
@@ -20,56 +19,71 @@ const ASYMMETRY_PENALTY = 0.25;
 
 /** Where one colour meets another, by Di Zenzo's structure tensor. */
 export function detectEdges(channels: Plane[], mask: Plane, blur: number): Field {
-  const { width } = mask;
-  const [xx, xy, yy] = [0, 1, 2].map(() => createPlane(mask, () => 0));
-  for (const { data } of channels.map(channel => gaussianBlur(channel, blur))) {
+  const gradients = sumGradients(channels.map(channel => gaussianBlur(channel, blur)));
+  const cos = gaussianBlur(gradients.cos, POOLING_SIGMA_PX).data;
+  const sin = gaussianBlur(gradients.sin, POOLING_SIGMA_PX).data;
+
+  const [strength, across] = [createBlankPlane(mask), createBlankPlane(mask)];
+  for (let pixel = 0; pixel < mask.data.length; pixel++) {
+    if (mask.data[pixel] === 0) continue;
+    const squaredSlope = Math.sqrt(cos[pixel] * cos[pixel] + sin[pixel] * sin[pixel]);
+    strength.data[pixel] = SLOPE_TO_STEP * Math.sqrt(squaredSlope);
+    across.data[pixel] = Math.atan2(sin[pixel], cos[pixel]) / 2;
+  }
+  return { strength, across };
+}
+
+/** The squared slope times the cosine and sine of twice its angle, so that opposite slopes add up. */
+function sumGradients(channels: Plane[]) {
+  const [cos, sin] = [createBlankPlane(channels[0]), createBlankPlane(channels[0])];
+  for (const { data, width } of channels) {
     for (let pixel = width; pixel < data.length - width; pixel++) {
       const dx = data[pixel + 1] - data[pixel - 1];
       const dy = data[pixel + width] - data[pixel - width];
-      xx.data[pixel] += dx * dx;
-      xy.data[pixel] += dx * dy;
-      yy.data[pixel] += dy * dy;
+      cos.data[pixel] += dx * dx - dy * dy;
+      sin.data[pixel] += 2 * dx * dy;
     }
   }
-  // The cosine and sine of twice the gradient's angle, so that opposite slopes add up.
-  const cos = gaussianBlur(
-    createPlane(mask, pixel => xx.data[pixel] - yy.data[pixel]),
-    POOLING_SIGMA_PX,
-  ).data;
-  const sin = gaussianBlur(
-    createPlane(mask, pixel => 2 * xy.data[pixel]),
-    POOLING_SIGMA_PX,
-  ).data;
-  return {
-    strength: createMaskedPlane(
-      mask,
-      pixel => SLOPE_TO_STEP * Math.sqrt(Math.hypot(cos[pixel], sin[pixel])),
-    ),
-    across: createMaskedPlane(mask, pixel => Math.atan2(sin[pixel], cos[pixel]) / 2),
-  };
+  return { cos, sin };
 }
 
 /** The middles of thin dark lines, such as a mouth or a seam: darker than both their sides. */
 export function detectValleys(lightness: Plane, mask: Plane): Field {
-  const { data, width } = gaussianBlur(lightness, VALLEY_SIGMA_PX.direction);
-  // The direction of the greatest curvature, from the Hessian.
-  const across = createMaskedPlane(mask, pixel => {
-    const [above, below] = [pixel - width, pixel + width];
-    const bendX = data[pixel - 1] + data[pixel + 1];
-    const bendY = data[above] + data[below];
-    const twist = (data[above - 1] + data[below + 1] - data[above + 1] - data[below - 1]) / 2;
-    return Math.atan2(twist, bendX - bendY) / 2;
-  });
+  const across = findCurvatureDirections(gaussianBlur(lightness, VALLEY_SIGMA_PX.direction), mask);
   const detail = gaussianBlur(lightness, VALLEY_SIGMA_PX.depth);
-  const strength = createMaskedPlane(mask, pixel => {
-    const point = indexToPoint(mask, pixel);
-    const oneSide = sampleBilinear(detail, stepFrom(point, across.data[pixel], VALLEY_REACH_PX));
-    const otherSide = sampleBilinear(detail, stepFrom(point, across.data[pixel], -VALLEY_REACH_PX));
+
+  const strength = createBlankPlane(mask);
+  for (let pixel = 0; pixel < mask.data.length; pixel++) {
+    if (mask.data[pixel] === 0) continue;
+    const { oneSide, otherSide } = sampleSides(detail, pixel, across.data[pixel], VALLEY_REACH_PX);
     const penalty = Math.abs(oneSide - otherSide) * ASYMMETRY_PENALTY;
-    return Math.max(0, Math.min(oneSide, otherSide) - penalty - detail.data[pixel]);
-  });
+    strength.data[pixel] = Math.max(0, Math.min(oneSide, otherSide) - penalty - detail.data[pixel]);
+  }
   return { strength: gaussianBlur(strength, VALLEY_SIGMA_PX.result), across };
 }
 
-const createMaskedPlane = (mask: Plane, getValue: (pixel: number) => number) =>
-  createPlane(mask, pixel => (mask.data[pixel] > 0 ? getValue(pixel) : 0));
+/** The direction of the greatest curvature at each pixel of the mask, from the Hessian. */
+function findCurvatureDirections({ data, width }: Plane, mask: Plane) {
+  const directions = createBlankPlane(mask);
+  for (let pixel = width + 1; pixel < data.length - width - 1; pixel++) {
+    if (mask.data[pixel] === 0) continue;
+    const above = pixel - width;
+    const below = pixel + width;
+    const bendX = data[pixel - 1] + data[pixel + 1];
+    const bendY = data[above] + data[below];
+    const twist = (data[above - 1] + data[below + 1] - data[above + 1] - data[below - 1]) / 2;
+    directions.data[pixel] = Math.atan2(twist, bendX - bendY) / 2;
+  }
+  return directions;
+}
+
+/** The values that lie `reach` away from a pixel, in a direction and in the opposite one. */
+export function sampleSides(plane: Plane, pixel: number, direction: number, reach: number) {
+  const { x, y } = indexToPoint(plane, pixel);
+  const dx = Math.cos(direction) * reach;
+  const dy = Math.sin(direction) * reach;
+  return {
+    oneSide: sampleBilinear(plane, { x: x + dx, y: y + dy }),
+    otherSide: sampleBilinear(plane, { x: x - dx, y: y - dy }),
+  };
+}

@@ -21,6 +21,10 @@ function applyFilter(plane: Plane, type: number, filter: (from: Mat, to: Mat, ow
   });
 }
 
+/** Multiplies each value by `gain`, and then adds `offset`. */
+export const scaleValues = (plane: Plane, gain: number, offset = 0) =>
+  applyFilter(plane, cv.CV_32F, (from, to) => from.convertTo(to, cv.CV_32F, gain, offset));
+
 export function gaussianBlur(plane: Plane, sigma: number) {
   const side = 2 * Math.ceil(KERNEL_SIGMAS * sigma) + 1;
   return applyFilter(plane, cv.CV_32F, (from, to) =>
@@ -30,7 +34,7 @@ export function gaussianBlur(plane: Plane, sigma: number) {
 
 /** Wipes out fur and grain, and keeps edges sharp. For values from 0 to 255. */
 export const medianBlur = (plane: Plane, radius: number) =>
-  applyFilter(plane, cv.CV_8U, (from, to) => cv.medianBlur(from, to, 2 * radius + 1));
+  applyFilter(plane, cv.CV_8U, (from, to) => cv.medianBlur(from, to, 2 * Math.floor(radius) + 1));
 
 const createMorphology = (operation: number) => (plane: Plane, radius: number) =>
   applyFilter(plane, cv.CV_32F, (from, to, own) => {
@@ -55,6 +59,16 @@ export const resizePlane = (plane: Plane, { width, height }: Size) =>
     const method = width < plane.width ? cv.INTER_AREA : cv.INTER_LINEAR;
     cv.resize(from, to, new cv.Size(width, height), 0, 0, method);
   });
+
+/** A wide filter gives much the same on a half-size copy, in a fraction of the time. */
+export function filterAtHalfSize(
+  filter: (plane: Plane, sizePx: number) => Plane,
+  plane: Plane,
+  sizePx: number,
+) {
+  const half = resizePlane(plane, { width: plane.width / 2, height: plane.height / 2 });
+  return resizePlane(filter(half, sizePx / 2), plane);
+}
 
 /** A box of the plane, stretched to a size. Where the box overhangs, the edge repeats. */
 export function cropPlane(plane: Plane, box: Box, { width, height }: Size) {

@@ -21,6 +21,13 @@ export const isRing = (line: Polyline) => distance(line[0], getLastPoint(line)) 
 export const sortLongestFirst = (lines: Polyline[]) =>
   lines.toSorted((a, b) => b.length - a.length);
 
+/** Each point's x and then its y, as OpenCV takes them. */
+export function listCoordinates(points: readonly Point[]) {
+  const coordinates: number[] = [];
+  for (const { x, y } of points) coordinates.push(x, y);
+  return coordinates;
+}
+
 /** The point that lies `length` away. The direction is in radians, like every angle here. */
 export const stepFrom = ({ x, y }: Point, direction: number, length: number): Point => ({
   x: x + Math.cos(direction) * length,

@@ -5,9 +5,15 @@ import { clamp, type Point, type Size } from '../../../../common/geometry';
 export type Plane = Size & { data: Float32Array };
 
 /** In pixels. A prime, so that the samples follow no column. */
-const SAMPLE_STRIDE = 7;
+export const SAMPLE_STRIDE = 7;
 /** Keeps a point just short of the last row and column, so that it has a pixel beyond it. */
 const EDGE_INSET_PX = 1.001;
+
+export const createBlankPlane = ({ width, height }: Size): Plane => ({
+  data: new Float32Array(width * height),
+  width,
+  height,
+});
 
 export function createPlane({ width, height }: Size, getValue: (pixel: number) => number): Plane {
   const data = new Float32Array(width * height);

@@ -6,7 +6,15 @@ import type { Polyline } from '../../raster/lines';
 import { createPlane, meanAlong, sampleWithin, threshold, type Plane } from '../../raster/plane';
 import type { RgbImage } from '../../raster/readImage';
 import { fillPolygons, findContours } from '../lines/contours';
-import { cropPhoto, frameSubject, listCorners, photoToView, VIEW, viewToPhoto } from '../view';
+import {
+  cropPhoto,
+  frameSubject,
+  listCorners,
+  photoToView,
+  VIEW,
+  viewToPhoto,
+  type Crop,
+} from '../view';
 
 /** The marks on a page, as a mask of the view, and the frame of the photo that the view shows. */
 export type PageMarks = { marks: Plane; frame: Box };
@@ -43,14 +51,16 @@ export function isSheet(edge: Polyline) {
 }
 
 /** Whether a dark line runs all round what was cut out, as it does round a cartoon. */
-export function isOutlined(photo: RgbImage, edge: Polyline) {
-  const { marks, ring } = findMarksInside(photo, edge);
+export function isOutlined(crop: Crop, edge: Polyline) {
+  const { marks, ring } = findMarksInside(crop, edge);
   return meanAlong(dilate(marks, OUTLINED.withinPx), ring) >= OUTLINED.minShare;
 }
 
 /** Whether marks run from one side of the photo to the other, as the joints of tiles or planks do. */
 export function isPatterned(photo: RgbImage) {
-  const { marks, ring } = findMarksInside(photo, listCorners(photo));
+  const corners = listCorners(photo);
+  const crop = cropPhoto(photo, frameSubject(measureBounds(corners)));
+  const { marks, ring } = findMarksInside(crop, corners);
   const marked = measureBounds(listEdgePoints(marks));
   const whole = measureBounds(ring);
   return Math.min(whole.width - marked.width, whole.height - marked.height) < PAGE_MARGIN_PX;
@@ -66,7 +76,7 @@ export function findPageMarks(photo: RgbImage, page: Point[]): PageMarks | undef
   }
 
   const area = maskPage(pageFrame);
-  const { ink, paper } = separateInk(photo, pageFrame);
+  const { ink, paper } = separateInk(cropPhoto(photo, pageFrame));
   const isLight = findMedian(sampleWithin(paper, area)) >= MIN_PAPER_LIGHTNESS;
   const isBlank = quantile(sampleWithin(ink, area), BLANK.minShare) <= BLANK.maxInk;
   if (!isLight || !isBlank) return undefined;
@@ -76,25 +86,21 @@ export function findPageMarks(photo: RgbImage, page: Point[]): PageMarks | undef
   if (Math.min(width, height) < MIN_DRAWING_SIDE_PX) return undefined;
 
   const frame = frameSubject(measureBounds(marked.map(point => viewToPhoto(point, pageFrame))));
-  return { frame, marks: thresholdInk(separateInk(photo, frame).ink, maskPage(frame)) };
+  return { frame, marks: thresholdInk(separateInk(cropPhoto(photo, frame)).ink, maskPage(frame)) };
 }
 
-/** The marks inside a ring of the photo, and that ring, both in a view that it fills. */
-function findMarksInside(photo: RgbImage, photoRing: Polyline) {
-  const frame = frameSubject(measureBounds(photoRing));
-  const ring = photoRing.map(point => photoToView(point, frame));
-  return {
-    ring,
-    marks: thresholdInk(separateInk(photo, frame).ink, fillPolygons([ring], VIEW)),
-  };
+/** The marks inside a ring of the photo, and that ring, both in the view. */
+function findMarksInside(crop: Crop, photoRing: Polyline) {
+  const ring = photoRing.map(point => photoToView(point, crop.frame));
+  return { ring, marks: thresholdInk(separateInk(crop).ink, fillPolygons([ring], VIEW)) };
 }
 
 const listEdgePoints = (marks: Plane) =>
   findContours(marks, MIN_MARK_AREA_PX).flatMap(mark => mark.points);
 
 /** The lightness that the bare paper would have at each pixel, and the ink on it. */
-function separateInk(photo: RgbImage, frame: Box) {
-  const seen = gaussianBlur(cropPhoto(photo, frame).lightness, NOISE_SIGMA_PX);
+function separateInk({ lab }: Crop) {
+  const seen = gaussianBlur(lab.lightness, NOISE_SIGMA_PX);
   const paper = morphClose(seen, MAX_MARK_RADIUS_PX);
   // Adding one keeps black paper from dividing by zero.
   const ink = createPlane(VIEW, pixel => 1 - (seen.data[pixel] + 1) / (paper.data[pixel] + 1));

@@ -1,17 +1,10 @@
 import { linearStep, findMedian, quantile } from '../../../../../common/statistics';
 import { clipToRegion, type Region } from '../../../sketchbook/strokes/regions';
 import { detectEdges, detectValleys, type Field } from '../../raster/fields';
-import { medianBlur } from '../../raster/filters';
+import { filterAtHalfSize, medianBlur, scaleValues } from '../../raster/filters';
 import { offsetLine, type Polyline } from '../../raster/lines';
-import {
-  createPlane,
-  meanAlong,
-  sampleBilinear,
-  sampleWithin,
-  type Plane,
-} from '../../raster/plane';
-import type { CloseUp } from '../closeUp';
-import type { LabImage } from '../view';
+import { meanAlong, sampleBilinear, sampleWithin, type Plane } from '../../raster/plane';
+import { GRAIN_RADIUS_PX, type CloseUp } from '../closeUp';
 import { joinLines, type JoinLimits } from './joining';
 import { splitAtBends } from './smoothing';
 import { traceRidges } from './traceRidges';
@@ -24,7 +17,7 @@ const HUE_WEIGHT = 2.6;
 /** A thin dark line counts for this much more than an edge of the same contrast. */
 const VALLEY_WEIGHT = 1.7;
 /** Each filter has one size on a smooth surface, and grows by up to the second on thick fur. */
-const MEDIAN_RADIUS_PX = { smooth: 3, addedForFur: 4 };
+const MEDIAN_RADIUS_PX = { smooth: GRAIN_RADIUS_PX, addedForFur: 4 };
 const EDGE_SIGMA_PX = { smooth: 1.4, addedForFur: 0.8 };
 /** Between these half-widths of its thickest part, a subject goes from slim to bulky. */
 const BULK_PX = { low: 45, high: 80 };
@@ -39,11 +32,12 @@ const SIDE_OFFSET_PX = 9;
 const BROKEN_LINE: JoinLimits = { maxGapPx: 14, maxBendRadians: 0.8 };
 
 /** Every edge and thin dark line inside the subject, with broken ones mended. */
-export function findCandidateLines({ lab, mask, depth, texture, furriness }: CloseUp): Candidate[] {
+export function findCandidateLines(closeUp: CloseUp): Candidate[] {
+  const { lab, mask, depth, texture, furriness } = closeUp;
   // Fur needs wide filters, but those would wipe out the parts of a slim subject.
   const greatestDepth = quantile(sampleWithin(depth, mask), 1);
   const coarseness = furriness * linearStep(greatestDepth, BULK_PX);
-  const channels = removeTexture(lab, coarseness);
+  const channels = removeTexture(closeUp, coarseness);
   const edgeSigma = EDGE_SIGMA_PX.smooth + EDGE_SIGMA_PX.addedForFur * coarseness;
   const edges = detectEdges(channels, mask, edgeSigma);
   const valleys = detectValleys(lab.lightness, mask);
@@ -78,12 +72,13 @@ export function findCandidateLines({ lab, mask, depth, texture, furriness }: Clo
 }
 
 /** Fur varies mostly in lightness, so only lightness gets the wider filter. */
-function removeTexture({ lightness, hues }: LabImage, coarseness: number) {
-  const weightedHues = hues
-    .map(hue => medianBlur(hue, MEDIAN_RADIUS_PX.smooth))
-    .map(hue => createPlane(hue, pixel => hue.data[pixel] * HUE_WEIGHT));
+function removeTexture({ lab, withoutGrain }: CloseUp, coarseness: number) {
+  const weightedHues = lab.hues
+    .map(hue => filterAtHalfSize(medianBlur, hue, MEDIAN_RADIUS_PX.smooth))
+    .map(hue => scaleValues(hue, HUE_WEIGHT));
   const radius = Math.round(MEDIAN_RADIUS_PX.smooth + MEDIAN_RADIUS_PX.addedForFur * coarseness);
-  return [medianBlur(lightness, radius), ...weightedHues];
+  const lightness = radius === GRAIN_RADIUS_PX ? withoutGrain : medianBlur(lab.lightness, radius);
+  return [lightness, ...weightedHues];
 }
 
 /** The difference in colour between a line's two sides. It is small for a strand or a glint. */

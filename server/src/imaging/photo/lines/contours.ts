@@ -1,34 +1,56 @@
-import { chunk, orderBy, range } from 'es-toolkit';
+import { orderBy, range } from 'es-toolkit';
 import type { Point, Size } from '../../../../../common/geometry';
-import { cv, withMats } from '../../raster/openCv';
+import { listCoordinates } from '../../raster/lines';
+import { cv, withMats, type Mat } from '../../raster/openCv';
 import type { Plane } from '../../raster/plane';
 
 /** The pixels round a patch of a mask or a hole in one. The last point repeats the first. */
 export type Contour = { points: Point[]; area: number; isHole: boolean };
 
+/** In pixels. */
+type AreaLimits = { min: number; max: number };
+
 /** Largest first. */
-export function findContours(mask: Plane, minArea = 1): Contour[] {
+export const findContours = (mask: Plane, minArea = 1): Contour[] =>
+  withMats(own => {
+    const pixels = own(cv.matFromArray(mask.height, mask.width, cv.CV_8U, mask.data));
+    return readContours(pixels, { min: minArea, max: Infinity });
+  });
+
+/** The contours of the pixels above each of the levels in turn. For values from 0 to 255. */
+export const findContoursAbove = (plane: Plane, levels: number[], areas: AreaLimits): Contour[] =>
+  withMats(own => {
+    const values = own(cv.matFromArray(plane.height, plane.width, cv.CV_8U, plane.data));
+    const mask = own(new cv.Mat());
+    return levels.flatMap(level => {
+      // The values were rounded down to bytes, so those just above a level now equal it.
+      cv.threshold(values, mask, level - 1, 1, cv.THRESH_BINARY);
+      return readContours(mask, areas);
+    });
+  });
+
+function readContours(mask: Mat, { min, max }: AreaLimits) {
   const contours = withMats(own => {
     const found = own(new cv.MatVector());
-    const pixels = own(cv.matFromArray(mask.height, mask.width, cv.CV_8U, mask.data));
-    cv.findContours(pixels, found, own(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_NONE);
+    cv.findContours(mask, found, own(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_NONE);
 
-    // OpenCV goes the other way round a hole, which gives its area the other sign.
-    return range(found.size())
-      .map(index => own(found.get(index)))
-      .map(contour => ({ contour, signedArea: cv.contourArea(contour, true) }))
-      .filter(({ signedArea }) => Math.abs(signedArea) >= minArea)
-      .map(({ contour, signedArea }) => ({
-        points: readRing(contour.data32S),
-        area: Math.abs(signedArea),
-        isHole: signedArea > 0,
-      }));
+    return range(found.size()).flatMap((index): Contour[] => {
+      const contour = own(found.get(index));
+      // OpenCV goes the other way round a hole, which gives its area the other sign.
+      const signedArea = cv.contourArea(contour, true);
+      const area = Math.abs(signedArea);
+      if (area < min || area > max) return [];
+      return [{ points: readRing(contour.data32S), area, isHole: signedArea > 0 }];
+    });
   });
   return orderBy(contours, ['area'], ['desc']);
 }
 
 function readRing(coordinates: Int32Array) {
-  const points = chunk([...coordinates], 2).map(([x, y]) => ({ x, y }));
+  const points = range(0, coordinates.length, 2).map(i => ({
+    x: coordinates[i],
+    y: coordinates[i + 1],
+  }));
   return [...points, points[0]];
 }
 
@@ -37,7 +59,7 @@ export function fillPolygons(rings: Point[][], { width, height }: Size): Plane {
   return withMats(own => {
     const polygons = own(new cv.MatVector());
     for (const ring of rings) {
-      const coordinates = ring.flatMap(({ x, y }) => [Math.round(x), Math.round(y)]);
+      const coordinates = listCoordinates(ring).map(Math.round);
       polygons.push_back(own(cv.matFromArray(ring.length, 1, cv.CV_32SC2, coordinates)));
     }
     const mask = own(cv.Mat.zeros(height, width, cv.CV_32F));

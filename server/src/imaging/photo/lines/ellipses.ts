@@ -1,6 +1,6 @@
 import { meanBy, range } from 'es-toolkit';
 import { distance, getDirection, type Point } from '../../../../../common/geometry';
-import { stepFrom, type Polyline } from '../../raster/lines';
+import { listCoordinates, stepFrom, type Polyline } from '../../raster/lines';
 import { cv, withMats } from '../../raster/openCv';
 
 /** The first radius lies along `angle`, in radians. */
@@ -10,7 +10,7 @@ const RING_POINTS = 72;
 
 /** The ellipse that passes closest to five or more points. */
 export function fitEllipse(points: readonly Point[]): Ellipse {
-  const coordinates = points.flatMap(({ x, y }) => [x, y]);
+  const coordinates = listCoordinates(points);
   const { center, size, angle } = withMats(own =>
     cv.fitEllipse(own(cv.matFromArray(points.length, 1, cv.CV_32FC2, coordinates))),
   );

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { distance, type Point } from '../../../../../common/geometry';
-import type { Field } from '../../raster/fields';
+import { sampleSides, type Field } from '../../raster/fields';
 import { angleDifference, getLastPoint, stepFrom, type Polyline } from '../../raster/lines';
 import { indexToPoint, pointToIndex, sampleBilinear } from '../../raster/plane';
 import { OccupancyGrid } from './OccupancyGrid';
@@ -41,12 +41,12 @@ export function traceRidges(field: Field): Polyline[] {
 /** Non-maximum suppression: the pixels that are stronger than both their sides, strongest first. */
 function findRidgePixels({ strength, across }: Field) {
   const pixels: number[] = [];
-  strength.data.forEach((value, pixel) => {
-    if (value < MIN_STRENGTH.toStart) return;
-    const point = indexToPoint(strength, pixel);
-    const sides = [-1, 1].map(side => stepFrom(point, across.data[pixel], side));
-    if (sides.every(side => sampleBilinear(strength, side) <= value)) pixels.push(pixel);
-  });
+  for (let pixel = 0; pixel < strength.data.length; pixel++) {
+    const value = strength.data[pixel];
+    if (value < MIN_STRENGTH.toStart) continue;
+    const { oneSide, otherSide } = sampleSides(strength, pixel, across.data[pixel], 1);
+    if (value >= oneSide && value >= otherSide) pixels.push(pixel);
+  }
   return pixels.sort((a, b) => strength.data[b] - strength.data[a]);
 }
 

@@ -13,7 +13,7 @@ import { createCloseUp, type CloseUp } from '../closeUp';
 import { fillPolygons } from '../lines/contours';
 import { uniteMasks } from '../masks';
 import { cropCutOut, listCutOutRings } from '../silhouette';
-import { frameSubject, photoToView, VIEW } from '../view';
+import { cropPhoto, frameSubject, photoToView, VIEW } from '../view';
 import { FACE_OVAL, FOREHEAD } from './landmarks';
 
 /** What a portrait shows above and below the face, in face heights. */
@@ -31,7 +31,8 @@ export function createBustCloseUp(
   const frame = frameBust(photo, cut, measureBounds(oval));
   // The cut-out can miss part of a face that fills the photo.
   const faceMask = fillPolygons([oval.map(point => photoToView(point, frame))], VIEW);
-  const closeUp = createCloseUp(photo, uniteMasks(cropCutOut(cut, photo, frame), faceMask), frame);
+  const likelihood = uniteMasks(cropCutOut(cut, photo, frame), faceMask);
+  const closeUp = createCloseUp(cropPhoto(photo, frame), likelihood);
   if (!closeUp) return undefined;
 
   const isClearOfMargin: Region = ({ x, y }) =>

@@ -2,18 +2,23 @@ import { orderBy, uniqWith } from 'es-toolkit';
 import { distance, getDirection, interpolatePoint } from '../../../../../common/geometry';
 import { quantile } from '../../../../../common/statistics';
 import { densify } from '../../../sketchbook/strokes/regions';
-import { gaussianBlur, medianBlur, morphOpen, resizePlane } from '../../raster/filters';
+import {
+  gaussianBlur,
+  medianBlur,
+  morphOpen,
+  resizePlane,
+  scaleValues,
+} from '../../raster/filters';
 import { convexHull, stepFrom, type Polyline } from '../../raster/lines';
 import {
   createPlane,
   meanAlong,
   multiplyPlanes,
   sampleBilinear,
-  threshold,
   type Plane,
 } from '../../raster/plane';
 import type { CloseUp } from '../closeUp';
-import { findContours, type Contour } from '../lines/contours';
+import { findContoursAbove, type Contour } from '../lines/contours';
 import { drawEllipse, fitEllipse, measureFitError, type Ellipse } from '../lines/ellipses';
 import { smoothLine } from '../lines/smoothing';
 import { MAX_LEVEL } from '../view';
@@ -59,7 +64,7 @@ const DRAWN_SPOT_PX = { maxEllipseRadius: 10, tolerance: 2 };
 export function findDarkSpots({ lab, mask }: CloseUp) {
   const opened = morphOpen(gaussianBlur(lab.lightness, GLINT_PX.sigmaBefore), GLINT_PX.radius);
   const lightness = gaussianBlur(opened, GLINT_PX.sigmaAfter);
-  const darkness = createPlane(mask, pixel => MAX_LEVEL - lightness.data[pixel]);
+  const darkness = scaleValues(lightness, -1, MAX_LEVEL);
   return findSpots(darkness, DARKNESS_THRESHOLDS, mask);
 }
 
@@ -93,10 +98,9 @@ export function drawSpot(spot: Spot) {
 
 /** Best first. One may lie inside another, as an eye does in a patch of dark fur. */
 function findSpots(plane: Plane, thresholds: number[], mask: Plane): Spot[] {
-  const onSubject = multiplyPlanes(plane, mask);
-  const spots = thresholds
-    .flatMap(level => findContours(threshold(onSubject, level), Math.PI * RADIUS_PX.min ** 2))
-    .filter(({ isHole, area }) => !isHole && area < Math.PI * RADIUS_PX.max ** 2)
+  const areas = { min: Math.PI * RADIUS_PX.min ** 2, max: Math.PI * RADIUS_PX.max ** 2 };
+  const spots = findContoursAbove(multiplyPlanes(plane, mask), thresholds, areas)
+    .filter(({ isHole }) => !isHole)
     .map(patch => measureSpot(patch, plane, mask))
     .filter(spot => spot.score > MIN_SCORE && Math.max(...spot.radii) <= RADIUS_PX.maxLongAxis);
   return uniqWith(orderBy(spots, ['score'], ['desc']), areSameSpot);
