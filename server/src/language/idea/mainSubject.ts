@@ -18,7 +18,7 @@ export function findMainSubject(mentions: IdeaMention[], groups: NounGroup[]) {
   const subjects = mentions.filter(
     mention => is('subject')(mention) || (isSubject(mention) && !is('setting')(mention)),
   );
-  const unlinked = subjects.filter(subject => !isObject(subject, groups));
+  const unlinked = subjects.filter(subject => !isObject(subject, groups) && !is('gift')(subject));
   const last = unlinked.findLast(isFigure);
   if (last && followsChatter(last, mentions)) return last;
   // A lake is the main subject only when nothing else is.
@@ -39,7 +39,8 @@ function followsChatter(figure: IdeaMention, mentions: IdeaMention[]) {
     clause[0] !== figure && clause.every(each => each === figure || isSmallWord(each));
   const earlier = mentions.slice(0, mentions.indexOf(clause[0]));
   const isList = earlier.slice(earlier.findIndex(isFigure)).some(isLink);
-  return standsAlone && !isRelative(figure) && !isList && earlier.some(isUnknown);
+  const isChatter = earlier.some(word => isUnknown(word) || is('undrawnDetail')(word));
+  return standsAlone && !isRelative(figure) && !isList && isChatter;
 }
 
 const isSmallWord = (mention: IdeaMention) =>

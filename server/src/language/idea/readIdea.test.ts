@@ -1,19 +1,8 @@
-import { describe, expect, test } from 'vitest';
-import type { Language } from '../../../../common/languages';
-import { formatIdea } from '../../../../dev/testing/formatIdea';
-import { readIdea } from './readIdea';
-
-type Case = [rule: string, text: string, idea: string];
-
-function testEach(language: Language, cases: Case[]) {
-  test.each(cases)('%s: %j', (_, text, expected) => {
-    const reading = readIdea(text, language);
-    expect(reading.kind === 'scene' ? formatIdea(reading.idea) : reading.kind).toBe(expected);
-  });
-}
+import { describe } from 'vitest';
+import { testReadings } from '../../../../dev/testing/testReadings';
 
 describe('moods and actions', () => {
-  testEach('en', [
+  testReadings('en', [
     ['each figure has its own mood', 'a grumpy owl and a happy frog', 'owl angry, frog happy'],
     ['a mood may follow its figure', 'a panda who is crying', 'panda crying'],
     ['one phrase may be a mood and a place', 'a panda afraid of the dark', 'panda scared @night'],
@@ -43,7 +32,7 @@ describe('moods and actions', () => {
 });
 
 describe('items', () => {
-  testEach('en', [
+  testReadings('en', [
     ['what is eaten is no figure', 'a hippo munching a pear', 'hippo eat:pear'],
     ['what is held is no figure', 'a koala carrying a present', 'koala hold:present'],
     ['an accessory that is eaten is an item', 'a seal licking an ice cream', 'seal eat:iceCream'],
@@ -56,7 +45,7 @@ describe('items', () => {
 });
 
 describe('relations', () => {
-  testEach('en', [
+  testReadings('en', [
     ['a driver is inside', 'a pig driving a tractor', 'pig in, tractor'],
     ['a list shares its host', 'a pig and a hen in a bus', 'pig in, hen in, bus'],
     ['a thing in a list stays outside', 'a barn and a hen in a bus', 'barn, hen in, bus'],
@@ -79,98 +68,8 @@ describe('relations', () => {
   ]);
 });
 
-describe('who does it to whom', () => {
-  testEach('en', [
-    [
-      'the doer has the relation, and the scene poses it',
-      'a goat chasing a duck',
-      'goat chase, duck',
-    ],
-    ['an asked action stays', 'a goat flying after a duck', 'goat fly chase, duck'],
-    ['a passive is turned round', 'a bus pulled by two goats', '2 goat pull, bus'],
-    ['a passive may make an item', 'a pear being eaten by a goat', 'goat eat:pear'],
-    ['with no object, the listed two do it', 'a goat and a duck hugging', 'duck hug, goat'],
-    ['two of a kind pair up', 'two goats holding hands', 'goat holdHands, goat'],
-    ['a pair that crash need no crash each', 'two buses crashing', 'bus crashInto, bus'],
-    ['a pronoun points back', 'a barn with a goat behind it', 'goat behind, barn'],
-    ['a creature is a playmate', 'a boy playing with a goat', 'boy playWith, goat'],
-    ['a thing is a toy', 'a boy playing with a kite', 'boy play:kite'],
-    ['a gift may follow its taker', 'a boy giving a goat a pear', 'boy hold:pear give, goat'],
-    [
-      'of two creatures the smaller is the gift',
-      'a boy feeding a worm to a goat',
-      'boy hold:worm feed, goat',
-    ],
-    ['several may be fed', 'a boy feeding the goats', 'boy feed, 2 goat'],
-    ['a rider’s mount does the chasing', 'a boy on a cow chasing a hen', 'boy on, cow chase, hen'],
-    [
-      'a place after a pair is the second one’s',
-      'a fox watching a hen in a bus',
-      'fox lookAt, hen in, bus',
-    ],
-    [
-      '“and” goes back to the first one',
-      'a fox following a hen and singing',
-      'fox sing follow, hen',
-    ],
-    [
-      'the puller comes before the passenger',
-      'a hen in a bus and a cow pulling it',
-      'cow pull, hen in, bus',
-    ],
-    ['a held hand is someone’s', 'a bear holding my hand', 'bear holdHands, me'],
-    [
-      'a part may have a relation of its own',
-      'a bear carrying a hen on his shoulders',
-      'hen onShoulder, bear',
-    ],
-  ]);
-});
-
-describe('actions with an object', () => {
-  testEach('en', [
-    ['the object is the doer’s item', 'a bear juggling pears', 'bear juggle hold:pear'],
-    ['a creature may be the object', 'a bear and he is lifting a cow', 'bear lift hold:cow'],
-    ['a verb before its doer has no object', 'a bear and a juggling cow', 'bear, cow juggle'],
-    [
-      'a later figure does not take the action',
-      'a bear throwing a pear to a cow',
-      'bear throw hold:pear, cow',
-    ],
-    ['what is made decides how', 'a bear making a nest', 'bear build hold:nest'],
-    ['some actions happen to the object', 'a dragon melting an igloo', 'dragon, igloo melt'],
-    ['eating a thing is no meal as well', 'a bear eating a pear', 'bear eat:pear'],
-    ['what is beside an eater is not eaten', 'a bear eating next to a barn', 'bear eatMeal, barn'],
-    ['a thing that cannot be drawn takes its verb along', 'a stapler lifting a cow', 'cow'],
-    ['several balloons are a counted item', 'a bear with three balloons', 'bear hold:3balloon'],
-    ['a hat that is held is not worn', 'a bear holding a hat', 'bear hold:hat'],
-  ]);
-});
-
-describe('what figures share', () => {
-  testEach('en', [
-    ['a mood', 'a pig and a cow, both grumpy', 'pig angry, cow angry'],
-    ['what they wear', 'a pig and a cow wearing scarves', 'pig +scarf, cow +scarf'],
-    [
-      'not with one who has its own',
-      'a pig with a cape and a cow wearing a scarf',
-      'pig +cape, cow +scarf',
-    ],
-    ['an action done with another', 'a pig dancing with a cow', 'pig dance, cow dance'],
-  ]);
-});
-
-describe('verbs that bring a prop', () => {
-  testEach('en', [
-    ['the prop may be a host', 'a goat surfing', 'goat on, surfboard'],
-    ['the prop may be an item', 'a goat drumming', 'goat play:drum'],
-    ['a named object takes its place', 'a goat surfing on a whale', 'goat on, whale'],
-    ['a vehicle needs none', 'a tractor driving', 'tractor'],
-  ]);
-});
-
 describe('colours', () => {
-  testEach('en', [
+  testReadings('en', [
     ['each figure has its own', 'a blue pig and a pink cow', 'pig blue, cow pink'],
     ['two may share a figure', 'a blue and pink cow', 'cow blue pink'],
     ['one may be said apart', 'a cow and it is blue', 'cow blue'],
@@ -182,7 +81,7 @@ describe('colours', () => {
 });
 
 describe('me and family', () => {
-  testEach('en', [
+  testReadings('en', [
     ['me alone is drawn', 'please draw me', 'me'],
     ['me as the one who asks is not drawn', 'draw me a goat', 'goat'],
     ['me can ride', 'me riding a tiger', 'me on, tiger'],
@@ -205,7 +104,7 @@ describe('me and family', () => {
 });
 
 describe('mixing, parts and counts', () => {
-  testEach('en', [
+  testReadings('en', [
     ['a unicorn lends its horn', 'a unicorn pig', 'pig +horn'],
     ['a mix is the same in either order', 'a pig unicorn', 'pig +horn'],
     ['a costume is a mix', 'a frog dressed as a king', 'frog +crown'],
@@ -228,7 +127,7 @@ describe('mixing, parts and counts', () => {
 });
 
 describe('recogniser spellings and emoji', () => {
-  testEach('en', [
+  testReadings('en', [
     ['a word alone is what it sounds like', 'a hoarse', 'horse'],
     ['before a noun it keeps its meaning', 'a plain doughnut', 'doughnut'],
     ['after “an” it is a noun', 'a seal throwing an orange', 'seal throw hold:orange'],
@@ -243,7 +142,7 @@ describe('recogniser spellings and emoji', () => {
 });
 
 describe('with the verb last', () => {
-  testEach('de', [
+  testReadings('de', [
     [
       'the verb belongs to the noun before it',
       'ein Igel, der einen Apfel frisst',
@@ -260,7 +159,7 @@ describe('with the verb last', () => {
 });
 
 describe('with links after their nouns', () => {
-  testEach('ja', [
+  testReadings('ja', [
     ['the actor may come last', 'リンゴを食べているパンダ', 'panda eat:apple'],
     ['the actor may come first', 'パンダがリンゴを食べている', 'panda eat:apple'],
     ['a closing mood is the actor’s', 'パンダがゾウの上で眠っている', 'panda asleep on, elephant'],
@@ -270,11 +169,11 @@ describe('with links after their nouns', () => {
 });
 
 describe('with links glued to their nouns', () => {
-  testEach('ar', [
+  testReadings('ar', [
     ['a glued “and” joins me to a figure', 'أنا وكلب', 'me, dog'],
     ['a glued “with” gives its count to the part', 'وحش بخمس عيون', 'monster eyes:5'],
   ]);
-  testEach('tr', [
+  testReadings('tr', [
     ['a parent may come before its young', 'annesiyle yavru fil', 'elephant, baby elephant'],
   ]);
 });

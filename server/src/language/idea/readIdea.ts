@@ -83,7 +83,8 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
   }
   // "Something" alone leaves the choice to us. "Something slimy" does not.
   const surprise = mentions.find(is('surprise'));
-  const leavesChoice = surprise && (isClear || surprise.words.length > 1);
+  const asksNothing = isClear && !mentions.some(is('undrawnDetail'));
+  const leavesChoice = surprise && (asksNothing || surprise.words.length > 1);
   return { kind: leavesChoice ? 'surprise' : 'unknown' };
 }
 

@@ -46,12 +46,14 @@ function isSaidOfEarlier(
   return isCreature(getSubjectId(earlier)) && !isCreature(getSubjectId(next));
 }
 
-/** The "big" of "big ears" and of "big pink ears". */
+/** The "big" of "big ears" and "big pink ears", or the "grandes" of "orejas grandes". */
 export function findSizeWord(noun: IdeaMention, mentions: IdeaMention[]) {
+  const at = mentions.indexOf(noun);
   const before = mentions
-    .slice(0, mentions.indexOf(noun))
+    .slice(0, at)
     .findLast(word => is('size')(word) || !is('colour', 'fillers')(word) || isLink(word));
-  return is('size')(before) && !isThing(before) ? before : undefined;
+  const after = isThing(mentions.at(at + 2)) ? undefined : mentions.at(at + 1);
+  return [before, after].find(word => is('size')(word) && !isThing(word));
 }
 
 /** "Asleep on a horse" and "chasing a cat" say nothing of the horse or the cat. */

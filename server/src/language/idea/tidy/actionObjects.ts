@@ -78,7 +78,9 @@ function isDoneBy(noun: IdeaMention, verb: IdeaMention, group: NounGroup, langua
   const { mainSubjectComesLast } = getGrammar(language);
   const doers = mainSubjectComesLast ? group.mentions : group.mentions.slice(0, verbAt);
   if (doers.some(word => word !== noun && isNoun(word))) return false;
-  if (!group.nouns.some(word => isCreature(getSubjectId(word))))
-    return getRecipe(getAction(verb)).item === undefined;
+  // A relative clause has its doer before the comma: "ein Junge, der einen Hund wäscht".
+  const closesClause = nounAt < verbAt && group.mentions[0].words[0].afterPunctuation;
+  const isLifeless = !group.nouns.some(word => isCreature(getSubjectId(word)));
+  if (closesClause || isLifeless) return getRecipe(getAction(verb)).item === undefined;
   return mainSubjectComesLast || nounAt <= verbAt + 1;
 }

@@ -1,4 +1,4 @@
-import { sum, takeWhile } from 'es-toolkit';
+import { isEqual, sum, takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { loadSubject } from '../../../sketchbook/library/subjects';
 import { getRecipe } from '../../../sketchbook/scene/figure/recipes';
@@ -39,7 +39,10 @@ export function chooseLinkSenses(mentions: IdeaMention[], language: Language): I
     const group = sentence.groups.find(({ links }) => links.includes(word));
     if (!group) return word;
     const object = word === findObjectLink(group) ? group.object : undefined;
-    if (!object || is('setting')(object)) return chooseWithoutObject(word, group, sentence);
+    // A verb that comes last seems to have its own doers as its object: "two otters hands hold".
+    const isDoer = is('relation')(word) && isEqual(mentions.filter(isNoun), [object]);
+    if (!object || isDoer || is('setting')(object))
+      return chooseWithoutObject(word, group, sentence);
     const subject = getSubjectId(object);
     return subject ? chooseByObject(word, subject, group) : word;
   });

@@ -1,0 +1,93 @@
+import { describe } from 'vitest';
+import { testReadings } from '../../../../dev/testing/testReadings';
+
+describe('who does it to whom', () => {
+  testReadings('en', [
+    [
+      'the doer has the relation, and the scene poses it',
+      'a goat chasing a duck',
+      'goat chase, duck',
+    ],
+    ['an asked action stays', 'a goat flying after a duck', 'goat fly chase, duck'],
+    ['a passive is turned round', 'a bus pulled by two goats', '2 goat pull, bus'],
+    ['a passive may make an item', 'a pear being eaten by a goat', 'goat eat:pear'],
+    ['with no object, the listed two do it', 'a goat and a duck hugging', 'duck hug, goat'],
+    ['two of a kind pair up', 'two goats holding hands', 'goat holdHands, goat'],
+    ['a pair that crash need no crash each', 'two buses crashing', 'bus crashInto, bus'],
+    ['the only figures are the doers', 'hugging goats', 'goat hug, goat'],
+    ['a pronoun points back', 'a barn with a goat behind it', 'goat behind, barn'],
+    ['a creature is a playmate', 'a boy playing with a goat', 'boy playWith, goat'],
+    ['a thing is a toy', 'a boy playing with a kite', 'boy play:kite'],
+    ['a gift may follow its taker', 'a boy giving a goat a pear', 'boy hold:pear give, goat'],
+    [
+      'of two creatures the smaller is the gift',
+      'a boy feeding a worm to a goat',
+      'boy hold:worm feed, goat',
+    ],
+    ['several may be fed', 'a boy feeding the goats', 'boy feed, 2 goat'],
+    ['a rider’s mount does the chasing', 'a boy on a cow chasing a hen', 'boy on, cow chase, hen'],
+    [
+      'a place after a pair is the second one’s',
+      'a fox watching a hen in a bus',
+      'fox lookAt, hen in, bus',
+    ],
+    [
+      '“and” goes back to the first one',
+      'a fox following a hen and singing',
+      'fox sing follow, hen',
+    ],
+    [
+      'the puller comes before the passenger',
+      'a hen in a bus and a cow pulling it',
+      'cow pull, hen in, bus',
+    ],
+    ['a held hand is someone’s', 'a bear holding my hand', 'bear holdHands, me'],
+    [
+      'a part may have a relation of its own',
+      'a bear carrying a hen on his shoulders',
+      'hen onShoulder, bear',
+    ],
+  ]);
+});
+
+describe('actions with an object', () => {
+  testReadings('en', [
+    ['the object is the doer’s item', 'a bear juggling pears', 'bear juggle hold:pear'],
+    ['a creature may be the object', 'a bear and he is lifting a cow', 'bear lift hold:cow'],
+    ['a verb before its doer has no object', 'a bear and a juggling cow', 'bear, cow juggle'],
+    [
+      'a later figure does not take the action',
+      'a bear throwing a pear to a cow',
+      'bear throw hold:pear, cow',
+    ],
+    ['what is made decides how', 'a bear making a nest', 'bear build hold:nest'],
+    ['some actions happen to the object', 'a dragon melting an igloo', 'dragon, igloo melt'],
+    ['eating a thing is no meal as well', 'a bear eating a pear', 'bear eat:pear'],
+    ['what is beside an eater is not eaten', 'a bear eating next to a barn', 'bear eatMeal, barn'],
+    ['a thing that cannot be drawn takes its verb along', 'a stapler lifting a cow', 'cow'],
+    ['several balloons are a counted item', 'a bear with three balloons', 'bear hold:3balloon'],
+    ['a hat that is held is not worn', 'a bear holding a hat', 'bear hold:hat'],
+  ]);
+});
+
+describe('what figures share', () => {
+  testReadings('en', [
+    ['a mood', 'a pig and a cow, both grumpy', 'pig angry, cow angry'],
+    ['what they wear', 'a pig and a cow wearing scarves', 'pig +scarf, cow +scarf'],
+    [
+      'not with one who has its own',
+      'a pig with a cape and a cow wearing a scarf',
+      'pig +cape, cow +scarf',
+    ],
+    ['an action done with another', 'a pig dancing with a cow', 'pig dance, cow dance'],
+  ]);
+});
+
+describe('verbs that bring a prop', () => {
+  testReadings('en', [
+    ['the prop may be a host', 'a goat surfing', 'goat on, surfboard'],
+    ['the prop may be an item', 'a goat drumming', 'goat play:drum'],
+    ['a named object takes its place', 'a goat surfing on a whale', 'goat on, whale'],
+    ['a vehicle needs none', 'a tractor driving', 'tractor'],
+  ]);
+});
