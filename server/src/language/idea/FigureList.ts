@@ -54,7 +54,7 @@ export class FigureList {
   findPartner(figure: Figure) {
     const others = this.list().filter(other => other !== figure);
     const creature = others.findLast(other => isCreature(other.subject));
-    return creature ?? (figure.count > 1 ? undefined : others.at(-1));
+    return creature ?? (figure.count > 1 ? undefined : others.findLast(thing => !thing.relation));
   }
 
   /** "A cat, a cat with a hat" is one cat. "A big cat and a little cat" are two. */

@@ -84,6 +84,7 @@ describe('me and family', () => {
   testReadings('en', [
     ['me alone is drawn', 'please draw me', 'me'],
     ['me as the one who asks is not drawn', 'draw me a goat', 'goat'],
+    ['me before an undrawn verb is drawn', 'me ironing a kite', 'me, kite'],
     ['me can ride', 'me riding a tiger', 'me on, tiger'],
     ['me can open a list with a comma', 'me, granny and grandpa', 'me, grandma, grandpa'],
     ['me is not my sister', 'me and my sister', 'me, girl'],
@@ -97,6 +98,7 @@ describe('me and family', () => {
     ['a parent may share the baby’s noun', 'mummy and baby whale', 'whale, baby whale'],
     ['my son only asks', 'my son has a kite', 'kite'],
     ['any boy is drawn', 'a boy has a kite', 'boy, kite'],
+    ['a place keeps its size to itself', 'a snail down the big beach', 'snail @beach'],
     ['a size alone repeats the subject', 'a huge snail and a tiny one', 'big snail, little snail'],
     ['a subject said twice is one figure', 'a snail, a snail with a hat', 'snail +hat'],
     ['four kinds of people are a family', 'mum, dad, granny and my brother', 'family'],
@@ -123,6 +125,15 @@ describe('mixing, parts and counts', () => {
     ['a part of the drawing is no second thing', 'a rainbow with clouds', 'rainbow'],
     ['a topping is no second thing', 'a cupcake with a strawberry', 'cupcake'],
     ['what a part is like is no second thing', 'a girl with donkey ears', 'girl'],
+  ]);
+});
+
+describe('with a main thing that has no drawing', () => {
+  testReadings('en', [
+    ['the rest is drawn if the note can name the thing', 'a stapler on a pig', 'pig'],
+    ['nothing is drawn for an unknown word', 'a zorblat on a pig', 'unknown'],
+    ['nothing is drawn if the rest is a stand-in', 'a stapler on a warthog', 'unknown'],
+    ['“something” with an undrawn detail is not “you pick”', 'something sticky', 'unknown'],
   ]);
 });
 

@@ -59,6 +59,7 @@ export function findSizeWord(noun: IdeaMention, mentions: IdeaMention[]) {
 /** "Asleep on a horse" and "chasing a cat" say nothing of the horse or the cat. */
 function comesBeforeLink(twist: IdeaMention, { mentions, object }: NounGroup) {
   if (!object) return false;
+  if (isLink(twist)) return true;
   return mentions.slice(mentions.indexOf(twist), mentions.indexOf(object)).some(isLink);
 }
 

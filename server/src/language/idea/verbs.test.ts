@@ -38,8 +38,8 @@ describe('who does it to whom', () => {
     ],
     [
       'the puller comes before the passenger',
-      'a hen in a bus and a cow pulling it',
-      'cow pull, hen in, bus',
+      'a bus with a pear in it and a cow pulling it',
+      'cow pull, pear in, bus',
     ],
     ['a held hand is someone’s', 'a bear holding my hand', 'bear holdHands, me'],
     [
@@ -60,6 +60,7 @@ describe('actions with an object', () => {
       'a bear throwing a pear to a cow',
       'bear throw hold:pear, cow',
     ],
+    ['the one it is for is drawn', 'a bear picking a pear for grandma', 'bear hold:pear, grandma'],
     ['what is made decides how', 'a bear making a nest', 'bear build hold:nest'],
     ['some actions happen to the object', 'a dragon melting an igloo', 'dragon, igloo melt'],
     ['eating a thing is no meal as well', 'a bear eating a pear', 'bear eat:pear'],
