@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
+import { range } from 'es-toolkit';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import sharp from 'sharp';
 import { clamp } from '../../../../common/geometry';
@@ -44,15 +45,16 @@ async function createInputTensor({ data, width, height }: RgbImage) {
   const brightest = levels.reduce((max, level) => Math.max(max, level), 1);
   const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
   const gamma = chooseGamma(meanLevel / brightest);
+  const exposedByLevel = range(brightest + 1).map(level => (level / brightest) ** gamma);
 
   // The model takes all the red, then all the green, then all the blue.
   const planes = new Float32Array(levels.length);
-  levels.forEach((level, index) => {
+  for (let index = 0; index < levels.length; index++) {
     const pixel = Math.floor(index / 3);
     const channel = index % 3;
-    const exposed = (level / brightest) ** gamma;
+    const exposed = exposedByLevel[levels[index]];
     planes[channel * SIDE_PX ** 2 + pixel] = (exposed - MEAN[channel]) / DEVIATION[channel];
-  });
+  }
   return new Tensor('float32', planes, [1, 3, SIDE_PX, SIDE_PX]);
 }
 

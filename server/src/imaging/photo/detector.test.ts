@@ -1,7 +1,7 @@
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { renderPhoto, WALL } from '../../../../dev/testing/photoScenes';
 import { createPortrait } from '../../../../dev/testing/portraitScene';
-import { loadDetector } from './detector';
+import { addSecondScore, loadDetector, type DetectedObject } from './detector';
 import { EYES } from './portrait/landmarks';
 
 const FEATURES = `<g fill="white"><ellipse cx="170" cy="166" rx="14" ry="7"/><ellipse cx="230" cy="166" rx="14" ry="7"/></g>
@@ -36,4 +36,21 @@ test("one photo's face is not reported for the next", async () => {
   await detect(portrait);
 
   expect((await detect(await renderPhoto(WALL))).faces).toEqual([]);
+});
+
+describe('a second look', () => {
+  const box = { x: 0, y: 0, width: 100, height: 100 };
+  const dog: DetectedObject = { label: 'dog', score: 0.6, box };
+
+  test('gives its score to the same animal in the same place', () => {
+    expect(addSecondScore(dog, [{ ...dog, score: 0.8 }]).secondScore).toBe(0.8);
+  });
+
+  test('gives none when it sees another kind of animal', () => {
+    expect(addSecondScore(dog, [{ ...dog, label: 'sheep' }]).secondScore).toBeUndefined();
+  });
+
+  test('gives none when it sees that kind somewhere else', () => {
+    expect(addSecondScore(dog, [{ ...dog, box: { ...box, x: 300 } }]).secondScore).toBeUndefined();
+  });
 });

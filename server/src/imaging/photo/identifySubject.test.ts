@@ -68,6 +68,17 @@ describe('a subject', () => {
     expect(identify(createObject('banana', 0.4)).subject).toBeUndefined();
   });
 
+  test('that is an animal is named when a second look is sure too', () => {
+    expect(identify({ ...createObject('dog', 0.6), secondScore: 0.6 }).subject).toBe('dog');
+  });
+
+  test.each([
+    ['is unsure', 0.4],
+    ['finds none', undefined],
+  ])('that is an animal gets no name when a second look %s', (_, secondScore) => {
+    expect(identify({ ...createObject('dog', 0.9), secondScore })).toEqual({ kind: 'animal' });
+  });
+
   test('is not named after a small thing in front of it', () => {
     expect(identify(createObject('cup', 0.9, MIDDLE)).subject).toBeUndefined();
   });

@@ -89,15 +89,20 @@ function isHuman(face: DetectedFace, objects: DetectedObject[]) {
   return face.score >= (person ? MIN_FACE_SCORE.onPerson : MIN_FACE_SCORE.alone);
 }
 
+/** The detector knows few animals and gives any other one of their names, so it must be sure twice. */
+export const needsSecondLook = ({ label, score }: DetectedObject) =>
+  score >= MIN_OBJECT_SCORE.sure && ANIMAL_LABELS.includes(label) && label in SUBJECT_BY_LABEL;
+
 /** What the object detector makes of the thing that was cut out. */
 export function identifySubject({ objects }: Detections, subject: Box): Identity {
   const matching = objects.filter(({ box }) => measureOverlap(box, subject) >= MIN_OVERLAP_SHARE);
   const best = maxBy(matching, ({ score }) => score);
   if (best?.label === 'person' && best.score >= MIN_OBJECT_SCORE.person) return { kind: 'person' };
   if (best && best.score >= MIN_OBJECT_SCORE.sure) {
+    const isDoubted = needsSecondLook(best) && (best.secondScore ?? 0) < MIN_OBJECT_SCORE.sure;
     return {
       kind: ANIMAL_LABELS.includes(best.label) ? 'animal' : 'object',
-      subject: SUBJECT_BY_LABEL[best.label],
+      subject: isDoubted ? undefined : SUBJECT_BY_LABEL[best.label],
     };
   }
   // In a group, no one person's box matches the whole cut-out.

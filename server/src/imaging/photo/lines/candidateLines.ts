@@ -1,7 +1,7 @@
 import { linearStep, findMedian, quantile } from '../../../../../common/statistics';
 import { clipToRegion, type Region } from '../../../sketchbook/strokes/regions';
 import { detectEdges, detectValleys, type Field } from '../../raster/fields';
-import { filterAtHalfSize, medianBlur, scaleValues } from '../../raster/filters';
+import { medianBlur, scaleValues } from '../../raster/filters';
 import { offsetLine, type Polyline } from '../../raster/lines';
 import { meanAlong, sampleBilinear, sampleWithin, type Plane } from '../../raster/plane';
 import { GRAIN_RADIUS_PX, type CloseUp } from '../closeUp';
@@ -74,7 +74,7 @@ export function findCandidateLines(closeUp: CloseUp): Candidate[] {
 /** Fur varies mostly in lightness, so only lightness gets the wider filter. */
 function removeTexture({ lab, withoutGrain }: CloseUp, coarseness: number) {
   const weightedHues = lab.hues
-    .map(hue => filterAtHalfSize(medianBlur, hue, MEDIAN_RADIUS_PX.smooth))
+    .map(hue => medianBlur(hue, MEDIAN_RADIUS_PX.smooth))
     .map(hue => scaleValues(hue, HUE_WEIGHT));
   const radius = Math.round(MEDIAN_RADIUS_PX.smooth + MEDIAN_RADIUS_PX.addedForFur * coarseness);
   const lightness = radius === GRAIN_RADIUS_PX ? withoutGrain : medianBlur(lab.lightness, radius);

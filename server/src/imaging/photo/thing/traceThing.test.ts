@@ -27,7 +27,7 @@ const EYES_AND_NOSE =
 
 const createFurryFace = (label: DetectedObject['label']) => ({
   ...createBall(FUR + EYES_AND_NOSE),
-  objects: [{ label, score: 0.7, box: DISC_BOX }],
+  objects: [{ label, score: 0.7, secondScore: 0.7, box: DISC_BOX }],
 });
 
 describe('lines', () => {
@@ -65,7 +65,7 @@ describe('lines', () => {
     expect(uniq(strokes.map(({ part }) => part))).toEqual(['outline']);
   });
 
-  test('a soft shadow in fur, as between two legs, gives a line', async () => {
+  test('a soft shadow in fur, as beside a haunch, gives a line', async () => {
     const shadow = `<filter id="soft" x="-2" width="5"><feGaussianBlur stdDeviation="6"/></filter>
       <rect x="195" y="200" width="10" height="130" opacity="0.25" filter="url(#soft)"/>`;
 

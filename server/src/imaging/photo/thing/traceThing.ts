@@ -17,6 +17,7 @@ import { createHatchedArea } from '../shapes';
 import { sortIntoSteps } from '../sortIntoSteps';
 import type { Tracing } from '../tracing';
 import { findFeatures, type Features } from './features';
+import { favourLegLines } from './legs';
 
 /** A line this near the outline is more often a rim of light than a part, so it counts for less. */
 const RIM_LIGHT = { depthPx: 17, weight: 0.45 };
@@ -36,7 +37,7 @@ export function traceThing(closeUp: CloseUp, identity: Identity, detail: Detail)
     return features.getWeight(point) * (isOnRim ? RIM_LIGHT.weight : 1);
   }
   const placement = { isFree: findRoomAround(features), getWeight };
-  const candidates = [...findCandidateLines(closeUp), ...findFurFolds(closeUp, features.isOnFace)];
+  const candidates = listCandidates(closeUp, features.isOnFace);
   const innerLines = traceInnerLines(closeUp, { candidates, outline, placement }, detail);
 
   const { face, spots } = features;
@@ -53,11 +54,13 @@ export function traceThing(closeUp: CloseUp, identity: Identity, detail: Detail)
   };
 }
 
-/** Folds show legs and a chin. On the face they would look like scars. */
-function findFurFolds(closeUp: CloseUp, isOnFace: Region) {
-  if (!isFurry(closeUp)) return [];
+/** In fur, folds show a haunch or a chin. On the face they would look like scars. */
+function listCandidates(closeUp: CloseUp, isOnFace: Region) {
+  const lines = findCandidateLines(closeUp);
+  if (!isFurry(closeUp)) return lines;
   const folds = findSoftFolds(closeUp.lab.lightness, threshold(closeUp.depth, RIM_LIGHT.depthPx));
-  return folds.filter(({ line }) => !line.some(isOnFace));
+  const bodyFolds = folds.filter(({ line }) => !line.some(isOnFace));
+  return favourLegLines(closeUp, lines, bodyFolds);
 }
 
 function findRoomAround({ face, spots }: Features): Region {
