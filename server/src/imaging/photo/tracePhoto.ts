@@ -10,6 +10,7 @@ import { findPageMarks, isOutlined, isPatterned, isSheet } from './drawing/paper
 import { traceDrawing } from './drawing/traceDrawing';
 import { findPersonFace, identifySubject, type PhotoSubject } from './identifySubject';
 import type { PhotoModels } from './photoModels';
+import { isInProfile } from './portrait/face';
 import { tracePortrait } from './portrait/tracePortrait';
 import { cropCutOut, findSilhouette } from './silhouette';
 import { teachTracing } from './teachTracing';
@@ -42,7 +43,7 @@ function traceSubject(
   const silhouette = findSilhouette(cut, image);
 
   const landmarks = findPersonFace(detections, silhouette && measureBounds(silhouette));
-  if (landmarks) return tracePortrait(image, cut, landmarks, detail);
+  if (landmarks && !isInProfile(landmarks)) return tracePortrait(image, cut, landmarks, detail);
 
   // Where paper fills the photo, the model cuts out nothing or just one of the figures on it.
   if (!silhouette) return isPatterned(image) ? undefined : traceWholePage(image, detail);

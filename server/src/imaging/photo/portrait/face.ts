@@ -7,7 +7,10 @@ import {
 import { flattenPath } from '../../../sketchbook/format/readSketch';
 import { densify } from '../../../sketchbook/strokes/regions';
 import { stepFrom, type Polyline } from '../../raster/lines';
-import { CHIN, FACE_SIDES, FOREHEAD } from './landmarks';
+import { CHIN, EYES, FACE_SIDES, FOREHEAD } from './landmarks';
+
+/** In face heights. It is half of what a face shows from the front, so the head is turned by 60°. */
+const MIN_EYE_SPAN = 0.22;
 
 /** A person's face in the view. Its height runs from the middle of the forehead to the chin. */
 export type Face = { landmarks: Point[]; height: number; tilt: number };
@@ -16,6 +19,12 @@ export function measureFace(landmarks: Point[]): Face {
   const height = distance(landmarks[FOREHEAD], landmarks[CHIN]);
   const tilt = getDirection(landmarks[FOREHEAD], landmarks[CHIN]) - Math.PI / 2;
   return { landmarks, height, tilt };
+}
+
+/** A portrait draws both eyes and both sides of the jaw, which in profile would lie on each other. */
+export function isInProfile(landmarks: Point[]) {
+  const [left, right] = EYES.map(eye => landmarks[eye.irisCentre]);
+  return distance(left, right) < MIN_EYE_SPAN * measureFace(landmarks).height;
 }
 
 /**

@@ -99,3 +99,13 @@ test('a face that the cut-out misses is still drawn', async () => {
 test('the same photo gives the same guide', async () => {
   expect(await traceScene(createPortrait(), 'kid')).toEqual(kid);
 });
+
+test('a face in profile is not drawn as a portrait', async () => {
+  const scene = createPortrait();
+  const faces = scene.faces?.map(face => ({
+    ...face,
+    landmarks: face.landmarks.map(({ x, y }) => ({ x: 100 + x / 4, y })),
+  }));
+
+  expect((await traceScene({ ...scene, faces })).subject).toBeUndefined();
+});
