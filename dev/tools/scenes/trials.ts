@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { Level } from '../../../common/levels';
 import { loadSubject, subjects } from '../../../server/src/sketchbook/library/subjects';
-import { findFace } from '../../../server/src/sketchbook/scene/figure/findFace';
+import { findFace } from '../../../server/src/sketchbook/scene/figure/face/findFace';
 import { ACTIONS } from '../../../server/src/sketchbook/scene/idea';
 import { readTraits } from '../../../server/src/sketchbook/scene/traits';
 

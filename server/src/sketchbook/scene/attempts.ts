@@ -3,13 +3,13 @@ import type { Level } from '../../../../common/levels';
 import type { AnchorName } from '../format/sketch';
 import { loadAccessory, loadSetting } from '../library/props';
 import { loadSubject, type Subject } from '../library/subjects';
-import { getRecipe } from './figure/recipes';
+import { getActionRecipe } from './figure/recipes';
 import { measureGroup } from './geometry/measure';
 import { listSketches, type Group } from './group';
 import type { Figure, Idea } from './idea';
 import type { Framing } from './page/figureArea';
 import type { Frame } from './page/generatedShapes';
-import { getSupport, listAloft } from './page/support';
+import { getSupport, listUnsupported } from './page/support';
 import { hasPart, PART_GROUPS } from './parts';
 import { standsByItself } from './relations/findHost';
 
@@ -76,7 +76,7 @@ function findNeededSetting(figures: Figure[]) {
   if (loadSubject(figures[0].subject).lives === 'alone') return undefined;
   if (figures.some(figure => figure.action === 'swim' && standsByItself(figure))) return 'sea';
   if (figures.every(figure => figure.action === 'fly')) return 'sky';
-  return figures.map(figure => getRecipe(figure.action).setting).find(Boolean);
+  return figures.map(figure => getActionRecipe(figure.action).setting).find(Boolean);
 }
 
 /**
@@ -86,7 +86,7 @@ function findNeededSetting(figures: Figure[]) {
 export function fillPage(idea: Idea, group: Group): Idea {
   if (idea.setting || group.figures.length === 1) return idea;
   const { width, height } = measureGroup(listSketches(group));
-  const supported = difference(group.figures, listAloft(group.figures));
+  const supported = difference(group.figures, listUnsupported(group.figures));
   const needsWater = supported.some(figure => getSupport(figure) === 'water');
   if (height >= width * STRIP_SHARE && !needsWater) return idea;
   // An island or a cloud is too small for figures that were spaced for a bare page.

@@ -1,16 +1,16 @@
 import { compact } from 'es-toolkit';
-import { buildKind, type Kind, type Plan, type SceneOptions } from './buildKind';
+import { buildCopies, type FigureCopies, type HostedIdea, type SceneOptions } from './buildCopies';
 import { createGroup, type Group } from './group';
 import type { Idea } from './idea';
 import { findHost } from './relations/findHost';
 import { formPair } from './relations/pair/formPair';
 import { addGuests } from './relations/places/places';
-import { RECIPES, type Place, type Relation } from './relations/relationTable';
+import { getRelationRecipe, type Place, type Relation } from './relations/relationTable';
 import type { SceneFigure } from './sceneFigure';
 
 type Built = { groups: Group[]; drawn: Idea };
 
-/** The kinds, by index, that share a host and the same place on it or the same pair with it. */
+/** The figures, by index, that share a host and the same place on it or the same pair with it. */
 type Party = { guests: number[]; host: number; relation: Relation; place?: Place };
 
 /**
@@ -20,20 +20,20 @@ type Party = { guests: number[]; host: number; relation: Relation; place?: Place
 export function buildFigures(idea: Idea, options: SceneOptions): Built {
   const hosts = idea.figures.map((_, index) => findHost(idea.figures, index));
   const withoutHost = [...hosts.keys()].filter(index => hosts[index] === -1);
-  return buildPlan(removeRelations({ ...idea, hosts }, withoutHost), options);
+  return buildAndJoin(removeRelations({ ...idea, hosts }, withoutHost), options);
 }
 
-function buildPlan(plan: Plan, options: SceneOptions): Built {
-  const kinds = plan.figures.map((_, index) => buildKind(plan, index, options));
-  const unjoined = kinds.map(kind => kind.copies);
+function buildAndJoin(idea: HostedIdea, options: SceneOptions): Built {
+  const built = idea.figures.map((_, index) => buildCopies(idea, index, options));
+  const unjoined = built.map(({ copies }) => copies);
   const pairs = new Map<number, Group>();
 
-  for (const { guests, host, relation, place } of listParties(plan, kinds)) {
+  for (const { guests, host, relation, place } of listParties(idea, built)) {
     const figures = guests.flatMap(index => unjoined[index]);
     const filled = place && dealGuests(unjoined[host], figures, place, options);
-    const pair = formPair(figures, unjoined[host], RECIPES[relation], options);
-    // They were drawn for their roles, so they are drawn again without them.
-    if (!filled && !pair) return buildPlan(removeRelations(plan, guests), options);
+    const pair = formPair(figures, unjoined[host], getRelationRecipe(relation), options);
+    // They were drawn to suit the relation, so they are drawn again without it.
+    if (!filled && !pair) return buildAndJoin(removeRelations(idea, guests), options);
     for (const index of guests) unjoined[index] = [];
     unjoined[host] = filled ?? [];
     if (pair) pairs.set(host, pair);
@@ -42,23 +42,23 @@ function buildPlan(plan: Plan, options: SceneOptions): Built {
   const groups = unjoined.flatMap(
     (copies, index) => pairs.get(index) ?? copies.map(copy => createGroup([copy])),
   );
-  return { groups, drawn: { figures: kinds.map(reportKind), setting: plan.setting } };
+  return { groups, drawn: { figures: built.map(reportFigure), setting: idea.setting } };
 }
 
-const removeRelations = (plan: Plan, guests: number[]): Plan => ({
-  ...plan,
-  figures: plan.figures.map((figure, index) =>
+const removeRelations = (idea: HostedIdea, guests: number[]): HostedIdea => ({
+  ...idea,
+  figures: idea.figures.map((figure, index) =>
     guests.includes(index) ? { ...figure, relation: undefined } : figure,
   ),
-  hosts: plan.hosts.map((host, index) => (guests.includes(index) ? -1 : host)),
+  hosts: idea.hosts.map((host, index) => (guests.includes(index) ? -1 : host)),
 });
 
 /** Places come before pairs, so that a knight is on his horse before it chases anyone. */
-function listParties({ figures, hosts }: Plan, kinds: Kind[]): Party[] {
+function listParties({ figures, hosts }: HostedIdea, built: FigureCopies[]): Party[] {
   const parties: Party[] = [];
   for (const [index, { relation }] of figures.entries()) {
     if (!relation) continue;
-    const [host, { place }] = [hosts[index], kinds[index]];
+    const [host, { place }] = [hosts[index], built[index]];
     const party = parties.find(
       one => one.host === host && (place ? one.place === place : one.relation === relation),
     );
@@ -82,7 +82,7 @@ function dealGuests(
   return filled.includes(undefined) ? undefined : compact(filled);
 }
 
-function reportKind({ drawn, place }: Kind) {
-  const reportedAs = drawn.relation && place && RECIPES[drawn.relation].reportedAs[place];
+function reportFigure({ drawn, place }: FigureCopies) {
+  const reportedAs = drawn.relation && place && getRelationRecipe(drawn.relation).reportedAs[place];
   return { ...drawn, relation: reportedAs ?? drawn.relation };
 }

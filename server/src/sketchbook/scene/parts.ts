@@ -1,4 +1,5 @@
 import { memoize, uniq } from 'es-toolkit';
+import { getCentre, measureBounds, type Point } from '../../../../common/geometry';
 import { formatPartKey, parsePartKey } from '../../../../common/parts';
 import partGroups from '../../../sketchbook/partGroups.json' with { type: 'json' };
 import type { Shape, Sketch } from '../format/sketch';
@@ -49,4 +50,9 @@ export function numberFigure<S extends Sketch>(sketch: S, figure: number): S {
     part: shape.part && addNumber(shape.part),
   }));
   return renameSteps({ ...sketch, shapes }, addNumber);
+}
+
+export function findPartCentre(sketch: Sketch, parts: readonly string[]): Point | undefined {
+  const points = findPartShapes(sketch, parts).flatMap(shape => shape.points);
+  return points.length > 0 ? getCentre(measureBounds(points)) : undefined;
 }

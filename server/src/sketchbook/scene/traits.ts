@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { wordList } from '../format/readSketch';
 import type { Sketch } from '../format/sketch';
-import { subjects } from '../library/subjects';
+import { subjects, type Subject } from '../library/subjects';
 import { ACTIONS } from './idea';
 
 const traitAttributes = z
@@ -41,3 +41,5 @@ export const listOwnPieces = (subject: string, variant?: string) =>
 /** A picture with a letter or a clock in it would be wrong back to front. */
 export const canMirror = ({ shapes }: Sketch) =>
   shapes.every(({ subject }) => !subject || readTraits(subject).canMirror);
+
+export const livesInAir = ({ lives }: Subject) => lives === 'air' || lives === 'space';

@@ -2,7 +2,7 @@ import { sumBy, takeWhile } from 'es-toolkit';
 import { clamp } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
 import { loadSubject } from '../library/subjects';
-import { isHeldLow, isWornLow } from './figure/accessories';
+import { isHeldLow, isWornLow } from './figure/outfit/accessories';
 import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
 import { readTraits } from './traits';
 

@@ -7,17 +7,18 @@ import { removeCastShadow } from '../geometry/transform';
 import type { Figure, FigureSize, Item } from '../idea';
 import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
-import { dressFigure } from './accessories';
-import { addActionPieces, countItemCopies } from './actionPieces';
-import { changeBody, fillsHand, moveFigure, planAction, type ActionPlan } from './actions';
+import { addActionPieces, countItemCopies } from './action/actionPieces';
+import { changeBody, fillsHand, moveFigure, planAction, type ActionPlan } from './action/actions';
+import { addMoodPieces } from './action/positions';
 import { applyColours, isColourShown } from './colours';
-import { addMoodPieces, canShowMood, redrawFace } from './expression';
-import { findFace, type Face } from './findFace';
-import { addItem } from './items';
+import { canShowMood, redrawFace } from './face/expression';
+import { findFace, type Face } from './face/findFace';
+import { addItem } from './item/items';
+import { MOST_ITEMS } from './item/several';
+import { dressFigure } from './outfit/accessories';
 import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
-import { getRecipe, isAllowed, showsAboveWaist } from './recipes';
-import { MOST_ITEMS } from './several';
+import { getActionRecipe, isAllowed, showsAboveWaist } from './recipes';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
 
@@ -39,7 +40,8 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
   const { action, mood, item, size, colours = [] } = asked;
   const buildWithout = (twist: 'action' | 'mood' | 'item') =>
     buildFigure(omit(asked, [twist]), options);
-  if (item && !isAllowed(item.subject, getRecipe(action).onlyItems)) return buildWithout('item');
+  if (item && !isAllowed(item.subject, getActionRecipe(action).onlyItems))
+    return buildWithout('item');
 
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);
@@ -93,11 +95,11 @@ function act(
 
   const moved = moveFigure(holding ?? figure, plan, level, setting);
   if (!moved) return undefined;
-  const stage = { body: removeItem(moved), level, view: face?.view };
-  const acting = addActionPieces(moved, plan, stage, isForAction ? thing : undefined);
+  const context = { body: removeItem(moved), level, view: face?.view };
+  const acting = addActionPieces(moved, plan, context, isForAction ? thing : undefined);
   if (!acting) return undefined;
   return {
-    figure: face ? addMoodPieces(acting, face, asked.mood, stage) : acting,
+    figure: face ? addMoodPieces(acting, face, asked.mood, context) : acting,
     item: isForAction || holding ? item : undefined,
   };
 }

@@ -1,11 +1,18 @@
 import { range } from 'es-toolkit';
 import { getCentre, type Point } from '../../../../../common/geometry';
 import { reachesLevel, type Level } from '../../../../../common/levels';
-import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format/sketch';
+import { measureExtent, type Shape, type Sketch } from '../../format/sketch';
 import { openSketchFolder } from '../../library/sketchFolder';
 import type { Subject } from '../../library/subjects';
+import { ORIGIN } from '../geometry/measure';
 import { isTouching, traceSilhouette } from '../geometry/silhouette';
-import { placeSketch, rotateSketch, shiftShapes, toRadians } from '../geometry/transform';
+import {
+  placeSketch,
+  rotateSketch,
+  shiftShapes,
+  stretchSketch,
+  toRadians,
+} from '../geometry/transform';
 
 /** Directions on the page, in degrees clockwise from the right. Figures face left. */
 export const TOWARDS = {
@@ -37,7 +44,7 @@ type Placement = { at: Point; scaleX: number; scaleY: number; radians: number };
 
 /** A piece is drawn about the origin, which goes to `at`. Its lines keep their width. */
 export function placePiece(piece: Sketch, { at, scaleX, scaleY, radians }: Placement): Shape[] {
-  const moved = moveSketch(piece, ({ x, y }) => ({ x: at.x + x * scaleX, y: at.y + y * scaleY }));
+  const moved = placeSketch(stretchSketch(piece, scaleX, scaleY), ORIGIN, at);
   return rotateSketch(moved, at, radians).shapes;
 }
 

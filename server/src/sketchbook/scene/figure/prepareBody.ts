@@ -1,25 +1,25 @@
 import { compact } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
 import { loadAccessory } from '../../library/props';
+import { isInGroup } from '../../library/subjectGroups';
 import type { Subject } from '../../library/subjects';
-import { keepShapes } from '../geometry/crop';
+import { removeParts } from '../geometry/crop';
 import type { Action, Figure } from '../idea';
-import { isPartOf } from '../parts';
 import { readTraits } from '../traits';
-import { dressFigure } from './accessories';
-import { enlargeHead } from './baby';
-import { isVehicle, takesLoad } from './carrying';
-import { addStickArms, turnHandForwards } from './hands';
-import { getRecipe } from './recipes';
+import { addStickArms, turnHandForwards } from './action/hands';
+import { enlargeHead } from './face/baby';
+import { takesLoad } from './item/carrying';
+import { dressFigure } from './outfit/accessories';
+import { getActionRecipe } from './recipes';
 
 /** The subject's drawing without what is in the way of its twists, and with what they need. */
 export function prepareBody(drawing: Subject, asked: Figure, level: Level): Subject {
-  const bare = removeSpareParts(drawing, asked);
+  const bare = removeParts(drawing, listPartsInTheWay(asked));
   const aged = asked.size === 'baby' ? enlargeHead(bare) : bare;
   const getsArms = needsArms(asked) && !takesLoad(aged);
   const lacking = compact([
     (getsArms || needsFace(asked)) && 'face',
-    getRecipe(asked.action).isOnFoot && canGrowLegs(aged) && 'legs',
+    getActionRecipe(asked.action).isOnFoot && canGrowLegs(aged) && 'legs',
   ]);
   const alive = dressFigure(aged, lacking, level).figure;
   const whole = getsArms ? addStickArms(alive, level) : alive;
@@ -27,18 +27,18 @@ export function prepareBody(drawing: Subject, asked: Figure, level: Level): Subj
 }
 
 function usesHands(action?: Action) {
-  const { needs, withHands } = getRecipe(action);
+  const { needs, withHands } = getActionRecipe(action);
   return needs === 'hands' || withHands !== undefined;
 }
 
 /** A pizza can only be happy, sing or eat once it has a face. */
 function needsFace({ mood, eyeCount, item, action }: Figure) {
   const isUsingItem = item !== undefined && item.use !== 'hold';
-  return Boolean(mood ?? eyeCount) || isUsingItem || getRecipe(action).needs === 'face';
+  return Boolean(mood ?? eyeCount) || isUsingItem || getActionRecipe(action).needs === 'face';
 }
 
 function needsArms({ action, item, accessories }: Figure) {
-  const recipe = getRecipe(action);
+  const recipe = getActionRecipe(action);
   const holdsAccessory = accessories.some(id => loadAccessory(id).wornOn === 'hand');
   return recipe.needs === 'hands' || holdsAccessory || (item !== undefined && !recipe.item);
 }
@@ -47,21 +47,13 @@ function needsArms({ action, item, accessories }: Figure) {
 const canGrowLegs = (thing: Subject) =>
   'face' in thing.anchors &&
   thing.lives === 'land' &&
-  !isVehicle(thing) &&
+  !isInGroup('vehicles', thing.id) &&
   readTraits(thing.id).play !== 'ball';
 
 /** A parrot takes no branch aboard a ship, and Grandma puts down her cup to hold a cake. */
-function removeSpareParts(figure: Subject, asked: Figure): Subject {
-  const { relation, action, accessories, item } = asked;
-  const { surroundings, holding } = readTraits(figure.id);
-  const isElsewhere = relation || getRecipe(action).moves || accessories.includes('mermaidTail');
-  const spare = [
-    ...(isElsewhere ? surroundings : []),
-    ...(item || usesHands(action) ? holding : []),
-  ];
-  if (spare.length === 0) return figure;
-  return keepShapes(
-    figure,
-    figure.shapes.filter(shape => !isPartOf(shape, spare)),
-  );
+function listPartsInTheWay({ subject, relation, action, accessories, item }: Figure) {
+  const { surroundings, holding } = readTraits(subject);
+  const isElsewhere =
+    relation || getActionRecipe(action).moves || accessories.includes('mermaidTail');
+  return [...(isElsewhere ? surroundings : []), ...(item || usesHands(action) ? holding : [])];
 }

@@ -4,8 +4,8 @@ import moodTable from '../../../../sketchbook/tables/moods.json' with { type: 'j
 import { accessories, settings } from '../../library/props';
 import { subjects } from '../../library/subjects';
 import { ACTIONS, MOODS, type Action, type Mood } from '../idea';
-import { BODY_CHANGES } from './bodyChanges';
-import { LANDMARKS, type Landmark } from './landmarks';
+import { BODY_CHANGES } from './action/bodyChanges';
+import { LANDMARKS, type Landmark } from './action/landmarks';
 import { pieces, TOWARDS } from './pieces';
 
 // docs/actions.md explains each field of the two tables.
@@ -40,18 +40,18 @@ const itemByItself = position.extend({
 const subjectsOrGroups = z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)])));
 const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
 
-const staging = z
+const bodyAndPieces = z
   .strictObject({ body: keyOf(BODY_CHANGES), lean: z.number(), pieces: positionByPiece })
   .partial();
 
-const actionRecipe = staging.extend({
+const actionRecipe = bodyAndPieces.extend({
   needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
   only: subjectsOrGroups.optional(),
   moves: z.boolean().default(false),
   isOnFoot: z.boolean().default(false),
   sameAs: poses,
   startsFrom: poses,
-  withHands: staging.optional(),
+  withHands: bodyAndPieces.optional(),
   through: z.enum(['air', 'water']).optional(),
   face: expression.optional(),
   mouth: mouth.optional(),
@@ -74,14 +74,15 @@ const moodRecipe = z.strictObject({
 export type Expression = z.infer<typeof expression>;
 export type Position = z.infer<typeof position>;
 export type ItemPosition = z.infer<typeof itemByItself>;
-export type Recipe = z.infer<typeof actionRecipe>;
+export type ActionRecipe = z.infer<typeof actionRecipe>;
 
 const ACTION_RECIPES = z.record(z.enum(ACTIONS), actionRecipe).parse(actionTable);
 const MOOD_RECIPES = z.record(z.enum(MOODS), moodRecipe).parse(moodTable);
 const NO_ACTION = actionRecipe.parse({ needs: 'nothing' });
 const NO_MOOD = moodRecipe.parse({ face: {} });
 
-export const getRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
+export const getActionRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
+export { getActionRecipe as getRecipe };
 export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
 
 /** Nothing that would hurt is drawn on a person or an animal, so such actions list their subjects. */
@@ -92,7 +93,7 @@ const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath'];
 
 /** Whether an action can be seen on a figure whose lower half is hidden, as it is in a boat. */
 export function showsAboveWaist(action?: Action) {
-  const { needs, moves, lean, body, pieces: added = {} } = getRecipe(action);
+  const { needs, moves, lean, body, pieces: added = {} } = getActionRecipe(action);
   const isHigh = ({ at, stretch }: Position) =>
     stretch === undefined && (body === 'waveArm' || ON_THE_HEAD.some(landmark => landmark === at));
   return needs !== 'pose' && !moves && !lean && Object.values(added).every(isHigh);

@@ -11,7 +11,7 @@ import { measureExtent } from '../../format/sketch';
 import { loadSubject } from '../../library/subjects';
 import { isClosed, ORIGIN } from '../geometry/measure';
 import { rotateSketch } from '../geometry/transform';
-import { findFace } from './findFace';
+import { findFace } from './face/findFace';
 
 describe('moods', () => {
   test('a sad mouth turns down at its corners', () => {

@@ -3,7 +3,7 @@ import { loadSubject, subjects } from '../../library/subjects';
 import { CHILDREN, pickInTurn } from '../attempts';
 import type { Figure } from '../idea';
 import { readTraits } from '../traits';
-import { getRecipe } from './recipes';
+import { getActionRecipe } from './recipes';
 
 const LOOKS = ['look2', 'look3', 'look4'];
 
@@ -34,7 +34,7 @@ export function chooseVariant(
 /** Best first. */
 function listPoses({ subject, action, item, mood }: Figure): string[] {
   if (action) {
-    const { sameAs, startsFrom, moves, through } = getRecipe(action);
+    const { sameAs, startsFrom, moves, through } = getActionRecipe(action);
     const { doing } = readTraits(subject);
     // The boy's usual drawing runs and the cat's sits, but nobody paints running or walks sitting.
     const standing = !moves && doing.includes('run') ? ['hold'] : [];

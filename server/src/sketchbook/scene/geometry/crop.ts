@@ -12,7 +12,7 @@ const SAMPLE_GAP = 3;
 /** Fewer sample points than this are a scrap where a line grazes the edge. */
 const FEWEST_POINTS = 4;
 /** Further than any drawing reaches. */
-const FAR = 5000;
+export const FAR = 5000;
 
 /** All that lies on the upper side of a line that runs from `left` to `right`, as a polygon. */
 export function createAreaAbove(left: Point, right: Point): Point[] {
@@ -54,13 +54,14 @@ export function keepShapes<S extends Sketch>(sketch: S, shapes: Shape[]): S {
   );
 }
 
-/** The figure without these parts of its own. What it holds or carries keeps them. */
-export function removeParts<S extends Subject>(figure: S, parts: readonly string[]): S {
-  const kept = figure.shapes.filter(
-    shape => shape.subject !== figure.id || !isPartOf(shape, parts),
-  );
-  return kept.length === figure.shapes.length ? figure : keepShapes(figure, kept);
+export function removeShapes<S extends Sketch>(sketch: S, isRemoved: (shape: Shape) => boolean): S {
+  const kept = sketch.shapes.filter(shape => !isRemoved(shape));
+  return kept.length === sketch.shapes.length ? sketch : keepShapes(sketch, kept);
 }
+
+/** The figure without these parts of its own. What it holds or carries keeps them. */
+export const removeParts = <S extends Subject>(figure: S, parts: readonly string[]) =>
+  removeShapes(figure, shape => shape.subject === figure.id && isPartOf(shape, parts));
 
 /** A shape that is cut becomes its area, which has no line, and the stretches of its line. */
 function cropShape(shape: Shape, hull: Point[], isInside: Region): Shape[] {
@@ -108,3 +109,11 @@ function clipByEdge(polygon: Point[], from: Point, to: Point): Point[] {
     return crossesEdge ? [...kept, interpolatePoint(point, next, side / (side - nextSide))] : kept;
   });
 }
+
+/** The box between two opposite corners, as a polygon. */
+export const createAreaBetween = (from: Point, to: Point) => [
+  from,
+  { x: to.x, y: from.y },
+  to,
+  { x: from.x, y: to.y },
+];

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import {
   distance,
   getCentre,
@@ -25,6 +26,8 @@ export const getRight = (box: Box) => box.x + box.width;
 export const getBottomCentre = (box: Box): Point => ({ x: getCentre(box).x, y: getBottom(box) });
 
 export const getMidpoint = (anchor: Anchor) => interpolatePoint(...anchor, 0.5);
+
+export const findShapeCentre = ({ points }: Shape) => getCentre(measureBounds(points));
 
 export const listShapes = (figures: Sketch[]) => figures.flatMap(figure => figure.shapes);
 export const measureGroup = (figures: Sketch[]) => measureExtent({ shapes: listShapes(figures) });
@@ -72,3 +75,22 @@ export const findShapesAround = (point: Point, shapes: Shape[]) =>
 /** The largest scale at which `box` fits into `room`. */
 export const measureFit = (box: Box, room: Box) =>
   Math.min(room.width / box.width, room.height / box.height);
+
+/** The point of a thing's outline that is met first when coming at it from `side`, a unit vector. */
+export function findEdge(thing: Sketch, side: Point): Point {
+  const extent = measureExtent(thing);
+  const middle = getCentre(extent);
+  const outside = { x: middle.x + side.x * extent.width, y: middle.y + side.y * extent.height };
+  // Sparkles and steam round a thing are nothing to hold it by.
+  const filled = thing.shapes.filter(shape => shape.fill === 'white');
+  const edges = filled.length > 0 ? filled : thing.shapes.filter(isOutline);
+  const points = edges.flatMap(samplePoints);
+  return sortBy(points, [point => distance(point, outside)])[0];
+}
+
+export const growBox = ({ x, y, width, height }: Box, margin: number): Box => ({
+  x: x - margin,
+  y: y - margin,
+  width: width + 2 * margin,
+  height: height + 2 * margin,
+});

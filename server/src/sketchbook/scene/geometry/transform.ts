@@ -1,8 +1,12 @@
 import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
 import { measureExtent, moveSketch, type Shape, type Sketch } from '../../format/sketch';
+import { densify } from '../../strokes/regions';
 import { isPartOf, PART_GROUPS } from '../parts';
 import { getBottom, isSolid, measureFeet, ORIGIN } from './measure';
+
+/** Near enough together for a bent line to look smooth. */
+const BEND_GAP = 14;
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -26,14 +30,27 @@ export function placeSketch<S extends Sketch>(sketch: S, from: Point, to: Point,
 export const scaleSketch = <S extends Sketch>(sketch: S, scale: number) =>
   scale === 1 ? sketch : placeSketch(sketch, ORIGIN, ORIGIN, scale);
 
-/** Turns a sketch clockwise about `pivot`. */
-export function rotateSketch<S extends Sketch>(sketch: S, pivot: Point, radians: number): S {
+/** A function that turns a point clockwise about `pivot`. */
+export function createRotation(pivot: Point, radians: number) {
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
-  return moveSketch(sketch, ({ x, y }) => ({
+  return ({ x, y }: Point): Point => ({
     x: pivot.x + (x - pivot.x) * cos - (y - pivot.y) * sin,
     y: pivot.y + (x - pivot.x) * sin + (y - pivot.y) * cos,
-  }));
+  });
 }
+
+export const rotateSketch = <S extends Sketch>(sketch: S, pivot: Point, radians: number) =>
+  radians === 0 ? sketch : moveSketch(sketch, createRotation(pivot, radians));
+
+/** Scales each axis by itself, about the origin. Lines keep their width. */
+export const stretchSketch = <S extends Sketch>(sketch: S, across: number, down: number) =>
+  moveSketch(sketch, ({ x, y }) => ({ x: x * across, y: y * down }));
+
+/** Adds points before moving them, so that a straight line can curve. */
+export const bendShape = (shape: Shape, move: (point: Point) => Point): Shape => ({
+  ...shape,
+  points: densify(shape.points, BEND_GAP).map(move),
+});
 
 /** Slants a sketch to the right. Unlike a turn, this keeps all its feet on the ground. */
 export function leanSketch<S extends Sketch>(sketch: S, degrees: number): S {

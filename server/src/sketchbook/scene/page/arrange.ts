@@ -17,7 +17,7 @@ import { canMirror } from '../traits';
 import { getAlignmentPoint, HIGHEST_FEET_Y, type FigureArea } from './figureArea';
 import { measureFootprint, packFigures, type Footprint, type Rises, type Row } from './packing';
 import { chooseScales } from './scales';
-import { getSupport, listAloft } from './support';
+import { getSupport, listUnsupported } from './support';
 
 /** Beside a house, a mouse must still be big enough to draw. */
 const LEAST_SCALE = 0.42;
@@ -31,12 +31,12 @@ const COST_OF_RISE = { forTwo: 0.7, forMore: 0.6 };
 /** A group that fills less than `enough` of the height looks like a strip, which costs this much. */
 const FILLED_HEIGHT = { enough: 0.7, worth: 0.3 };
 
-type Surroundings = { area: FigureArea; level: Level; setting?: Setting };
+type LayoutOptions = { area: FigureArea; level: Level; setting?: Setting };
 
 /** Lays the groups out as one that fills the area. */
-export function arrangeGroups(groups: Group[], surroundings: Surroundings): Group {
-  const { area } = surroundings;
-  const whole = groups.length === 1 ? groups[0] : joinGroups(packGroups(groups, surroundings));
+export function arrangeGroups(groups: Group[], options: LayoutOptions): Group {
+  const { area } = options;
+  const whole = groups.length === 1 ? groups[0] : joinGroups(packGroups(groups, options));
   const extent = measureGroup(listSketches(whole));
   const [from, to] = [getAlignmentPoint(extent, area), getAlignmentPoint(area, area)];
   const scale = Math.min(1, measureFit(extent, area));
@@ -51,7 +51,7 @@ function mergeGroup(group: Group): SceneFigure {
 }
 
 /** The groups side by side, from back to front. */
-function packGroups(unsized: Group[], { area, level, setting }: Surroundings) {
+function packGroups(unsized: Group[], { area, level, setting }: LayoutOptions) {
   const groups = faceInwards(scaleBySize(unsized));
   const sized = groups.map(mergeGroup);
   const rows = chooseRows(sized, setting);
@@ -104,7 +104,7 @@ const faceInwards = (groups: Group[]) =>
 
 /** Fliers go above those who stand. The rest take turns at the front, the shorter ones first. */
 function chooseRows(figures: SceneFigure[], setting?: Setting): Row[] {
-  const standing = difference(figures, listAloft(figures, setting));
+  const standing = difference(figures, listUnsupported(figures, setting));
   const inTurn = standing.length > 0 ? standing : figures;
   const [even, odd] = [0, 1].map(turn => inTurn.filter((_, index) => index % 2 === turn));
   const measureHeight = (some: SceneFigure[]) => meanBy(some, one => measureGroup([one]).height);

@@ -16,7 +16,7 @@ const SHIFTS_NEAREST_FIRST: Point[] = sortBy(
   [({ x, y }) => Math.hypot(x, y)],
 );
 
-type Surroundings = { figures: Silhouette[]; backdrop: Silhouette[]; horizon: number };
+type Obstacles = { figures: Silhouette[]; backdrop: Silhouette[]; horizon: number };
 
 /** Shapes of one part that follow each other in the file and touch are one cluster: a snowflake. */
 export function groupIntoClusters(shapes: Shape[]): Shape[][] {
@@ -36,7 +36,7 @@ const isContinuedBy = (cluster: Shape[], shape: Shape) =>
  * Moves each cluster to the nearest free spot, and drops one that finds none. What stands on the
  * ground stays on it and may hide the backdrop. What hangs in the air keeps clear of that too.
  */
-export function moveToFreeSpots(clusters: Shape[][], { figures, backdrop, horizon }: Surroundings) {
+export function moveToFreeSpots(clusters: Shape[][], { figures, backdrop, horizon }: Obstacles) {
   const taken = [...figures];
   const placed: Shape[][] = [];
   for (const shapes of clusters) {

@@ -106,7 +106,7 @@ function raiseWithHorizon(shapes: Shape[], horizon: number) {
 
 /** The shapes of each part of the backdrop that is all but hidden. */
 function findHiddenParts(backdrop: Shape[], inFront: Shape[]): Shape[] {
-  const occluders = findOccluders([...backdrop, ...inFront]);
+  const occluders = findOccluders([...backdrop, ...inFront], 0);
   const inView = backdrop.filter((shape, depth) => {
     const visibleLength = sumBy(findVisibleLines(shape, occluders[depth]), measureLength);
     return visibleLength >= measureLength(shape.points) * LEAST_SHARE_IN_VIEW;

@@ -4,9 +4,9 @@ import { reportScene } from '../../../../../dev/testing/scenes';
 import { accessories } from '../../library/props';
 import { pieces } from '../figure/pieces';
 import { ACTIONS, ITEM_USES, MOODS } from '../idea';
-import { isPairRelation, RECIPES, RELATIONS } from './relationTable';
+import { isPairRelation, getRelationRecipe, RELATIONS } from './relationTable';
 
-const recipes = Object.values(RECIPES);
+const recipes = Object.values(getRelationRecipe);
 
 test('every piece that the table names has a file', () => {
   const named = compact(recipes.flatMap(({ line, piece }) => [line?.file, piece?.file]));

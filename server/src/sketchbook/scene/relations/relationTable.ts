@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit';
 import * as z from 'zod';
 import table from '../../../../sketchbook/tables/relations.json' with { type: 'json' };
 import { ACTIONS, MOODS } from '../idea';
@@ -31,7 +30,7 @@ const placeSchema = z.enum([
 
 const spotSchema = z.enum(['hand', 'neck', 'mouth', 'eye', 'edge', 'middle']);
 
-const roleSchema = z.strictObject({
+const behaviourSchema = z.strictObject({
   action: z.enum(ACTIONS).optional(),
   mood: z.enum(MOODS).optional(),
   accessories: z.array(z.string()).default([]),
@@ -74,8 +73,8 @@ const recipeSchema = z
     places: z.array(placeSchema).default([]),
     reportedAs: z.partialRecord(placeSchema, z.enum(RELATIONS)).default({}),
     pair: pairSchema.optional(),
-    guest: roleSchema.prefault({}),
-    host: roleSchema.prefault({}),
+    guest: behaviourSchema.prefault({}),
+    host: behaviourSchema.prefault({}),
     line: lineSchema.optional(),
     piece: pieceSchema.optional(),
   })
@@ -85,16 +84,17 @@ const recipeSchema = z
 
 export type Place = z.infer<typeof placeSchema>;
 export type Spot = z.infer<typeof spotSchema>;
-export type Role = z.infer<typeof roleSchema>;
+export type Behaviour = z.infer<typeof behaviourSchema>;
 export type PairLayout = z.infer<typeof pairSchema>;
 export type LineRecipe = z.infer<typeof lineSchema>;
 export type PieceRecipe = z.infer<typeof pieceSchema>;
 export type RelationRecipe = z.infer<typeof recipeSchema>;
 
-export const RECIPES: Record<Relation, RelationRecipe> = mapValues(table, row =>
-  recipeSchema.parse(row),
-);
+const RELATION_RECIPES = z.record(z.enum(RELATIONS), recipeSchema).parse(table);
+
+export { RELATION_RECIPES as RECIPES };
+export const getRelationRecipe = (relation: Relation) => RELATION_RECIPES[relation];
 
 /** Whether the two stand side by side, rather than one in a place on the other. */
 export const isPairRelation = (relation?: Relation) =>
-  relation !== undefined && RECIPES[relation].pair !== undefined;
+  relation !== undefined && getRelationRecipe(relation).pair !== undefined;

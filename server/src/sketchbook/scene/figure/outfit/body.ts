@@ -1,18 +1,17 @@
 import { maxBy } from 'es-toolkit';
-import {
-  distance,
-  getCentre,
-  measureBounds,
-  type Box,
-  type Point,
-} from '../../../../../../common/geometry';
+import { distance, getCentre, type Point } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
 import { measureArea, type Region } from '../../../strokes/regions';
-import { createFilledRegion, getBottom, getMidpoint } from '../../geometry/measure';
+import {
+  createFilledRegion,
+  findShapeCentre,
+  getBottom,
+  getMidpoint,
+} from '../../geometry/measure';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
-import { findFace } from '../findFace';
-import { isSolid } from './layers';
+import { findFace } from '../face/findFace';
+import { isBodyShape } from './layers';
 
 /** In a side view, the back's middle is at least this share of its length behind the neck. */
 const SIDE_VIEW_BACK_OFFSET = 1 / 3;
@@ -53,13 +52,13 @@ export function spanAcross(point: Point, shapes: Shape[]): Anchor {
 export const measureFeatures = (subject: Subject) =>
   measureExtent({ shapes: findPartShapes(subject, PART_GROUPS.features) });
 
-export const findLargestSolid = ({ shapes }: Subject) =>
-  maxBy(shapes.filter(isSolid), shape => measureArea(shape.points));
+export const findLargestBodyShape = ({ shapes }: Subject) =>
+  maxBy(shapes.filter(isBodyShape), shape => measureArea(shape.points));
 
 /** What goes round the body lies over the legs too, but under arms and wings that are in front. */
 export function findFrontOfBody(subject: Subject) {
   const { shapes } = subject;
-  const body = shapes.findLast(shape => isSolid(shape) && isPartOf(shape, PART_GROUPS.clothed));
+  const body = shapes.findLast(shape => isBodyShape(shape) && isPartOf(shape, PART_GROUPS.clothed));
   // A thing has no such parts, or only legs that were added behind it.
   return body && !subject.anchors.face ? body : shapes[shapes.length - 1];
 }
@@ -77,7 +76,7 @@ export function orientWaist([left, right]: Anchor): Anchor {
 /** The file's waist, or else a line round a fish's middle or under a thing's face. */
 export function findWaist(subject: Subject): Anchor | undefined {
   if (subject.anchors.waist) return orientWaist(subject.anchors.waist);
-  const [face, body] = [findFace(subject), findLargestSolid(subject)];
+  const [face, body] = [findFace(subject), findLargestBodyShape(subject)];
   if (!face || !body) return undefined;
   const isSideOn = face.view === 'side' || getBodyView(subject) === 'side';
   const waist = isSideOn ? spanMiddle(body) : spanUnderFace(subject);
@@ -85,7 +84,7 @@ export function findWaist(subject: Subject): Anchor | undefined {
 }
 
 function spanMiddle(body: Shape): Anchor {
-  const [middle, isInside] = [getCentre(measureBounds(body.points)), createFilledRegion([body])];
+  const [middle, isInside] = [findShapeCentre(body), createFilledRegion([body])];
   return [walkToEdge(middle, DOWN, isInside), walkToEdge(middle, UP, isInside)];
 }
 
@@ -100,10 +99,3 @@ export function measureDownLegs(subject: Subject, waist: Anchor, share: number) 
   const top = isBodyLevel(waist) ? waist[0].y : getMidpoint(waist).y;
   return top + share * (getBottom(measureExtent(subject)) - top);
 }
-
-export const growBox = ({ x, y, width, height }: Box, margin: number): Box => ({
-  x: x - margin,
-  y: y - margin,
-  width: width + 2 * margin,
-  height: height + 2 * margin,
-});

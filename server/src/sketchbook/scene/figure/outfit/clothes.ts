@@ -15,11 +15,18 @@ import type { Subject } from '../../../library/subjects';
 import { cutPieces } from '../../../strokes/cutPieces';
 import { sampleOutline } from '../../../strokes/hiddenLines';
 import { measureArea } from '../../../strokes/regions';
-import { findShapesAround, getBottom, getMidpoint, getRight } from '../../geometry/measure';
+import { createAreaBetween, FAR } from '../../geometry/crop';
+import {
+  findShapesAround,
+  getBottom,
+  getMidpoint,
+  getRight,
+  growBox,
+} from '../../geometry/measure';
 import { findPartShapes, PART_GROUPS } from '../../parts';
-import { findWaist, growBox, isBodyLevel, measureDownLegs, measureFeatures } from './body';
+import { findWaist, isBodyLevel, measureDownLegs, measureFeatures } from './body';
 import { cutDesign, growOutline, intersectOutlines } from './cloth';
-import { addCovers, isSolid } from './layers';
+import { addCovers, isBodyShape } from './layers';
 import { stretchOverBox } from './placing';
 
 /** Cloth stands this far off the body, so that it hides the body's own line. */
@@ -40,8 +47,6 @@ const PAST_NAPE = 0.3;
 const HAND_LENGTH = 110;
 /** How far a simplified outline may stray. */
 const TOLERANCE = 0.5;
-/** Further than any drawing reaches. */
-const FAR = 5000;
 
 /** The part of one of the wearer's shapes that a garment covers. */
 type Panel = { covered: Shape; outline: Point[] };
@@ -49,7 +54,7 @@ type Panel = { covered: Shape; outline: Point[] };
 /** Cuts a garment from the wearer's own outlines. Its file's first shape is the cloth. */
 export function putOnClothes(wearer: Subject, garment: Accessory) {
   const waist = findWaist(wearer);
-  if (!waist || !findPartShapes(wearer, PART_GROUPS.torso).some(isSolid)) return undefined;
+  if (!waist || !findPartShapes(wearer, PART_GROUPS.torso).some(isBodyShape)) return undefined;
   const body = cutBody(wearer, garment, waist);
   const box = measureBounds(body.flatMap(panel => panel.outline));
   if (Math.min(box.width, box.height) < LEAST_GARMENT_SIDE) return undefined;
@@ -81,7 +86,7 @@ function findClothedShapes(wearer: Subject, garment: Accessory, waist: Anchor): 
   // The near legs are one shape with a level body, so the far ones are dressed to match.
   const legs = isBodyLevel(waist) ? ['legs'] : [];
   const parts = [...PART_GROUPS.torso, ...garment.enclosedParts, ...legs];
-  return findPartShapes(wearer, parts).filter(isSolid);
+  return findPartShapes(wearer, parts).filter(isBodyShape);
 }
 
 /** A penguin's head is one shape with its body, and so is a horse's neck. */
@@ -90,7 +95,7 @@ function includesHead(clothed: Shape[], wearer: Subject) {
   const onHead = neck
     ? { ...getMidpoint(neck), y: getMidpoint(neck).y - ABOVE_NECK }
     : getCentre(measureFeatures(wearer));
-  const front = findShapesAround(onHead, wearer.shapes.filter(isSolid));
+  const front = findShapesAround(onHead, wearer.shapes.filter(isBodyShape));
   return !front.some(shape => shape.part === 'head' && !clothed.includes(shape));
 }
 
@@ -108,8 +113,8 @@ function leaveOutTail(shape: Shape): Point[] {
 function cutSleeves(wearer: Subject, { sleeves }: Accessory): Panel[] {
   if (sleeves === 0 || !wearer.anchors.neck) return [];
   const neck = getMidpoint(wearer.anchors.neck);
-  const arms = findPartShapes(wearer, ['arms', 'flippers']).filter(isSolid);
-  const hand = findPartShapes(wearer, ['hands']).some(isSolid) ? HAND_LENGTH : 0;
+  const arms = findPartShapes(wearer, ['arms', 'flippers']).filter(isBodyShape);
+  const hand = findPartShapes(wearer, ['hands']).some(isBodyShape) ? HAND_LENGTH : 0;
   return arms.flatMap(arm => {
     const distances = arm.points.map(point => distance(point, neck));
     const [shoulder, fingertips] = [Math.min(...distances), Math.max(...distances) + hand];
@@ -130,7 +135,7 @@ function createUprightArea(wearer: Subject, { top, hem }: Accessory, waist: Anch
   const neck = getMidpoint(wearer.anchors.neck ?? waist);
   const bottom = Math.max(measureDownLegs(wearer, waist, hem), neck.y + SHORTEST_TOP);
   const y = top === undefined ? -FAR : measureDownLegs(wearer, waist, top);
-  return listCorners({ x: -FAR, y }, { x: FAR, y: bottom });
+  return createAreaBetween({ x: -FAR, y }, { x: FAR, y: bottom });
 }
 
 function createLevelArea(wearer: Subject, garment: Accessory, waist: Anchor, rump: number) {
@@ -141,7 +146,7 @@ function createLevelArea(wearer: Subject, garment: Accessory, waist: Anchor, rum
     x: measureAlongBack(garment.reach),
     y: measureDownLegs(wearer, waist, garment.hem),
   };
-  return listCorners({ x, y: -FAR }, end);
+  return createAreaBetween({ x, y: -FAR }, end);
 }
 
 function createAreaPastHead(wearer: Subject, waist: Anchor): Point[] {
@@ -150,7 +155,7 @@ function createAreaPastHead(wearer: Subject, waist: Anchor): Point[] {
   const start = isBodyLevel(waist)
     ? { x: getRight(face), y: -FAR }
     : { x: -FAR, y: getBottom(face) };
-  return listCorners(start, { x: FAR, y: FAR });
+  return createAreaBetween(start, { x: FAR, y: FAR });
 }
 
 function createAreaUnderNeck(neck: Anchor, waist: Anchor): Point[] {
@@ -168,10 +173,3 @@ function createAreaUnderNeck(neck: Anchor, waist: Anchor): Point[] {
     { x: front.x, y: beyond },
   ];
 }
-
-const listCorners = (from: Point, to: Point) => [
-  from,
-  { x: to.x, y: from.y },
-  to,
-  { x: from.x, y: to.y },
-];

@@ -9,11 +9,11 @@ import {
 import { measureExtent, type Shape } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
 import { clipToRegion } from '../../../strokes/regions';
-import { getBottom } from '../../geometry/measure';
+import { findShapeCentre, getBottom, growBox } from '../../geometry/measure';
 import { toRadians } from '../../geometry/transform';
-import { findLargestSolid, growBox } from './body';
-import { isSolid } from './layers';
-import { listLimbs, type Limb } from './legLines';
+import { findLargestBodyShape } from './body';
+import { isBodyShape } from './layers';
+import { listLegLines, type LegLine } from './legLines';
 
 /** The end of a leg is its foot, up to this height. */
 export const ANKLE_HEIGHT = 62;
@@ -44,11 +44,11 @@ export type Foot = {
 };
 
 export function findFeet(figure: Subject): Foot[] {
-  const body = findLargestSolid(figure);
+  const body = findLargestBodyShape(figure);
   if (!body) return [];
-  const [separate, legs] = partition(listLimbs(figure), ({ shape }) => isFootShape(shape));
+  const [separate, legs] = partition(listLegLines(figure), ({ shape }) => isFootShape(shape));
   const ground = getBottom(measureBounds([...separate, ...legs].flatMap(limb => limb.points)));
-  const middle = getCentre(measureBounds(body.points));
+  const middle = findShapeCentre(body);
   const highest = ground - measureExtent(figure).height * HIGHEST_FOOT_SHARE;
 
   const ownFeet = separate.map(foot => attachToLeg(foot, legs, ground));
@@ -66,25 +66,25 @@ export function findFeet(figure: Subject): Foot[] {
 
 function isFootShape(shape: Shape) {
   const isLow = measureBounds(shape.points).height < TALLEST_FOOT;
-  return isSolid(shape) && (shape.part === 'shoes' || (shape.part === 'feet' && isLow));
+  return isBodyShape(shape) && (shape.part === 'shoes' || (shape.part === 'feet' && isLow));
 }
 
 function belongsTo(foot: Foot, other: Foot) {
   const box = growBox(measureBounds(other.outline), SAME_FOOT_MARGIN);
-  const isFarFoot = isSolid(foot.shape) && !other.isOwnShape;
+  const isFarFoot = isBodyShape(foot.shape) && !other.isOwnShape;
   return !isFarFoot && foot.outline.some(point => isInBox(point, box));
 }
 
-function attachToLeg({ shape, points }: Limb, legs: Limb[], ground: number): Foot {
+function attachToLeg({ shape, points }: LegLine, legs: LegLine[], ground: number): Foot {
   const box = measureBounds(points);
-  const countTouching = (leg: Limb) =>
+  const countTouching = (leg: LegLine) =>
     leg.points.filter(point => isInBox(point, growBox(box, SAME_FOOT_MARGIN))).length;
   const leg = maxBy(legs.filter(countTouching), countTouching)?.points ?? [];
   const lean = standsFlat(points, ground) ? 0 : measureLean(leg, getCentre(box));
   return { shape, isOwnShape: true, outline: points, leg, lean };
 }
 
-function findLegEnds(leg: Limb, middleOfBody: Point, ground: number): Foot[] {
+function findLegEnds(leg: LegLine, middleOfBody: Point, ground: number): Foot[] {
   const upright = findEndsAlong(leg, 0);
   const isStretchedOut = ({ outline }: Foot) =>
     measureBounds(outline).width > LONGEST_RAISED_FOOT && !standsFlat(outline, ground);
@@ -96,17 +96,17 @@ function findLegEnds(leg: Limb, middleOfBody: Point, ground: number): Foot[] {
 }
 
 /** A foot is a stretch that reaches further in a direction than the line on both sides of it. */
-function findEndsAlong({ shape, points }: Limb, lean: number): Foot[] {
-  const measureReach = ({ x, y }: Point) => y * Math.cos(lean) - x * Math.sin(lean);
+function findEndsAlong({ shape, points }: LegLine, lean: number): Foot[] {
+  const measureAlong = ({ x, y }: Point) => y * Math.cos(lean) - x * Math.sin(lean);
 
-  const reaches = points.map(measureReach);
+  const reaches = points.map(measureAlong);
   const peaks = points.filter(
     (_, at) => !(reaches[at - 1] >= reaches[at]) && !(reaches[at + 1] > reaches[at]),
   );
   return peaks.flatMap(peak => {
-    const ankle = measureReach(peak) - ANKLE_HEIGHT;
-    const runs = clipToRegion(points, point => measureReach(point) > ankle);
-    const outline = runs.find(run => maxBy(run, measureReach) === peak);
+    const ankle = measureAlong(peak) - ANKLE_HEIGHT;
+    const runs = clipToRegion(points, point => measureAlong(point) > ankle);
+    const outline = runs.find(run => maxBy(run, measureAlong) === peak);
     return outline ? { shape, isOwnShape: false, outline, leg: points, lean } : [];
   });
 }

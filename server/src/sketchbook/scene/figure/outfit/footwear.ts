@@ -10,13 +10,15 @@ import {
 import { measureExtent, moveSketch, type Shape } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
-import { getBottom, getRight } from '../../geometry/measure';
+import { removeShapes } from '../../geometry/crop';
+import { getBottom, getRight, growBox, ORIGIN } from '../../geometry/measure';
+import { createRotation, rotateSketch } from '../../geometry/transform';
 import { isPartOf, PART_GROUPS } from '../../parts';
-import { findFrontOfBody, getBodyView, growBox } from './body';
+import { findFrontOfBody, getBodyView } from './body';
 import { ANKLE_HEIGHT, findFeet, type Foot } from './findFeet';
-import { addCovers, removeShapes } from './layers';
+import { addCovers } from './layers';
 import { lowerShadow } from './limbs';
-import { chooseScale } from './placing';
+import { chooseAccessoryScale } from './placing';
 
 /** A boot stands this far off the foot, so that it hides the foot's own line. */
 const THICKNESS = 7;
@@ -63,19 +65,14 @@ function measureWithToes({ outline }: Foot): Box {
 /** Turns the foot upright with its toes to the left, as the file is drawn, and the boot back. */
 function fitBoot(boot: Accessory, foot: Foot, isTurnedOut: boolean): Shape[] {
   const [outline, leg] = [foot.outline, foot.leg].map(points =>
-    points.map(point => rotatePoint(point, -foot.lean)),
+    points.map(createRotation(ORIGIN, -foot.lean)),
   );
   const facesRight = pointsRight(measureBounds(outline), leg) ?? isTurnedOut;
   const sign = facesRight ? -1 : 1;
   const flip = ({ x, y }: Point) => ({ x: x * sign, y });
   const fitted = stretchBoot(boot, measureBounds(outline.map(flip)), leg.map(flip));
-  return moveSketch(fitted, point => rotatePoint(flip(point), foot.lean)).shapes;
+  return rotateSketch(moveSketch(fitted, flip), ORIGIN, foot.lean).shapes;
 }
-
-const rotatePoint = ({ x, y }: Point, radians: number) => ({
-  x: x * Math.cos(radians) - y * Math.sin(radians),
-  y: x * Math.sin(radians) + y * Math.cos(radians),
-});
 
 /** Gives nothing for a hoof or a stump, which points neither way. */
 function pointsRight(foot: Box, leg: Point[]) {
@@ -104,7 +101,7 @@ function stretchBoot(boot: Accessory, foot: Box, leg: Point[]): Accessory {
   const heel = getRight(foot);
   const bare = measureLeg(leg, foot, foot.y) ?? { front: heel - foot.width * OPENING_SHARE };
   const ankle = widenSpan({ front: bare.front, back: heel }, boot.shortest);
-  const scale = chooseScale(boot, ankle.back - ankle.front);
+  const scale = chooseAccessoryScale(boot, ankle.back - ankle.front);
   const sole = Math.min(getBottom(foot), foot.y + ANKLE_HEIGHT) + THICKNESS;
   const top = sole - (instep.y - extent.y) * scale;
   const shin = measureLeg(leg, foot, top);

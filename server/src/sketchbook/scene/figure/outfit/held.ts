@@ -13,7 +13,7 @@ import {
 } from '../../geometry/measure';
 import { toRadians } from '../../geometry/transform';
 import { addLayer } from './layers';
-import { chooseScale, layOnAnchor } from './placing';
+import { chooseAccessoryScale, layOnAnchor } from './placing';
 
 /** How much of a string or handle, from the grip up, may be stretched. */
 const STRETCHY_LENGTH = 450;
@@ -22,7 +22,7 @@ const LEANS_IN_DEGREES = [0, 12, 24, 36, 48, 60, 72, 84, -24, -48, -72];
 /** Taking the next lean in that list is as bad as this many sample points on the holder. */
 const COST_PER_LEAN = 2;
 
-export function putInHand(holder: Subject, accessory: Accessory) {
+export function holdAccessory(holder: Subject, accessory: Accessory) {
   const { hand } = holder.anchors;
   if (!hand) return undefined;
   const shapes = leanAwayFromHolder(raiseOverhead(accessory, hand, holder), hand, holder);
@@ -35,7 +35,7 @@ function raiseOverhead(accessory: Accessory, hand: Anchor, holder: Subject): Acc
   const gripY = getMidpoint(accessory.grip).y;
   const height = gripY - measureExtent(accessory).y;
   const wantedHeight = getMidpoint(hand).y - measureExtent(holder).y + accessory.overhead;
-  const lacking = wantedHeight / chooseScale(accessory, distance(...hand)) - height;
+  const lacking = wantedHeight / chooseAccessoryScale(accessory, distance(...hand)) - height;
   const stretch = Math.max(lacking, -STRETCHY_LENGTH / 2);
   return moveSketch(accessory, ({ x, y }) => ({
     x,

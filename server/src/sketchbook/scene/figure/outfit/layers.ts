@@ -1,24 +1,17 @@
-import { getCentre, measureBounds } from '../../../../../../common/geometry';
 import type { Shape, Sketch } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import { createRegion } from '../../../strokes/regions';
-import { keepShapes } from '../../geometry/crop';
-import { createFilledRegion, sampleOutlines } from '../../geometry/measure';
+import { keepShapes, removeShapes } from '../../geometry/crop';
+import { createFilledRegion, findShapeCentre, sampleOutlines } from '../../geometry/measure';
 import { isPartOf, PART_GROUPS } from '../../parts';
 
 /** What lies directly over one of the wearer's shapes, such as a sleeve over an arm. */
 export type Cover = { covered: Shape; shapes: Shape[] };
 
 /** A body, a limb or a head, as opposed to the lines and patches drawn on one. */
-export const isSolid = (shape: Shape) =>
+export const isBodyShape = (shape: Shape) =>
   shape.fill === 'white' && shape.colour !== undefined && !isPartOf(shape, PART_GROUPS.markings);
-
-export const removeShapes = (wearer: Subject, isRemoved: (shape: Shape) => boolean) =>
-  keepShapes(
-    wearer,
-    wearer.shapes.filter(shape => !isRemoved(shape)),
-  );
 
 export const removeReplacedParts = (wearer: Subject, { replacedParts }: Accessory) =>
   removeShapes(wearer, shape => isPartOf(shape, replacedParts));
@@ -39,15 +32,15 @@ export function addLayer(subject: Subject, accessory: Accessory, shapes: Shape[]
 
 /** Each cover hides its shape and the markings on it, and stays behind whatever was in front. */
 export function addCovers(subject: Subject, accessory: Accessory, covers: Cover[]): Subject {
-  const solidsUnder = findSolidsUnderMarkings(subject);
-  const isMoved = (shape: Shape) => covers.some(one => one.covered === solidsUnder.get(shape));
+  const shapesUnder = findShapesUnderMarkings(subject);
+  const isMoved = (shape: Shape) => covers.some(one => one.covered === shapesUnder.get(shape));
   const shapes = subject.shapes.flatMap(shape => {
     if (isMoved(shape)) return [];
     const covering = covers.filter(one => one.covered === shape).flatMap(one => one.shapes);
     if (covering.length === 0) return shape;
     const isHidden = createFilledRegion(covering);
     const markings = subject.shapes.filter(
-      marking => solidsUnder.get(marking) === shape && !marking.points.every(isHidden),
+      marking => shapesUnder.get(marking) === shape && !marking.points.every(isHidden),
     );
     return [shape, ...markings, ...covering];
   });
@@ -55,23 +48,23 @@ export function addCovers(subject: Subject, accessory: Accessory, covers: Cover[
   return keepShapes({ ...subject, steps: insertSteps(subject, accessory, added) }, shapes);
 }
 
-function findSolidsUnderMarkings({ shapes }: Sketch) {
-  const solids = shapes.flatMap((shape, depth) =>
-    isSolid(shape) ? { shape, depth, contains: createRegion(shape.points) } : [],
+function findShapesUnderMarkings({ shapes }: Sketch) {
+  const bodyShapes = shapes.flatMap((shape, depth) =>
+    isBodyShape(shape) ? { shape, depth, contains: createRegion(shape.points) } : [],
   );
-  const solidsUnder = new Map<Shape, Shape>();
+  const shapesUnder = new Map<Shape, Shape>();
   for (const [depth, shape] of shapes.entries()) {
-    if (isSolid(shape) || shape.role === 'construction') continue;
-    const middle = getCentre(measureBounds(shape.points));
-    const under = solids.findLast(solid => solid.depth < depth && solid.contains(middle));
-    if (under && !isPartOf(shape, PART_GROUPS.head)) solidsUnder.set(shape, under.shape);
+    if (isBodyShape(shape) || shape.role === 'construction') continue;
+    const middle = findShapeCentre(shape);
+    const under = bodyShapes.findLast(body => body.depth < depth && body.contains(middle));
+    if (under && !isPartOf(shape, PART_GROUPS.head)) shapesUnder.set(shape, under.shape);
   }
-  return solidsUnder;
+  return shapesUnder;
 }
 
 /** A cape lies over the body but under the head, and a mask over the head but under the eyes. */
 function chooseDepth({ shapes }: Sketch, { partsInFront }: Accessory) {
-  const body = shapes.findLastIndex(shape => isSolid(shape) && isPartOf(shape, ['body']));
+  const body = shapes.findLastIndex(shape => isBodyShape(shape) && isPartOf(shape, ['body']));
   const depth = shapes.findIndex((shape, index) => index > body && isPartOf(shape, partsInFront));
   return depth < 0 ? shapes.length : depth;
 }

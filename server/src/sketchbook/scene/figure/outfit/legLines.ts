@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import {
   distance,
-  getCentre,
   getLongerSide,
   measureBounds,
   type Point,
@@ -12,9 +11,15 @@ import { cutPieces } from '../../../strokes/cutPieces';
 import { sampleOutline } from '../../../strokes/hiddenLines';
 import { getEnd } from '../../../strokes/lineTraits';
 import { clipToRegion } from '../../../strokes/regions';
-import { createFilledRegion, getBottom, isClosed, isOutline } from '../../geometry/measure';
+import {
+  createFilledRegion,
+  findShapeCentre,
+  getBottom,
+  isClosed,
+  isOutline,
+} from '../../geometry/measure';
 import { isPartOf, PART_GROUPS } from '../../parts';
-import { isSolid } from './layers';
+import { isBodyShape } from './layers';
 
 /** A shorter line is a toe or a crease. */
 const SHORTEST_LEG = 45;
@@ -26,17 +31,16 @@ const LONGEST_SOLE = 130;
 const LEG_PARTS = [...PART_GROUPS.legs, 'trousers'];
 
 /** The line round one leg or foot, or round a pair where they are drawn in one go. */
-export type Limb = { shape: Shape; points: Point[] };
+export type LegLine = { shape: Shape; points: Point[] };
 
-export function listLimbs({ shapes }: Subject): Limb[] {
-  const isOnSolid = createFilledRegion(shapes.filter(isSolid));
-  const isInnerLine = (shape: Shape) =>
-    !isSolid(shape) && isOnSolid(getCentre(measureBounds(shape.points)));
+export function listLegLines({ shapes }: Subject): LegLine[] {
+  const isOnBody = createFilledRegion(shapes.filter(isBodyShape));
+  const isInnerLine = (shape: Shape) => !isBodyShape(shape) && isOnBody(findShapeCentre(shape));
   // Paws with a shape of their own are hands, or the pads on a sole.
   const outlines = shapes.filter(shape => isOutline(shape) && shape.part !== 'paws');
   const innerLegLines = outlines.filter(shape => shape.part === 'legs' && isInnerLine(shape));
   return outlines
-    .filter(shape => isSolid(shape) || (shape.fill === 'none' && !isInnerLine(shape)))
+    .filter(shape => isBodyShape(shape) || (shape.fill === 'none' && !isInnerLine(shape)))
     .flatMap(shape =>
       listLegStretches(shape).map(line => ({ shape, points: addBackOfLeg(line, innerLegLines) })),
     )

@@ -14,7 +14,7 @@ import {
 } from '../../geometry/measure';
 import { isCastShadow, shiftShapes } from '../../geometry/transform';
 import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
-import { findFace, getFaceCentre } from '../findFace';
+import { findFace, getFaceCentre } from '../face/findFace';
 import { spanAcross } from './body';
 import { addLayer } from './layers';
 

@@ -11,13 +11,13 @@ import { measureExtent, type Shape } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import { createRegion, measureArea, type Region } from '../../../strokes/regions';
-import { isOutline, samplePoints } from '../../geometry/measure';
+import { growBox, isOutline, samplePoints } from '../../geometry/measure';
 import { shiftShapes } from '../../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import { listShapesOfMainHue } from '../colours';
-import { growBox, measureFeatures } from './body';
+import { measureFeatures } from './body';
 import { cutDesign } from './cloth';
-import { isSolid, removeReplacedParts, type Cover } from './layers';
+import { isBodyShape, removeReplacedParts, type Cover } from './layers';
 import { stretchOverBox } from './placing';
 
 /** Fewer lines or spots than this are no pattern. */
@@ -86,7 +86,7 @@ const listGridPoints = (box: Box) =>
     range(0, box.width, SPOT_SEARCH.step).map(across => ({ x: box.x + across, y: box.y + down })),
   );
 
-const listMainAreas = (subject: Subject) => listShapesOfMainHue(subject).filter(isSolid);
+const listMainAreas = (subject: Subject) => listShapesOfMainHue(subject).filter(isBodyShape);
 
 const listShapesInFront = ({ shapes }: Subject, shape: Shape) =>
   shapes.slice(shapes.indexOf(shape) + 1);

@@ -10,7 +10,7 @@ import type { Accessory } from '../../../library/props';
 import { getMidpoint } from '../../geometry/measure';
 import { rotateSketch } from '../../geometry/transform';
 
-export const chooseScale = ({ grip, shortest, longest }: Accessory, length: number) =>
+export const chooseAccessoryScale = ({ grip, shortest, longest }: Accessory, length: number) =>
   clamp(length, shortest, longest) / distance(...grip);
 
 /** Puts the middle of an accessory's own line on the middle of the wearer's. */
@@ -19,7 +19,7 @@ export function layOnAnchor(
   anchor: Anchor,
   radians = getDirection(...anchor) * accessory.shareOfTilt,
 ): Shape[] {
-  const scale = chooseScale(accessory, distance(...anchor));
+  const scale = chooseAccessoryScale(accessory, distance(...anchor));
   const [from, to] = [getMidpoint(accessory.grip), getMidpoint(anchor)];
   const moved = moveSketch(accessory, ({ x, y }) => ({
     x: to.x + (x - from.x) * scale,
@@ -31,7 +31,7 @@ export function layOnAnchor(
 /** Like `layOnAnchor`, but lets out the accessory's middle until the two lines are as long. */
 export function stretchAlongAnchor(accessory: Accessory, anchor: Anchor): Shape[] {
   const [length, gripLength] = [distance(...anchor), distance(...accessory.grip)];
-  const lacking = length / chooseScale(accessory, length) - gripLength;
+  const lacking = length / chooseAccessoryScale(accessory, length) - gripLength;
   const middle = getMidpoint(accessory.grip).x;
   const widened = moveSketch(accessory, ({ x, y }) => ({
     x: x + lacking * clamp((x - middle) / gripLength, -0.5, 0.5),

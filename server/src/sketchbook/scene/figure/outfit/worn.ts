@@ -18,8 +18,8 @@ import {
   sampleOutlines,
 } from '../../geometry/measure';
 import { findPartShapes, PART_GROUPS } from '../../parts';
-import { findAnchor } from '../anchors';
-import { findFace, getFaceCentre, type Face } from '../findFace';
+import { findFace, getFaceCentre, type Face } from '../face/findFace';
+import { findAnchor } from './anchors';
 import {
   findFrontOfBody,
   findWaist,
@@ -28,7 +28,7 @@ import {
   measureFeatures,
   spanAcross,
 } from './body';
-import { addCovers, addLayer, isSolid } from './layers';
+import { addCovers, addLayer, isBodyShape } from './layers';
 import { layOnAnchor, stretchAlongAnchor, stretchOverBox } from './placing';
 
 /** In a side view, a moustache or a beard is this share of the way from the lips to the corner. */
@@ -44,7 +44,7 @@ const SHORTEST_FRONT = 150;
 const LEAST_HEAD_HEIGHT_PER_WIDTH = 0.75;
 
 export function putOnAnchor(wearer: Subject, accessory: Accessory) {
-  const anchor = findPlace(wearer, accessory.anchorName);
+  const anchor = findWearerAnchor(wearer, accessory.anchorName);
   if (!anchor) return undefined;
   const shapes =
     accessory.layer === 'behind'
@@ -99,7 +99,7 @@ export function putOnFront(wearer: Subject, accessory: Accessory) {
   return addCovers(wearer, accessory, [{ covered: findFrontOfBody(wearer), shapes }]);
 }
 
-function findPlace(wearer: Subject, name: AnchorName): Anchor | undefined {
+function findWearerAnchor(wearer: Subject, name: AnchorName): Anchor | undefined {
   if (name !== 'mouth' && name !== 'jaws') return findAnchor(wearer, name);
   const face = findFace(wearer);
   if (!face?.mouth) return undefined;
@@ -121,7 +121,7 @@ function levelMouth({ view, tilt }: Face, mouth: Anchor): Anchor {
 function measureHead(wearer: Subject, face: Face, otherParts: string[]): Box {
   const parts = ['head', 'face', 'snout', ...PART_GROUPS.features, ...otherParts];
   const outlines = findPartShapes(wearer, parts).filter(isOutline);
-  const hasOwnOutline = outlines.some(shape => isSolid(shape) && shape.part === 'head');
+  const hasOwnOutline = outlines.some(shape => isBodyShape(shape) && shape.part === 'head');
   const head = measureBounds([
     ...outlines.flatMap(shape => shape.points),
     ...(hasOwnOutline ? [] : listEdgesOfHead(wearer, face)),

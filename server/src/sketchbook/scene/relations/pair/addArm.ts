@@ -2,11 +2,11 @@ import { maxBy } from 'es-toolkit';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
 import { measureArea } from '../../../strokes/regions';
+import type { Arm } from '../../figure/arms';
 import { loadPiece, placePiece } from '../../figure/pieces';
 import { getMidpoint, type Side } from '../../geometry/measure';
 import { getFigureNumber, numberFigure } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import type { Arm } from '../arms';
 
 /** Where the hand is in the piece's file, and the piece's scale for each unit of a figure's height. */
 const PIECE = { handX: 360, lengthPerHeight: 1 / 1150, widthPerHeight: 1 / 800 };

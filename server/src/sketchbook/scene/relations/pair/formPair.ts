@@ -5,7 +5,7 @@ import { getBottom } from '../../geometry/measure';
 import { joinSketches, type Group } from '../../group';
 import { hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import type { RelationRecipe, Role } from '../relationTable';
+import type { RelationRecipe, Behaviour } from '../relationTable';
 import { findSpot } from '../spots';
 import { drawLines, makeRoomForLine } from './pairLines';
 import { placeSharedPiece, putPieceInHand } from './pairPieces';
@@ -25,7 +25,8 @@ export function formPair(
 ): Group | undefined {
   const { level } = options;
   const { pair: layout, line, piece } = recipe;
-  if (!layout || !canPlay(guests, recipe.guest) || !canPlay(hosts, recipe.host)) return undefined;
+  if (!layout || !canBehave(guests, recipe.guest) || !canBehave(hosts, recipe.host))
+    return undefined;
   if ([...guests, ...hosts].some(figure => layout.notFor.includes(figure.id))) return undefined;
 
   const posed = posePair({ guests, hosts }, { ...recipe, layout }, options);
@@ -46,7 +47,7 @@ export function formPair(
   };
 }
 
-const canPlay = (figures: SceneFigure[], { needsFace }: Role) =>
+const canBehave = (figures: SceneFigure[], { needsFace }: Behaviour) =>
   figures.length > 0 && (!needsFace || figures.every(one => hasPart(one, PART_GROUPS.eyes)));
 
 function doFacesMeet({ guests, hosts }: Pair) {

@@ -47,24 +47,24 @@ describe('facing', () => {
   });
 });
 
-describe('roles', () => {
-  test('a role gives its mood to a figure that has none', () => {
+describe('behaviours', () => {
+  test('a behaviour gives its mood to a figure that has none', () => {
     expect(sketchScene('lion+scaredOf,mouse')).toEqual(sketchScene('lion+scared+scaredOf,mouse'));
   });
 
-  test('a mood that was asked for wins over that of the role', () => {
+  test('a mood that was asked for wins over that of the behaviour', () => {
     expect(sketchScene('cat+sad+friends,dog')).not.toEqual(sketchScene('cat+friends,dog'));
   });
 
-  test('what a role adds is not reported', () => {
+  test('what a behaviour adds is not reported', () => {
     expect(reportFigures('pig+marry,frog')).toEqual(parseScene('pig+marry,frog').figures);
   });
 
-  test('a thing gets a face for a role that needs one', () => {
+  test('a thing gets a face for a behaviour that needs one', () => {
     expect(listParts(sketchScene('pear+love,apple'))).toContain('eyes.2');
   });
 
-  test('a thing gets no face for a role that needs none', () => {
+  test('a thing gets no face for a behaviour that needs none', () => {
     expect(listParts(sketchScene('girl+hug,tree'))).not.toContain('eyes.2');
   });
 

@@ -12,11 +12,11 @@ import {
 } from '../../geometry/transform';
 import { packInZigzag } from '../../page/packing';
 import { chooseScales } from '../../page/scales';
-import { listAloft } from '../../page/support';
+import { listUnsupported } from '../../page/support';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror } from '../../traits';
 import { pointLeft } from '../heading';
-import type { PairLayout, Role } from '../relationTable';
+import type { PairLayout, Behaviour } from '../relationTable';
 import { findSpot } from '../spots';
 import type { Pair } from './spacing';
 
@@ -31,7 +31,7 @@ const SLOPE_PER_RISE = 0.85;
 
 export type PairOptions = { level: Level; setting?: Setting };
 type Unposed = Pick<Pair, 'guests' | 'hosts'>;
-type PairRecipe = { layout: PairLayout; guest: Role; host: Role };
+type PairRecipe = { layout: PairLayout; guest: Behaviour; host: Behaviour };
 
 /** Gives guests and hosts their size, facing, lean and height. They have yet to be moved apart. */
 export function posePair(
@@ -40,14 +40,14 @@ export function posePair(
   { level, setting }: PairOptions,
 ): Pair {
   const { layout } = recipe;
-  const aloft = listAloft([...unposed.guests, ...unposed.hosts], setting);
-  const [isGuestAloft, isHostAloft] = [unposed.guests, unposed.hosts].map(figures =>
-    figures.every(figure => aloft.includes(figure)),
+  const unsupported = listUnsupported([...unposed.guests, ...unposed.hosts], setting);
+  const [isGuestInAir, isHostInAir] = [unposed.guests, unposed.hosts].map(figures =>
+    figures.every(figure => unsupported.includes(figure)),
   );
-  const riseInAir = isHostAloft ? layout.riseInAir : -layout.riseInAir;
-  const climb = isGuestAloft && recipe.guest.isAimed ? Math.atan(riseInAir * SLOPE_PER_RISE) : 0;
+  const riseInAir = isHostInAir ? layout.riseInAir : -layout.riseInAir;
+  const climb = isGuestInAir && recipe.guest.isAimed ? Math.atan(riseInAir * SLOPE_PER_RISE) : 0;
 
-  const sized = scalePair(unposed, recipe, isHostAloft ? layout.scaleInAir : 1);
+  const sized = scalePair(unposed, recipe, isHostInAir ? layout.scaleInAir : 1);
   // The first guest is the one that holds any item, so it stands nearest the hosts.
   const guests = queueUp(sized.guests.map(one => turn(one, recipe.guest, 1, climb)).reverse());
   const hosts = queueUp(sized.hosts.map(one => turn(one, recipe.host, -1)));
@@ -56,7 +56,7 @@ export function posePair(
   // An island has no depth to stand further back in. A toddler gets depth only to avoid an overlap.
   const isFlat = setting?.footingStep !== undefined || (level === 'toddler' && layout.gap > 0);
   const lift =
-    isGuestAloft || isHostAloft
+    isGuestInAir || isHostInAir
       ? measureLiftInAir(riseInAir, guestHeight, hostHeight)
       : measureLiftOnGround(isFlat ? 0 : layout.rise, guestHeight, hostHeight);
   return {
@@ -103,13 +103,13 @@ function measureMouthHeight(figure: SceneFigure) {
 }
 
 /** `partner` is the side on which the other of the pair is. `climb` lifts the nose, in radians. */
-function turn(figure: SceneFigure, role: Role, partner: Side, climb = 0) {
-  const pointed = role.isAimed || role.action ? pointLeft(figure) : figure;
+function turn(figure: SceneFigure, behaviour: Behaviour, partner: Side, climb = 0) {
+  const pointed = behaviour.isAimed || behaviour.action ? pointLeft(figure) : figure;
   const aimed =
     climb === 0 ? pointed : rotateSketch(pointed, getCentre(measureExtent(pointed)), climb);
-  const facing = role.faces === 'towards' ? partner : -partner;
+  const facing = behaviour.faces === 'towards' ? partner : -partner;
   const turned = facing === 1 && canMirror(aimed) ? mirrorSketch(aimed) : aimed;
-  return leanSketch(turned, role.lean * partner);
+  return leanSketch(turned, behaviour.lean * partner);
 }
 
 const queueUp = (figures: SceneFigure[]) =>

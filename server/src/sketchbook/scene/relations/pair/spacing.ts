@@ -1,6 +1,6 @@
 import { getCentre } from '../../../../../../common/geometry';
 import type { Shape, Sketch } from '../../../format/sketch';
-import { keepShapes } from '../../geometry/crop';
+import { removeShapes } from '../../geometry/crop';
 import { listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
 import { isTouching, measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
@@ -30,7 +30,7 @@ export const shiftHosts = (pair: Pair, x: number): Pair => ({
 });
 
 export const bringTogether = (pair: Pair, gap: number) =>
-  shiftHosts(pair, measureSpacing(pair, gap));
+  shiftHosts(pair, measureHostShift(pair, gap));
 
 /** Legs show that a figure runs. One with none needs its speed lines, so they take up room. */
 const getBody = (figure: SceneFigure) =>
@@ -42,7 +42,7 @@ export const traceBodies = (figures: SceneFigure[]) =>
   traceSilhouette(listShapes(figures.map(getBody)));
 
 /** How far right the hosts must move to be `gap` from the guests. An overlap never covers a face. */
-export function measureSpacing({ guests, hosts, isGuestInFront }: Pair, gap: number) {
+export function measureHostShift({ guests, hosts, isGuestInFront }: Pair, gap: number) {
   const [leftBox, rightBox] = [guests, hosts].map(figures => measureGroup(figures.map(getBody)));
   const [leftWhole, rightWhole] = [guests, hosts].map(traceBodies);
 
@@ -74,9 +74,6 @@ export function removeCrowdedMarks(figures: SceneFigure[], pieces: Sketch[]) {
     const crowded = marks
       .filter(mark => obstacles.some(obstacle => isTouching(traceSilhouette([mark]), obstacle)))
       .map(mark => mark.part);
-    return keepShapes(
-      figure,
-      figure.shapes.filter(shape => !crowded.includes(shape.part)),
-    );
+    return removeShapes(figure, shape => crowded.includes(shape.part));
   });
 }

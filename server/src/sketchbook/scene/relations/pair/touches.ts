@@ -6,10 +6,6 @@ import {
 } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
-import { getBottom, getMidpoint, type Side } from '../../geometry/measure';
-import { isTouching, traceSilhouette } from '../../geometry/silhouette';
-import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
-import type { SceneFigure } from '../../sceneFigure';
 import {
   aimArm,
   findArm,
@@ -18,10 +14,14 @@ import {
   removeArm,
   swingArm,
   type Arm,
-} from '../arms';
+} from '../../figure/arms';
+import { getBottom, getMidpoint, type Side } from '../../geometry/measure';
+import { isTouching, traceSilhouette } from '../../geometry/silhouette';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import type { SceneFigure } from '../../sceneFigure';
 import { removeFloatingMarks } from '../spots';
 import { addArm } from './addArm';
-import { bringTogether, measureSpacing, shiftHosts, type Pair } from './spacing';
+import { bringTogether, measureHostShift, shiftHosts, type Pair } from './spacing';
 
 /** An arm still looks like its owner's at this many times its length. */
 const MOST_STRETCH = { inHug: 1.35, handInHand: 2 };
@@ -57,7 +57,7 @@ function removeNearArms(pair: Pair) {
 
 function embrace(apart: Pair, gap: number, level: Level): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
-  const pair = shiftHosts(apart, measureSpacing(removeNearArms(apart), gap));
+  const pair = shiftHosts(apart, measureHostShift(removeNearArms(apart), gap));
   const { isGuestInFront } = pair;
   const [[guest], [host]] = [pair.guests, pair.hosts];
   const [nearer, further] = isGuestInFront ? [guest, host] : [host, guest];
@@ -109,7 +109,7 @@ function joinHands(apart: Pair, gap: number): Pair | undefined {
   const reach = leftReach + rightReach;
   const shift = Math.max(
     left.shoulder.x + reach * JOINED_ARMS.spanShare - right.shoulder.x,
-    measureSpacing(removeNearArms(apart), gap),
+    measureHostShift(removeNearArms(apart), gap),
   );
   const farShoulder = { ...right.shoulder, x: right.shoulder.x + shift };
   const longest = reach * MOST_STRETCH.handInHand + HAND_WIDTH;

@@ -5,13 +5,12 @@ import {
   interpolatePoint,
 } from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
+import { findArm, findPointInReach, swingArm } from '../../figure/arms';
 import { getBottom, getBottomCentre, isSolid } from '../../geometry/measure';
 import { getSpan, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartCentre, findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { findArm, findPointInReach, swingArm } from '../arms';
-import { findMiddle } from '../spots';
 import { chooseGuestScale } from './guests';
 
 /** A climber is this share of its usual size, and no larger than this scale. */
@@ -33,7 +32,7 @@ const FOOTHOLD = 22;
 
 /** One guest half-way up the host's rungs, or else its right-hand side. */
 export function climbSide(guests: SceneFigure[], host: SceneFigure) {
-  const side = findSide(host);
+  const side = findSlope(host);
   if (!side || guests.length > 1) return undefined;
   const scale = Math.min(
     chooseGuestScale(guests[0], host) * CLIMBER.sizeShare,
@@ -50,7 +49,7 @@ export function climbSide(guests: SceneFigure[], host: SceneFigure) {
   }
 
   const reaching = arm ? swingArm(climber, arm, findPointInReach(arm, -1, UPRIGHT.reach)) : climber;
-  const rungs = findMiddle(findPartShapes(host, ['rungs']));
+  const rungs = findPartCentre(host, ['rungs']);
   if (rungs) return [placeSketch(reaching, getCentre(extent), rungs)];
   const knee = {
     x: extent.x + extent.width * KNEE.across,
@@ -61,7 +60,7 @@ export function climbSide(guests: SceneFigure[], host: SceneFigure) {
 }
 
 /** The side of a trunk or a stem if the host has a tall one, and otherwise of the whole host. */
-function findSide(host: SceneFigure) {
+function findSlope(host: SceneFigure) {
   const trunk = findPartShapes(host, PART_GROUPS.climbed);
   const isTall = measureExtent({ shapes: trunk }).height > measureExtent(host).height / 3;
   const shapes = isTall ? trunk : host.shapes.filter(isSolid);

@@ -1,7 +1,7 @@
 import { maxBy, range } from 'es-toolkit';
 import { getCentre, type Point } from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
-import { keepShapes } from '../../geometry/crop';
+import { removeShapes } from '../../geometry/crop';
 import {
   createFilledRegion,
   getBottom,
@@ -14,10 +14,9 @@ import {
 } from '../../geometry/measure';
 import { isNear, isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { leanSketch, mirrorSketch, placeSketch, toRadians } from '../../geometry/transform';
-import { getSupport } from '../../page/support';
 import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { canMirror } from '../../traits';
+import { canMirror, livesInAir } from '../../traits';
 import { chooseGuestScale, joinInside } from './guests';
 import { standInRow } from './stack';
 
@@ -60,7 +59,7 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
     points.filter(({ x, y }) => isHidden({ x: x + shift.x, y: y + shift.y }));
 
   const base = getBottomCentre(measureExtent(host));
-  const bearings = getSupport(guest) === 'nothing' ? BEARINGS.inAir : BEARINGS.onGround;
+  const bearings = livesInAir(guest) ? BEARINGS.inAir : BEARINGS.onGround;
   const shifts = SLIDES.flatMap(out =>
     bearings.map(toRadians).map(radians => ({
       x: base.x + out * Math.cos(radians) * side,
@@ -83,10 +82,7 @@ function peekOut(guest: SceneFigure, host: SceneFigure, side: Side) {
   const best = maxBy(choices, choice => choice.worth);
   if (!best) return undefined;
   const placed = placeSketch(best.sized, ORIGIN, best.shift);
-  return keepShapes(
-    placed,
-    placed.shapes.filter(shape => !shape.points.every(isHidden)),
-  );
+  return removeShapes(placed, shape => shape.points.every(isHidden));
 }
 
 /** What must show of one who hides: a grid over its features, or the middle of a thing. */

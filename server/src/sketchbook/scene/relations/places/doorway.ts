@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { clamp, getCentre, measureBounds } from '../../../../../../common/geometry';
 import { measureExtent } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
-import { cropSketch } from '../../geometry/crop';
+import { cropSketch, FAR } from '../../geometry/crop';
 import { getBottom, getBottomCentre, getRight, isOutline } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
@@ -21,8 +21,6 @@ const DOORSTEP_SHARE = 0.2;
 const STEP_DOWN = 45;
 /** One who leaps through a hole is this share of that size, and this share of the way across it. */
 const IN_HOLE = { sizeShare: 0.9, across: 0.3 };
-/** Further than any guest reaches. */
-const FAR = 2000;
 
 /** The outline of the host's largest door, hole or arch. */
 export function findDoorway(host: Subject) {

@@ -2,19 +2,19 @@ import { maxBy } from 'es-toolkit';
 import { getCentre } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
-import { findEdge } from '../../figure/holding';
+import { findArm, findPointInReach, swingArm } from '../../figure/arms';
 import {
   createFilledRegion,
+  findEdge,
   getBottom,
   getMidpoint,
   isSolid,
   sampleOutlines,
 } from '../../geometry/measure';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
-import { getSupport } from '../../page/support';
 import { getFigureNumber, numberFigure } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
-import { findArm, findPointInReach, swingArm } from '../arms';
+import { livesInAir } from '../../traits';
 import { stretchLine } from '../stretchLine';
 import { chooseGuestScale } from './guests';
 
@@ -29,14 +29,14 @@ const KNOT_REACH = 20;
 
 /** One guest on a rope, under a host that flies or has room beneath it. */
 export function hangByRope(guests: SceneFigure[], host: SceneFigure, level: Level) {
-  const isAloft = getSupport(host) === 'nothing';
-  const underside = findUnderside(host, isAloft);
+  const isInAir = livesInAir(host);
+  const underside = findUnderside(host, isInAir);
   if (!underside || guests.length > 1) return undefined;
 
-  const largestScale = isAloft ? Infinity : OVER_GROUND.largestScale;
+  const largestScale = isInAir ? Infinity : OVER_GROUND.largestScale;
   const scale = Math.min(chooseGuestScale(guests[0], host), largestScale);
   const { figure, grip } = poseHanging(scaleSketch(guests[0], scale));
-  const lowestFeet = isAloft ? Infinity : getBottom(measureExtent(host)) - OVER_GROUND.clearance;
+  const lowestFeet = isInAir ? Infinity : getBottom(measureExtent(host)) - OVER_GROUND.clearance;
   const drop = getBottom(measureExtent(figure)) - grip.y;
   const end = { x: underside.x, y: Math.min(underside.y + ROPE_LENGTH, lowestFeet - drop) };
   // Where there is too little room, the rope starts higher up among the leaves, or is shorter.
@@ -49,14 +49,14 @@ export function hangByRope(guests: SceneFigure[], host: SceneFigure, level: Leve
   return [{ ...hanging, shapes: [...rope.shapes, ...shapes], steps: [...steps, ...rope.steps] }];
 }
 
-function findUnderside(host: SceneFigure, isAloft: boolean) {
+function findUnderside(host: SceneFigure, isInAir: boolean) {
   const { under, grip } = host.anchors;
-  if (isAloft && grip) return getMidpoint(grip);
+  if (isInAir && grip) return getMidpoint(grip);
   const farBelow = { x: getCentre(measureExtent(host)).x, y: Infinity };
-  const below = isAloft ? farBelow : under && getMidpoint(under);
+  const below = isInAir ? farBelow : under && getMidpoint(under);
   if (!below) return undefined;
   // A gust of wind under a cloud is nothing to tie a rope to.
-  const solids = host.shapes.filter(shape => isSolid(shape) || !isAloft);
+  const solids = host.shapes.filter(shape => isSolid(shape) || !isInAir);
   const overhead = sampleOutlines(solids).filter(
     ({ x, y }) => Math.abs(x - below.x) < KNOT_REACH && y < below.y,
   );

@@ -5,7 +5,7 @@ import { loadPiece, placePiece } from '../../figure/pieces';
 import { getBottom, getBottomCentre, listShapes } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { mirrorSketch, placeSketch, scaleSketch, toRadians } from '../../geometry/transform';
-import { listAloft } from '../../page/support';
+import { listUnsupported } from '../../page/support';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror } from '../../traits';
 import { pointLeft } from '../heading';
@@ -43,7 +43,7 @@ export function putInOrbit(guests: SceneFigure[], host: SceneFigure, level: Leve
 
 function measureRing(guests: SceneFigure[], host: SceneFigure): Ring {
   const [extent, guestLength] = [measureExtent(host), getLongerSide(measureExtent(guests[0]))];
-  if (listAloft([host, ...guests]).length > 0) {
+  if (listUnsupported([host, ...guests]).length > 0) {
     const clearance = guestLength * CLEARANCE_SHARE.inAir;
     const [radiusX, radiusY] = [extent.width / 2 + clearance, extent.height / 2 + clearance];
     return { centre: getCentre(extent), radiusX, radiusY, isOnGround: false };

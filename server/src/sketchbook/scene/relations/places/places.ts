@@ -1,13 +1,13 @@
 import type { Level } from '../../../../../../common/levels';
 import { ANCHORS, type AnchorName } from '../../../format/sketch';
 import type { Subject } from '../../../library/subjects';
-import { findEdge } from '../../figure/holding';
-import { getMidpoint } from '../../geometry/measure';
+import { findEdge, getMidpoint } from '../../geometry/measure';
 import { removeCastShadow } from '../../geometry/transform';
 import type { Figure } from '../../idea';
 import type { SceneFigure } from '../../sceneFigure';
-import { RECIPES, type Place } from '../relationTable';
-import { balanceOnNose, findNose, seatOnShoulders } from './carry';
+import { livesInAir } from '../../traits';
+import { getRelationRecipe, type Place } from '../relationTable';
+import { balanceOnNose, findNose, seatOnShoulders } from './balance';
 import { climbSide } from './climb';
 import { hideBehind, standInFront } from './depth';
 import { findDoorway, putInDoorway } from './doorway';
@@ -24,12 +24,12 @@ const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
 /** The first of its relation's places that the host has. */
 export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
   if (!relation) return undefined;
-  const places = isOnHead ? PLACES_ON_HEAD : RECIPES[relation].places;
+  const places = isOnHead ? PLACES_ON_HEAD : getRelationRecipe(relation).places;
   return places.find(place => hasPlace(host, place));
 }
 
 function hasPlace(host: Subject, place: Place) {
-  if (place === 'beneath') return host.lives === 'air' || host.lives === 'space';
+  if (place === 'beneath') return livesInAir(host);
   if (place === 'doorway') return findDoorway(host) !== undefined;
   if (place === 'nose') return findNose(host) !== undefined;
   if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);

@@ -1,7 +1,7 @@
-import { getCentre, clamp, type Point } from '../../../../../../common/geometry';
+import { clamp, getCentre, type Point } from '../../../../../../common/geometry';
 import type { Shape } from '../../../format/sketch';
-import { densify } from '../../../strokes/regions';
 import { getBottom, getMidpoint, measureFeet } from '../../geometry/measure';
+import { bendShape } from '../../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 
@@ -12,8 +12,6 @@ const SETTLES_BY = 30;
 
 /** As shares of the leg's length: where the knee is, and how far sitting moves it. */
 const KNEE = { at: 0.5, forward: 0.42, up: 0.12 };
-/** Near enough together for a bent line to look smooth. */
-const SAMPLE_GAP = 14;
 
 /** A rider ready for a seat, and the point of it that rests there. */
 export type Posed = { figure: SceneFigure; restsOn: Point };
@@ -53,9 +51,7 @@ function bendKnees(figure: SceneFigure, hips: number, legLength: number): SceneF
     isPartOf(shape, PART_GROUPS.hangingFromUpperBody) ||
     shape.points.every(({ y }) => y <= hips);
   const shapes = figure.shapes.map(shape =>
-    staysStraight(shape)
-      ? shape
-      : { ...shape, points: densify(shape.points, SAMPLE_GAP).map(bend) },
+    staysStraight(shape) ? shape : bendShape(shape, bend),
   );
   return { ...figure, shapes };
 }

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { clamp, distance, getCentre, measureBounds } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
-import { removeTail } from '../../figure/mixing';
+import { removeTail } from '../../figure/outfit/mixing';
 import { createAreaAbove, cropSketch } from '../../geometry/crop';
 import {
   findShapesAround,
@@ -72,7 +72,9 @@ function fitHuddle(
   const smallest = Math.min(...scales);
   // The tip of a land animal's tail would poke up by itself, and look like a mistake.
   const tucked = passengers.map(one => (one.lives === 'land' ? removeTail(one) : one));
-  const sized = tucked.map((one, index) => placeSketch(one, findChest(one), ORIGIN, scales[index]));
+  const sized = tucked.map((one, index) =>
+    placeSketch(one, findPointAtRim(one), ORIGIN, scales[index]),
+  );
   const leastShare = (SCALES_THAT_ALWAYS_FIT[passengers.length - 1] ?? 0) / smallest;
   // One may spread its arms past the wall's ends, but one of several would sit in mid-air.
   const widest = passengers.length > 1 ? wallWidth + 2 * WALL_END_WIDTH : Infinity;
@@ -88,7 +90,7 @@ function fitHuddle(
 }
 
 /** The point of a passenger that comes level with the rim. What it holds stays above that. */
-function findChest(figure: SceneFigure) {
+function findPointAtRim(figure: SceneFigure) {
   const extent = measureExtent(figure);
   const features = findPartShapes(figure, PART_GROUPS.features).flatMap(shape => shape.points);
   const chin = features.length > 0 ? getBottom(measureBounds(features)) : getCentre(extent).y;

@@ -1,7 +1,7 @@
 import { measureExtent } from '../../../format/sketch';
 import { loadSubject } from '../../../library/subjects';
-import { isHeldLow, isWornLow, isWornOnHead } from '../../figure/accessories';
-import { getRecipe, showsAboveWaist } from '../../figure/recipes';
+import { isHeldLow, isWornLow, isWornOnHead } from '../../figure/outfit/accessories';
+import { getActionRecipe, showsAboveWaist } from '../../figure/recipes';
 import { getMidpoint } from '../../geometry/measure';
 import type { Action, Figure } from '../../idea';
 import type { Place } from '../relationTable';
@@ -39,7 +39,7 @@ export function keepVisiblePose(pose: string | undefined, { action }: Figure, pl
 
 /** Reading or drinking needs only what is held. */
 function isDoneInHand(action?: Action) {
-  const { moves, needs, pieces = {} } = getRecipe(action);
+  const { moves, needs, pieces = {} } = getActionRecipe(action);
   const own = Object.values(pieces).filter(position => !position.isShared);
   const isHeld =
     own.length > 0 &&

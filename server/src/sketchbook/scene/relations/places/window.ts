@@ -2,14 +2,14 @@ import { chunk, maxBy } from 'es-toolkit';
 import {
   distance,
   getCentre,
+  getLongerSide,
   measureBounds,
   type Box,
-  getLongerSide,
 } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor, type Shape } from '../../../format/sketch';
 import { createRegion, densify } from '../../../strokes/regions';
-import { removeTail } from '../../figure/mixing';
-import { cropSketch, keepShapes, removeParts } from '../../geometry/crop';
+import { removeTail } from '../../figure/outfit/mixing';
+import { cropSketch, removeParts, removeShapes } from '../../geometry/crop';
 import {
   createFilledRegion,
   findShapesAround,
@@ -107,14 +107,11 @@ function clearOpening(host: SceneFigure, opening: Shape) {
     const box = measureBounds(shape.points);
     return getLongerSide(box) <= size + shape.width && isInOpening(getCentre(box));
   });
-  return keepShapes(
-    host,
-    host.shapes.filter(shape => !onGlass.includes(shape)),
-  );
+  return removeShapes(host, shape => onGlass.includes(shape));
 }
 
 /** The head with its ears and hat. A thing, or a creature that is all body, counts whole. */
-function measureHead(figure: SceneFigure): Box {
+function measureHeadWithHat(figure: SceneFigure): Box {
   const own = { ...figure, shapes: figure.shapes.filter(shape => shape.subject === figure.id) };
   const whole = measureExtent(own);
   if (!hasPart(own, PART_GROUPS.eyes)) return whole;
@@ -126,7 +123,7 @@ function measureHead(figure: SceneFigure): Box {
 
 /** The head and shoulders, and a hand that is raised beside them, as in a wave. */
 function measureBust(figure: SceneFigure): Box {
-  const head = measureHead(figure);
+  const head = measureHeadWithHat(figure);
   const withShoulders = head.height * (1 + SHOULDER_SHARE);
   const bottom = Math.min(head.y + withShoulders, getBottom(measureExtent(figure)));
   const hand = figure.anchors.hand ?? [];

@@ -1,26 +1,23 @@
-import { getCentre, type Point } from '../../../../../common/geometry';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import { subjects, type Subject } from '../../library/subjects';
-import { getBottomCentre, getMidpoint } from '../geometry/measure';
-import { placeSketch } from '../geometry/transform';
-import { findPartShapes, hasPart } from '../parts';
-import { findEdge, holdOrSetDown, setDownAhead } from './holding';
-import { addBehind, addInFront } from './pieces';
+import { getCentre, type Point } from '../../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import { isInGroup } from '../../../library/subjectGroups';
+import { subjects, type Subject } from '../../../library/subjects';
+import { findEdge, getBottomCentre, getMidpoint } from '../../geometry/measure';
+import { placeSketch } from '../../geometry/transform';
+import { findPartShapes } from '../../parts';
+import { livesInAir } from '../../traits';
+import { addBehind, addInFront } from '../pieces';
+import { holdOrSetDown, setDownAhead } from './holding';
 
 /** A load overlaps what carries it by this much, so that no gap shows. */
 const LOAD_OVERLAP = 25;
 
 const TOP = { x: 0, y: -1 };
 
-/** A spacecraft is filed among the stars and planets, which have nothing to look out of. */
-export function isVehicle(figure: Subject) {
-  const group = subjects.getGroup(figure.id);
-  return group === 'vehicles' || (group === 'space' && hasPart(figure, ['window', 'dome']));
-}
-
 /** A truck or a basket carries things without hands. An apple's rim is only for its worm. */
 export const takesLoad = (figure: Subject) =>
-  isVehicle(figure) || ('rim' in figure.anchors && subjects.getGroup(figure.id) !== 'food');
+  isInGroup('vehicles', figure.id) ||
+  ('rim' in figure.anchors && subjects.getGroup(figure.id) !== 'food');
 
 /** Gives the figure a thing to carry. One that has no way to gets it on the ground, close ahead. */
 export function carry(figure: Subject, thing: Sketch): Subject {
@@ -33,7 +30,7 @@ export function loadOnto(carrier: Subject, load: Sketch): Subject {
   const hook = findPartShapes(carrier, ['hook']);
   if (hook.length > 0)
     return addInFront(carrier, hangFrom(getBottomCentre(measureExtent({ shapes: hook })), load));
-  if (carrier.lives === 'air' || carrier.lives === 'space')
+  if (livesInAir(carrier))
     return addBehind(carrier, hangFrom(getBottomCentre(measureExtent(carrier)), load));
 
   const scoop = findPartShapes(carrier, ['frontScoop']);

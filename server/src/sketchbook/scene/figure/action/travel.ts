@@ -1,15 +1,16 @@
-import { getCentre } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import { measureExtent } from '../../format/sketch';
-import type { Setting } from '../../library/props';
-import type { Subject } from '../../library/subjects';
-import { createAreaAbove, cropSketch } from '../geometry/crop';
-import { getBottom } from '../geometry/measure';
-import { removeCastShadow } from '../geometry/transform';
-import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import { dressFigure } from './accessories';
-import { lean } from './bodyChanges';
-import { addBeside, loadPiece, TOWARDS } from './pieces';
+import { getCentre } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import { measureExtent } from '../../../format/sketch';
+import type { Setting } from '../../../library/props';
+import type { Subject } from '../../../library/subjects';
+import { createAreaAbove, cropSketch } from '../../geometry/crop';
+import { getBottom } from '../../geometry/measure';
+import { removeCastShadow } from '../../geometry/transform';
+import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import { livesInAir } from '../../traits';
+import { dressFigure } from '../outfit/accessories';
+import { addBeside, loadPiece, TOWARDS } from '../pieces';
+import { tiltFigure } from './bodyChanges';
 
 const FLYING_LEAN_IN_DEGREES = 12;
 /** A swimmer is in the water from this share of its height down, unless its face is lower. */
@@ -17,13 +18,11 @@ const WATERLINE_SHARE = 0.68;
 /** Room for the waves between a swimmer's face and where it is cut off. */
 const FACE_ABOVE_WATER = 90;
 
-export const isAloft = ({ lives }: Subject) => lives === 'air' || lives === 'space';
-
 /** A flier with no wings or cape gets wings. */
 export function putInAir(figure: Subject, isPosed: boolean, level: Level): Subject {
-  const wings = isAloft(figure) || hasPart(figure, ['cape']) ? [] : ['wings'];
+  const wings = livesInAir(figure) || hasPart(figure, ['cape']) ? [] : ['wings'];
   const winged = removeCastShadow(dressFigure(figure, wings, level).figure);
-  const flier = isAloft(figure) || isPosed ? winged : lean(winged, FLYING_LEAN_IN_DEGREES);
+  const flier = livesInAir(figure) || isPosed ? winged : tiltFigure(winged, FLYING_LEAN_IN_DEGREES);
   return { ...flier, lives: 'air' };
 }
 

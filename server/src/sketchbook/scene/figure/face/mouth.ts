@@ -4,15 +4,16 @@ import {
   getDirection,
   interpolatePoint,
   type Point,
-} from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import type { Anchor, Shape, Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { createRegion, densify, type Region } from '../../strokes/regions';
-import { findShapesAround, getMidpoint } from '../geometry/measure';
-import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+} from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import type { Anchor, Shape, Sketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { createRegion, type Region } from '../../../strokes/regions';
+import { findShapesAround, getMidpoint } from '../../geometry/measure';
+import { bendShape } from '../../geometry/transform';
+import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
+import { loadPiece, pieces, placePiece } from '../pieces';
 import type { Face } from './findFace';
-import { loadPiece, pieces, placePiece } from './pieces';
 
 /** The width at which mouths are drawn in their files. */
 const PIECE_WIDTH = 100;
@@ -30,8 +31,6 @@ const LIPS_SHARE = 0.3;
 
 /** As shares of the jaws' length: how far their corner drops, and how far round it that is felt. */
 const DROOP = { drop: 0.3, reach: 0.36 };
-/** Near enough together for a bent line to look smooth. */
-const SAMPLE_GAP = 12;
 
 /** Jaws cannot be redrawn, so their smile is taken off by pulling their corner down. */
 export function droopJaws(figure: Subject): Subject {
@@ -43,9 +42,7 @@ export function droopJaws(figure: Subject): Subject {
     return { ...point, y: point.y + length * DROOP.drop * nearness };
   };
   const shapes = figure.shapes.map(shape =>
-    shape.role === 'line'
-      ? { ...shape, points: densify(shape.points, SAMPLE_GAP).map(pullDown) }
-      : shape,
+    shape.role === 'line' ? bendShape(shape, pullDown) : shape,
   );
   return { ...figure, shapes };
 }

@@ -1,6 +1,6 @@
-import { distance, interpolatePoint } from '../../../../../common/geometry';
-import { moveSketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
+import { distance, interpolatePoint } from '../../../../../../common/geometry';
+import { moveSketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
 import { findFace, getFaceCentre } from './findFace';
 
 /** The middle of the face grows by this share, which fades out over about this distance. */

@@ -4,9 +4,9 @@ import {
   measurePart,
   reportScene,
   sketchScene,
-} from '../../../../../dev/testing/scenes';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import { getBottom, isOutline } from '../geometry/measure';
+} from '../../../../../../dev/testing/scenes';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import { getBottom, isOutline } from '../../geometry/measure';
 
 const findSubjectLines = ({ shapes }: Sketch, subject: string) =>
   shapes.filter(shape => shape.subject === subject && isOutline(shape));

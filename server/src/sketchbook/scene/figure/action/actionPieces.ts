@@ -1,12 +1,12 @@
-import { isInBox, measureBounds } from '../../../../../common/geometry';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getBottomCentre, measureFit, ORIGIN } from '../geometry/measure';
-import { placeSketch } from '../geometry/transform';
-import { scaleToStandBeside } from './itemSize';
-import { loadPiece } from './pieces';
-import { addAtPosition, addPieces, type Stage } from './positions';
-import type { ItemPosition, Position, Recipe } from './recipes';
+import { isInBox, measureBounds } from '../../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getBottomCentre, measureFit, ORIGIN } from '../../geometry/measure';
+import { placeSketch } from '../../geometry/transform';
+import { scaleToStandBeside } from '../item/itemSize';
+import { loadPiece } from '../pieces';
+import type { ActionRecipe, ItemPosition, Position } from '../recipes';
+import { addAtPosition, addPieces, type PieceContext } from './positions';
 
 /** A lifted bus sinks this far onto its lifter, whose head comes between its wheels. */
 const LIFTED_SINKS_BY = 60;
@@ -14,25 +14,30 @@ const LIFTED_SINKS_BY = 60;
 type Addition = { piece: Sketch; position: Position };
 
 /** Adds an action's pieces, and the item that it is done to. Nothing if one of them has no place. */
-export function addActionPieces(figure: Subject, recipe: Recipe, stage: Stage, item?: Subject) {
+export function addActionPieces(
+  figure: Subject,
+  recipe: ActionRecipe,
+  context: PieceContext,
+  item?: Subject,
+) {
   let shown: Subject | undefined = figure;
-  for (const { piece, position } of listAdditions(recipe, stage, item)) {
-    shown = shown && addAtPosition(shown, piece, position, stage);
+  for (const { piece, position } of listAdditions(recipe, context, item)) {
+    shown = shown && addAtPosition(shown, piece, position, context);
   }
   return shown;
 }
 
 /** A juggler has three of its item, and a painter one. */
-export function countItemCopies({ item, pieces }: Recipe) {
+export function countItemCopies({ item, pieces }: ActionRecipe) {
   const position = item && 'inside' in item ? pieces?.[item.inside] : item;
   return position?.around?.length ?? 1;
 }
 
-function listAdditions(recipe: Recipe, stage: Stage, item?: Subject): Addition[] {
+function listAdditions(recipe: ActionRecipe, context: PieceContext, item?: Subject): Addition[] {
   const usual = Object.entries(recipe.pieces ?? {}).map(([file, position]) => ({
     file,
     position,
-    piece: loadPiece(file, stage.level),
+    piece: loadPiece(file, context.level),
   }));
   const place = recipe.item;
   if (!item || !place) return usual;
@@ -42,7 +47,7 @@ function listAdditions(recipe: Recipe, stage: Stage, item?: Subject): Addition[]
     );
   }
   const kept = usual.filter(({ file }) => !place.insteadOf.includes(file));
-  return [...kept, { piece: standOnOrigin(item, place, stage), position: place }];
+  return [...kept, { piece: standOnOrigin(item, place, context), position: place }];
 }
 
 /** Whatever was in the perch, such as the picture on an easel, gives way to the item. */
@@ -57,7 +62,7 @@ function putInPerch(item: Subject, piece: Sketch): Sketch {
 }
 
 /** Makes the item a piece like any other, with any pieces of its own, such as soapy foam. */
-function standOnOrigin(item: Subject, { at, pieces }: ItemPosition, { body, level }: Stage) {
+function standOnOrigin(item: Subject, { at, pieces }: ItemPosition, { body, level }: PieceContext) {
   const sized = scaleToStandBeside(item, body);
   const base = at === 'lifted' ? { x: 0, y: LIFTED_SINKS_BY } : ORIGIN;
   const standing = placeSketch(sized, getBottomCentre(measureExtent(sized)), base);

@@ -1,20 +1,21 @@
 import { describe, expect, test } from 'vitest';
-import { getCentre, isInBox } from '../../../../../common/geometry';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import { loadSubject } from '../../library/subjects';
-import { drawMarks } from '../../strokes/drawMarks';
-import { createFilledRegion, getBottom, getMidpoint, getRight } from '../geometry/measure';
-import { isCastShadow, scaleSketch } from '../geometry/transform';
-import { findPartShapes, hasPart } from '../parts';
+import { getCentre, isInBox } from '../../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import { loadSubject } from '../../../library/subjects';
+import { drawMarks } from '../../../strokes/drawMarks';
+import { createFilledRegion, getBottom, getMidpoint, getRight } from '../../geometry/measure';
+import { isCastShadow, scaleSketch } from '../../geometry/transform';
+import { findPartShapes, hasPart } from '../../parts';
+import { keepLevel } from '../pieces';
 import { dressFigure, isWornLow, isWornOnHead } from './accessories';
-import { isSolid } from './outfit/layers';
-import { keepLevel } from './pieces';
+import { isBodyShape } from './layers';
 
 const load = (subject: string) => keepLevel(loadSubject(subject), 'kid');
 const dress = (subject: string, ...ids: string[]) => dressFigure(load(subject), ids, 'kid').figure;
 const listWorn = (subject: string, ...ids: string[]) => dressFigure(load(subject), ids, 'kid').worn;
 
-const findSolids = (figure: Sketch, part: string) => findPartShapes(figure, [part]).filter(isSolid);
+const findSolids = (figure: Sketch, part: string) =>
+  findPartShapes(figure, [part]).filter(isBodyShape);
 const measurePart = (figure: Sketch, part: string) =>
   measureExtent({ shapes: findPartShapes(figure, [part]) });
 const findDepth = ({ shapes }: Sketch, part: string) =>

@@ -1,9 +1,8 @@
-import { distance, getCentre, type Point } from '../../../../../common/geometry';
-import { measureExtent, type Anchor, type AnchorName } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint } from '../geometry/measure';
-import { findFace } from './findFace';
-import { findEdge } from './holding';
+import { distance, getCentre, type Point } from '../../../../../../common/geometry';
+import { measureExtent, type Anchor, type AnchorName } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { findEdge, getMidpoint } from '../../geometry/measure';
+import { findFace } from '../face/findFace';
 
 /** Glasses in a side view are sized as if a second eye lay this many of its radii away. */
 const SIDE_EYE_SPACING = { inRadii: 3.4, least: 110 };

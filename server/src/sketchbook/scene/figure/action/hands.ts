@@ -1,18 +1,18 @@
 import { compact } from 'es-toolkit';
-import { distance, interpolatePoint, type Point } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import { measureExtent } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint, getSide, sampleOutlines, type Side } from '../geometry/measure';
-import { mirrorSketch, toRadians } from '../geometry/transform';
-import { findPartShapes, hasPart, PART_GROUPS } from '../parts';
-import { findArm, measureReach, swingArm, type Arm } from '../relations/arms';
-import { canMirror } from '../traits';
-import { dressFigure } from './accessories';
-import { createLevelAnchor } from './anchors';
-import { findFace, findMouthCentre, findPartCentre } from './findFace';
-import { findRaisedHand } from './holding';
-import { claimShapes } from './pieces';
+import { distance, interpolatePoint, type Point } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import { measureExtent } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getMidpoint, getSide, sampleOutlines, type Side } from '../../geometry/measure';
+import { mirrorSketch, toRadians } from '../../geometry/transform';
+import { findPartCentre, findPartShapes, hasPart, PART_GROUPS } from '../../parts';
+import { canMirror } from '../../traits';
+import { findArm, measureReach, swingArm, type Arm } from '../arms';
+import { findFace, findMouthCentre } from '../face/findFace';
+import { findRaisedHand } from '../item/holding';
+import { dressFigure } from '../outfit/accessories';
+import { createLevelAnchor } from '../outfit/anchors';
+import { claimShapes } from '../pieces';
 
 /** A raised arm takes the first of these angles above level that keeps its hand off the head. */
 const RAISED_ARM = { degrees: [55, 42, 30, 18], growth: 1.1 };

@@ -1,18 +1,20 @@
 import { partition } from 'es-toolkit';
-import { getCentre, measureBounds, type Point } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import { measureExtent, moveSketch, type Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getBottom, ORIGIN } from '../geometry/measure';
-import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
-import { isVehicle, loadOnto } from './carrying';
-import { applyColours } from './colours';
-import type { Face } from './findFace';
+import { getCentre, measureBounds, type Point } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import { measureExtent, moveSketch, type Sketch } from '../../../format/sketch';
+import { isInGroup } from '../../../library/subjectGroups';
+import type { Subject } from '../../../library/subjects';
+import { getBottom, ORIGIN } from '../../geometry/measure';
+import { placeSketch, rotateSketch, stretchSketch, toRadians } from '../../geometry/transform';
+import type { Mood } from '../../idea';
+import { applyColours } from '../colours';
+import type { Face } from '../face/findFace';
+import { loadOnto } from '../item/carrying';
+import { holdAgainstChest, holdOrSetDown } from '../item/holding';
+import { addBehind, addInFront, loadPiece, moveClear, TOWARDS } from '../pieces';
+import { getMoodRecipe, type Position } from '../recipes';
 import { findBothHands, hasHands } from './hands';
-import { holdAgainstChest, holdOrSetDown } from './holding';
 import { LANDMARKS } from './landmarks';
-import { addBehind, addInFront, loadPiece, moveClear, TOWARDS } from './pieces';
-import type { Position } from './recipes';
 
 /** A piece that is stretched to a figure is drawn for one of this width and height. */
 const USUAL_FIGURE_SIZE = 800;
@@ -28,13 +30,17 @@ const BREATH_IN_DEGREES = { side: -4, front: -26 };
 const FALLBACKS = { held: 'hand', lifted: 'top' } as const;
 
 /** `body` is the figure before it was given any piece or item. Landmarks are found on it. */
-export type Stage = { body: Subject; level: Level; view?: Face['view'] };
+export type PieceContext = { body: Subject; level: Level; view?: Face['view'] };
 
 /** Adds each piece that the figure has a place for. */
-export function addPieces(figure: Subject, positions: Record<string, Position> = {}, stage: Stage) {
+export function addPieces(
+  figure: Subject,
+  positions: Record<string, Position> = {},
+  context: PieceContext,
+) {
   return Object.entries(positions).reduce(
     (shown, [file, position]) =>
-      addAtPosition(shown, loadPiece(file, stage.level), position, stage) ?? shown,
+      addAtPosition(shown, loadPiece(file, context.level), position, context) ?? shown,
     figure,
   );
 }
@@ -44,21 +50,26 @@ export function addAtPosition(
   figure: Subject,
   piece: Sketch,
   position: Position,
-  stage: Stage,
+  context: PieceContext,
 ): Subject | undefined {
   const { at, isBehind } = position;
   if (at === 'held' && figure.anchors.hand) return holdOrSetDown(figure, piece);
   if (at === 'chest') return holdAgainstChest(figure, piece);
-  if (at === 'lifted' && isVehicle(figure)) return loadOnto(figure, piece);
+  if (at === 'lifted' && isInGroup('vehicles', figure.id)) return loadOnto(figure, piece);
 
   const landmark = at === 'held' || at === 'lifted' ? FALLBACKS[at] : at;
-  const points = LANDMARKS[landmark](stage.body);
+  const points = LANDMARKS[landmark](context.body);
   if (points.length === 0) return undefined;
   const add = isBehind ? addBehind : addInFront;
   let shown = figure;
   for (const point of points) {
     for (const { directions, isMirrored } of listCopies(position)) {
-      const fitted = fitPiece(isMirrored ? scaleAxes(piece, -1, 1) : piece, point, position, stage);
+      const fitted = fitPiece(
+        isMirrored ? stretchSketch(piece, -1, 1) : piece,
+        point,
+        position,
+        context,
+      );
       shown = add(shown, directions ? moveClear(fitted, shown, directions) : fitted);
     }
   }
@@ -74,7 +85,7 @@ function listCopies({ towards, around }: Position) {
   }));
 }
 
-function fitPiece(piece: Sketch, point: Point, position: Position, { body, view }: Stage) {
+function fitPiece(piece: Sketch, point: Point, position: Position, { body, view }: PieceContext) {
   const tinted = position.isTinted ? applyColours(piece, [{ name: body.colours[0] }]) : piece;
   const isBreathedOut = position.at === 'breath' || position.at === 'spout';
   const degrees = isBreathedOut && view ? BREATH_IN_DEGREES[view] : 0;
@@ -87,18 +98,15 @@ function fitPiece(piece: Sketch, point: Point, position: Position, { body, view 
     case undefined:
       return placeSketch(turned, ORIGIN, point);
     case 'width':
-      return placeSketch(scaleAxes(turned, wider, 1), ORIGIN, centred);
+      return placeSketch(stretchSketch(turned, wider, 1), ORIGIN, centred);
     case 'figure':
-      return placeSketch(scaleAxes(turned, wider, taller), ORIGIN, centred);
+      return placeSketch(stretchSketch(turned, wider, taller), ORIGIN, centred);
     case 'hands':
       return stretchBetweenHands(turned, body);
     case 'ground':
       return placeSketch(stretchDown(turned, getBottom(extent) - point.y), ORIGIN, point);
   }
 }
-
-const scaleAxes = (piece: Sketch, across: number, down: number) =>
-  moveSketch(piece, ({ x, y }) => ({ x: x * across, y: y * down }));
 
 /** Unless a figure holds its hands out on both sides, the piece spans its whole body. */
 function stretchBetweenHands(piece: Sketch, body: Subject) {
@@ -109,7 +117,7 @@ function stretchBetweenHands(piece: Sketch, body: Subject) {
   const slope = areApart ? (right.y - left.y) / span.width : 0;
   const middle = getCentre(span);
   const headRoom = middle.y - extent.y;
-  const scaled = scaleAxes(piece, span.width / USUAL_FIGURE_SIZE, headRoom / USUAL_HEAD_ROOM);
+  const scaled = stretchSketch(piece, span.width / USUAL_FIGURE_SIZE, headRoom / USUAL_HEAD_ROOM);
   return moveSketch(scaled, ({ x, y }) => ({ x: middle.x + x, y: middle.y + y + x * slope }));
 }
 
@@ -126,4 +134,15 @@ function stretchDown(piece: Sketch, groundY: number) {
     x,
     y: y + (y > STANDING_FROM_Y ? footShift : topShift),
   }));
+}
+
+/** Adds what a cartoon puts round the head. A beak says little, so it may get more. */
+export function addMoodPieces(
+  figure: Subject,
+  face: Face,
+  mood: Mood | undefined,
+  context: PieceContext,
+) {
+  const { pieces, piecesWithoutMouth = pieces } = getMoodRecipe(mood);
+  return addPieces(figure, face.canRedrawMouth ? pieces : piecesWithoutMouth, context);
 }

@@ -1,17 +1,17 @@
-import { getCentre, getDirection, interpolatePoint } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import { measureExtent, type Anchor } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint, getSide } from '../geometry/measure';
-import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../geometry/transform';
-import type { Item } from '../idea';
-import { hasPart } from '../parts';
-import { readTraits } from '../traits';
+import { getCentre, getDirection, interpolatePoint } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import { measureExtent, type Anchor } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { findEdge, getMidpoint, getSide } from '../../geometry/measure';
+import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
+import type { Item } from '../../idea';
+import { hasPart } from '../../parts';
+import { readTraits } from '../../traits';
+import { getFaceCentre, type Face } from '../face/findFace';
+import { addBeside, addInFront, loadPiece, TOWARDS } from '../pieces';
 import { takeBite } from './bite';
-import { getFaceCentre, type Face } from './findFace';
-import { findEdge, holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
+import { holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
 import { scaleToHold } from './itemSize';
-import { addBeside, addInFront, loadPiece, TOWARDS } from './pieces';
 import { addPileAhead, carrySeveral } from './several';
 
 /** A plaything of this `data-size` or more, such as a piano, stays on the ground. */

@@ -1,37 +1,37 @@
 import { intersection } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
 import { loadSubject } from '../../library/subjects';
-import { addStickArms } from '../figure/hands';
+import { addStickArms } from '../figure/action/hands';
 import { removeParts } from '../geometry/crop';
 import type { Figure } from '../idea';
 import { hasPart, PART_GROUPS } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { readTraits } from '../traits';
 import { limitAccessories } from '../trimIdea';
-import type { Role } from './relationTable';
+import type { Behaviour } from './relationTable';
 
-/** The figure with the action, mood and outfit of its role, wherever it was asked for none. */
-export function addRoleTwists(figure: Figure, role: Role, level: Level): Figure {
+/** The figure with the action, mood and outfit of its behaviour, wherever it was asked for none. */
+export function addBehaviourTwists(figure: Figure, behaviour: Behaviour, level: Level): Figure {
   const subject = loadSubject(figure.subject);
   const hasFace = hasPart(subject, PART_GROUPS.eyes);
-  const isAlive = hasFace || role.needsFace;
+  const isAlive = hasFace || behaviour.needsFace;
   // A volcano does not run after those who flee from it.
   const canMove = isAlive || subject.lives !== 'land' || hasPart(subject, ['wheels']);
   const isBarred =
-    figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === role.action);
+    figure.mood === 'asleep' || readTraits(subject.id).never.some(id => id === behaviour.action);
   const isDressed = figure.accessories.length > 0 || hasPart(subject, PART_GROUPS.clothes);
-  const outfit = isDressed ? figure.accessories : role.accessories;
-  const face = role.needsFace && !hasFace && !outfit.includes('face') ? ['face'] : [];
+  const outfit = isDressed ? figure.accessories : behaviour.accessories;
+  const face = behaviour.needsFace && !hasFace && !outfit.includes('face') ? ['face'] : [];
   return {
     ...figure,
-    action: figure.action ?? (canMove && !isBarred ? role.action : undefined),
-    mood: figure.mood ?? (isAlive ? role.mood : undefined),
+    action: figure.action ?? (canMove && !isBarred ? behaviour.action : undefined),
+    mood: figure.mood ?? (isAlive ? behaviour.mood : undefined),
     accessories: [...face, ...limitAccessories(outfit, level)],
   };
 }
 
-/** What a role added is part of its relation, so titles need not name it. */
-export const removeRoleTwists = (drawn: Figure, asked: Figure): Figure => ({
+/** What a behaviour added is part of its relation, so titles need not name it. */
+export const removeBehaviourTwists = (drawn: Figure, asked: Figure): Figure => ({
   ...drawn,
   action: asked.action && drawn.action,
   mood: asked.mood && drawn.mood,
@@ -42,9 +42,13 @@ export const removeRoleTwists = (drawn: Figure, asked: Figure): Figure => ({
  * A koala leaves its tree to join a pair, a farmer puts down his fork to feed the hens, and the
  * sun gets arms to hold hands with.
  */
-export function prepareForRole(figure: SceneFigure, role: Role, level: Level): SceneFigure {
+export function prepareForRelation(
+  figure: SceneFigure,
+  behaviour: Behaviour,
+  level: Level,
+): SceneFigure {
   const { surroundings, holding } = readTraits(figure.id);
-  const free = removeParts(figure, [...surroundings, ...(role.isEmptyHanded ? holding : [])]);
-  const getsArms = role.needsArms && !hasPart(free, PART_GROUPS.limbs);
+  const free = removeParts(figure, [...surroundings, ...(behaviour.isEmptyHanded ? holding : [])]);
+  const getsArms = behaviour.needsArms && !hasPart(free, PART_GROUPS.limbs);
   return getsArms ? { ...free, ...addStickArms(free, level) } : free;
 }

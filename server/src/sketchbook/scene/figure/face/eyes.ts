@@ -1,15 +1,15 @@
 import { chunk, range, zip } from 'es-toolkit';
-import { distance, getDirection, type Point } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import type { Paint } from '../../format/palette';
-import type { Shape } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { createRegion, type Region } from '../../strokes/regions';
-import { findShapesAround, getMidpoint } from '../geometry/measure';
-import { toRadians } from '../geometry/transform';
-import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import { distance, getDirection, type Point } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import type { Paint } from '../../../format/palette';
+import type { Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { createRegion, type Region } from '../../../strokes/regions';
+import { findShapesAround, getMidpoint } from '../../geometry/measure';
+import { createRotation, toRadians } from '../../geometry/transform';
+import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
+import { loadPiece, pieces, placePiece } from '../pieces';
 import { getFaceCentre, type Eye, type Face } from './findFace';
-import { loadPiece, pieces, placePiece } from './pieces';
 
 /** The radius at which each kind of eye is drawn in its files. */
 const PIECE_RADIUS = { eye: 20, bigEye: 50 };
@@ -106,14 +106,14 @@ export function drawCountedEyes(
 /** One or two rows that rise from the bottom of the face's own eyes, so the nose stays free. */
 function layOutEyes(face: Face, count: number, radius: number): Point[] {
   const middle = getFaceCentre(face);
-  const [cos, sin] = [Math.cos(face.tilt), Math.sin(face.tilt)];
+  const tilt = createRotation(middle, face.tilt);
   const spacing = radius * COUNTED_SPACING;
   const rows = chunk(range(count), count <= MOST_IN_ONE_ROW ? count : Math.ceil(count / 2));
   return rows.flatMap((row, rowsBelow) =>
     row.map((_, index) => {
       const across = (index - (row.length - 1) / 2) * spacing;
       const down = face.eyes[0].radius - radius - rowsBelow * spacing;
-      return { x: middle.x + across * cos - down * sin, y: middle.y + across * sin + down * cos };
+      return tilt({ x: middle.x + across, y: middle.y + down });
     }),
   );
 }

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import { measureExtent, type Anchor, type Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint, listShapes, ORIGIN } from '../geometry/measure';
-import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../geometry/transform';
+import { measureExtent, type Anchor, type Sketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getMidpoint, listShapes, ORIGIN } from '../../geometry/measure';
+import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
 import { carry, takesLoad } from './carrying';
 import { findRaisedHand, setDownAhead } from './holding';
 

@@ -1,18 +1,18 @@
-import type { Level } from '../../../../../common/levels';
-import type { Setting } from '../../library/props';
-import type { Subject } from '../../library/subjects';
-import type { Action, Figure } from '../idea';
-import { hasPart, PART_GROUPS } from '../parts';
-import { listOwnPieces, readTraits } from '../traits';
-import { BODY_CHANGES, lean } from './bodyChanges';
+import type { Level } from '../../../../../../common/levels';
+import type { Setting } from '../../../library/props';
+import type { Subject } from '../../../library/subjects';
+import type { Action, Figure } from '../../idea';
+import { hasPart, PART_GROUPS } from '../../parts';
+import { listOwnPieces, livesInAir, readTraits } from '../../traits';
+import { getActionRecipe, isAllowed, type ActionRecipe, type Position } from '../recipes';
+import { BODY_CHANGES, tiltFigure } from './bodyChanges';
 import { hasHands } from './hands';
-import { getRecipe, isAllowed, type Position, type Recipe } from './recipes';
-import { isAloft, putInAir, putInWater } from './travel';
+import { putInAir, putInWater } from './travel';
 
 const IN_HAND: Position['at'][] = ['held', 'hand', 'eachHand'];
 
 /** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
-export type ActionPlan = Recipe & { isPosed: boolean };
+export type ActionPlan = ActionRecipe & { isPosed: boolean };
 
 /** Fits the recipe to a drawing, and leaves out of it whatever the drawing shows by itself. */
 export function planAction(
@@ -43,8 +43,8 @@ export function planAction(
   };
 }
 
-function chooseRecipe(drawing: Subject, action?: Action): Recipe {
-  const usual = getRecipe(action);
+function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
+  const usual = getActionRecipe(action);
   if (!usual.withHands) return usual;
   // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.
   const isPerson = hasPart(drawing, PART_GROUPS.clothes);
@@ -69,12 +69,12 @@ export function moveFigure(
 ): Subject | undefined {
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
   if (plan.through === 'water') return putInWater(figure, level, setting);
-  const leaning = plan.lean ? lean(figure, plan.lean) : figure;
-  return isAloft(figure) && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
+  const leaning = plan.lean ? tiltFigure(figure, plan.lean) : figure;
+  return livesInAir(figure) && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
 }
 
 /** A witch comes down to her cauldron, or it would hang in the air with her. */
-const needsGround = (recipe: Recipe) =>
+const needsGround = (recipe: ActionRecipe) =>
   Object.values(recipe.pieces ?? {}).some(
     ({ at, towards, stretch }) =>
       stretch === 'ground' || (at === 'ground' && !towards?.includes('below')),

@@ -1,10 +1,9 @@
-import { getCentre, type Point } from '../../../../../common/geometry';
-import { measureExtent, moveSketch, type Shape } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { densify } from '../../strokes/regions';
-import { getBottom, measureFeet } from '../geometry/measure';
-import { removeCastShadow, rotateSketch, toRadians } from '../geometry/transform';
-import { hasPart, isPartOf, PART_GROUPS } from '../parts';
+import { getCentre, type Point } from '../../../../../../common/geometry';
+import { measureExtent, moveSketch, type Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getBottom, measureFeet } from '../../geometry/measure';
+import { bendShape, removeCastShadow, rotateSketch, toRadians } from '../../geometry/transform';
+import { hasPart, isPartOf, PART_GROUPS } from '../../parts';
 import { hasHands, raiseArm, raiseArms, reachOverHead, waveArm } from './hands';
 
 /** The legs are taken to be this share of a figure's height. */
@@ -18,8 +17,6 @@ const FORWARD_LEAN_IN_DEGREES = -10;
 const BLEND_WIDTH = 30;
 /** A melting figure keeps this share of its height, and its base spreads by this share. */
 const SLUMP = { height: 0.8, spread: 0.4 };
-/** Near enough together for a bent line to look smooth. */
-const SAMPLE_GAP = 14;
 
 const NOT_LEGS = [...PART_GROUPS.hangingFromUpperBody, ...PART_GROUPS.heldThings];
 
@@ -38,7 +35,7 @@ export const BODY_CHANGES = {
 } satisfies Record<string, (figure: Subject) => Subject | undefined>;
 
 /** Turns a figure clockwise, so that one facing left lifts its front. */
-export const lean = (figure: Subject, degrees: number) =>
+export const tiltFigure = (figure: Subject, degrees: number) =>
   rotateSketch(removeCastShadow(figure), getCentre(measureExtent(figure)), toRadians(degrees));
 
 const hasLegs = (figure: Subject) => figure.lives === 'land' && hasPart(figure, PART_GROUPS.legs);
@@ -52,13 +49,13 @@ function step(figure: Subject) {
 /** A car or a fish needs only the lines behind it to look fast. */
 function stride(figure: Subject) {
   if (!hasLegs(figure)) return figure;
-  return lean(spreadLegs(figure, SWING.running), FORWARD_LEAN_IN_DEGREES);
+  return tiltFigure(spreadLegs(figure, SWING.running), FORWARD_LEAN_IN_DEGREES);
 }
 
 function crouch(figure: Subject) {
   if (!hasLegs(figure)) return undefined;
   const low = bendLegs(spreadLegs(figure, SWING.walking), BENT_LEGS.crouching);
-  return lean(low, FORWARD_LEAN_IN_DEGREES / 2);
+  return tiltFigure(low, FORWARD_LEAN_IN_DEGREES / 2);
 }
 
 function foldLegs(figure: Subject) {
@@ -95,8 +92,6 @@ function findHipsY(figure: Subject) {
 }
 
 function bend(figure: Subject, move: (point: Point) => Point, stays?: (shape: Shape) => boolean) {
-  const shapes = figure.shapes.map(shape =>
-    stays?.(shape) ? shape : { ...shape, points: densify(shape.points, SAMPLE_GAP).map(move) },
-  );
+  const shapes = figure.shapes.map(shape => (stays?.(shape) ? shape : bendShape(shape, move)));
   return { ...moveSketch(figure, move), shapes };
 }

@@ -1,16 +1,15 @@
-import { distance } from '../../../../../common/geometry';
-import type { Level } from '../../../../../common/levels';
-import type { Paint } from '../../format/palette';
-import type { Shape } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint } from '../geometry/measure';
-import type { Figure, Mood } from '../idea';
-import { findPartShapes, isPartOf, PART_GROUPS, renameSteps } from '../parts';
+import { distance } from '../../../../../../common/geometry';
+import type { Level } from '../../../../../../common/levels';
+import type { Paint } from '../../../format/palette';
+import type { Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getMidpoint } from '../../geometry/measure';
+import type { Figure, Mood } from '../../idea';
+import { findPartShapes, isPartOf, PART_GROUPS, renameSteps } from '../../parts';
+import { getMoodRecipe, type ActionRecipe, type Expression } from '../recipes';
 import { drawCountedEyes, drawEyes } from './eyes';
 import type { Face } from './findFace';
 import { drawMouth, droopJaws } from './mouth';
-import { addPieces, type Stage } from './positions';
-import { getMoodRecipe, type Expression, type Recipe } from './recipes';
 
 const USUAL_EYE_COUNT = 2;
 const BLUSH_PAINTS: Paint[] = ['lightPink', 'pink', 'darkPink', 'lightRed'];
@@ -22,18 +21,12 @@ const EYE_PARTS = [...PART_GROUPS.eyes, ...PART_GROUPS.aroundEyes];
 export const canShowMood = (face: Face | undefined, mood: Mood) =>
   face !== undefined && (face.eyes.length === 2 || !getMoodRecipe(mood).needsTwoEyes);
 
-/** Adds what a cartoon puts round the head. A beak says little, so it may get more. */
-export function addMoodPieces(figure: Subject, face: Face, mood: Mood | undefined, stage: Stage) {
-  const { pieces, piecesWithoutMouth = pieces } = getMoodRecipe(mood);
-  return addPieces(figure, face.canRedrawMouth ? pieces : piecesWithoutMouth, stage);
-}
-
 /** Redraws the eyes and mouth for a figure's mood, its action and its count of eyes. */
 export function redrawFace(
   figure: Subject,
   face: Face,
   asked: Figure,
-  recipe: Recipe,
+  recipe: ActionRecipe,
   level: Level,
 ) {
   const { eyes: name, otherEye, mouth: mouthName } = chooseExpression(asked, recipe);
@@ -65,7 +58,7 @@ export function redrawFace(
 }
 
 /** A mood wins over the face that goes with an action, but a sad singer's mouth is still open. */
-function chooseExpression({ mood, item }: Figure, recipe: Recipe): Expression {
+function chooseExpression({ mood, item }: Figure, recipe: ActionRecipe): Expression {
   const usual = mood ? getMoodRecipe(mood).face : recipe.face;
   const eating = item?.use === 'eat' ? 'happy' : undefined;
   return { ...usual, mouth: recipe.mouth ?? usual?.mouth ?? eating };

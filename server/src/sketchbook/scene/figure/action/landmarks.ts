@@ -1,19 +1,21 @@
 import { compact, range, sortBy } from 'es-toolkit';
-import { distance, getCentre, type Point } from '../../../../../common/geometry';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
+import { distance, getCentre, type Point } from '../../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { removeShapes } from '../../geometry/crop';
 import {
   createFilledRegion,
+  findEdge,
   getMidpoint,
   isClosed,
   measureFeet,
   sampleOutlines,
   type Side,
-} from '../geometry/measure';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
-import { findMouthCentre, findPartCentre } from './findFace';
+} from '../../geometry/measure';
+import { findPartCentre, findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
+import { findMouthCentre } from '../face/findFace';
+import { findRaisedHand } from '../item/holding';
 import { findBothHands, hasHands } from './hands';
-import { findEdge, findRaisedHand } from './holding';
 
 /** As shares of a figure's height from the top. */
 const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
@@ -73,13 +75,9 @@ function findSideEdge({ shapes }: Pick<Sketch, 'shapes'>, y: number, side: Side)
 }
 
 function findRump(figure: Subject) {
-  const trunk = removeLimbs(figure, PART_GROUPS.hangingFromUpperBody);
-  return [findSideEdge(trunk, measureDown(figure, SHARE_DOWN.rump), 1)];
+  const torso = removeShapes(figure, shape => isPartOf(shape, PART_GROUPS.hangingFromUpperBody));
+  return [findSideEdge(torso, measureDown(figure, SHARE_DOWN.rump), 1)];
 }
-
-const removeLimbs = ({ shapes }: Subject, parts: string[]) => ({
-  shapes: shapes.filter(shape => !isPartOf(shape, parts)),
-});
 
 function findFrontFoot(figure: Subject) {
   const { x } = findSideEdge(figure, measureDown(figure, SHARE_DOWN.frontFoot), -1);

@@ -1,25 +1,29 @@
-import { partition } from 'es-toolkit';
 import {
   clamp,
   distance,
   getCentre,
   getDirection,
-  measureBounds,
   getLongerSide,
-} from '../../../../../common/geometry';
-import { flattenPath } from '../../format/readSketch';
-import { measureExtent, moveSketch, type Anchor, type Shape } from '../../format/sketch';
-import { ellipsePath } from '../../format/svgShapes';
-import type { Accessory } from '../../library/props';
-import type { Subject } from '../../library/subjects';
-import { createRegion } from '../../strokes/regions';
-import { createAreaAbove, cropSketch, keepShapes } from '../geometry/crop';
-import { createFilledRegion, getMidpoint, sampleOutlines } from '../geometry/measure';
-import { removeCastShadow, rotateSketch } from '../geometry/transform';
-import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
-import { orientWaist } from './outfit/body';
-import { layOnAnchor } from './outfit/placing';
-import { addInFront } from './pieces';
+  measureBounds,
+} from '../../../../../../common/geometry';
+import { flattenPath } from '../../../format/readSketch';
+import { measureExtent, moveSketch, type Anchor, type Shape } from '../../../format/sketch';
+import { ellipsePath } from '../../../format/svgShapes';
+import type { Accessory } from '../../../library/props';
+import type { Subject } from '../../../library/subjects';
+import { createRegion } from '../../../strokes/regions';
+import { createAreaAbove, cropSketch, removeShapes } from '../../geometry/crop';
+import {
+  createFilledRegion,
+  findShapeCentre,
+  getMidpoint,
+  sampleOutlines,
+} from '../../geometry/measure';
+import { removeCastShadow, rotateSketch } from '../../geometry/transform';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
+import { addInFront } from '../pieces';
+import { orientWaist } from './body';
+import { layOnAnchor } from './placing';
 
 /** The clear patch round a face has radii of these shares of its features' width and height. */
 const CLEAR_PATCH = { ofWidth: 0.7, ofHeight: 0.85 };
@@ -42,10 +46,7 @@ export function addFace(thing: Subject, face: Accessory): Subject | undefined {
 
   const { step } = features[0];
   const mask: Shape = { points, step, width: 0, fill: 'white', role: 'line' };
-  const cleared = keepShapes(
-    thing,
-    thing.shapes.filter(shape => !isInTheWay(shape)),
-  );
+  const cleared = removeShapes(thing, isInTheWay);
   return addInFront(cleared, { shapes: [mask, ...features], steps: [step] });
 }
 
@@ -63,14 +64,12 @@ export function replaceLowerBody(creature: Subject, tail: Accessory): Subject | 
 
 /** The creature's own tail goes, with the stripes or tuft on it. */
 export function removeTail<S extends Subject>(creature: S): S {
-  const [tail, rest] = partition(creature.shapes, shape => isPartOf(shape, ['tail']));
-  const isOnTail = createFilledRegion(tail);
+  const isOnTail = createFilledRegion(findPartShapes(creature, ['tail']));
   const isOnBody = createFilledRegion(findPartShapes(creature, ['body', ...PART_GROUPS.head]));
-  const kept = rest.filter(shape => {
-    const middle = getCentre(measureBounds(shape.points));
-    return isOnBody(middle) || !isOnTail(middle);
+  return removeShapes(creature, shape => {
+    const centre = findShapeCentre(shape);
+    return isPartOf(shape, ['tail']) || (isOnTail(centre) && !isOnBody(centre));
   });
-  return keepShapes(creature, kept);
 }
 
 function fitTail(tail: Accessory, waist: Anchor): Accessory {

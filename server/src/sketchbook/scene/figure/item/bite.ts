@@ -1,10 +1,9 @@
-import { distance, getCentre, getDirection, type Point } from '../../../../../common/geometry';
-import { measureExtent, type Shape } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { densify } from '../../strokes/regions';
-import { keepShapes } from '../geometry/crop';
-
-import { findEdge } from './holding';
+import { distance, getCentre, getDirection, type Point } from '../../../../../../common/geometry';
+import { measureExtent, type Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { densify } from '../../../strokes/regions';
+import { keepShapes } from '../../geometry/crop';
+import { findEdge } from '../../geometry/measure';
 
 /** A bite's radius, as a share of the food's shorter side. */
 const BITE_SHARE = 0.21;

@@ -1,28 +1,26 @@
 import { sortBy } from 'es-toolkit';
 import {
-  distance,
   getCentre,
   getDirection,
   interpolatePoint,
   type Point,
-} from '../../../../../common/geometry';
-import { measureExtent, type Sketch } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import type { Region } from '../../strokes/regions';
+} from '../../../../../../common/geometry';
+import { measureExtent, type Sketch } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import type { Region } from '../../../strokes/regions';
 import {
   createFilledRegion,
+  findEdge,
   getBottom,
   getMidpoint,
   getSide,
-  isOutline,
   ORIGIN,
   sampleOutlines,
-  samplePoints,
-} from '../geometry/measure';
-import { isTouching, measureShiftToClear, traceSilhouette } from '../geometry/silhouette';
-import { placeSketch, rotateSketch, toRadians } from '../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../parts';
-import { addBehind, addInFront } from './pieces';
+} from '../../geometry/measure';
+import { isTouching, measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
+import { placeSketch, rotateSketch, toRadians } from '../../geometry/transform';
+import { findPartShapes, PART_GROUPS } from '../../parts';
+import { addBehind, addInFront } from '../pieces';
 
 /** Where a held thing may lie from the hand, in degrees outwards from upright, best first. */
 const BEARINGS = [20, 45, 70, 95, 130, 170, -25, -60];
@@ -116,16 +114,4 @@ function placeAtBearing(thing: Sketch, hand: Point, degrees: number): Sketch {
   const edge = findEdge(thing, { x: -Math.sin(radians), y: Math.cos(radians) });
   const grasp = interpolatePoint(edge, getCentre(measureExtent(thing)), GRASP_DEPTH);
   return placeSketch(thing, grasp, hand);
-}
-
-/** The point of a thing's outline that is met first when coming at it from `side`, a unit vector. */
-export function findEdge(thing: Sketch, side: Point): Point {
-  const extent = measureExtent(thing);
-  const middle = getCentre(extent);
-  const outside = { x: middle.x + side.x * extent.width, y: middle.y + side.y * extent.height };
-  // Sparkles and steam round a thing are nothing to hold it by.
-  const solids = thing.shapes.filter(shape => shape.fill === 'white');
-  const edges = solids.length > 0 ? solids : thing.shapes.filter(isOutline);
-  const points = edges.flatMap(samplePoints);
-  return sortBy(points, [point => distance(point, outside)])[0];
 }

@@ -3,15 +3,15 @@ import {
   distance,
   getCentre,
   getDirection,
+  getLongerSide,
   interpolatePoint,
   measureBounds,
   type Point,
-  getLongerSide,
-} from '../../../../../common/geometry';
-import type { Anchor, Shape } from '../../format/sketch';
-import type { Subject } from '../../library/subjects';
-import { getMidpoint, isClosed, isOutline } from '../geometry/measure';
-import { findPartShapes, PART_GROUPS } from '../parts';
+} from '../../../../../../common/geometry';
+import type { Anchor, Shape } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getMidpoint, isClosed, isOutline } from '../../geometry/measure';
+import { findPartCentre, findPartShapes, PART_GROUPS } from '../../parts';
 
 /** The open part of jaws is this share of the way from their tip to their corner. */
 const ALONG_JAWS = 0.25;
@@ -62,11 +62,6 @@ export function findMouthCentre(figure: Subject): Point | undefined {
   const { jaws, mouth } = figure.anchors;
   if (jaws && !mouth) return interpolatePoint(...jaws, ALONG_JAWS);
   return findPartCentre(figure, ['mouth', 'beak']) ?? (mouth && getMidpoint(mouth));
-}
-
-export function findPartCentre(figure: Subject, parts: string[]): Point | undefined {
-  const points = findPartShapes(figure, parts).flatMap(shape => shape.points);
-  return points.length > 0 ? getCentre(measureBounds(points)) : undefined;
 }
 
 export const getFaceCentre = ({ eyes }: Face) =>

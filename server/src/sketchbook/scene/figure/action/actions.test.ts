@@ -5,15 +5,15 @@ import {
   measurePart,
   reportScene,
   sketchScene,
-} from '../../../../../dev/testing/scenes';
-import { parseScene } from '../../../../../dev/tools/scenes/notation';
-import { buildDrawing } from '../../../language/teaching/buildDrawing';
-import { isValidGuide } from '../../steps/validGuide';
-import { composeScene } from '../composeScene';
-import { createFilledRegion, sampleOutlines } from '../geometry/measure';
-import { ACTIONS } from '../idea';
-import { buildFigure, type FigureOptions } from './buildFigure';
-import { getRecipe, showsAboveWaist } from './recipes';
+} from '../../../../../../dev/testing/scenes';
+import { parseScene } from '../../../../../../dev/tools/scenes/notation';
+import { buildDrawing } from '../../../../language/teaching/buildDrawing';
+import { isValidGuide } from '../../../steps/validGuide';
+import { composeScene } from '../../composeScene';
+import { createFilledRegion, sampleOutlines } from '../../geometry/measure';
+import { ACTIONS } from '../../idea';
+import { buildFigure, type FigureOptions } from '../buildFigure';
+import { getActionRecipe, showsAboveWaist } from '../recipes';
 
 const reportAction = (scene: string) => reportScene(scene).figures[0].action;
 
@@ -21,7 +21,9 @@ const reportAction = (scene: string) => reportScene(scene).figures[0].action;
 const build = (figure: string, options?: Partial<FigureOptions>) =>
   buildFigure(parseScene(figure).figures[0], { level: 'kid', itemNumber: 2, ...options });
 
-const FOR_ANYONE = ACTIONS.filter(id => !getRecipe(id).only && getRecipe(id).needs !== 'pose');
+const FOR_ANYONE = ACTIONS.filter(
+  id => !getActionRecipe(id).only && getActionRecipe(id).needs !== 'pose',
+);
 
 describe.each(['toddler', 'kid'] as const)('at %s level', level => {
   test.each(FOR_ANYONE)('an elf can %s', action => {

@@ -1,6 +1,6 @@
-import { clamp } from '../../../../../common/geometry';
-import type { Subject } from '../../library/subjects';
-import { scaleSketch } from '../geometry/transform';
+import { clamp } from '../../../../../../common/geometry';
+import type { Subject } from '../../../library/subjects';
+import { scaleSketch } from '../../geometry/transform';
 
 /** An item's scale beside a figure. It must stay big enough to draw, and leave the figure room. */
 const SCALE = {
@@ -10,15 +10,15 @@ const SCALE = {
 /** A thing with a `grip` is long and thin, so it is drawn this many times larger. */
 const GROWTH_WITH_GRIP = 1.4;
 
-function chooseScale(item: Subject, figure: Subject, how: keyof typeof SCALE) {
+function chooseItemScale(item: Subject, figure: Subject, how: keyof typeof SCALE) {
   const { ofEqualSize, least, most } = SCALE[how];
   return clamp((ofEqualSize * item.size) / figure.size, least, most);
 }
 
 export function scaleToHold(item: Subject, holder: Subject) {
   const growth = item.anchors.grip ? GROWTH_WITH_GRIP : 1;
-  return scaleSketch(item, chooseScale(item, holder, 'held') * growth);
+  return scaleSketch(item, chooseItemScale(item, holder, 'held') * growth);
 }
 
 export const scaleToStandBeside = (item: Subject, figure: Subject) =>
-  scaleSketch(item, chooseScale(item, figure, 'standing'));
+  scaleSketch(item, chooseItemScale(item, figure, 'standing'));

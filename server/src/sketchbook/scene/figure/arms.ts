@@ -11,7 +11,13 @@ import {
 } from '../../../../../common/geometry';
 import { measureExtent, type Shape } from '../../format/sketch';
 import type { Subject } from '../../library/subjects';
-import { getMidpoint, isOutline, samplePoints, type Side } from '../geometry/measure';
+import {
+  findShapeCentre,
+  getMidpoint,
+  isOutline,
+  samplePoints,
+  type Side,
+} from '../geometry/measure';
 import { toRadians } from '../geometry/transform';
 import { hasPart, isPartOf, PART_GROUPS } from '../parts';
 
@@ -36,15 +42,13 @@ export function findPointInReach(arm: Arm, side: Side, degrees: number): Point {
   return { x: x + Math.cos(radians) * reach * side, y: y - Math.sin(radians) * reach };
 }
 
-const getMiddle = ({ points }: Shape) => getCentre(measureBounds(points));
-
 /** The arm on one side. It cannot move if it holds something, or is one outline with a coat. */
 export function findArm(figure: Subject, side: Side): Arm | undefined {
   const extent = measureExtent(figure);
   const neck = figure.anchors.neck ? getMidpoint(figure.anchors.neck) : getCentre(extent);
   const near = extent.height * NEAR_SHARE;
   const own = figure.shapes.filter(shape => shape.subject === figure.id);
-  const onSide = own.filter(shape => (getMiddle(shape).x - neck.x) * side > 0);
+  const onSide = own.filter(shape => (findShapeCentre(shape).x - neck.x) * side > 0);
 
   const arm = findSeparateArm(onSide, neck, near);
   const hand = arm?.hand ?? findHand(figure, onSide);
@@ -72,7 +76,7 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   if (!root || !tip) return undefined;
 
   const isJoined = (shape: Shape) =>
-    [getMiddle(shape), shape.points[0]].some(one =>
+    [findShapeCentre(shape), shape.points[0]].some(one =>
       points.some(point => distance(point, one) < near),
     );
   const joined = shapes
@@ -84,14 +88,14 @@ function findSeparateArm(shapes: Shape[], neck: Point, near: number): Arm | unde
   const top = isLine ? [root] : points.filter(point => distance(point, root) < shoulderSize);
   const shoulder = getCentre(measureBounds(top));
   const hand = palm
-    ? getMiddle(palm)
+    ? findShapeCentre(palm)
     : interpolatePoint(shoulder, tip, isLine ? 1 : ALONG_ARM.hand);
   return { shapes: joined, shoulder, hand };
 }
 
 function findHand(figure: Subject, onSide: Shape[]) {
   const palm = onSide.find(shape => isOutline(shape) && isPartOf(shape, ['hands']));
-  if (palm) return getMiddle(palm);
+  if (palm) return findShapeCentre(palm);
   const { hand } = figure.anchors;
   return hand && hasPart(figure, ['arms']) ? getMidpoint(hand) : undefined;
 }

@@ -1,18 +1,18 @@
 import { uniq, uniqBy } from 'es-toolkit';
-import type { Level } from '../../../../../common/levels';
-import { FITS, loadAccessory, type Accessory } from '../../library/props';
-import type { Subject } from '../../library/subjects';
-import { hasPart, PART_GROUPS } from '../parts';
-import { applyColours, findMainHue } from './colours';
-import { findFace } from './findFace';
+import type { Level } from '../../../../../../common/levels';
+import { FITS, loadAccessory, type Accessory } from '../../../library/props';
+import type { Subject } from '../../../library/subjects';
+import { hasPart, PART_GROUPS } from '../../parts';
+import { applyColours, findMainHue } from '../colours';
+import { findFace } from '../face/findFace';
+import { getBodyView } from './body';
+import { putOnClothes } from './clothes';
+import { putOnFeet } from './footwear';
+import { holdAccessory } from './held';
+import { addArms, addLegs } from './limbs';
 import { addFace, replaceLowerBody } from './mixing';
-import { getBodyView } from './outfit/body';
-import { putOnClothes } from './outfit/clothes';
-import { putOnFeet } from './outfit/footwear';
-import { putInHand } from './outfit/held';
-import { addArms, addLegs } from './outfit/limbs';
-import { addPattern, scatterSpots } from './outfit/pattern';
-import { putOnAnchor, putOnFront, putRoundHead, putRoundWaist } from './outfit/worn';
+import { addPattern, scatterSpots } from './pattern';
+import { putOnAnchor, putOnFront, putRoundHead, putRoundWaist } from './worn';
 
 /** Each gives the wearer with the accessory on, or nothing if its drawing has no place for it. */
 const FITTERS: Record<
@@ -31,11 +31,11 @@ const FITTERS: Record<
   waist: putRoundWaist,
   head: putRoundHead,
   anchor: putOnAnchor,
-  held: putInHand,
+  held: holdAccessory,
 };
 
-const PLACES_ON_HEAD = ['hat', 'hair', 'ears', 'face', 'eyes', 'forehead', 'lip', 'mouth', 'chin'];
-const PLACES_BELOW_WAIST = ['waist', 'legs', 'feet'];
+const WORN_ON_HEAD = ['hat', 'hair', 'ears', 'face', 'eyes', 'forehead', 'lip', 'mouth', 'chin'];
+const WORN_BELOW_WAIST = ['waist', 'legs', 'feet'];
 
 const PARTS_BY_ACCESSORY: Partial<Record<string, string[]>> = PART_GROUPS.sameAsAccessory;
 
@@ -49,10 +49,10 @@ function isRuledOut(id: string, subject: Subject) {
   return notFor.includes(subject.id) || (isThing && !suitsThings);
 }
 
-export const isWornOnHead = (id: string) => PLACES_ON_HEAD.includes(loadAccessory(id).wornOn);
+export const isWornOnHead = (id: string) => WORN_ON_HEAD.includes(loadAccessory(id).wornOn);
 
 /** Boots and a skirt are out of sight behind a rim or under water. */
-export const isWornLow = (id: string) => PLACES_BELOW_WAIST.includes(loadAccessory(id).wornOn);
+export const isWornLow = (id: string) => WORN_BELOW_WAIST.includes(loadAccessory(id).wornOn);
 
 /** A flower in a paw may be out of sight behind a rim or under water. A balloon never is. */
 export function isHeldLow(id: string) {
