@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
+import { isCreature } from '../../sketchbook/library/subjectGroups';
 import { ME, type Figure } from '../../sketchbook/scene/idea';
 import { readCount, readSceneCount } from './counts';
-import { isCreature } from './kinds';
 import { is, isLink, type IdeaMention } from './mentions';
 import { isObject, type Sentence } from './nounGroups';
 
@@ -39,13 +39,22 @@ export class FigureList {
   listCompanions(figure: Figure, mentions = this.sentence.mentions) {
     const listed = this.list(mentions.filter(noun => !isObject(noun, this.sentence.groups)));
     if (!listed.includes(figure)) return [];
-    return listed.slice(0, listed.indexOf(figure)).filter(other => isCreature(other.subject));
+    const group = this.sentence.groups.find(({ nouns }) => this.list(nouns).includes(figure));
+    // Only the pears are inside in "a pig and a basket of pears".
+    if (group?.nouns.some(is('hostFirst'))) return [];
+    // The farmer is no companion in "a farmer shearing a sheep in a bus".
+    const doers = group?.mentions.some(is('undrawnDetail', 'asides')) ? this.list(group.nouns) : [];
+    return listed
+      .slice(0, listed.indexOf(figure))
+      .filter(other => isCreature(other.subject) && !doers.includes(other));
   }
 
   /** The companions of which nothing else is said: the cat of "a cat and a dog". */
   listPlainCompanions(figure: Figure) {
     const { mentions } = this.sentence;
     const at = mentions.findIndex(noun => this.byNoun.get(noun) === figure);
+    // A figure that is named again is being singled out.
+    if (at !== mentions.findLastIndex(noun => this.byNoun.get(noun) === figure)) return [];
     const lastLink = mentions.slice(0, at).findLastIndex(word => isLink(word) && !is('and')(word));
     return this.listCompanions(figure, mentions.slice(lastLink + 1));
   }
@@ -57,15 +66,17 @@ export class FigureList {
     return creature ?? (figure.count > 1 ? undefined : others.findLast(thing => !thing.relation));
   }
 
-  /** "A cat, a cat with a hat" is one cat. "A big cat and a little cat" are two. */
+  /** "A cat, a cat with a hat" and "a cat and the cat is sad" have one cat. "A cat and a cat" has two. */
   private findRepeated(noun: IdeaMention, subject: string) {
-    const { mentions } = this.sentence;
+    const { mentions, groups } = this.sentence;
+    const pointsBack =
+      is('definite')(mentions[mentions.indexOf(noun) - 1]) && !isObject(noun, groups);
     for (const [other, figure] of this.byNoun) {
       if (figure.subject !== subject || figure.isMe || is('me')(noun)) continue;
       const positions = [mentions.indexOf(noun), mentions.indexOf(other)];
       const span = mentions.slice(Math.min(...positions), Math.max(...positions) + 1);
       const isAdded = span.some(word => is('and', 'parent', 'undrawnDetail')(word) || isLink(word));
-      if (!isAdded || span.some(is('wants'))) return figure;
+      if (pointsBack || !isAdded || span.some(is('wants'))) return figure;
     }
     return undefined;
   }

@@ -1,8 +1,8 @@
 import { omit, sortBy, uniq } from 'es-toolkit';
+import { isInGroup } from '../../sketchbook/library/subjectGroups';
 import type { Figure } from '../../sketchbook/scene/idea';
 import { PART_GROUPS } from '../../sketchbook/scene/parts';
 import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
-import { isInGroup } from './kinds';
 import { KINDS } from './tables';
 
 /** Which figure each guest's relation is to: the bed of "a cat on a bed", the cat of "chasing a cat". */
@@ -40,12 +40,15 @@ export class Hosts {
     return this.listGuests(figure).length > 0;
   }
 
-  /** It is the dragon that flies in "a girl flying on a dragon". */
-  passFlyingToHosts() {
+  /** It is the dragon that flies in "flying on a dragon", and the car that is "driven fast". */
+  passActionsToHosts() {
     for (const [guest, host] of this.hostsByGuest) {
-      if (guest.action !== 'fly' || !isRiding(guest)) continue;
+      const { action } = guest;
+      if (!action || !isRiding(guest) || (host.action ?? action) !== action) continue;
+      const isOfMount = KINDS.actionsOfMounts.includes(action) && this.findMount(guest);
+      if (action !== 'fly' && !isOfMount) continue;
       delete guest.action;
-      host.action ??= 'fly';
+      host.action = action;
     }
   }
 

@@ -1,3 +1,4 @@
+import { isCreature } from '../../sketchbook/library/subjectGroups';
 import type { Figure } from '../../sketchbook/scene/idea';
 import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { translate } from '../text/texts';
@@ -5,7 +6,7 @@ import { readColours } from './colours';
 import { nameUnmetWishes, readEyeCount } from './details';
 import { FigureList } from './FigureList';
 import { IdeaDraft } from './IdeaDraft';
-import { canOwn, findPaintedPart, isCreature } from './kinds';
+import { canOwn, findPaintedPart } from './kinds';
 import { getId, getRelation, is, isThing, isTwist, type IdeaMention } from './mentions';
 import { nameMention, quoteEntry } from './names';
 import { orderForReading, type NounGroup, type Sentence } from './nounGroups';
@@ -47,7 +48,7 @@ export class SceneReader {
       for (const companion of this.figures.listCompanions(guest))
         this.draft.hosts.placeWith(companion, guest);
     }
-    this.draft.hosts.passFlyingToHosts();
+    this.draft.hosts.passActionsToHosts();
     const idea = this.draft.toIdea(figures, findImpliedSetting(mentions, figures));
     return { idea, missing: this.draft.missing };
   }
@@ -117,10 +118,13 @@ export class SceneReader {
     const relation = getRelation(link, 'hostFirst');
     if (!link || !relation) return;
 
+    // "A basket of" is the host and the link in one.
+    const host = isThing(link) ? this.figures.byNoun.get(link) : previous;
     const hasNewGuest = this.latest !== previous && !this.draft.hosts.isHost(this.latest);
     if (isPairRelation(relation))
       this.pairUp(hasNewGuest ? this.latest : this.actor, relation, link);
-    else if (hasNewGuest) this.draft.place(this.latest, relation, previous, findHostPart(group));
+    else if (host && hasNewGuest)
+      this.draft.place(this.latest, relation, host, findHostPart(group));
   }
 
   private pairUp(doer: Figure, relation: Relation, link: IdeaMention) {

@@ -36,7 +36,7 @@ export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: 
 /** "Ducks in a pond" are several. "I like ducks" only names what to draw. */
 export function readSceneCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
   const makesScene = (word: IdeaMention) =>
-    isLink(word) || isTwist(word) || isSubject(word) || is('hostFirst')(word);
+    isLink(word) || isTwist(word) || isSubject(word) || is('hostFirst', 'setting')(word);
   const isSeveral =
     getClause(noun, mentions).some(word => word !== noun && makesScene(word)) &&
     !findCountWord(noun, mentions, language) &&

@@ -1,19 +1,11 @@
-import { loadSubject, subjects } from '../../sketchbook/library/subjects';
+import { isCreature, isInGroup, type SubjectGroup } from '../../sketchbook/library/subjectGroups';
+import { loadSubject } from '../../sketchbook/library/subjects';
 import { getAction, getSubjectId, listIds, type IdeaMention } from './mentions';
 import { KINDS } from './tables';
 
-type Group = keyof typeof KINDS.groups;
+export { isInGroup };
 
-/** Each member is a subject, or a folder of subjects with a slash after its name. */
-export function isAmong(members: string[], subject: string | undefined) {
-  if (!subject) return false;
-  return members.includes(subject) || members.includes(`${subjects.getGroup(subject)}/`);
-}
-
-export const isInGroup = (group: Group, subject: string | undefined) =>
-  isAmong(KINDS.groups[group], subject);
-
-export const namesOneOf = (group: Group) => (mention: IdeaMention) =>
+export const namesOneOf = (group: SubjectGroup) => (mention: IdeaMention) =>
   isInGroup(group, getSubjectId(mention));
 
 export const isRelative = namesOneOf('relatives');
@@ -27,10 +19,6 @@ export function findSubjectEntry<Entry>(table: Record<string, Entry>, mention: I
 /** "Bird" is also the everyday word for an owl. */
 export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) =>
   findSubjectEntry(KINDS.kindsOf, general)?.some(id => id === getSubjectId(particular)) ?? false;
-
-/** A person or an animal, which can wear and hold things as a house cannot. */
-export const isCreature = (subject: string | undefined) =>
-  isInGroup('animals', subject) || isInGroup('people', subject);
 
 /** It is the snowman that melts in "a dragon melting a snowman". */
 export const happensToObject = (verb: IdeaMention) =>

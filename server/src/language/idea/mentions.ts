@@ -22,6 +22,7 @@ export const GRAMMAR_KINDS = [
   'parent',
   'peers',
   'indefinite',
+  'definite',
   'correction',
   'negation',
   'wants',
@@ -117,10 +118,17 @@ export const isDrawable = is('subject', 'near', 'setting', 'accessory');
 export const isThing = is('subject', 'near', 'undrawable', 'famous');
 /** It ties one noun to another: "with", "under", "eating". */
 export const isLink = is('with', 'beside', 'relation', 'use');
+/** The apostrophe splits the "s" off as a word of its own. */
+export const isPossessive = (mention?: IdeaMention) =>
+  mention?.words[0].plain === 's' && !isLink(mention);
 export const isTwist = is('mood', 'action', 'size');
+/** It comes after "a", as in "a hug" and "a big hug". */
+export const isIndefinite = (word: IdeaMention, mentions: IdeaMention[]) =>
+  is('indefinite')(mentions.slice(0, mentions.indexOf(word)).findLast(other => !isTwist(other)));
 /** A word such as "tail", which names nothing but a part. */
 export const isOnlyPart = ({ meanings }: IdeaMention) =>
-  meanings.length > 0 && meanings.every(({ kind }) => kind === 'part');
+  meanings.some(({ kind }) => kind === 'part') &&
+  meanings.every(({ kind }) => kind === 'part' || kind === 'soundsLike');
 
 /** It carries meaning, and is no drawing of the sketchbook's. */
 export const isUnknown = (mention: IdeaMention) =>

@@ -44,6 +44,8 @@ test.each([
   ['a pig with one ear', 'the number'],
   ['a pig with lots of scarves', 'the number'],
   ['a jealous tiger', 'jealous'],
+  ['a pig with a jungle on its back', 'on its back'],
+  ['a fire pig', 'the flames'],
   ['a pig pulling', 'pulling'],
   ['a pig hugging', 'hugging'],
   ['a pig pushing the snow', 'pushing'],
@@ -75,6 +77,7 @@ test.each([
   ['a part that is drawn large already', 'an elephant with big ears'],
   ['a word that only asks for the drawing', 'can you help me make a pig'],
   ['a verb that is near in one sense and drawn in another', 'a pig giving a hen a pear'],
+  ['trying what is drawn', 'a pig trying to dance'],
   ['a way through the setting', 'a pig running through the jungle'],
 ])('%s needs no note: %j', (_, text) => {
   expect(getNote(text)).toBeUndefined();
@@ -107,9 +110,9 @@ test('a part that was not wanted is to be skipped', () => {
 });
 
 test('a long list of what is missing is cut short', () => {
-  const note = getNote('a pig with a stapler, a whisk, a spanner, a magnet and a toaster');
+  const note = getNote('a pig with a stapler, a whisk, a spanner, a magnet and a grater');
   expect(note).toContain('something else');
-  expect(note).not.toContain('toaster');
+  expect(note).not.toContain('grater');
 });
 
 test('a child is invited to add something harmless', () => {

@@ -1,9 +1,9 @@
 import { compact, difference, uniq, differenceWith, isEqual } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
+import { isInGroup } from '../../sketchbook/library/subjectGroups';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
 import { translate } from '../text/texts';
-import { isInGroup } from './kinds';
 import { nameColour, nameEntry, nameFigure, nameRelation, nameSubject } from './names';
 import type { SceneReading } from './readIdea';
 import { buildStyleNote, type Style } from './styles';

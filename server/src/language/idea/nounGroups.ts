@@ -73,6 +73,7 @@ function findObject(nouns: IdeaMention[], mentions: IdeaMention[], language: Lan
   // Such a language's mentions have been reversed, so its last noun is now the first.
   if (getGrammar(language).mainSubjectComesLast) return nouns[0];
   const describesNext = (noun: IdeaMention) => isThing(mentions[mentions.indexOf(noun) + 1]);
-  const isPlace = (noun: IdeaMention) => is('setting')(noun) && !describesNext(noun);
-  return nouns.find(noun => isThing(noun) || isPlace(noun)) ?? nouns[0];
+  const canBeObject = (noun: IdeaMention) =>
+    isSubject(noun) || ((isThing(noun) || is('setting')(noun)) && !describesNext(noun));
+  return nouns.find(canBeObject) ?? nouns[0];
 }

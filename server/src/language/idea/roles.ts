@@ -1,9 +1,10 @@
 import { loadAccessory } from '../../sketchbook/library/props';
+import { isCreature, isInGroup } from '../../sketchbook/library/subjectGroups';
 import { loadSubject } from '../../sketchbook/library/subjects';
 import type { Figure, ItemUse } from '../../sketchbook/scene/idea';
 import type { Relation } from '../../sketchbook/scene/relations/relationTable';
 import { readItemCount } from './counts';
-import { hasPart, isCreature, isInGroup, isPartOfAnyCreature, isPattern } from './kinds';
+import { hasPart, isPartOfAnyCreature, isPattern } from './kinds';
 import {
   getId,
   getRelation,
@@ -16,7 +17,7 @@ import {
 import { findObjectLink, type NounGroup, type Sentence } from './nounGroups';
 
 /** On the sketchbook's scale of 1 to 5. Apples decorate a tree, and a house stands beside it. */
-const LARGEST_DECORATION_SIZE = 2;
+const LARGEST_SMALL_SIZE = 2;
 
 /**
  * What a noun is in the picture. A `host` is the bed of "a cat on a bed". A `gesture` is the head of
@@ -57,7 +58,11 @@ function chooseSubjectRole(noun: IdeaMention, subject: string, context: Context)
   const accessory = isCreature(owner.subject) ? getId(noun, 'accessory') : undefined;
   if (accessory && isAccessory(noun, subject, count, link))
     return { kind: 'accessory', id: accessory };
-  if (use || accessory) return { kind: 'item', subject, use: use ?? 'hold', count };
+  // "A squirrel with lots of acorns" holds them, rather than standing in a row with them.
+  const isArmful =
+    count > 1 && noun === group.object && isCreature(owner.subject) && isSmallThing(subject);
+  if (use || accessory || (isArmful && !group.mentions.some(is('hostFirst'))))
+    return { kind: 'item', subject, use: use ?? 'hold', count };
   if (hasPart(owner.subject, noun)) return { kind: 'drawnPart' };
   if (noun === group.object && canDecorate(subject, owner.subject)) return { kind: 'missing' };
   return { kind: 'figure', subject };
@@ -82,7 +87,9 @@ function chooseDetailRole(noun: IdeaMention, { owner, group }: Context): Role {
   if (isPattern(noun) && isOnDetail) return { kind: 'missing' };
   const accessory = getId(noun, 'accessory');
   if (accessory) return { kind: 'accessory', id: accessory };
-  return { kind: hasPart(owner.subject, noun) ? 'drawnPart' : 'missing' };
+  // The eraser of "a pencil chasing an eraser" is not the pencil's own.
+  const isAnother = is('undrawable')(noun) && findObjectLink(group) !== undefined;
+  return { kind: hasPart(owner.subject, noun) && !isAnother ? 'drawnPart' : 'missing' };
 }
 
 /** "With blue eyes" describes a part. "With its eyes…" and "on its tummy" do something with it. */
@@ -113,7 +120,7 @@ function belongsToItem(noun: IdeaMention, item: string, { links }: NounGroup) {
 
 /** The mushrooms of "a pizza with mushrooms" belong on the pizza, where no scene can put them. */
 const canDecorate = (subject: string, owner: string) =>
-  isInGroup('decorated', owner) &&
-  subject !== owner &&
-  !isCreature(subject) &&
-  loadSubject(subject).size <= LARGEST_DECORATION_SIZE;
+  isInGroup('decorated', owner) && subject !== owner && isSmallThing(subject);
+
+const isSmallThing = (subject: string) =>
+  !isCreature(subject) && loadSubject(subject).size <= LARGEST_SMALL_SIZE;

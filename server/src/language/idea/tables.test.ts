@@ -28,6 +28,8 @@ test.each<[string, string[], readonly string[]]>([
   ['general words and their kinds', Object.entries(KINDS.kindsOf).flat(2), subjects.ids],
   ['the subjects that mix', Object.keys(KINDS.mixes), subjects.ids],
   ['the accessories that they lend', Object.values(KINDS.mixes), accessories.ids],
+  ['the costumes', Object.keys(KINDS.costumes), subjects.ids],
+  ['what costumes consist of', Object.values(KINDS.costumes).flat(), accessories.ids],
   ['the patterns', KINDS.patterns, accessories.ids],
   ['the young and their parents', Object.entries(KINDS.parents).flat(), subjects.ids],
   ['subjects and what they are made with', Object.entries(KINDS.madeWith).flat(2), subjects.ids],

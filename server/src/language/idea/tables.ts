@@ -7,6 +7,7 @@ import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 // What is known of ideas in no language. docs/ideas.md explains each table.
 
 const ids = z.array(z.string());
+const actions = z.array(z.enum(ACTIONS));
 const relations = z.array(z.enum(RELATIONS));
 const textById = z.record(z.string(), z.string());
 const idsById = z.record(z.string(), ids);
@@ -48,11 +49,13 @@ export const KINDS = readTable(
     }),
     kindsOf: idsById,
     mixes: textById,
+    costumes: idsById,
     patterns: ids,
     parents: textById,
     madeWith: idsById,
     madeBy: idsById,
-    actionsOfObjects: z.array(z.enum(ACTIONS)),
+    actionsOfObjects: actions,
+    actionsOfMounts: actions,
     partsOfAnyCreature: ids,
     partsAllOver: ids,
     partsThatHold: ids,

@@ -1,7 +1,8 @@
+import { isCreature } from '../../sketchbook/library/subjectGroups';
 import { loadSubject } from '../../sketchbook/library/subjects';
 import type { Figure } from '../../sketchbook/scene/idea';
 import { getGrammar } from '../words/grammar';
-import { happensToObject, isCreature } from './kinds';
+import { happensToObject } from './kinds';
 import { getId, getSubjectId, is, isLink, isThing, type IdeaMention, type Kind } from './mentions';
 import type { NounGroup, Sentence } from './nounGroups';
 

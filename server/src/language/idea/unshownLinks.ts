@@ -7,9 +7,14 @@ export function listUnshownLinks(groups: NounGroup[], mainNoun: IdeaMention) {
   return groups.flatMap(group => {
     // In "a talking dog", the dog is not the one that is talked to.
     const objectLink = group.object === mainNoun ? undefined : findObjectLink(group);
-    return group.links
+    const verbs = group.links
       .filter(link => is('relation', 'use')(link) && !is('mood', 'action', 'with')(link))
       .filter(link => !isShown(link, link === objectLink ? group.object : undefined));
+    // A setting cannot be a guest: "a snail with a city on its back".
+    const lacksGuest = group.links.some(is('with')) && group.nouns.every(is('setting'));
+    return lacksGuest && group.object
+      ? [...verbs, ...group.mentions.filter(is('hostFirst'))]
+      : verbs;
   });
 }
 

@@ -24,6 +24,11 @@ describe('who does it to whom', () => {
       'a boy feeding a worm to a goat',
       'boy hold:worm feed, goat',
     ],
+    ['a hug that is given is a hug', 'a boy giving a goat a cuddle', 'boy hug, goat'],
+    ['a thing may be shared', 'two goats sharing a pear', 'goat hold:pear give, goat'],
+    ['the owner of a bitten part is no food', 'a goat biting a cow’s tail', 'goat, cow'],
+    ['a driver’s speed is the vehicle’s', 'a goat driving a bus really fast', 'goat in, bus run'],
+    ['an undrawn verb’s doer stays outside', 'a boy shearing a goat in a bus', 'boy, goat in, bus'],
     ['several may be fed', 'a boy feeding the goats', 'boy feed, 2 goat'],
     ['a rider’s mount does the chasing', 'a boy on a cow chasing a hen', 'boy on, cow chase, hen'],
     [
@@ -67,6 +72,8 @@ describe('actions with an object', () => {
     ['what is beside an eater is not eaten', 'a bear eating next to a barn', 'bear eatMeal, barn'],
     ['a thing that cannot be drawn takes its verb along', 'a stapler lifting a cow', 'cow'],
     ['several balloons are a counted item', 'a bear with three balloons', 'bear hold:3balloon'],
+    ['several small things are held', 'a bear with lots of pears', 'bear hold:5pear'],
+    ['clothes that are washed are not worn', 'a bear washing his socks', 'bear wash hold:socks'],
     ['a hat that is held is not worn', 'a bear holding a hat', 'bear hold:hat'],
   ]);
 });
@@ -89,6 +96,11 @@ describe('verbs that bring a prop', () => {
     ['the prop may be a host', 'a goat surfing', 'goat on, surfboard'],
     ['the prop may be an item', 'a goat drumming', 'goat play:drum'],
     ['a named object takes its place', 'a goat surfing on a whale', 'goat on, whale'],
+    [
+      'a host that was named first takes its place',
+      'a barn with a hen on the roof',
+      'hen on, barn',
+    ],
     ['a vehicle needs none', 'a tractor driving', 'tractor'],
   ]);
 });

@@ -4,7 +4,7 @@ import { LANGUAGES } from '../../../../common/languages';
 import { formatIdea } from '../../../../dev/testing/formatIdea';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
-import { getRecipe } from '../../sketchbook/scene/figure/recipes';
+import { getActionRecipe } from '../../sketchbook/scene/figure/recipes';
 import {
   ACTIONS,
   ITEM_USES,
@@ -93,7 +93,7 @@ describe.each(LANGUAGES)('in [%s]', language => {
 
   test('every action with an object is understood by its title', () => {
     const item: Item = { subject: 'apple', use: 'hold' };
-    const actions = ACTIONS.filter(action => getRecipe(action).item);
+    const actions = ACTIONS.filter(action => getActionRecipe(action).item);
     expectTitlesToReadBack(
       actions.map(action => createIdea('cat', { action, item })),
       title => read(title, { ignoresSetting: true }),

@@ -1,8 +1,9 @@
-import { findKey } from 'es-toolkit';
+import { findKey, takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
-import { getRecipe } from '../../../sketchbook/scene/figure/recipes';
+import { isAmong, isCreature } from '../../../sketchbook/library/subjectGroups';
+import { getActionRecipe } from '../../../sketchbook/scene/figure/recipes';
 import { getGrammar } from '../../words/grammar';
-import { happensToObject, isAmong, isCreature } from '../kinds';
+import { happensToObject } from '../kinds';
 import {
   getAction,
   getSubjectId,
@@ -23,7 +24,7 @@ const HOLD: Meaning = { kind: 'use', id: 'hold' };
 
 /** Whoever reads is drawn with a book, so "reading a book" needs no second one. */
 export function dropActionProps(mentions: IdeaMention[]): IdeaMention[] {
-  const props = mentions.flatMap(mention => getRecipe(getAction(mention)).props);
+  const props = mentions.flatMap(mention => getActionRecipe(getAction(mention)).props);
   const kept = mentions.filter(mention => !props.some(prop => prop === getSubjectId(mention)));
   return kept.some(isSubject) ? kept : mentions;
 }
@@ -54,7 +55,7 @@ export function linkActionsToObjects(mentions: IdeaMention[], language: Language
 
 function linkToObject(verb: IdeaMention, object: IdeaMention, language: Language) {
   if (!isSubject(object)) return markAsUnnamed(verb);
-  if (getRecipe(getAction(verb)).item) return markAs(verb, ...verb.meanings, HOLD);
+  if (getActionRecipe(getAction(verb)).item) return markAs(verb, ...verb.meanings, HOLD);
   // Where the verb comes last, the noun beside it may as well be a companion.
   const mayBeCompanion = getGrammar(language).mainSubjectComesLast;
   return mayBeCompanion || happensToObject(verb) ? verb : markAsUnnamed(verb);
@@ -62,8 +63,9 @@ function linkToObject(verb: IdeaMention, object: IdeaMention, language: Language
 
 function findActionObject(verb: IdeaMention, group: NounGroup, language: Language) {
   const { verbMayComeLast, prefixes } = getGrammar(language);
-  const later = group.mentions.slice(group.mentions.indexOf(verb) + 1);
-  const isClosing = verbMayComeLast && !later.some(isNoun);
+  const rest = group.mentions.slice(group.mentions.indexOf(verb) + 1);
+  const later = takeWhile(rest, word => !is('forWhom')(word));
+  const isClosing = verbMayComeLast && !rest.some(isNoun);
   const object = isClosing ? group.nouns.at(-1) : later.find(isNoun);
   if (!object) return is('them')(later.at(0)) ? later[0] : undefined;
   if (object === group.object || is('setting')(object)) return undefined;
@@ -81,6 +83,6 @@ function isDoneBy(noun: IdeaMention, verb: IdeaMention, group: NounGroup, langua
   // A relative clause has its doer before the comma: "ein Junge, der einen Hund wäscht".
   const closesClause = nounAt < verbAt && group.mentions[0].words[0].afterPunctuation;
   const isLifeless = !group.nouns.some(word => isCreature(getSubjectId(word)));
-  if (closesClause || isLifeless) return getRecipe(getAction(verb)).item === undefined;
+  if (closesClause || isLifeless) return getActionRecipe(getAction(verb)).item === undefined;
   return mainSubjectComesLast || nounAt <= verbAt + 1;
 }

@@ -1,5 +1,6 @@
+import { takeWhile } from 'es-toolkit';
 import { getClause } from '../clauses';
-import { is, isFigure, isNoun, markAsUnnamed, type IdeaMention } from '../mentions';
+import { is, isFigure, isLink, isNoun, markAsUnnamed, type IdeaMention } from '../mentions';
 
 /**
  * "Make" only asks for a drawing in "make a cat", but in "a cat trying to make its bed" it asks for
@@ -9,8 +10,12 @@ export function resolveAsides(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map(word => {
     if (!is('asides')(word) || isNoun(word)) return word;
     const clause = getClause(word, mentions);
-    const followsFigure = clause.slice(0, clause.indexOf(word)).some(isFigure);
-    if (!followsFigure || clause.some(is('undrawnDetail'))) return word;
+    const at = clause.indexOf(word);
+    if (!clause.slice(0, at).some(isFigure) || clause.some(is('undrawnDetail'))) return word;
+    // "Trying to dance" is shown by dancing.
+    const verbs = takeWhile(clause.slice(at + 1), later => !isNoun(later));
+    if (!is('negation')(word) && verbs.some(later => is('action')(later) || isLink(later)))
+      return word;
     return markAsUnnamed(word);
   });
 }

@@ -1,6 +1,6 @@
 import type { Language } from '../../../../../common/languages';
+import { isCreature } from '../../../sketchbook/library/subjectGroups';
 import { orderHeadFirst } from '../../words/grammar';
-import { isCreature } from '../kinds';
 import { getSubjectId, is, isLink, type IdeaMention } from '../mentions';
 import { findGroup, splitNounGroups } from '../nounGroups';
 

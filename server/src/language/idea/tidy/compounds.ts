@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
+import { isCreature } from '../../../sketchbook/library/subjectGroups';
 import { getGrammar } from '../../words/grammar';
 import { isUnknownWord } from '../../words/phraseMatcher';
 import { isEmoji } from '../../words/words';
 import {
   findSubjectEntry,
-  isCreature,
   isGeneralWordFor,
   isPartOfAnyCreature,
   isRelative,
@@ -16,6 +16,7 @@ import {
   getSubjectId,
   is,
   isLink,
+  isPossessive,
   isSubject,
   isThing,
   isTwist,
@@ -135,6 +136,3 @@ export function dropOwners(mentions: IdeaMention[]): IdeaMention[] {
       : markAs(mention, { kind: 'omitted', id: owner });
   });
 }
-
-/** The apostrophe splits the "s" off as a word of its own. */
-const isPossessive = (mention: IdeaMention) => mention.words[0].plain === 's' && !isLink(mention);

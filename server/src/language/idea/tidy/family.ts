@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
+import { isInGroup } from '../../../sketchbook/library/subjectGroups';
 import { MAX_KINDS } from '../../../sketchbook/scene/idea';
-import { findSubjectEntry, isInGroup, isRelative, namesOneOf } from '../kinds';
+import { findSubjectEntry, isRelative, namesOneOf } from '../kinds';
 import {
   addMeaning,
   getId,
@@ -70,8 +71,7 @@ export function resolveOffspring(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map((mention, at) => {
     const subject = getSubjectId(findAnimalBefore(at, mentions));
     if (!subject || !is('its')(mentions[at - 1])) return mention;
-    const isYoung =
-      isBaby(mention) || (hasBabySize(mention) && !mentions.slice(at).some(isSubject));
+    const isYoung = isBaby(mention) || (isOnlyBabySize(mention) && !isSubject(mentions[at + 1]));
     return isYoung ? markAs(mention, { kind: 'subject', id: subject }, BABY_SIZE) : mention;
   });
 }

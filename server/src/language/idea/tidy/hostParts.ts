@@ -1,6 +1,6 @@
 import { windowed } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
-import { isCreature } from '../kinds';
+import { isCreature } from '../../../sketchbook/library/subjectGroups';
 import {
   getId,
   getSubjectId,

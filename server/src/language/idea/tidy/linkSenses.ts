@@ -1,15 +1,15 @@
 import { isEqual, sum, takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
+import { isCreature, isInGroup } from '../../../sketchbook/library/subjectGroups';
 import { loadSubject } from '../../../sketchbook/library/subjects';
-import { getRecipe } from '../../../sketchbook/scene/figure/recipes';
+import { getActionRecipe } from '../../../sketchbook/scene/figure/recipes';
 import type { ItemUse } from '../../../sketchbook/scene/idea';
 import {
   isPairRelation,
-  RECIPES,
+  getRelationRecipe,
   type Relation,
 } from '../../../sketchbook/scene/relations/relationTable';
 import { readSceneCount } from '../counts';
-import { isCreature, isInGroup } from '../kinds';
 import {
   dropMeanings,
   getAction,
@@ -76,13 +76,16 @@ function chooseByObject(link: IdeaMention, object: string, group: NounGroup) {
   const relation = getRelation(link);
   const use = getUse(link);
   if (relation && (!use || suitsRelation(relation, object))) return keepRelation(link, relation);
-  if (!use || getRecipe(getAction(link)).item) return dropMeanings(link, 'relation');
+  if (!use || getActionRecipe(getAction(link)).item) return dropMeanings(link, 'relation');
   // The cat is no item in "carrying a cat on his head".
-  if (group.mentions.some(is('hostFirst'))) return markAs(link, { kind: 'with', id: 'with' });
-  return canBeItem(object, use)
-    ? dropMeanings(link, 'relation', 'action')
-    : markAsUndrawnLink(link);
+  if (group.mentions.some(isPlaceOnDoer)) return markAs(link, { kind: 'with', id: 'with' });
+  if (!canBeItem(object, use)) return markAsUndrawnLink(link);
+  // Whoever eats a pear needs no meal as well.
+  return use === 'eat' ? dropMeanings(link, 'relation', 'action') : dropMeanings(link, 'relation');
 }
+
+const isPlaceOnDoer = (word: IdeaMention) =>
+  is('hostFirst')(word) && !isNoun(word) && !isLink(word);
 
 function markAsHostFirst(link: IdeaMention, relation: Relation) {
   const { meanings } = dropMeanings(keepRelation(link, relation), 'relation', 'beside', 'with');
@@ -96,7 +99,7 @@ const suitsRelation = (relation: Relation, subject: string) =>
 /** The scene makes a chaser run and a lover smile, so the verb need not ask for those as well. */
 function keepRelation(link: IdeaMention, relation: Relation) {
   const otherSenses: Kind[] = is('use')(link) ? ['use', 'undrawnDetail'] : [];
-  const isPosed = getAction(link) === RECIPES[relation].guest.action;
+  const isPosed = getAction(link) === getRelationRecipe(relation).guest.action;
   if (isPosed || KINDS.relations.mutual.includes(relation)) otherSenses.push('action');
   if (isPairRelation(relation)) otherSenses.push('mood');
   return dropMeanings(link, ...otherSenses);

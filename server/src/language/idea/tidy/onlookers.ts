@@ -7,9 +7,9 @@ import {
   is,
   isDrawable,
   isFigure,
+  isIndefinite,
   isLink,
   isThing,
-  isTwist,
   isUnknown,
   type IdeaMention,
 } from '../mentions';
@@ -22,21 +22,18 @@ export function dropOnlookers(mentions: IdeaMention[], language: Language): Idea
   const askers = mentions.slice(0, wish + 1);
 
   // After a verb, as in "baking a cake for Mum", the one it is for belongs in the picture.
-  const ordered = takeWhile(orderHeadFirst(mentions, language), word => !is('use')(word));
+  const ordered = takeWhile(orderHeadFirst(mentions, language), word => !is('use', 'action')(word));
   const recipients = ordered.flatMap((mention, at) =>
     is('forWhom')(mention) ? (ordered.slice(at + 1).find(isDrawable) ?? []) : [],
   );
 
+  // "A boy" is nobody whom the speaker knows, so he belongs in the picture.
   const onlookers = [...askers, ...recipients].filter(
-    word => isRelative(word) && !isAnyone(word, mentions),
+    word => isRelative(word) && !isIndefinite(word, mentions),
   );
   const kept = mentions.filter(mention => !onlookers.includes(mention));
   return kept.some(isIdea) ? kept : mentions;
 }
-
-/** "A boy" is nobody whom the speaker knows, so he belongs in the picture. */
-const isAnyone = (person: IdeaMention, mentions: IdeaMention[]) =>
-  is('indefinite')(mentions.slice(0, mentions.indexOf(person)).findLast(word => !isTwist(word)));
 
 function opensWish(cue: IdeaMention, mentions: IdeaMention[], language: Language) {
   if (!is('wants')(cue) || is('action')(cue)) return false;

@@ -1,4 +1,5 @@
 import type { Language } from '../../../../../common/languages';
+import { isCreature } from '../../../sketchbook/library/subjectGroups';
 import { getGrammar, orderHeadFirst } from '../../words/grammar';
 import { findSubjectEntry, namesOneOf } from '../kinds';
 import {
@@ -9,11 +10,14 @@ import {
   isFigure,
   isLink,
   isOnlyPart,
+  isPossessive,
+  isSubject,
   markAs,
   markAsFiller,
+  markAsUndrawnLink,
   type IdeaMention,
 } from '../mentions';
-import { findGroup, isObject, splitNounGroups } from '../nounGroups';
+import { findGroup, findObjectLink, isObject, splitNounGroups } from '../nounGroups';
 import { KINDS } from '../tables';
 
 const isWorn = namesOneOf('worn');
@@ -34,13 +38,29 @@ export function resolveOwnParts(mentions: IdeaMention[], language: Language): Id
     if (!subject || !canBePart(mention)) return mention;
     // A leaf that is eaten or sat on is a thing of its own.
     const link = findGroup(mention, groups)?.links.find(is('relation', 'use', 'beside'));
-    const isWearing = isWorn(mention) && getId(link, 'relation') === 'in';
-    const isOwn = isWearing || is('its')(mentions[mentions.indexOf(mention) - 1]);
+    const isOwn = isWorn(mention)
+      ? getId(link, 'relation') === 'in'
+      : is('its')(mentions[mentions.indexOf(mention) - 1]);
     if (link && isObject(mention, groups) && !isOwn) return mention;
     const { meanings } = dropMeanings(mention, 'subject', 'near');
     return markAs(mention, ...meanings, { kind: 'omitted', id: subject });
   });
 }
+
+/** The lion is drawn in "biting a lion's tail", but not as the one that is eaten. */
+export function resolveOthersParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const owner = mentions.find(word => isCreature(getSubjectId(word)) && isOwner(word, mentions));
+  const group = owner && findGroup(owner, splitNounGroups(mentions, language));
+  const part = group?.nouns.find(noun => is('part')(noun) && !isSubject(noun));
+  const verb = group && findObjectLink(group);
+  if (!part || !verb || !is('use')(verb)) return mentions;
+  // A verb that is also a relation shows it well enough: "licking my face" is a kiss.
+  const shown = is('relation')(verb) ? verb : markAsUndrawnLink(verb);
+  return mentions.filter(word => word !== part).map(word => (word === verb ? shown : word));
+}
+
+const isOwner = (noun: IdeaMention, mentions: IdeaMention[]) =>
+  is('me')(noun) || isPossessive(mentions.at(mentions.indexOf(noun) + 1));
 
 /** The carrot of "a snowman with a carrot nose" only says what the nose is like. */
 export function resolveMaterials(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -50,7 +70,7 @@ export function resolveMaterials(mentions: IdeaMention[], language: Language): I
     const subject = getSubjectId(mention);
     const group = findGroup(mention, groups);
     if (!subject || !whole || !group || !isFigure(mention) || mention === whole) return mention;
-    if (is('me')(mention)) return mention;
+    if (isOwner(mention, mentions)) return mention;
 
     const headSide = getGrammar(language).compoundHeadComesLast
       ? mentions.slice(at)

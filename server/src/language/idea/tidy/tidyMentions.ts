@@ -15,7 +15,7 @@ import {
   resolveOffspring,
   resolvePeers,
 } from './family';
-import { markGifts } from './gifts';
+import { markGifts, resolveGivenHugs } from './gifts';
 import { resolveHeldHands, resolveHoldingParts, resolveHostParts } from './hostParts';
 import { chooseLinkSenses } from './linkSenses';
 import { resolveMadeOf } from './madeOf';
@@ -27,7 +27,7 @@ import {
   resolveLoneSymbol,
 } from './mishearings';
 import { dropOnlookers, dropWhereabouts } from './onlookers';
-import { resolveMaterials, resolveOwnParts } from './parts';
+import { resolveMaterials, resolveOthersParts, resolveOwnParts } from './parts';
 import { turnPassivesRound } from './passives';
 import { addVerbProps } from './verbProps';
 
@@ -58,16 +58,18 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   dropActionProps,
   resolveMyParts,
   resolveHeldHands,
-  resolveOwnParts,
   resolveHoldingParts,
   resolveHostParts,
-  resolveMaterials,
   resolveMaking,
   linkActionsToObjects,
+  resolveOwnParts,
+  resolveOthersParts,
+  resolveMaterials,
   shareActionWithCompany,
   resolveAsides,
   turnPassivesRound,
   addVerbProps,
+  resolveGivenHugs,
   markGifts,
   chooseLinkSenses,
 ];

@@ -10,6 +10,7 @@ import {
   isLink,
   isNoun,
   isUnknown,
+  keepMeanings,
   markAs,
   type IdeaMention,
 } from '../mentions';
@@ -19,7 +20,8 @@ export const isVerbWithProp = (mention: IdeaMention) =>
   isLink(mention) && is('soundsLike')(mention);
 
 const canBeObject = (word: IdeaMention) =>
-  (isNoun(word) || isUnknown(word)) && !is('setting')(word);
+  (isNoun(word) || isUnknown(word) || is('undrawnDetail', 'soundsLike')(word)) &&
+  !is('setting')(word);
 
 /** "A dog surfing" is a dog on a surfboard, unless it says what the dog is surfing on. */
 export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaMention[] {
@@ -28,7 +30,11 @@ export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaM
     const prop = getId(mention, 'soundsLike');
     if (!prop || !isVerbWithProp(mention)) return mention;
 
-    const verb = dropMeanings(mention, 'soundsLike');
+    // "On the roof" needs no house in "a barn with a hen on the roof".
+    if (is('hostFirst')(mention) && ordered.slice(0, at).some(is('with')))
+      return keepMeanings(mention, 'hostFirst');
+
+    const verb = dropMeanings(mention, 'soundsLike', 'hostFirst');
     // One may surf on a whale, but "drinking on a whale" still needs its cup.
     const endsReach = (word: IdeaMention) =>
       is('and', 'with', 'beside')(word) || (is('use')(verb) && isLink(word));
