@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import type { Level } from '../../../../common/levels';
 import { COLOURS } from '../format/palette';
@@ -92,16 +93,24 @@ const accessoryAttributes = z
     sleeves: given['data-sleeves'],
   }));
 
+// One scene asks about the same file many times, so its attributes are checked once.
+const readSettingFacts = memoize((id: string) =>
+  settingAttributes.parse(settings.open(id).attributes),
+);
+const readAccessoryFacts = memoize((file: string) =>
+  accessoryAttributes.parse(accessories.open(file).attributes),
+);
+
 export function loadSetting(id: string, level?: Level) {
   const { shapes, steps, anchors } = settings.open(id, level);
-  const facts = settingAttributes.parse(settings.open(id).attributes);
+  const facts = readSettingFacts(id);
   return { ...facts, shapes, steps, anchors };
 }
 
 export function loadAccessory(id: string, level?: Level, view: 'front' | 'side' = 'front') {
   const file = view === 'side' && accessories.has(id + SIDE_VIEW) ? id + SIDE_VIEW : id;
   const { shapes, steps, anchors } = accessories.open(file, level);
-  const facts = accessoryAttributes.parse(accessories.open(file).attributes);
+  const facts = readAccessoryFacts(file);
   const anchorName = ANCHORS.find(name => name in anchors);
   const grip = anchorName && anchors[anchorName];
   if (!grip) throw new Error(`The accessory ${file} has no anchor`);

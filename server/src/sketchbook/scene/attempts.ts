@@ -17,7 +17,7 @@ import { standsByItself } from './relations/findHost';
 export type Presentation = Framing & { isMirrored: boolean; frame?: Frame };
 
 /** The subjects that take turns at being "me". */
-export const CHILDREN = ['girl', 'boy'];
+export const SUBJECTS_FOR_ME = ['girl', 'boy'];
 
 const IN_A_SETTING: Framing[] = [
   { size: 1, aside: 0 },
@@ -52,7 +52,7 @@ export function choosePresentation({ figures, setting }: Idea, attempt: number):
 /** Decides what the idea left open: who "me" is, a setting, and something to wear there. */
 export function varyIdea(idea: Idea, level: Level, attempt: number): Idea {
   const figures = idea.figures.map(figure =>
-    figure.isMe ? { ...figure, subject: pickInTurn(CHILDREN, attempt) } : figure,
+    figure.isMe ? { ...figure, subject: pickInTurn(SUBJECTS_FOR_ME, attempt) } : figure,
   );
   const neededSetting = idea.setting ?? findNeededSetting(figures);
   if (attempt === 0) return { figures, setting: neededSetting };

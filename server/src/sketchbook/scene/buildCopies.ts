@@ -2,7 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import type { Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
-import { buildFigure } from './figure/buildFigure';
+import { buildFigure, type FigureOptions } from './figure/buildFigure';
 import { chooseColouring, recolourPerson } from './figure/people';
 import { chooseVariant, hasVariant } from './figure/variants';
 import { makeOpaque } from './geometry/transform';
@@ -44,7 +44,8 @@ export function buildCopies(
   const variant = keepVisiblePose(pickVariant(idea, index, sceneOptions), asked, place);
   // Two bakers share one table, and nobody takes a pond aboard a boat.
   const sharesPieces = place === 'rim' || earlier.some(figure => figure.action === asked.action);
-  const options = { level, setting, variant, itemNumber, sharesPieces };
+  const restsOn = place === 'seat' || place === 'rim' ? place : undefined;
+  const options: FigureOptions = { level, setting, variant, itemNumber, sharesPieces, restsOn };
 
   // The first copy has the item and the pieces that they all share.
   const first = buildFigure(asked, options);
@@ -65,7 +66,7 @@ export function buildCopies(
   return { copies, drawn: removeBehaviourTwists(first.drawn, visible), place };
 }
 
-const listGuests = ({ figures, hosts }: HostedIdea, index: number) =>
+export const listGuests = ({ figures, hosts }: HostedIdea, index: number) =>
   figures.filter((_, guest) => hosts[guest] === index);
 
 function findPlace(idea: HostedIdea, index: number, options: SceneOptions) {

@@ -1,7 +1,14 @@
 import { compact } from 'es-toolkit';
-import { buildCopies, type FigureCopies, type HostedIdea, type SceneOptions } from './buildCopies';
+import { isInGroup } from '../library/subjectGroups';
+import {
+  buildCopies,
+  listGuests,
+  type FigureCopies,
+  type HostedIdea,
+  type SceneOptions,
+} from './buildCopies';
 import { createGroup, type Group } from './group';
-import type { Idea } from './idea';
+import type { Figure, Idea } from './idea';
 import { findHost } from './relations/findHost';
 import { formPair } from './relations/pair/formPair';
 import { addGuests } from './relations/places/places';
@@ -20,11 +27,35 @@ type Party = { guests: number[]; host: number; relation: Relation; place?: Place
 export function buildFigures(idea: Idea, options: SceneOptions): Built {
   const hosts = idea.figures.map((_, index) => findHost(idea.figures, index));
   const withoutHost = [...hosts.keys()].filter(index => hosts[index] === -1);
-  return buildAndJoin(removeRelations({ ...idea, hosts }, withoutHost), options);
+  return buildAndJoin(suitToChildren(removeRelations({ ...idea, hosts }, withoutHost)), options);
 }
+
+/** A child who kisses or is kissed is drawn hugging. */
+function suitToChildren(idea: HostedIdea): HostedIdea {
+  const figures = idea.figures.map((figure, index) => {
+    const withChild = figure.relation && getRelationRecipe(figure.relation).withChild;
+    if (!withChild) return figure;
+    const host = idea.hosts[index];
+    const involved = [idea.figures[host], ...listGuests(idea, host)];
+    return involved.some(isChild) ? { ...figure, relation: withChild } : figure;
+  });
+  return { ...idea, figures };
+}
+
+const isChild = ({ subject, size }: Figure) =>
+  isInGroup('children', subject) ||
+  (isInGroup('people', subject) && (size === 'baby' || size === 'little'));
 
 function buildAndJoin(idea: HostedIdea, options: SceneOptions): Built {
   const built = idea.figures.map((_, index) => buildCopies(idea, index, options));
+  // A pose that was chosen for an action must not stay when the action is left out.
+  const shown = idea.figures.map((figure, index) => ({
+    ...figure,
+    action: built[index].drawn.action,
+  }));
+  if (shown.some(({ action }, index) => action !== idea.figures[index].action))
+    return buildAndJoin({ ...idea, figures: shown }, options);
+
   const unjoined = built.map(({ copies }) => copies);
   const pairs = new Map<number, Group>();
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { getCentre, measureBounds } from '../../../../common/geometry';
+import { measureSubject } from '../../../../dev/testing/measureSubject';
 import { listParts, measurePart, reportScene, sketchScene } from '../../../../dev/testing/scenes';
 import { parseScene } from '../../../../dev/tools/scenes/notation';
 import { measureExtent } from '../format/sketch';
@@ -140,4 +141,17 @@ describe('parts and steps', () => {
   test('the figure in front is taught first', () => {
     expect(sketchScene('castle,cat').steps[0]).toBe(`${sketchScene('cat').steps[0]}.2`);
   });
+});
+
+test('a big figure is larger than one that usually dwarfs it', () => {
+  const sketch = sketchScene('squid+big,submarine');
+  expect(measureSubject(sketch, 'squid').height).toBeGreaterThan(
+    measureSubject(sketch, 'submarine').width,
+  );
+});
+
+test('a setting keeps its line of ground when the figures crowd out the rest of that step', () => {
+  const parts = listParts(sketchScene('2guineaPig@garden'));
+  expect(parts).not.toContain('flowers');
+  expect(parts).toContain('ground');
 });

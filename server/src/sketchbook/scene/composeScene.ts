@@ -63,7 +63,10 @@ function chooseSetting({ figures, setting: id }: Idea, level: Level): Setting | 
   if (!id) return undefined;
   const [leader = figures[0], ...others] = figures.filter(standsByItself);
   const hasBoat = others.some(({ subject }) => loadSubject(subject).lives === 'surface');
-  const isUnderWater = id === 'sea' && staysUnderWater(leader) && !hasBoat;
+  const swimsUnderBoat = figures.some(
+    ({ subject, relation }) => relation === 'under' && loadSubject(subject).lives === 'water',
+  );
+  const isUnderWater = id === 'sea' && (swimsUnderBoat || (staysUnderWater(leader) && !hasBoat));
   return loadSetting(isUnderWater ? 'underwater' : id, level);
 }
 

@@ -6,4 +6,5 @@ export type SceneFigure = Subject & {
   sizeFactor: number;
   /** It lies, leaps or dances, so a seat must not bend it into sitting. */
   keepsPose: boolean;
+  variant?: string;
 };

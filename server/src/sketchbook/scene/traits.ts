@@ -7,7 +7,7 @@ import { ACTIONS } from './idea';
 
 const traitAttributes = z
   .object({
-    'data-riders': z.enum(['sit', 'stand', 'ends']).default('sit'),
+    'data-riders': z.enum(['sit', 'stand', 'ends', 'none']).default('sit'),
     'data-play': z.enum(['toy', 'ball', 'music']).default('toy'),
     'data-doing': wordList.pipe(z.array(z.enum(ACTIONS))),
     'data-never': wordList.pipe(z.array(z.enum(ACTIONS))),
@@ -43,3 +43,7 @@ export const canMirror = ({ shapes }: Sketch) =>
   shapes.every(({ subject }) => !subject || readTraits(subject).canMirror);
 
 export const livesInAir = ({ lives }: Subject) => lives === 'air' || lives === 'space';
+
+/** The actions that one of a subject's drawings shows by itself. */
+export const listPosesShown = (subject: string, variant?: string): string[] =>
+  variant ? [variant] : readTraits(subject).doing;

@@ -8,7 +8,14 @@ import type { Figure, FigureSize, Item } from '../idea';
 import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { addActionPieces, countItemCopies } from './action/actionPieces';
-import { changeBody, fillsHand, moveFigure, planAction, type ActionPlan } from './action/actions';
+import {
+  changeBody,
+  fillsHand,
+  moveFigure,
+  planAction,
+  type ActionPlan,
+  type Rest,
+} from './action/actions';
 import { addMoodPieces } from './action/positions';
 import { applyColours, isColourShown } from './colours';
 import { canShowMood, redrawFace } from './face/expression';
@@ -18,7 +25,7 @@ import { MOST_ITEMS } from './item/several';
 import { dressFigure } from './outfit/accessories';
 import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
-import { getActionRecipe, isAllowed, showsAboveWaist } from './recipes';
+import { getActionRecipe, getMoodRecipe, isAllowed, showsAboveWaist } from './recipes';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
 
@@ -30,6 +37,8 @@ export type FigureOptions = {
   itemNumber: number;
   /** It does without a table or pond of its own: another figure has one, or it is in a boat. */
   sharesPieces?: boolean;
+  /** What it has under it instead of the ground. */
+  restsOn?: Rest;
 };
 
 type BuiltFigure = { figure: SceneFigure; drawn: Figure };
@@ -50,7 +59,7 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
   const body = action ? changeBody(plain, plan) : plain;
   if (!body) return buildWithout('action');
 
-  const outfit = compact([...asked.accessories, plan.accessory]);
+  const outfit = compact([...asked.accessories, plan.accessory, getMoodRecipe(mood).accessory]);
   const { figure: dressed, worn } = dressFigure(body, outfit, level);
   if (plan.accessory && !worn.includes(plan.accessory)) return buildWithout('action');
 
@@ -64,6 +73,7 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
   return {
     figure: {
       ...claimShapes(figure),
+      variant,
       sizeFactor: size ? SIZE_FACTORS[size] : 1,
       keepsPose: variant === 'sleep' || !showsAboveWaist(action),
     },

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { findLines, sketchScene } from '../../../../../dev/testing/scenes';
 import { parseScene } from '../../../../../dev/tools/scenes/notation';
 import { SKIN_TONES, type Paint } from '../../format/palette';
 import type { Shape } from '../../format/sketch';
@@ -36,4 +37,13 @@ test('skin and hair take the colouring, and clothes do not', () => {
 
 test('grey hair stays grey', () => {
   expect(recolour('hairGrey')).toBe('hairGrey');
+});
+
+test.each([0, 1, 2])('a clown keeps its pale make-up on attempt %i', attempt => {
+  expect(findLines(sketchScene('clown', 'kid', attempt), 'head')[0].colour).toBe('cream');
+});
+
+test('a grown-up and a baby look alike', () => {
+  const sketch = sketchScene('woman,baby');
+  expect(findLines(sketch, 'head.2')[0].colour).toBe(findLines(sketch, 'head')[0].colour);
 });

@@ -6,9 +6,12 @@ import type { Subject } from '../../library/subjects';
 import { removeParts } from '../geometry/crop';
 import type { Action, Figure } from '../idea';
 import { readTraits } from '../traits';
+import { fillsHand } from './action/actions';
+import { raiseForeleg } from './action/foreleg';
 import { addStickArms, turnHandForwards } from './action/hands';
 import { enlargeHead } from './face/baby';
 import { takesLoad } from './item/carrying';
+import { findRaisedHand } from './item/holding';
 import { dressFigure } from './outfit/accessories';
 import { getActionRecipe } from './recipes';
 
@@ -22,7 +25,8 @@ export function prepareBody(drawing: Subject, asked: Figure, level: Level): Subj
     getActionRecipe(asked.action).isOnFoot && canGrowLegs(aged) && 'legs',
   ]);
   const alive = dressFigure(aged, lacking, level).figure;
-  const whole = getsArms ? addStickArms(alive, level) : alive;
+  const armed = getsArms ? addStickArms(alive, level) : alive;
+  const whole = needsPaw(armed, asked) ? raiseForeleg(armed, level) : armed;
   return usesHands(asked.action) ? turnHandForwards(whole) : whole;
 }
 
@@ -56,4 +60,10 @@ function listPartsInTheWay({ subject, relation, action, accessories, item }: Fig
   const isElsewhere =
     relation || getActionRecipe(action).moves || accessories.includes('mermaidTail');
   return [...(isElsewhere ? surroundings : []), ...(item || usesHands(action) ? holding : [])];
+}
+
+/** A mouth will do to carry something, but not to work with a tool. */
+function needsPaw(figure: Subject, { action, item }: Figure) {
+  if (action) return fillsHand(getActionRecipe(action));
+  return item?.use === 'hold' && !findRaisedHand(figure);
 }

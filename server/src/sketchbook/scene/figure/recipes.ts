@@ -40,24 +40,28 @@ const itemByItself = position.extend({
 const subjectsOrGroups = z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)])));
 const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
 
-const bodyAndPieces = z
-  .strictObject({ body: keyOf(BODY_CHANGES), lean: z.number(), pieces: positionByPiece })
+const changedByHands = z
+  .strictObject({
+    body: keyOf(BODY_CHANGES),
+    lean: z.number(),
+    mouth,
+    pieces: positionByPiece,
+    item: z.union([itemInPiece, itemByItself]),
+  })
   .partial();
 
-const actionRecipe = bodyAndPieces.extend({
+const actionRecipe = changedByHands.extend({
   needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
   only: subjectsOrGroups.optional(),
   moves: z.boolean().default(false),
   isOnFoot: z.boolean().default(false),
   sameAs: poses,
   startsFrom: poses,
-  withHands: bodyAndPieces.optional(),
+  withHands: changedByHands.optional(),
   through: z.enum(['air', 'water']).optional(),
   face: expression.optional(),
-  mouth: mouth.optional(),
   accessory: z.enum(accessories.ids).optional(),
   setting: z.enum(settings.ids).optional(),
-  item: z.union([itemInPiece, itemByItself]).optional(),
   onlyItems: subjectsOrGroups.optional(),
   props: z.array(z.enum(subjects.ids)).default([]),
 });
@@ -67,6 +71,7 @@ const moodRecipe = z.strictObject({
   isUnhappy: z.boolean().default(false),
   needsTwoEyes: z.boolean().default(false),
   face: expression,
+  accessory: z.enum(accessories.ids).optional(),
   pieces: positionByPiece.optional(),
   piecesWithoutMouth: positionByPiece.optional(),
 });

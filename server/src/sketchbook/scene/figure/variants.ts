@@ -1,11 +1,15 @@
 import type { Level } from '../../../../../common/levels';
+import { isInGroup } from '../../library/subjectGroups';
 import { loadSubject, subjects } from '../../library/subjects';
-import { CHILDREN, pickInTurn } from '../attempts';
-import type { Figure } from '../idea';
+import { pickInTurn, SUBJECTS_FOR_ME } from '../attempts';
+import type { Action, Figure, Item } from '../idea';
 import { readTraits } from '../traits';
+import { fillsHand } from './action/actions';
+import { findRaisedHand } from './item/holding';
 import { getActionRecipe } from './recipes';
 
 const LOOKS = ['look2', 'look3', 'look4'];
+const POSES_WITH_RAISED_PAW = ['hold', 'wave', 'cheer'];
 
 /** Whether the subject has this variant at this level. A toddler never gets a full drawing. */
 export const hasVariant = (subject: string, variant: string, level: Level) =>
@@ -28,19 +32,34 @@ export function chooseVariant(
   const runsForRider = isRidden && !hasSeat() && isDrawn('run') && hasSeat('run');
   const pose = listPoses(asked).find(isDrawn) ?? (runsForRider ? 'run' : undefined);
   if (pose || !asked.isMe || asked.action) return pose;
-  return pickInTurn([undefined, ...LOOKS.filter(isDrawn)], Math.floor(attempt / CHILDREN.length));
+  return pickInTurn(
+    [undefined, ...LOOKS.filter(isDrawn)],
+    Math.floor(attempt / SUBJECTS_FOR_ME.length),
+  );
 }
 
 /** Best first. */
 function listPoses({ subject, action, item, mood }: Figure): string[] {
-  if (action) {
-    const { sameAs, startsFrom, moves, through } = getActionRecipe(action);
-    const { doing } = readTraits(subject);
-    // The boy's usual drawing runs and the cat's sits, but nobody paints running or walks sitting.
-    const standing = !moves && doing.includes('run') ? ['hold'] : [];
-    const moving = moves && !through && doing.includes('sit') ? ['run'] : [];
-    return [action, ...sameAs, ...startsFrom, ...standing, ...moving];
-  }
-  if (item?.use === 'eat') return ['hold'];
-  return mood === 'asleep' ? ['sleep'] : [];
+  if (action) return listPosesForAction(subject, action);
+  if (mood === 'asleep') return ['sleep'];
+  return item ? listPosesForItem(subject, item) : [];
+}
+
+function listPosesForAction(subject: string, action: Action) {
+  const recipe = getActionRecipe(action);
+  const { sameAs, startsFrom, moves, through } = recipe;
+  const { doing } = readTraits(subject);
+  // The boy's usual drawing runs and the cat's sits, but nobody paints running or walks sitting.
+  const standing = !moves && doing.includes('run') ? ['hold'] : [];
+  const moving = moves && !through && doing.includes('sit') ? ['run'] : [];
+  const working = fillsHand(recipe) && isInGroup('animals', subject) ? POSES_WITH_RAISED_PAW : [];
+  return [action, ...sameAs, ...startsFrom, ...standing, ...moving, ...working];
+}
+
+function listPosesForItem(subject: string, item: Item) {
+  if (item.use === 'eat') return ['hold'];
+  if (item.use === 'play' && readTraits(item.subject).play === 'ball') return ['run'];
+  if (readTraits(subject).doing.includes('run')) return ['hold'];
+  const standsOnItsHand = !findRaisedHand(loadSubject(subject));
+  return item.use === 'hold' && standsOnItsHand ? POSES_WITH_RAISED_PAW : [];
 }

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import {
   distance,
   getCentre,
@@ -85,7 +85,7 @@ export function findEdge(thing: Sketch, side: Point): Point {
   const filled = thing.shapes.filter(shape => shape.fill === 'white');
   const edges = filled.length > 0 ? filled : thing.shapes.filter(isOutline);
   const points = edges.flatMap(samplePoints);
-  return sortBy(points, [point => distance(point, outside)])[0];
+  return minBy(points, point => distance(point, outside)) ?? middle;
 }
 
 export const growBox = ({ x, y, width, height }: Box, margin: number): Box => ({

@@ -12,6 +12,7 @@ import {
 } from '../geometry/measure';
 import { mirrorSketch, placeSketch, scaleSketch } from '../geometry/transform';
 import { joinGroups, listSketches, moveGroup, type Group } from '../group';
+import { hasPart } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
 import { canMirror } from '../traits';
 import { getAlignmentPoint, HIGHEST_FEET_Y, type FigureArea } from './figureArea';
@@ -55,9 +56,13 @@ function packGroups(unsized: Group[], { area, level, setting }: LayoutOptions) {
   const groups = faceInwards(scaleBySize(unsized));
   const sized = groups.map(mergeGroup);
   const rows = chooseRows(sized, setting);
-  // A toddler's shapes are not all filled, and a boat's waves would run over its neighbour.
+  // A toddler's shapes are not all filled, a boat's waves would run over its neighbour, and a
+  // sword would seem to stab it.
   const canOverlap = (figure: SceneFigure) =>
-    level !== 'toddler' && getSupport(figure, setting) === 'ground' && canMirror(figure);
+    level !== 'toddler' &&
+    getSupport(figure, setting) === 'ground' &&
+    canMirror(figure) &&
+    !hasPart(figure, ['sword']);
   const footprints = sized.map((one, index) => measureFootprint(one, rows[index], canOverlap(one)));
 
   const costOfRise = sized.length === 2 ? COST_OF_RISE.forTwo : COST_OF_RISE.forMore;

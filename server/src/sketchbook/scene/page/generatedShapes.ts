@@ -1,4 +1,4 @@
-import { getCentre, type Point } from '../../../../../common/geometry';
+import { getCentre, type Box, type Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
 import { flattenPath } from '../../format/readSketch';
 import { measureExtent, type Shape, type Sketch } from '../../format/sketch';
@@ -76,16 +76,31 @@ export function createMaskBetweenLegs(figure: Sketch): Shape {
 /** A row of waves that laps over the bottom of a figure, so that it sits in the water. */
 export function createWavesUnder(figure: Sketch, isOnDryLand: boolean): Shape[] {
   const extent = measureExtent(figure);
-  const count = Math.ceil(extent.width / WAVE.length);
-  const length = (extent.width + WAVE.depth) / count;
-  const left = getCentre(extent).x - (count * length) / 2;
-  const crests = getBottom(extent) - WAVE.depth - extent.height * SUNK_SHARE_OF_HEIGHT;
-  const row = `M${left} ${crests}${` q${length / 2} ${WAVE.depth * 2} ${length} 0`.repeat(count)}`;
-  const pond = `A${(count * length) / 2} ${POND_DEPTH} 0 0 1 ${left} ${crests}`;
-  const strip = `V${getBottom(extent) + 1} H${left}`;
-  const troughs = (isOnDryLand ? [strip, pond] : [strip]).map((underside): Shape => {
-    const [water] = flattenPath(`${row} ${underside} Z`);
-    return { ...createMask(water, 'waves'), colour: 'water' };
-  });
-  return [...troughs, createLine(flattenPath(row)[0], 'waves', 'waves')];
+  const { shapes } = createWater(extent, 1);
+  if (!isOnDryLand) return shapes;
+  const { row, left, crests, width } = traceWaves(extent);
+  const pond = `${row} A${width / 2} ${POND_DEPTH} 0 0 1 ${left} ${crests} Z`;
+  return [createPatchOfWater(pond), ...shapes];
 }
+
+/** Waves along the bottom of a box, and the water under them to `depth` below it. */
+export function createWater(box: Box, depth: number): Sketch {
+  const { row, left } = traceWaves(box);
+  const water = createPatchOfWater(`${row} V${getBottom(box) + depth} H${left} Z`);
+  const line = createLine(flattenPath(row)[0], 'waves', 'waves');
+  return { shapes: [water, line], steps: ['waves'], anchors: {} };
+}
+
+function traceWaves(box: Box) {
+  const count = Math.ceil(box.width / WAVE.length);
+  const width = box.width + WAVE.depth;
+  const left = getCentre(box).x - width / 2;
+  const crests = getBottom(box) - WAVE.depth - box.height * SUNK_SHARE_OF_HEIGHT;
+  const wave = ` q${width / count / 2} ${WAVE.depth * 2} ${width / count} 0`;
+  return { row: `M${left} ${crests}${wave.repeat(count)}`, left, crests, width };
+}
+
+const createPatchOfWater = (path: string): Shape => ({
+  ...createMask(flattenPath(path)[0], 'waves'),
+  colour: 'water',
+});

@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import type { Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
 import type { Level } from '../../../../../common/levels';
@@ -46,14 +47,15 @@ export function layOutPage(
 /** Shrinks the figures towards `pivot`, but only if that wins back a step of the setting. */
 function makeRoomForScenery(group: Group, setting: Setting, pivot: Point): Page {
   let best = { group, scenery: fitScenery(group, setting) };
+  const countSteps = ({ steps }: Scenery) => intersection(steps, setting.steps).length;
   // Several figures are small already, so they make do with any step of the setting.
-  const isEnough = ({ isWhole, steps }: Scenery) =>
-    isWhole || (group.figures.length > 1 && steps.some(step => setting.steps.includes(step)));
+  const isEnough = (scenery: Scenery) =>
+    scenery.isWhole || (group.figures.length > 1 && countSteps(scenery) > 0);
   for (const share of SHRINKING) {
     if (isEnough(best.scenery)) break;
     const smaller = moveGroup(group, sketch => placeSketch(sketch, pivot, pivot, share));
     const scenery = fitScenery(smaller, setting);
-    if (scenery.steps.length > best.scenery.steps.length) best = { group: smaller, scenery };
+    if (countSteps(scenery) > countSteps(best.scenery)) best = { group: smaller, scenery };
   }
   return best;
 }

@@ -1,17 +1,17 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, sumBy, uniq } from 'es-toolkit';
 import { measureBounds, measureLength, type Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
 import { measureExtent, type Shape } from '../../format/sketch';
 import type { Setting } from '../../library/props';
 import type { Subject } from '../../library/subjects';
 import { findOccluders, findVisibleLines } from '../../strokes/hiddenLines';
-import { FEET_Y, HORIZON_Y } from './figureArea';
-import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
 import { getBottom, isOutline, listShapes, measureGroup } from '../geometry/measure';
+import { traceSilhouette } from '../geometry/silhouette';
 import { listSketches, type Group } from '../group';
 import { findPartShapes, isPartOf, PART_GROUPS } from '../parts';
+import { FEET_Y, HORIZON_Y } from './figureArea';
+import { createMaskBetweenLegs, createWavesUnder } from './generatedShapes';
 import { groupIntoClusters, moveToFreeSpots } from './scatter';
-import { traceSilhouette } from '../geometry/silhouette';
 import { getSupport } from './support';
 
 /** How far below the horizon the furthest feet stand. */
@@ -67,10 +67,15 @@ export function fitScenery(group: Group, setting: Setting): Scenery {
   const lostSteps = new Set(lost.map(shape => shape.step));
   const shown = [...backdrop, ...placed.flat()].filter(shape => !lostSteps.has(shape.step));
   const steps = setting.steps.filter(step => shown.some(shape => shape.step === step));
+  // The ground has a sentence of its own to fall back on, so that nobody stands on colour alone.
+  const ground = backdrop
+    .filter(shape => shape.part === 'ground' && lostSteps.has(shape.step))
+    .map(shape => ({ ...shape, step: 'ground' }));
+  const extraSteps = [...waves.flat(), ...ground].map(shape => shape.step);
   return {
-    behind: [...shown, ...masks],
+    behind: [...shown, ...ground, ...masks],
     inFront: waves.flat(),
-    steps: [...waves.map(([wave]) => wave.step), ...steps],
+    steps: [...uniq(extraSteps), ...steps],
     isWhole: lost.length === 0,
   };
 }

@@ -10,6 +10,7 @@ export const RELATIONS = Object.keys(table).filter((id): id is Relation => id in
 
 const placeSchema = z.enum([
   'seat',
+  'back',
   'rim',
   'window',
   'perch',
@@ -20,10 +21,11 @@ const placeSchema = z.enum([
   'nose',
   'overhead',
   'beneath',
+  'underwater',
   'behind',
   'front',
   'side',
-  'rope',
+  'hanging',
   'doorway',
   'orbit',
 ]);
@@ -51,8 +53,7 @@ const pairSchema = z.strictObject({
   scaleInAir: z.number().positive().default(1),
   leastScale: z.number().positive().default(0.5),
   facesMeet: z.boolean().default(false),
-  notFor: z.array(z.string()).default([]),
-  arms: z.enum(['embrace', 'joinHands', 'push']).optional(),
+  arms: z.enum(['embrace', 'joinHands', 'clapHands', 'push']).optional(),
 });
 
 const lineSchema = z.strictObject({
@@ -73,6 +74,7 @@ const recipeSchema = z
     places: z.array(placeSchema).default([]),
     reportedAs: z.partialRecord(placeSchema, z.enum(RELATIONS)).default({}),
     pair: pairSchema.optional(),
+    withChild: z.enum(RELATIONS).optional(),
     guest: behaviourSchema.prefault({}),
     host: behaviourSchema.prefault({}),
     line: lineSchema.optional(),

@@ -150,3 +150,16 @@ describe('pieces', () => {
     expect([showsAboveWaist('shout'), showsAboveWaist('dig')]).toEqual([true, false]);
   });
 });
+
+test('a pose goes with the action that it was chosen for', () => {
+  expect(sketchScene('cat+karate')).toEqual(sketchScene('cat'));
+});
+
+test('splashes show above the rim of a bath', () => {
+  expect(reportScene('duck+splash+in,bath').figures[0].action).toBe('splash');
+});
+
+test('one who slides on a host takes no ice along', () => {
+  expect(listParts(sketchScene('pig+slide'))).toContain('ice');
+  expect(listParts(sketchScene('pig+slide/rainbow'))).not.toContain('ice');
+});

@@ -3,7 +3,7 @@ import type { Setting } from '../../../library/props';
 import type { Subject } from '../../../library/subjects';
 import type { Action, Figure } from '../../idea';
 import { hasPart, PART_GROUPS } from '../../parts';
-import { listOwnPieces, livesInAir, readTraits } from '../../traits';
+import { listOwnPieces, listPosesShown, livesInAir } from '../../traits';
 import { getActionRecipe, isAllowed, type ActionRecipe, type Position } from '../recipes';
 import { BODY_CHANGES, tiltFigure } from './bodyChanges';
 import { hasHands } from './hands';
@@ -14,14 +14,16 @@ const IN_HAND: Position['at'][] = ['held', 'hand', 'eachHand'];
 /** What is left to do of an action's recipe. `isPosed` if the drawing has the right body already. */
 export type ActionPlan = ActionRecipe & { isPosed: boolean };
 
+export type Rest = 'seat' | 'rim';
+
 /** Fits the recipe to a drawing, and leaves out of it whatever the drawing shows by itself. */
 export function planAction(
   drawing: Subject,
   { action, item }: Figure,
-  { variant, sharesPieces }: { variant?: string; sharesPieces?: boolean },
+  { variant, sharesPieces, restsOn }: { variant?: string; sharesPieces?: boolean; restsOn?: Rest },
 ): ActionPlan {
   const recipe = chooseRecipe(drawing, action);
-  const shown: string[] = variant ? [variant] : readTraits(drawing.id).doing;
+  const shown = listPosesShown(drawing.id, variant);
   const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
   const isOwnPose = action !== undefined && shows([action]);
   const isPosed = isOwnPose || shows(recipe.sameAs);
@@ -39,8 +41,21 @@ export function planAction(
     lean: isPosed ? undefined : recipe.lean,
     face: isOwnPose ? undefined : recipe.face,
     mouth: isOwnPose ? undefined : recipe.mouth,
-    pieces: Object.fromEntries(lacking),
+    pieces: restsOn
+      ? liftOffGround(Object.fromEntries(lacking), restsOn)
+      : Object.fromEntries(lacking),
   };
+}
+
+/** Nobody takes a mat or a puddle onto a host, and splashes must show above a rim. */
+function liftOffGround(positions: Record<string, Position>, restsOn: Rest) {
+  const lifted: Record<string, Position> = {};
+  for (const [file, position] of Object.entries(positions)) {
+    const { at, around, stretch } = position;
+    if (at !== 'ground' || (restsOn === 'seat' && !stretch)) lifted[file] = position;
+    else if (around) lifted[file] = { ...position, at: 'face' };
+  }
+  return lifted;
 }
 
 function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
@@ -51,8 +66,8 @@ function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
   return isPerson || hasHands(drawing) ? { ...usual, ...usual.withHands } : usual;
 }
 
-export const fillsHand = (plan: ActionPlan) =>
-  Object.values(plan.pieces ?? {}).some(({ at, towards }) => IN_HAND.includes(at) && !towards);
+export const fillsHand = (recipe: ActionRecipe) =>
+  Object.values(recipe.pieces ?? {}).some(({ at, towards }) => IN_HAND.includes(at) && !towards);
 
 /** Bends the figure as its action needs. Nothing if its drawing cannot show the action. */
 export function changeBody(figure: Subject, { only, needs, isPosed, body = 'still' }: ActionPlan) {

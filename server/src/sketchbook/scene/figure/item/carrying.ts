@@ -1,13 +1,13 @@
 import { getCentre, type Point } from '../../../../../../common/geometry';
 import { measureExtent, type Sketch } from '../../../format/sketch';
-import { isInGroup } from '../../../library/subjectGroups';
+import { isCreature, isInGroup } from '../../../library/subjectGroups';
 import { subjects, type Subject } from '../../../library/subjects';
 import { findEdge, getBottomCentre, getMidpoint } from '../../geometry/measure';
 import { placeSketch } from '../../geometry/transform';
-import { findPartShapes } from '../../parts';
+import { findPartShapes, hasPart } from '../../parts';
 import { livesInAir } from '../../traits';
 import { addBehind, addInFront } from '../pieces';
-import { holdOrSetDown, setDownAhead } from './holding';
+import { findRaisedHand, holdOrSetDown, setDownAhead } from './holding';
 
 /** A load overlaps what carries it by this much, so that no gap shows. */
 const LOAD_OVERLAP = 25;
@@ -18,6 +18,13 @@ const TOP = { x: 0, y: -1 };
 export const takesLoad = (figure: Subject) =>
   isInGroup('vehicles', figure.id) ||
   ('rim' in figure.anchors && subjects.getGroup(figure.id) !== 'food');
+
+/** An ant has no hand free, and a snail in a turtle's mouth would seem to be eaten. */
+export function carriesOnBack(carrier: Subject, load: Subject) {
+  if (!isInGroup('animals', carrier.id) || !carrier.anchors.seat || hasPart(carrier, ['arms']))
+    return false;
+  return !findRaisedHand(carrier) || (isCreature(load.id) && load.lives === 'land');
+}
 
 /** Gives the figure a thing to carry. One that has no way to gets it on the ground, close ahead. */
 export function carry(figure: Subject, thing: Sketch): Subject {

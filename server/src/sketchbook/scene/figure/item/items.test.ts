@@ -96,3 +96,12 @@ describe('several items', () => {
     expect(reportScene('elf+hold:3pear', 'toddler').figures[0].item?.count).toBe(1);
   });
 });
+
+test('nobody eats a pet', () => {
+  expect(reportScene('boy+eat:cat').figures[0].item).toBeUndefined();
+});
+
+test('an animal carries another on its back', () => {
+  const sketch = sketchScene('tortoise+hold:snail');
+  expect(measureSubject(sketch, 'snail').x).toBeGreaterThan(measurePart(sketch, 'head').right);
+});

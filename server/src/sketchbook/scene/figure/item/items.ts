@@ -1,6 +1,7 @@
 import { getCentre, getDirection, interpolatePoint } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent, type Anchor } from '../../../format/sketch';
+import { isCreature, isInGroup } from '../../../library/subjectGroups';
 import type { Subject } from '../../../library/subjects';
 import { findEdge, getMidpoint, getSide } from '../../geometry/measure';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
@@ -10,6 +11,7 @@ import { readTraits } from '../../traits';
 import { getFaceCentre, type Face } from '../face/findFace';
 import { addBeside, addInFront, loadPiece, TOWARDS } from '../pieces';
 import { takeBite } from './bite';
+import { carriesOnBack, loadOnto } from './carrying';
 import { holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
 import { scaleToHold } from './itemSize';
 import { addPileAhead, carrySeveral } from './several';
@@ -33,6 +35,7 @@ export function addItem(
 ) {
   const small = scaleToHold(thing, figure);
   if (use === 'hold' && isHandFull) return addPileAhead(figure, small, count);
+  if (use === 'hold' && count === 1 && carriesOnBack(figure, thing)) return loadOnto(figure, small);
   if (use === 'hold') return carrySeveral(figure, small, count);
   if (!face) return undefined;
   const busy =
@@ -44,7 +47,8 @@ export function addItem(
 
 /** Someone with hands holds the food, with a bite out of it. An animal has it in its mouth. */
 function eat(eater: Subject, food: Subject, { face, level }: ItemContext) {
-  if (!face.mouth) return undefined;
+  const isEdible = !isCreature(food.id) || isInGroup('edibleCreatures', food.id);
+  if (!face.mouth || !isEdible) return undefined;
   const { hand } = eater.anchors;
   const usesHand = hand && face.view === 'front' && hasPart(eater, ['arms']);
   const eating = usesHand

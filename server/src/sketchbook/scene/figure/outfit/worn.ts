@@ -8,6 +8,7 @@ import {
 } from '../../../../../../common/geometry';
 import { moveSketch, type Anchor, type AnchorName, type Shape } from '../../../format/sketch';
 import type { Accessory } from '../../../library/props';
+import { isCreature } from '../../../library/subjectGroups';
 import type { Subject } from '../../../library/subjects';
 import {
   createFilledRegion,
@@ -33,9 +34,9 @@ import { layOnAnchor, stretchAlongAnchor, stretchOverBox } from './placing';
 
 /** In a side view, a moustache or a beard is this share of the way from the lips to the corner. */
 const SHARE_ALONG_SIDE_MOUTH = 0.35;
-/** With more of its line hidden than this, an accessory is not recognised. */
-const MOST_HIDDEN_SHARE = 0.8;
-const SCALES_BEHIND = [1, 1.45];
+/** With more of its line hidden than this, an accessory is not recognised. Nobody expects one on a thing. */
+const MOST_HIDDEN_SHARE = { onCreature: 0.8, onThing: 0.55 };
+const SCALES_BEHIND = [1, 1.45, 1.8];
 /** A head with no outline of its own reaches this far under the mouth, and behind a side view's eye. */
 const UNMARKED_HEAD = { chin: 35, back: 110 };
 /** An apron that hung less far than this would look like a belt. */
@@ -67,7 +68,8 @@ function layBehind(wearer: Subject, accessory: Accessory, anchor: Anchor) {
 function isLostBehind(wearer: Subject, shapes: Shape[]) {
   const points = sampleOutlines(shapes);
   const hidden = points.filter(createFilledRegion(wearer.shapes));
-  return hidden.length > points.length * MOST_HIDDEN_SHARE;
+  const { onCreature, onThing } = MOST_HIDDEN_SHARE;
+  return hidden.length > points.length * (isCreature(wearer.id) ? onCreature : onThing);
 }
 
 export function putRoundHead(wearer: Subject, accessory: Accessory) {

@@ -27,7 +27,6 @@ export function formPair(
   const { pair: layout, line, piece } = recipe;
   if (!layout || !canBehave(guests, recipe.guest) || !canBehave(hosts, recipe.host))
     return undefined;
-  if ([...guests, ...hosts].some(figure => layout.notFor.includes(figure.id))) return undefined;
 
   const posed = posePair({ guests, hosts }, { ...recipe, layout }, options);
   const apart = piece?.at === 'hand' ? putPieceInHand(posed, piece, level) : posed;

@@ -6,6 +6,7 @@ import {
 } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent } from '../../../format/sketch';
+import { addArm } from '../../figure/addArm';
 import {
   aimArm,
   findArm,
@@ -20,15 +21,16 @@ import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { findPartShapes, hasPart, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { removeFloatingMarks } from '../spots';
-import { addArm } from './addArm';
 import { bringTogether, measureHostShift, shiftHosts, type Pair } from './spacing';
 
 /** An arm still looks like its owner's at this many times its length. */
 const MOST_STRETCH = { inHug: 1.35, handInHand: 2 };
 /** Two hands that cannot move look joined when their middles are no further apart than this. */
 const HAND_WIDTH = 70;
-/** Joined arms slope down, so they span this share of their length, and their hands hang this far. */
-const JOINED_ARMS = { spanShare: 0.85, sagShare: 0.45 };
+/** Joined arms slope, so they span this share of their length. */
+const SPAN_SHARE = 0.85;
+/** Joined hands are this share of an arm's length below the shoulders. */
+const SAG_SHARE = { handInHand: 0.45, highFive: -0.9 };
 /** An arm goes round a figure this share of the way from its neck to its feet. */
 const CHEST_SHARE = 0.32;
 /** On a figure with no neck, it goes this share of the height down, which is under the face. */
@@ -37,7 +39,12 @@ const WAIST_SHARE = 0.75;
 type Touch = (pair: Pair, gap: number, level: Level) => Pair | undefined;
 
 /** Each brings a pair together, and moves the arms of the nearest guest and host. */
-export const TOUCHES = { embrace, joinHands, push } satisfies Record<string, Touch>;
+export const TOUCHES = {
+  embrace,
+  joinHands: (pair, gap) => joinHands(pair, gap, SAG_SHARE.handInHand),
+  clapHands: (pair, gap) => joinHands(pair, gap, SAG_SHARE.highFive),
+  push,
+} satisfies Record<string, Touch>;
 
 const replaceNearest = (pair: Pair, guest: SceneFigure, host: SceneFigure): Pair => ({
   ...pair,
@@ -99,16 +106,18 @@ function limitReach(arm: Arm, target: Point) {
   return interpolatePoint(arm.shoulder, target, Math.min(1, share));
 }
 
-function joinHands(apart: Pair, gap: number): Pair | undefined {
+function joinHands(apart: Pair, gap: number, sagShare: number): Pair | undefined {
   if (apart.guests.length + apart.hosts.length > 2) return undefined;
   const [[guest], [host]] = [apart.guests, apart.hosts];
   const [left, right] = [findArm(guest, 1), findArm(host, -1)];
   if (!left || !right) return undefined;
 
   const [leftReach, rightReach] = [measureReach(left), measureReach(right)];
+  const mustRaiseArms = sagShare < 0;
+  if (mustRaiseArms && Math.min(leftReach, rightReach) === 0) return undefined;
   const reach = leftReach + rightReach;
   const shift = Math.max(
-    left.shoulder.x + reach * JOINED_ARMS.spanShare - right.shoulder.x,
+    left.shoulder.x + reach * SPAN_SHARE - right.shoulder.x,
     measureHostShift(removeNearArms(apart), gap),
   );
   const farShoulder = { ...right.shoulder, x: right.shoulder.x + shift };
@@ -116,7 +125,7 @@ function joinHands(apart: Pair, gap: number): Pair | undefined {
   if (distance(left.shoulder, farShoulder) > longest) return undefined;
 
   const { x, y } = interpolatePoint(left.shoulder, farShoulder, reach > 0 ? leftReach / reach : 0);
-  const hands = { x, y: y + Math.min(leftReach, rightReach) * JOINED_ARMS.sagShare };
+  const hands = { x, y: y + Math.min(leftReach, rightReach) * sagShare };
   const joined = replaceNearest(
     apart,
     swingArm(guest, left, hands),

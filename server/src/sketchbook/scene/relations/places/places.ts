@@ -5,18 +5,19 @@ import { findEdge, getMidpoint } from '../../geometry/measure';
 import { removeCastShadow } from '../../geometry/transform';
 import type { Figure } from '../../idea';
 import type { SceneFigure } from '../../sceneFigure';
-import { livesInAir } from '../../traits';
+import { livesInAir, readTraits } from '../../traits';
 import { getRelationRecipe, type Place } from '../relationTable';
 import { balanceOnNose, findNose, seatOnShoulders } from './balance';
 import { climbSide } from './climb';
 import { hideBehind, standInFront } from './depth';
 import { findDoorway, putInDoorway } from './doorway';
 import { joinInFront } from './guests';
-import { hangByRope } from './hang';
+import { hangUnder } from './hang';
 import { putInOrbit } from './orbit';
-import { seatRiders } from './ride';
+import { hasLevelBack, seatRiders } from './ride';
 import { putBehindRim } from './rim';
 import { hoverAbove, standBelow, standInBox, standOnTop, standUnder } from './stack';
+import { swimUnder } from './underwater';
 import { putInWindow } from './window';
 
 const PLACES_ON_HEAD: Place[] = ['hat', 'top'];
@@ -30,6 +31,9 @@ export function choosePlace({ relation, isOnHead }: Figure, host: Subject) {
 
 function hasPlace(host: Subject, place: Place) {
   if (place === 'beneath') return livesInAir(host);
+  if (place === 'underwater') return host.lives === 'surface';
+  if (place === 'back') return hasLevelBack(host);
+  if (place === 'top' || place === 'side') return readTraits(host.id).riders !== 'none';
   if (place === 'doorway') return findDoorway(host) !== undefined;
   if (place === 'nose') return findNose(host) !== undefined;
   if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);
@@ -56,8 +60,10 @@ export function addGuests(host: SceneFigure, guests: SceneFigure[], place: Place
       return joinInFront(host, standInFront(guests, host));
     case 'side':
       return joinInFront(host, climbSide(lifted, host));
-    case 'rope':
-      return joinInFront(host, hangByRope(lifted, host, level));
+    case 'underwater':
+      return swimUnder(lifted, host);
+    case 'hanging':
+      return joinInFront(host, hangUnder(lifted, host, level));
     case 'doorway':
       return putInDoorway(lifted, host);
     case 'orbit':
@@ -78,6 +84,7 @@ function putAtAnchor(guests: SceneFigure[], host: SceneFigure, place: Place & An
     case 'perch':
       return joinInFront(host, standInBox(guests, host, anchor));
     case 'seat':
+    case 'back':
       return joinInFront(host, seatRiders(guests, host, anchor));
     case 'hat':
       return joinInFront(host, standOnTop(guests, getMidpoint(anchor)));

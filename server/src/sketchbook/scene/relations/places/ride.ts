@@ -1,8 +1,10 @@
-import { distance, interpolatePoint } from '../../../../../../common/geometry';
+import { distance, getDirection, interpolatePoint } from '../../../../../../common/geometry';
 import { measureExtent, type Anchor } from '../../../format/sketch';
+import type { Subject } from '../../../library/subjects';
+import { getBodyView } from '../../figure/outfit/body';
 import { getBottom, getMidpoint, listShapes, measureGroup, ORIGIN } from '../../geometry/measure';
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
-import { mirrorSketch, placeSketch } from '../../geometry/transform';
+import { mirrorSketch, placeSketch, toRadians } from '../../geometry/transform';
 import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror, readTraits } from '../../traits';
@@ -21,11 +23,19 @@ const LEG_ROOM_SHARE = 0.9;
 
 /** A rider on one end of a seat is this share of its usual size. */
 const SHARE_AT_ENDS = 0.85;
+const STEEPEST_BACK_IN_DEGREES = 35;
 
 // To get clear of the host's face, riders slide back along the seat, and then shrink.
 const SHARES_ALONG_SEAT = [0.5, 0.65, 0.8, 0.95];
 const SHRINKING = [1, 0.85, 0.7, 0.6, 0.5, 0.4];
 const LEAST_SHARE_FOR_WHOLE_HEAD = 0.7;
+
+/** A bee or an eagle has no seat, but its back can be ridden. A squirrel's is too steep. */
+export function hasLevelBack(host: Subject) {
+  const { back } = host.anchors;
+  if (!back || getBodyView(host) !== 'side') return false;
+  return Math.abs(getDirection(...back)) <= toRadians(STEEPEST_BACK_IN_DEGREES);
+}
 
 /** The riders on the host's seat, in the host's own canvas. Nothing if they do not fit. */
 export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {

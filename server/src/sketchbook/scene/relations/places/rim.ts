@@ -35,7 +35,9 @@ const MOST_SHOWN_SHARE = 0.8;
 /** The host with passengers behind its near wall, as in a boat or a cup. */
 export function putBehindRim(passengers: SceneFigure[], host: SceneFigure, rim: Anchor) {
   const middle = getMidpoint(rim);
-  const wall = findShapesAround({ ...middle, y: middle.y + WALL_DEPTH }, host.shapes).at(-1);
+  const underRim = findShapesAround({ ...middle, y: middle.y + WALL_DEPTH }, host.shapes);
+  // A star or a porthole on the wall is too narrow to be the wall itself.
+  const wall = underRim.findLast(shape => measureBounds(shape.points).width > distance(...rim) / 2);
   if (!wall) return undefined;
   const wallBox = measureBounds(wall.points);
   const huddle = fitHuddle(passengers, host, distance(...rim), wallBox.width);

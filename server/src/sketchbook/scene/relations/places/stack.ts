@@ -13,6 +13,7 @@ import {
 import { isTouching, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch } from '../../geometry/transform';
 import { packInZigzag } from '../../page/packing';
+import { hasPart } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { chooseGuestScale, LEAST_SCALE } from './guests';
 import { lineUp, listHuddles } from './huddle';
@@ -26,7 +27,7 @@ const OPEN_AIR_GROWTH = 1.15;
 /** One figure sinks towards another in steps of this size, and at most this share of its height. */
 const SINKING = { spacing: 24, mostShare: 0.3 };
 const AIR_GAP = 40;
-/** Several guests may be this many times as wide as their box, unless it is a fishbowl. */
+/** Several guests may be this many times as wide as their box, unless they are shut in. */
 const CROWD_OVERHANG = 1.55;
 const HEADROOM = { wanted: 380, longestStep: 90 };
 /** Every other one of a flock flies higher by this share of its height. */
@@ -35,7 +36,10 @@ const FLOCK_RISE = 0.6;
 /** Stands the guests on the floor of the box that `diagonal` crosses. Nothing if they do not fit. */
 export function standInBox(guests: SceneFigure[], host: SceneFigure, diagonal: Anchor) {
   const box = measureBounds(diagonal);
-  const maySpill = guests.length > 1 && guests.every(guest => guest.lives !== 'water');
+  const maySpill =
+    guests.length > 1 &&
+    !hasPart(host, ['glass', 'bubbles']) &&
+    guests.every(guest => guest.lives !== 'water');
   const room = { ...box, width: box.width * (maySpill ? CROWD_OVERHANG : 1) };
   const huddles = listHuddles(standAtOrigin(guests, host, 1)).map(figures => {
     const extent = measureGroup(figures);

@@ -23,7 +23,10 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
     const accessories = guest.accessories.filter(
       id => !isWornLow(id) && (showsHand || !isHeldLow(id)),
     );
-    const showsAction = showsAboveWaist(guest.action) || (showsHand && isDoneInHand(guest.action));
+    const showsAction =
+      showsAboveWaist(guest.action) ||
+      (!guest.item && isShownByMarks(guest.action)) ||
+      (showsHand && isDoneInHand(guest.action));
     const action = showsAction ? guest.action : undefined;
     const showsItem = guest.item?.use === 'eat' || (guest.item?.use === 'hold' && showsHand);
     return { ...guest, accessories, action, item: showsItem ? guest.item : undefined };
@@ -35,6 +38,12 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
 export function keepVisiblePose(pose: string | undefined, { action }: Figure, place?: Place) {
   const isHalfHidden = place === 'window' || place === 'rim';
   return !isHalfHidden || pose === 'hold' || pose === action ? pose : undefined;
+}
+
+/** Splashing or cheering puts marks all round a figure that stays upright. */
+function isShownByMarks(action?: Action) {
+  const { lean, needs, pieces = {} } = getActionRecipe(action);
+  return !lean && needs !== 'pose' && Object.values(pieces).some(position => position.around);
 }
 
 /** Reading or drinking needs only what is held. */

@@ -1,12 +1,12 @@
 import { maxBy } from 'es-toolkit';
-import type { Level } from '../../../../../../common/levels';
-import { measureExtent } from '../../../format/sketch';
-import { measureArea } from '../../../strokes/regions';
-import type { Arm } from '../../figure/arms';
-import { loadPiece, placePiece } from '../../figure/pieces';
-import { getMidpoint, type Side } from '../../geometry/measure';
-import { getFigureNumber, numberFigure } from '../../parts';
-import type { SceneFigure } from '../../sceneFigure';
+import type { Level } from '../../../../../common/levels';
+import { measureExtent } from '../../format/sketch';
+import type { Subject } from '../../library/subjects';
+import { measureArea } from '../../strokes/regions';
+import { getMidpoint, type Side } from '../geometry/measure';
+import { getFigureNumber, isPartOf, numberFigure } from '../parts';
+import type { Arm } from './arms';
+import { loadPiece, placePiece } from './pieces';
 
 /** Where the hand is in the piece's file, and the piece's scale for each unit of a figure's height. */
 const PIECE = { handX: 360, lengthPerHeight: 1 / 1150, widthPerHeight: 1 / 800 };
@@ -14,13 +14,15 @@ const PIECE = { handX: 360, lengthPerHeight: 1 / 1150, widthPerHeight: 1 / 800 }
 const SHOULDER_DROP = 0.1;
 
 /** Gives an animal an arm on one side, in the colour of its body. */
-export function addArm(
-  figure: SceneFigure,
+export function addArm<S extends Subject>(
+  figure: S,
   side: Side,
   level: Level,
-): { figure: SceneFigure; arm?: Arm } {
+): { figure: S; arm?: Arm } {
   const solids = figure.shapes.filter(one => one.subject === figure.id && one.fill === 'white');
-  const body = maxBy(solids, shape => measureArea(shape.points));
+  const body =
+    solids.find(shape => isPartOf(shape, ['body'])) ??
+    maxBy(solids, shape => measureArea(shape.points));
   const { neck } = figure.anchors;
   if (!body || !neck) return { figure };
 
