@@ -51,7 +51,8 @@ export const quoteEntry = ({ entry }: IdeaMention, language: Language) =>
 
 /** A famous character is just "something else". */
 export function nameMention(mention: IdeaMention, language: Language): string {
-  if (is('undrawable', 'undrawnDetail')(mention)) return quoteEntry(mention, language);
+  if (is('undrawable', 'undrawnDetail', 'mood', 'action')(mention))
+    return quoteEntry(mention, language);
   const subject = getId(mention, 'subject', 'omitted', 'near');
   if (subject) return nameSubject(subject, language);
   const accessory = getId(mention, 'accessory');

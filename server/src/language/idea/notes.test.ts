@@ -55,7 +55,7 @@ test.each([
   ['a pig with socks on its head', 'something else'],
   ['a pig knitting a pear', 'something else'],
   ['a pig washing its ears', 'something else'],
-  ['a pig trying to make a bed', 'something else'],
+  ['a pig trying to use a bed', 'something else'],
   ['a pig with huge ears', 'the size'],
   ['a pig in a stripy scarf', 'stripes'],
   ['a pig nibbling grandma', 'nibbling'],
@@ -138,6 +138,10 @@ test.each(['a warthog', 'a hen and a warthog', 'a hen in a swamp'])(
 
 test('a place alone says what was put in it', () => {
   expect(getNote('the desert')).toContain('a camel');
+});
+
+test('a place alone names an action that nobody is there to do', () => {
+  expect(getNote('dancing in the desert')).toContain('dancing');
 });
 
 test('a style that the drawing lacks is owned up to', () => {

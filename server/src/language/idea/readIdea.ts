@@ -74,7 +74,7 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
   const isClear = !mentions.some(isUnknown);
   const setting = getId(mentions.find(is('setting')), 'setting');
   if (setting && isClear && !mentions.some(isStandIn)) {
-    const details = mentions.filter(is('undrawnDetail', 'accessory'));
+    const details = mentions.filter(is('undrawnDetail', 'accessory', 'mood', 'action'));
     return {
       ...createPlainReading(getUsualSubject(setting), setting),
       isPlaceOnly: true,
