@@ -43,6 +43,7 @@ export function renameSteps<S extends Sketch>(sketch: S, rename: (step: string) 
  * teaches and measures one figure at a time. What it holds has its own number already.
  */
 export function numberFigure<S extends Sketch>(sketch: S, figure: number): S {
+  if (figure === 1) return { ...sketch, steps: uniq(sketch.steps) };
   const addNumber = (key: string) =>
     parsePartKey(key).figure === 1 ? formatPartKey(key, figure) : key;
   const shapes = sketch.shapes.map(shape => ({

@@ -51,7 +51,7 @@ export function placePiece(piece: Sketch, { at, scaleX, scaleY, radians }: Place
 /** Marks what was added from accessories and pieces as belonging to the figure's subject. */
 export const claimShapes = (figure: Subject): Subject => ({
   ...figure,
-  shapes: figure.shapes.map(shape => ({ ...shape, subject: shape.subject ?? figure.id })),
+  shapes: figure.shapes.map(shape => (shape.subject ? shape : { ...shape, subject: figure.id })),
 });
 
 /** Puts shapes over a figure, and teaches them after it. */

@@ -87,7 +87,6 @@ const NO_ACTION = actionRecipe.parse({ needs: 'nothing' });
 const NO_MOOD = moodRecipe.parse({ face: {} });
 
 export const getActionRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
-export { getActionRecipe as getRecipe };
 export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
 
 /** Nothing that would hurt is drawn on a person or an animal, so such actions list their subjects. */

@@ -94,7 +94,6 @@ export type RelationRecipe = z.infer<typeof recipeSchema>;
 
 const RELATION_RECIPES = z.record(z.enum(RELATIONS), recipeSchema).parse(table);
 
-export { RELATION_RECIPES as RECIPES };
 export const getRelationRecipe = (relation: Relation) => RELATION_RECIPES[relation];
 
 /** Whether the two stand side by side, rather than one in a place on the other. */

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import {
   getCentre,
   getDirection,
@@ -84,8 +83,8 @@ function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
   const eyes = traceSilhouette(findPartShapes(holder, PART_GROUPS.eyes));
   const hair = traceSilhouette(findPartShapes(holder, ['hair']));
 
-  const choices = BEARINGS.map((degrees, rank) => {
-    const held = placeAtBearing(thing, hand, outwards * degrees);
+  function tryBearing(rank: number) {
+    const held = placeAtBearing(thing, hand, outwards * BEARINGS[rank]);
     const points = sampleOutlines(held.shapes);
     const measureShare = (region: Region) => points.filter(region).length / points.length;
     const overlap = measureShare(isOnHolder);
@@ -97,9 +96,15 @@ function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
       (isTouching(silhouette, hair) ? COST.overHair : 0) +
       (isTouching(silhouette, eyes) ? COST.overEyes : 0);
     return { held, overlap, cost };
-  });
+  }
 
-  const [{ held, overlap }] = sortBy(choices, ['cost']);
+  // The search ends once a bearing's rank alone would cost more than the best so far.
+  let best = tryBearing(0);
+  for (let rank = 1; rank < BEARINGS.length && rank * COST.perBearing < best.cost; rank++) {
+    const next = tryBearing(rank);
+    if (next.cost < best.cost) best = next;
+  }
+  const { held, overlap } = best;
   return overlap > MOST_SHARE_BEHIND ? addInFront(holder, held) : addBehind(holder, held);
 }
 

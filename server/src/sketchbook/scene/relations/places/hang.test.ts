@@ -17,7 +17,7 @@ test('a thing with no face is tied on by its top', () => {
 
 test('a rope comes down beside the head of one who holds it', () => {
   const sketch = sketchScene('girl+hangFrom,helicopter');
-  expect(measurePart(sketch, 'rope').right).toBeLessThan(measurePart(sketch, 'head').left);
+  expect(measurePart(sketch, 'ropes').right).toBeLessThan(measurePart(sketch, 'head').left);
 });
 
 test('a bat hangs upside down by its own pose', () => {
