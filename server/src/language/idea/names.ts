@@ -1,7 +1,7 @@
 import type { Language } from '../../../../common/languages';
 import type { ColourName } from '../../sketchbook/format/palette';
 import type { Figure } from '../../sketchbook/scene/idea';
-import type { Relation } from '../../sketchbook/scene/relations/relationTable';
+import { getRelationRecipe, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { getId, is, type IdeaMention } from './mentions';
@@ -37,11 +37,14 @@ export function nameFigure(
   return translate(language, 'guide:counted', { subject: titleOfOne, count });
 }
 
-export const nameRelation = (guest: Figure, relation: Relation, host: Figure, language: Language) =>
-  fillSlots(loadTexts(language, 'scenes').relations[relation].title, {
+/** A note invites a child to add what it names, so it names a kiss as a hug. */
+export function nameRelation(guest: Figure, relation: Relation, host: Figure, language: Language) {
+  const named = getRelationRecipe(relation).withChild ?? relation;
+  return fillSlots(loadTexts(language, 'scenes').relations[named].title, {
     first: nameFigure(guest, language),
     second: nameFigure(host, language),
   });
+}
 
 /** The phrase as our list spells it. A stem is no word, so it cannot be quoted. */
 export const quoteEntry = ({ entry }: IdeaMention, language: Language) =>

@@ -46,6 +46,7 @@ test.each([
   ['a jealous tiger', 'jealous'],
   ['a pig with a jungle on its back', 'on its back'],
   ['a fire pig', 'the flames'],
+  ['a pig with a wet nose', 'wet'],
   ['a pig pulling', 'pulling'],
   ['a pig hugging', 'hugging'],
   ['a pig pushing the snow', 'pushing'],
@@ -103,6 +104,17 @@ test.each([
     figures: [{ ...guest, relation: 'on' }, host],
   });
   expect(getNote(text, drawOnTop) !== undefined).toBe(hasNote);
+});
+
+test('a kiss that is drawn as a hug needs no note', () => {
+  const drawHug = ({ figures: [guest, host] }: Idea): Idea => ({
+    figures: [{ ...guest, relation: 'hug' }, host],
+  });
+  expect(getNote('a pig kissing a girl', drawHug)).toBeUndefined();
+});
+
+test('nobody is invited to add a kiss', () => {
+  expect(getNote('a pig kissing a girl', drawBareFigures)).toContain('a pig hugging a girl');
 });
 
 test('a part that was not wanted is to be skipped', () => {

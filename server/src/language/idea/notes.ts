@@ -3,6 +3,7 @@ import type { Language } from '../../../../common/languages';
 import { isInGroup } from '../../sketchbook/library/subjectGroups';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
+import { getRelationRecipe } from '../../sketchbook/scene/relations/relationTable';
 import { translate } from '../text/texts';
 import { nameColour, nameEntry, nameFigure, nameRelation, nameSubject } from './names';
 import type { SceneReading } from './readIdea';
@@ -73,6 +74,8 @@ function listUndrawn(asked: Idea, drawn: Idea, language: Language) {
 
 /** "In" a chair means on it. So does "in" a horse, in Spanish. "In" a melon does not. */
 function showsRelation(asked: Figure, shown: Figure, host: Figure) {
+  if (!asked.relation || !shown.relation) return false;
+  if (shown.relation === getRelationRecipe(asked.relation).withChild) return true;
   if (asked.relation === 'in' && shown.relation === 'on')
     return isInGroup('seats', host.subject) || isInGroup('animals', host.subject);
   return shown.relation === asked.relation || (asked.relation === 'on' && shown.relation === 'in');

@@ -19,6 +19,15 @@ export function findDescribedNoun(
   // It is not the sledge that is big in "a sledge down a big hill".
   const sized = group.nouns.find(noun => findSizeWord(noun, mentions) === twist);
   if (sized && is('setting')(sized)) return undefined;
+  // It is not the unicorn that is broken in "a unicorn with a broken horn".
+  const following = group.mentions.at(group.mentions.indexOf(twist) + 1);
+  if (
+    is('action')(twist) &&
+    following === group.object &&
+    is('part')(following) &&
+    !is('setting')(following)
+  )
+    return following;
 
   const candidates = mentions
     .filter(mention => group.nouns.includes(mention) && isThing(mention) && !is('setting')(mention))
