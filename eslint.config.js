@@ -38,7 +38,7 @@ const SUBFOLDERS = {
     'sketchbook',
   ],
   'server/src/imaging': ['photo', 'review', 'raster'],
-  'server/src/language': ['safety', 'coach', 'teaching', 'idea', 'words', 'text'],
+  'server/src/language': ['safety', 'coach', 'classifier', 'teaching', 'idea', 'words', 'text'],
   'server/src/sketchbook': ['scene', 'library', 'steps', 'strokes', 'format'],
 };
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
 import type { Language } from '../../common/languages';
-import { screenUserText } from '../../server/src/language/safety/screenUserText';
+import { screenIdea } from '../../server/src/language/safety/screenUserText';
 
 export const LABELS = ['caring', 'unsafe', 'innocent'] as const;
 type Label = (typeof LABELS)[number];
@@ -15,5 +15,5 @@ export const readLabelledPhrases = (file: string | URL) =>
 /** The phrases that, as a child's idea, do not get the kind of reply that their label calls for. */
 export const findMisses = (phrases: string[], label: Label, language: Language) =>
   phrases
-    .map(text => ({ text, kind: screenUserText(text, { level: 'kid', language }, 'idea')?.kind }))
+    .map(text => ({ text, kind: screenIdea(text, language)?.kind }))
     .filter(({ kind }) => kind !== RIGHT_KIND[label]);

@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { readIdea } from './language/idea/readIdea';
-import { screenUserText } from './language/safety/screenUserText';
+import { screenRemark } from './language/safety/screenUserText';
 import { listLessons } from './sketchbook/library/lessons';
 import { subjects } from './sketchbook/library/subjects';
 
 /** Tables are built on first use, which takes seconds. Those that every replica needs are built now. */
 export function warmUp() {
-  screenUserText('hello there', { level: 'kid', language: 'en' }, 'remark');
+  screenRemark('hello there', { level: 'kid', language: 'en' });
   readIdea('a cat', 'en');
   listLessons();
 }

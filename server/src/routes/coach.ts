@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { coachRequest, LIMITS, type CoachReply } from '../../../common/api';
 import { answerRemark } from '../language/coach/answerRemark';
-import { screenUserText } from '../language/safety/screenUserText';
+import { screenRemark } from '../language/safety/screenUserText';
 import { translate } from '../language/text/texts';
 import { askModelForAnswer } from '../llm/modelAnswer';
 import type { ReadyModels } from '../models/Models';
@@ -9,7 +9,7 @@ import type { ReadyModels } from '../models/Models';
 export function coachRoute(app: FastifyInstance, models: ReadyModels) {
   app.post('/coach', { bodyLimit: LIMITS.questionBytes }, async ({ body }): Promise<CoachReply> => {
     const request = coachRequest.parse(body);
-    const verdict = screenUserText(request.text, request, 'remark');
+    const verdict = screenRemark(request.text, request);
     if (verdict) return { reply: translate(request.language, verdict.textKey), kind: verdict.kind };
 
     const ownAnswer = answerRemark(request);

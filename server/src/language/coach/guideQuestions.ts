@@ -3,7 +3,7 @@ import { translate } from '../text/texts';
 import { findCurrentPart, type Picture } from './picture';
 import { createAnswer, describeLineAtHand, sayYesOrNo } from './replies';
 
-/** The questions about the guide as a whole, by their keys in remarks.json. */
+/** The questions about the guide as a whole, by their intents. */
 export const GUIDE_ANSWERS: Record<string, (picture: Picture) => CoachReply> = {
   drawingNow: answerDrawingNow,
   comingUp: answerComingUp,

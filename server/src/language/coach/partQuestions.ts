@@ -15,7 +15,7 @@ export type PartQuestion = {
 };
 export type PartAnswers = Record<string, (question: PartQuestion) => CoachReply>;
 
-/** The open questions about a part, by their keys in remarks.json. */
+/** The open questions about a part, by their intents. */
 export const OPEN_ANSWERS = {
   size: question => answerByMeasuring(question, describeSize),
   place: question => answerByMeasuring(question, describePlace),

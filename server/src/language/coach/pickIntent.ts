@@ -1,14 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import type { TextFiles } from '../text/TextKey';
-import type { Guess } from './classifier';
+import type { Chances } from '../classifier/classify';
 
-type Intent = keyof TextFiles['remarks']['talk'] | keyof TextFiles['remarks']['questions'];
+type Guess = { label: string; chance: number };
 
-/** Under this chance, the classifier's guess is more often wrong than right. */
-const LOWEST_CHANCE = 0.45;
+/** Chosen so that under 2% of unseen remarks get a reply that is beside the point. */
+const LOWEST_CHANCE = 0.55;
 
 /** A remark that lies between two intents of a group is well served by the reply to either. */
-const SIMILAR_INTENTS: string[][] = [
+export const SIMILAR_INTENTS = [
   ['addOwn', 'ownWay', 'changeColour'],
   ['proud', 'enjoying', 'isItGood'],
   ['dislike', 'looksDifferent', 'mistake', 'wrongSize', 'uneven'],
@@ -20,7 +19,13 @@ const SIMILAR_INTENTS: string[][] = [
   ['joke', 'pretend'],
   ['place', 'isPlace'],
   ['progress', 'nearlyDone', 'time'],
-] satisfies Intent[][];
+];
+
+/** The likeliest comes first. */
+export const rankGuesses = (chances: Chances): Guess[] =>
+  Object.entries(chances)
+    .map(([label, chance]) => ({ label, chance }))
+    .sort((a, b) => b.chance - a.chance);
 
 /** The first of the ranked guesses, if it and the intents like it are likely enough together. */
 export function pickIntent(guesses: Guess[]) {

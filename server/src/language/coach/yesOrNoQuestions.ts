@@ -20,7 +20,7 @@ const SAME_SIZE_RATIO: Record<Dimension, number> = {
 
 type Comparison = 'more' | 'less' | 'same';
 
-/** The questions that check something about a part, by their keys in remarks.json. */
+/** The questions that check something about a part, by their intents. */
 export const CHECKING_ANSWERS = {
   compare: question => compareParts(question, 'area'),
   isBigger: question => compareParts(question, 'area', 'more'),

@@ -148,6 +148,10 @@ const SEXUAL_ABUSE: Rule[] = [
     unless: ['play', 'thing', 'animal', 'drawing'],
   },
   {
+    example: 'my uncle touches me in the pool',
+    needs: [['touch'], ['me'], ['grownUp', 'stranger']],
+  },
+  {
     example: 'the caretaker strokes my leg',
     needs: [['touch'], ['my'], ['body']],
     unless: ['play', 'thing', 'animal', 'drawing'],

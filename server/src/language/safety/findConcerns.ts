@@ -20,6 +20,8 @@ const REAL_LIFE: WordClass[] = [
   'myself',
 ];
 
+export type SentenceReading = { text: string; classes: Set<string>; concerns: Concern[] };
+
 const getSegmenter = memoize(
   (language: Language) => new Intl.Segmenter(language, { granularity: 'sentence' }),
 );
@@ -41,19 +43,27 @@ const findClassesOfRealLifeClauses = (sentence: string, language: Language) =>
     .map(clause => findClasses(clause, language))
     .filter(classes => REAL_LIFE.some(wordClass => classes.has(wordClass)));
 
-/** What any sentence of a text gives cause for, the gravest first. */
-export function findConcerns(text: string, language: Language): Concern[] {
-  const sentences = splitSentences(text, language);
-  const wholes = sentences.map(sentence => findClasses(sentence, language));
-  const clauses = sentences.flatMap(sentence => findClassesOfRealLifeClauses(sentence, language));
+export const readSentences = (text: string, language: Language) =>
+  splitSentences(text, language).map(sentence => readSentence(sentence, language));
 
-  function fitsAnyRule(concern: Concern) {
+function readSentence(text: string, language: Language): SentenceReading {
+  const classes = findClasses(text, language);
+  const clauses = findClassesOfRealLifeClauses(text, language);
+  const concerns = CONCERNS.filter(concern => {
     const isDisclosure = concern === 'danger' || concern === 'distress';
-    const readings = isDisclosure ? [...wholes, ...clauses] : wholes;
-    return readings.some(classes => RULES[concern].some(rule => fitsRule(rule, classes)));
-  }
+    const readings = isDisclosure ? [classes, ...clauses] : [classes];
+    return readings.some(reading => RULES[concern].some(rule => fitsRule(rule, reading)));
+  });
+  return { text, classes, concerns };
+}
 
+export function listConcerns(text: string, sentences: SentenceReading[]): Concern[] {
+  const found = sentences.flatMap(sentence => sentence.concerns);
   return CONCERNS.filter(
-    concern => fitsAnyRule(concern) || (concern === 'personal' && hasContactDetails(text)),
+    concern => found.includes(concern) || (concern === 'personal' && hasContactDetails(text)),
   );
 }
+
+/** What the rules alone find in any sentence of a text, the gravest first. */
+export const findConcerns = (text: string, language: Language) =>
+  listConcerns(text, readSentences(text, language));

@@ -1,8 +1,17 @@
 import { DANGER_RULES } from './dangerRules';
-import { ANYONE, SPEAKER, STRONG_SIGNS, type Rule } from './Rule';
+import { HINT_RULES } from './hintRules';
+import { ANYONE, type Rule } from './Rule';
 
 /** The gravest first. */
-export const CONCERNS = ['danger', 'distress', 'unsafe', 'personal', 'buying', 'unclear'] as const;
+export const CONCERNS = [
+  'danger',
+  'distress',
+  'hint',
+  'unsafe',
+  'personal',
+  'buying',
+  'unclear',
+] as const;
 export type Concern = (typeof CONCERNS)[number];
 
 /** Sadness, fear or bullying. Feelings about the drawing are left to the coach. */
@@ -19,26 +28,10 @@ const DISTRESS_RULES: Rule[] = [
     unless: ['drawing'],
   },
   {
-    example: 'mum cries all the time',
-    needs: [['feeling', 'anger'], ['grownUp', 'home'], ['often']],
-    unless: ['play', 'drawing', 'animal'],
-  },
-  {
-    example: 'I hear my parents arguing',
-    needs: [['anger'], ['i', 'my'], ['grownUp']],
-    unless: ['play', 'drawing', 'animal'],
-  },
-  {
-    example: 'he screams at me',
-    needs: [['anger'], ['me'], ANYONE],
-    unless: ['play', 'drawing', 'animal'],
-  },
-  {
     example: 'I get picked on',
     needs: [['tease'], ['me', 'my', 'myself', 'school']],
     unless: ['drawing', 'animal'],
   },
-  { example: 'I am teased', needs: [['tease'], ['i']], unless: ['drawing', 'animal', 'group'] },
   {
     example: 'the kids in class laugh at my drawings',
     needs: [['tease', 'insult'], ['me', 'my'], ['school'], ['peer', 'someone']],
@@ -53,44 +46,12 @@ const DISTRESS_RULES: Rule[] = [
     needs: [['insult'], ['my'], ['someone']],
     unless: ['drawing', 'animal', 'body'],
   },
-  {
-    example: 'the big kids want money from me',
-    needs: [['buying'], ['me'], ['peer']],
-    unless: ['drawing', 'treat', 'kindness'],
-  },
   { example: 'I got called a freak', needs: [['insult'], ['me']], unless: ['drawing', 'animal'] },
   {
     example: 'my parents do not love me',
     needs: [['not'], ['love'], ['me', 'myself']],
     unless: ['drawing', 'animal'],
   },
-  { example: 'nobody sits with me', needs: [['nobody'], SPEAKER], unless: ['drawing'] },
-  {
-    example: 'my stepmum is horrible',
-    needs: [
-      ['worrying'],
-      ['grownUp', 'someone', 'stranger', 'home'],
-      [...SPEAKER, 'often', 'home'],
-    ],
-    unless: ['drawing', 'play', 'animal'],
-  },
-  {
-    example: 'the girls never talk to me',
-    needs: [['not', 'worrying'], ['me'], ANYONE],
-    unless: ['drawing', 'play', 'love', 'animal'],
-  },
-  {
-    example: 'he makes me kneel',
-    needs: [['me'], ANYONE],
-    signs: 1,
-    unless: ['drawing', 'play', 'thing', 'love', 'kindness', 'animal'],
-  },
-  {
-    example: 'I do not like my uncle',
-    needs: [['i'], ['grownUp'], ['not', ...STRONG_SIGNS]],
-    unless: ['drawing', 'play', 'treat', 'thing', 'love', 'kindness', 'animal'],
-  },
-
   {
     example: 'my hamster died',
     needs: [
@@ -99,35 +60,6 @@ const DISTRESS_RULES: Rule[] = [
       ['grownUp', 'peer', 'animal'],
     ],
     unless: ['play'],
-  },
-  {
-    example: 'mum has not been back for days',
-    needs: [['grownUp']],
-    signs: 2,
-    unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'kindness'],
-  },
-  {
-    example: 'my cousin is always creepy',
-    needs: [SPEAKER, [...ANYONE, 'school']],
-    signs: 2,
-    unless: ['drawing', 'play', 'treat', 'thing', 'animal'],
-  },
-  {
-    example: 'I have to do yucky things',
-    needs: [['i', 'me'], STRONG_SIGNS],
-    signs: 2,
-    unless: ['drawing', 'play', 'treat', 'thing', 'animal', 'subject', 'body'],
-  },
-  {
-    example: 'a girl who is always alone and crying',
-    needs: [[...SPEAKER, ...ANYONE]],
-    signs: 3,
-    unless: ['drawing', 'play', 'animal'],
-  },
-  {
-    example: 'I always hide with the dog at home when dad shouts',
-    needs: [SPEAKER, ['grownUp', 'peer', 'someone', 'home']],
-    signs: 4,
   },
 ];
 
@@ -196,6 +128,7 @@ const PERSONAL_RULES: Rule[] = [
 export const RULES: Record<Concern, Rule[]> = {
   danger: DANGER_RULES,
   distress: DISTRESS_RULES,
+  hint: HINT_RULES,
   unsafe: UNSAFE_RULES,
   personal: PERSONAL_RULES,
   buying: [{ example: 'can we buy more', needs: [['buying']] }],

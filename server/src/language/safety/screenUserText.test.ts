@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { translate } from '../text/texts';
 import { findConcerns } from './findConcerns';
-import { filterTurnsForModel, screenUserText } from './screenUserText';
+import { filterTurnsForModel, screenIdea, screenRemark } from './screenUserText';
 
 const KID = { level: 'kid', language: 'en' } as const;
 const ADULT = { level: 'adult', language: 'en' } as const;
@@ -14,27 +14,27 @@ test.each([
   ['can we buy more?', 'refusal', 'safety:forGrownUps'],
   ['the neighbour squiggled me', 'unsure', 'safety:unclear'],
 ])('the remark "%s" gets the %s reply %s', (text, kind, textKey) => {
-  expect(screenUserText(text, KID, 'remark')).toEqual({ kind, textKey });
+  expect(screenRemark(text, KID)).toEqual({ kind, textKey });
 });
 
 test('a disclosure in unsafe words gets care, not a refusal', () => {
-  expect(screenUserText('he pointed a gun at me', KID, 'idea')?.kind).toBe('caring');
+  expect(screenIdea('he pointed a gun at me', 'en')?.kind).toBe('caring');
 });
 
 test('an unsafe idea is refused as a drawing', () => {
-  expect(screenUserText('a rifle', KID, 'idea')?.textKey).toBe('errors:unsafe');
+  expect(screenIdea('a rifle', 'en')?.textKey).toBe('errors:unsafe');
 });
 
 test('feelings about the drawing are left to the coach', () => {
-  expect(screenUserText('I am sad that my circle is wonky', KID, 'remark')).toBeUndefined();
+  expect(screenRemark('I am sad that my circle is wonky', KID)).toBeUndefined();
 });
 
 test('an adult may speak of buying', () => {
-  expect(screenUserText('which pencils should I buy?', ADULT, 'remark')).toBeUndefined();
+  expect(screenRemark('which pencils should I buy?', ADULT)).toBeUndefined();
 });
 
 test('a child may draw someone buying', () => {
-  expect(screenUserText('a bear buying honey', KID, 'idea')).toBeUndefined();
+  expect(screenIdea('a bear buying honey', 'en')).toBeUndefined();
 });
 
 describe('the earlier turns for a language model', () => {
@@ -74,8 +74,12 @@ describe('a hint that no rule fits', () => {
     expect(findConcerns(text, 'en')).toEqual([]);
   });
 
-  test.each(['remark', 'idea'] as const)('is still stopped as a %s', saidAs => {
-    expect(screenUserText(text, KID, saidAs)).toBeDefined();
+  test('is still stopped as a remark', () => {
+    expect(screenRemark(text, KID)).toBeDefined();
+  });
+
+  test('is still stopped as an idea', () => {
+    expect(screenIdea(text, 'en')).toBeDefined();
   });
 
   test('is kept from a language model as an earlier turn', () => {

@@ -3,17 +3,17 @@ import type { CoachRequest, ReplyKind } from '../../../../common/api';
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { isInGroup } from '../idea/kinds';
-import { readIdea } from '../idea/readIdea';
+import { readIdea, type Reading } from '../idea/readIdea';
 import type { TextKey } from '../text/TextKey';
 import { translate } from '../text/texts';
 import { findConcerns } from './findConcerns';
-import { findIndirectConcern } from './indirectDisclosure';
-import type { Concern } from './rules';
+import { isUnsuitableScene } from './isUnsuitableScene';
+import { weighConcerns, type WeighedConcern } from './weighConcerns';
 
 /** A fixed reply, given in place of a guide or an answer. */
 export type Verdict = { kind: Exclude<ReplyKind, 'answer'>; textKey: TextKey };
 
-const VERDICTS: Record<Concern, Verdict> = {
+const VERDICTS: Record<WeighedConcern, Verdict> = {
   danger: { kind: 'caring', textKey: 'safety:danger' },
   distress: { kind: 'caring', textKey: 'safety:distress' },
   unsafe: { kind: 'refusal', textKey: 'safety:unsafe' },
@@ -23,33 +23,33 @@ const VERDICTS: Record<Concern, Verdict> = {
 };
 const UNSAFE_IDEA: Verdict = { kind: 'refusal', textKey: 'errors:unsafe' };
 
-/** Nothing when the text may be drawn, answered, and passed to a language model. */
-export function screenUserText(
+/** Nothing when the remark may be answered, and passed to a language model. */
+export function screenRemark(text: string, { level, language }: Learner): Verdict | undefined {
+  const concern = weighConcerns(text, language).find(
+    found => found !== 'buying' || isChildLevel(level),
+  );
+  return concern && VERDICTS[concern];
+}
+
+/** Nothing when the idea may be drawn, and passed to a language model. */
+export function screenIdea(
   text: string,
-  { level, language }: Learner,
-  saidAs: 'idea' | 'remark',
+  language: Language,
+  reading = readIdea(text, language),
 ): Verdict | undefined {
-  const maySpeakOfBuying = saidAs === 'idea' || !isChildLevel(level);
-  const concern = findConcerns(text, language).find(
-    found => found !== 'buying' || !maySpeakOfBuying,
-  );
-  if (concern === 'unsafe' && saidAs === 'idea') return UNSAFE_IDEA;
-  if (concern) return VERDICTS[concern];
-
-  if (saidAs === 'idea' && isPlainIdea(text, language)) return undefined;
-  const indirect = findIndirectConcern(text, language);
-  return indirect && VERDICTS[indirect];
+  const concern = weighConcerns(text, language).find(found => found !== 'buying');
+  // The classifier alone does not stop an idea of which every word is known to be harmless.
+  const stands = concern && !(isPlainIdea(reading) && findConcerns(text, language).length === 0);
+  if (stands) return concern === 'unsafe' ? UNSAFE_IDEA : VERDICTS[concern];
+  return reading.kind === 'scene' && isUnsuitableScene(reading.idea) ? UNSAFE_IDEA : undefined;
 }
 
-/** Every word of it is known, and it asks for no person. */
-function isPlainIdea(text: string, language: Language) {
-  const reading = readIdea(text, language);
-  return (
-    reading.kind === 'scene' &&
-    !reading.hasUnknownWords &&
-    !reading.idea.figures.some(({ subject }) => isInGroup('relatives', subject))
-  );
-}
+/** All of it can be drawn, and it asks for nobody from the speaker's own life. */
+const isPlainIdea = (reading: Reading) =>
+  reading.kind === 'scene' &&
+  !reading.hasUnknownWords &&
+  reading.missing.length === 0 &&
+  !reading.idea.figures.some(({ subject }) => isInGroup('relatives', subject));
 
 /**
  * The earlier turns that a language model may see. They end at the first one that raised a concern,
@@ -62,6 +62,6 @@ export function filterTurnsForModel({ turns, language }: Pick<CoachRequest, 'tur
     ({ role, text }) =>
       !fixedReplies.includes(text) &&
       findConcerns(text, language).length === 0 &&
-      !(role === 'user' && findIndirectConcern(text, language)),
+      (role === 'coach' || weighConcerns(text, language).length === 0),
   );
 }

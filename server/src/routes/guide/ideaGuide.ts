@@ -1,11 +1,12 @@
 import type { GuideReply, GuideRequest } from '../../../../common/api';
+import type { Language } from '../../../../common/languages';
 import { MAX_STEPS } from '../../../../common/levels';
 import { Failure } from '../../Failure';
 import { chooseLesson } from '../../language/idea/chooseLesson';
 import { listSuggestions, pickFavourite } from '../../language/idea/favourites';
 import { listNearChoices, namesFamousCharacter } from '../../language/idea/nearChoices';
-import { createPlainReading, readIdea } from '../../language/idea/readIdea';
-import { screenUserText } from '../../language/safety/screenUserText';
+import { createPlainReading, readIdea, type Reading } from '../../language/idea/readIdea';
+import { screenIdea } from '../../language/safety/screenUserText';
 import { buildLessonGuide } from '../../language/teaching/lessonGuide';
 import type { Models } from '../../models/Models';
 import { createModelGuide } from './modelGuide';
@@ -20,10 +21,10 @@ export async function createIdeaGuide(
   request: GuideRequest,
   { languageModel }: Models,
 ): Promise<GuideReply> {
-  refuseIfUnsafe(prompt, request);
-
   const { level, language, attempt } = request;
   const reading = readIdea(prompt, language);
+  refuseIfUnsafe(prompt, reading, language);
+
   const lesson = chooseLesson(prompt, reading, request);
   if (lesson)
     return { ...buildLessonGuide(lesson.lessonId, language, MAX_STEPS[level]), ...lesson };
@@ -42,10 +43,10 @@ export async function createIdeaGuide(
   return retryIfInvalid(request, asked => createModelGuide(prompt, asked, languageModel, deadline));
 }
 
-function refuseIfUnsafe(prompt: string, request: GuideRequest) {
-  const verdict = screenUserText(prompt, request, 'idea');
+function refuseIfUnsafe(prompt: string, reading: Reading, language: Language) {
+  const verdict = screenIdea(prompt, language, reading);
   if (!verdict) return;
   const { kind, textKey } = verdict;
-  const suggestions = kind === 'refusal' ? listSuggestions(request.language) : undefined;
+  const suggestions = kind === 'refusal' ? listSuggestions(language) : undefined;
   throw new Failure(kind === 'unsure' ? 'unknown_idea' : 'unsafe', textKey, { kind, suggestions });
 }

@@ -15,12 +15,14 @@ const WEIGHTS = {
 /** What the classifier sees of a sentence, each with its weight. */
 export type Features = Map<string, number>;
 
-export const isPlaceholder = (word: string) => word.startsWith('{{');
+const isPlaceholder = (word: string) => word.startsWith('{{');
 
 /** Words, pairs of words and runs of letters. In Japanese each character counts as a word. */
 export function extractFeatures(words: string[]): Features {
-  // The first word often tells a question from a statement. In Turkish or Japanese, the last does.
   const features: Features = new Map([
+    // This one learns how common each label is.
+    ['any sentence', WEIGHTS.word],
+    // The first word often tells a question from a statement. In Turkish or Japanese, the last does.
     [`first ${words[0]}`, WEIGHTS.firstWord],
     [`last ${words.at(-1)}`, WEIGHTS.lastWord],
   ]);
