@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import type { Level } from '../../../../common/levels';
-import { COLOURS } from '../format/palette';
+import { COLOURS, isPaint } from '../format/palette';
 import { wordList } from '../format/readSketch';
 import { ANCHORS } from '../format/sketch';
 import { openSketchFolder } from './sketchFolder';
@@ -18,6 +18,7 @@ const settingAttributes = z
   .object({
     'data-usual-subject': z.string(),
     'data-floor': z.enum(['ground', 'water', 'seabed', 'none']),
+    'data-flooded': z.string().refine(isPaint).optional(),
     'data-loose': wordList,
     'data-footing': z.string().optional(),
     'data-accessories': wordList,
@@ -25,6 +26,7 @@ const settingAttributes = z
   .transform(given => ({
     usualSubject: given['data-usual-subject'],
     floor: given['data-floor'],
+    floodedPaint: given['data-flooded'],
     looseParts: given['data-loose'],
     footingStep: given['data-footing'],
     accessories: given['data-accessories'],

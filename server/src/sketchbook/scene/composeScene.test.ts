@@ -155,3 +155,9 @@ test('a setting keeps its line of ground when the figures crowd out the rest of 
   expect(parts).not.toContain('flowers');
   expect(parts).toContain('ground');
 });
+
+test('weather has water instead of grass unless someone needs the ground', () => {
+  const hasGrass = (scene: string) =>
+    sketchScene(scene).shapes.some(shape => shape.colour === 'grass');
+  expect(['ship@rain', 'ship,cat@rain'].map(hasGrass)).toEqual([false, true]);
+});

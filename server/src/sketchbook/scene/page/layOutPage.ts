@@ -12,7 +12,7 @@ import { canMirror } from '../traits';
 import { arrangeGroups } from './arrange';
 import { chooseFigureArea, getAlignmentPoint } from './figureArea';
 import { createFrame, createGround } from './generatedShapes';
-import { fitScenery, removeDoubles, type Scenery } from './scenery';
+import { fitScenery, floodGround, removeDoubles, type Scenery } from './scenery';
 
 /** Figures that crowd out a step of their setting try these shares of their size. */
 const SHRINKING = [0.87, 0.76];
@@ -41,7 +41,8 @@ export function layOutPage(
   }
 
   const pivot = { x: CANVAS / 2, y: getAlignmentPoint(area, area).y };
-  return makeRoomForScenery(group, turn(removeDoubles(setting, figures)), pivot);
+  const suited = floodGround(removeDoubles(setting, figures), figures);
+  return makeRoomForScenery(group, turn(suited), pivot);
 }
 
 /** Shrinks the figures towards `pivot`, but only if that wins back a step of the setting. */

@@ -38,6 +38,17 @@ export function removeDoubles(setting: Setting, figures: Subject[]): Setting {
   return { ...setting, shapes: setting.shapes.filter(shape => !spareSteps.includes(shape.step)) };
 }
 
+/** A storm or a night may just as well be at sea, so its grass becomes water under boats. */
+export function floodGround(setting: Setting, figures: Subject[]): Setting {
+  const supports = figures.map(figure => getSupport(figure, setting));
+  if (!setting.floodedPaint || !supports.includes('water') || supports.includes('ground'))
+    return setting;
+  const shapes = setting.shapes.map((shape): Shape =>
+    shape.colour === setting.floodedPaint ? { ...shape, colour: 'water' } : shape,
+  );
+  return { ...setting, shapes, floor: 'water' };
+}
+
 /** Fits the setting around figures that are already in place. */
 export function fitScenery(group: Group, setting: Setting): Scenery {
   const { figures } = group;
