@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { isInGroup } from '../library/subjectGroups';
+import { loadSubject } from '../library/subjects';
 import {
   buildCopies,
   listGuests,
@@ -14,6 +15,7 @@ import { formPair } from './relations/pair/formPair';
 import { addGuests } from './relations/places/places';
 import { getRelationRecipe, type Place, type Relation } from './relations/relationTable';
 import type { SceneFigure } from './sceneFigure';
+import { readTraits } from './traits';
 
 type Built = { groups: Group[]; drawn: Idea };
 
@@ -27,7 +29,21 @@ type Party = { guests: number[]; host: number; relation: Relation; place?: Place
 export function buildFigures(idea: Idea, options: SceneOptions): Built {
   const hosts = idea.figures.map((_, index) => findHost(idea.figures, index));
   const withoutHost = [...hosts.keys()].filter(index => hosts[index] === -1);
-  return buildAndJoin(suitToChildren(removeRelations({ ...idea, hosts }, withoutHost)), options);
+  const hosted = removeRelations({ ...idea, hosts }, withoutHost);
+  return buildAndJoin(suitToSwimmers(suitToChildren(hosted)), options);
+}
+
+/** The bowl that a fish is in is a fishbowl. */
+function suitToSwimmers(idea: HostedIdea): HostedIdea {
+  const swimsInHost = ({ subject, relation }: Figure) =>
+    relation === 'in' && loadSubject(subject).lives === 'water';
+  const figures = idea.figures.map((figure, index) => {
+    const { forSwimmers } = readTraits(figure.subject);
+    return forSwimmers && listGuests(idea, index).some(swimsInHost)
+      ? { ...figure, subject: forSwimmers }
+      : figure;
+  });
+  return { ...idea, figures };
 }
 
 /** A child who kisses or is kissed is drawn hugging. */

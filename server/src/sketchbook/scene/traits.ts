@@ -13,6 +13,7 @@ const traitAttributes = z
     'data-never': wordList.pipe(z.array(z.enum(ACTIONS))),
     'data-surroundings': wordList,
     'data-holding': wordList,
+    'data-for-swimmers': z.string().refine(subjects.has).optional(),
     'data-mirror': z.enum(['yes', 'no']).default('yes'),
     'data-company': z.enum(['yes', 'no']).default('yes'),
   })
@@ -23,6 +24,7 @@ const traitAttributes = z
     never: given['data-never'],
     surroundings: given['data-surroundings'],
     holding: given['data-holding'],
+    forSwimmers: given['data-for-swimmers'],
     canMirror: given['data-mirror'] === 'yes',
     takesCompany: given['data-company'] === 'yes',
   }));

@@ -11,6 +11,10 @@ test.each(['cat', 'snake', 'pear+happy'])('%s has no arm, and is never hung by i
   expect(isHanging(`${guest}+hangFrom,helicopter`)).toBe(false);
 });
 
+test('one with short arms holds no rope, which would end by its neck', () => {
+  expect(isHanging('meerkat+hangFrom,helicopter')).toBe(false);
+});
+
 test('a thing with no face is tied on by its top', () => {
   expect(isHanging('pear+hangFrom,helicopter')).toBe(true);
 });

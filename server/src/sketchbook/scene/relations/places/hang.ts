@@ -3,7 +3,7 @@ import { getCentre, type Point } from '../../../../../../common/geometry';
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent, type Shape } from '../../../format/sketch';
 import { isCreature } from '../../../library/subjectGroups';
-import { findArm, findPointInReach, swingArm } from '../../figure/arms';
+import { findArm, findPointInReach, measureReach, swingArm } from '../../figure/arms';
 import { removeParts } from '../../geometry/crop';
 import {
   createFilledRegion,
@@ -26,6 +26,8 @@ const SHORTEST_ROPE = 25;
 const OVER_GROUND = { largestScale: 0.42, clearance: 120 };
 /** In degrees: how high the hand reaches, and how far the body swings out under it. */
 const BY_ONE_HAND = { reach: 38, swing: 32 };
+/** As shares of a figure's height. With less, the rope would seem to end at its neck. */
+const LEAST_SHARE = { arm: 0.16, ropeToHead: 0.05 };
 /** The rope is tied to a line that passes within this distance of being straight above it. */
 const KNOT_REACH = 20;
 /** This share of the height of one who hangs by its feet overlaps the host. */
@@ -97,9 +99,10 @@ function poseOnRope(figure: SceneFigure) {
     return { figure, grip: findEdge(figure, { x: 0, y: -1 }) };
 
   const arm = findArm(figure, -1);
-  if (!arm || arm.shapes.length === 0) return undefined;
+  const { height } = measureExtent(figure);
+  if (!arm || measureReach(arm) < height * LEAST_SHARE.arm) return undefined;
   const grip = findPointInReach(arm, -1, BY_ONE_HAND.reach);
   const swung = rotateSketch(swingArm(figure, arm, grip), grip, toRadians(BY_ONE_HAND.swing));
   const head = measureExtent({ shapes: findPartShapes(swung, ['head', ...PART_GROUPS.features]) });
-  return grip.x < head.x ? { figure: swung, grip } : undefined;
+  return head.x - grip.x >= height * LEAST_SHARE.ropeToHead ? { figure: swung, grip } : undefined;
 }

@@ -244,3 +244,12 @@ test('one who cannot swim does not go under a boat', () => {
 test('nobody stands on a fire', () => {
   expect(reportScene('girl/campfire').figures[0].relation).toBeUndefined();
 });
+
+test('a bowl is a fishbowl only for a swimmer', () => {
+  const hosts = ['fish+in,bowl', 'cat+in,bowl'].map(scene => reportScene(scene).figures[1].subject);
+  expect(hosts).toEqual(['fishbowl', 'bowl']);
+});
+
+test('the star on a roller coaster is not taken for its wall', () => {
+  expect(reportScene('2girl+in,rollerCoaster').figures[0].relation).toBe('in');
+});

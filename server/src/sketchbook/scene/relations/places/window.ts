@@ -27,8 +27,8 @@ import { joinInside, LEAST_SCALE } from './guests';
 
 /** A head fills this share of its pane. In a crowd, ears and hair may overlap. */
 const FILLED_SHARE = { byOne: 0.9, byCrowd: 1.12 };
-/** This share of a head's height in shoulders shows too. */
-const SHOULDER_SHARE = 0.18;
+/** As much of the body shows as this share of the head's height. */
+const SHARE_UNDER_HEAD = { usual: 0.18, waving: 0.55 };
 
 /** How finely an opening is measured. */
 const SAMPLE_GAP = 4;
@@ -121,12 +121,17 @@ function measureHeadWithHat(figure: SceneFigure): Box {
   return measureBounds([head, { x: head.x + head.width, y: getBottom(head) }, ...crown]);
 }
 
-/** The head and shoulders, and a hand that is raised beside them, as in a wave. */
+/** The head and shoulders, or for one who waves, the head and the whole raised arm. */
 function measureBust(figure: SceneFigure): Box {
   const head = measureHeadWithHat(figure);
-  const withShoulders = head.height * (1 + SHOULDER_SHARE);
-  const bottom = Math.min(head.y + withShoulders, getBottom(measureExtent(figure)));
+  const findCorner = (share: number) => ({
+    x: getRight(head),
+    y: Math.min(getBottom(head) + head.height * share, getBottom(measureExtent(figure))),
+  });
   const hand = figure.anchors.hand ?? [];
-  const isWaving = hasPart(figure, ['movementLines']) && hand.every(({ y }) => y < bottom);
-  return measureBounds([head, { x: getRight(head), y: bottom }, ...(isWaving ? hand : [])]);
+  const shoulder = findCorner(SHARE_UNDER_HEAD.usual);
+  const isWaving = hasPart(figure, ['movementLines']) && hand.every(({ y }) => y < shoulder.y);
+  return measureBounds(
+    isWaving ? [head, findCorner(SHARE_UNDER_HEAD.waving), ...hand] : [head, shoulder],
+  );
 }
