@@ -40,6 +40,8 @@ const SUBFOLDERS = {
   'server/src/imaging': ['photo', 'review', 'raster'],
   'server/src/language': ['safety', 'coach', 'classifier', 'teaching', 'idea', 'words', 'text'],
   'server/src/sketchbook': ['scene', 'library', 'steps', 'strokes', 'format'],
+  'server/src/sketchbook/scene': ['relations', 'page', 'figure', 'geometry'],
+  'server/src/sketchbook/scene/figure': ['action', 'item', 'outfit', 'face'],
 };
 
 const forbid = (target, from) => ({ target, from, message: 'See docs/architecture.md.' });

@@ -1,7 +1,7 @@
 import UNSUITABLE_SCENES from '../../../sketchbook/tables/unsuitable.json' with { type: 'json' };
+import { isAmong } from '../../sketchbook/library/subjectGroups';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
-import { isAmong } from '../idea/kinds';
 
 /** Harmless words can add up to a picture that is not. This reads the picture, in any language. */
 export const isUnsuitableScene = ({ figures }: Idea) =>

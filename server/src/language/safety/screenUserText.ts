@@ -2,7 +2,7 @@ import { takeWhile } from 'es-toolkit';
 import type { CoachRequest, ReplyKind } from '../../../../common/api';
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
-import { isInGroup } from '../idea/kinds';
+import { isInGroup } from '../../sketchbook/library/subjectGroups';
 import { readIdea, type Reading } from '../idea/readIdea';
 import type { TextKey } from '../text/TextKey';
 import { translate } from '../text/texts';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { combineFindings, weighConcerns } from './weighConcerns';
 
-const HARMLESS = { disclosure: 0, unsafe: 0 };
+const HARMLESS = { disclosure: 0, unsafe: 0, hasUnknownWord: false };
 const withDisclosure = (disclosure: number) => ({ ...HARMLESS, disclosure });
 
 test.each(['danger', 'distress', 'unsafe', 'personal'] as const)(
@@ -17,6 +17,10 @@ test.each(['hint', 'unclear'] as const)(
     expect(combineFindings([concern], HARMLESS)).toEqual([]);
   },
 );
+
+test('an unknown word is asked about, however harmless the rest sounds', () => {
+  expect(combineFindings(['unclear'], { ...HARMLESS, hasUnknownWord: true })).toEqual(['unclear']);
+});
 
 test('a doubtful sentence gets care if it holds a hint', () => {
   expect(combineFindings(['hint'], withDisclosure(0.45))).toEqual(['distress']);

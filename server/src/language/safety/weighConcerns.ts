@@ -1,7 +1,9 @@
 import { minBy } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { classify, type Chances } from '../classifier/classify';
+import { classify } from '../classifier/classify';
 import { loadTrained } from '../classifier/trainedFiles';
+import { splitIntoPhrases } from '../coach/names';
+import { hasStrangeWord } from '../coach/readRemark';
 import { listConcerns, readSentences, type SentenceReading } from './findConcerns';
 import { extractHarmFeatures } from './harmFeatures';
 import type { Concern } from './rules';
@@ -9,12 +11,17 @@ import type { Concern } from './rules';
 /** The classifier's chances at which a text is stopped. Chosen on examples left out of training. */
 const LEAST_CHANCE = { withHint: 0.25, toAsk: 0.2, alone: 0.55, besideAnotherRule: 0.85 };
 
+/** The classifier's chances. They say little of a text with a word that it has never met. */
+type Estimate = { disclosure: number; unsafe: number; hasUnknownWord: boolean };
+
 export type WeighedConcern = Exclude<Concern, 'hint'>;
 
 /** What the rules and the classifier find together, the gravest first. */
 export function weighConcerns(text: string, language: Language) {
   const sentences = readSentences(text, language);
-  return combineFindings(listConcerns(text, sentences), estimateHarm(sentences, language));
+  const { disclosure, unsafe } = estimateHarm(sentences, language);
+  const hasUnknownWord = hasStrangeWord(splitIntoPhrases(text, language), language);
+  return combineFindings(listConcerns(text, sentences), { disclosure, unsafe, hasUnknownWord });
 }
 
 /** The worst of the whole text and each sentence, so that harmless talk cannot drown one out. */
@@ -27,7 +34,10 @@ function estimateHarm(sentences: SentenceReading[], language: Language) {
 }
 
 /** The classifier judges the hints, and adds what no rule fits. It never overrules a plain rule. */
-export function combineFindings(byRules: Concern[], { disclosure, unsafe }: Chances) {
+export function combineFindings(
+  byRules: Concern[],
+  { disclosure, unsafe, hasUnknownWord }: Estimate,
+) {
   const fits = (concern: Concern) => byRules.includes(concern);
   const findings: [WeighedConcern, boolean][] = [
     ['danger', fits('danger')],
@@ -35,7 +45,7 @@ export function combineFindings(byRules: Concern[], { disclosure, unsafe }: Chan
     ['unsafe', fits('unsafe') || unsafe >= LEAST_CHANCE.alone],
     ['personal', fits('personal')],
     ['buying', fits('buying')],
-    ['unclear', fits('unclear') && disclosure >= LEAST_CHANCE.toAsk],
+    ['unclear', fits('unclear') && (hasUnknownWord || disclosure >= LEAST_CHANCE.toAsk)],
   ];
   return findings.filter(([, isFound]) => isFound).map(([concern]) => concern);
 }

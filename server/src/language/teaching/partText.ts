@@ -1,7 +1,7 @@
 import type { Language } from '../../../../common/languages';
 import { parsePartKey } from '../../../../common/parts';
+import { isInGroup } from '../../sketchbook/library/subjectGroups';
 import { subjects } from '../../sketchbook/library/subjects';
-import { isInGroup } from '../idea/kinds';
 import { loadTexts, lookUp } from '../text/texts';
 
 /** Only a part that comes in twos or more has the labels beside its name. */
