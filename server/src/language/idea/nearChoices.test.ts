@@ -9,7 +9,7 @@ const listIds = (text: string, language: Language = 'en') =>
 
 test.each([
   ['a famous character', 'Harry Potter', 'wizard'],
-  ['a listed thing that reminds of a subject', 'an aardvark', 'hedgehog'],
+  ['a listed thing that reminds of a subject', 'an aardvark', 'anteater'],
   ['a subject that only describes the thing', 'a train ticket', 'train'],
   ['a word that holds a subject’s name', 'a moonbeam', 'moon'],
   ['the place of an unknown thing', 'a zorblat in the desert', 'camel'],

@@ -16,18 +16,8 @@ export function findDescribedNoun(
 ) {
   // Only where the verb comes last can the one who does it be in the verb's own group.
   if (comesBeforeLink(twist, group) && !getGrammar(language).mainSubjectComesLast) return undefined;
-  // It is not the sledge that is big in "a sledge down a big hill".
-  const sized = group.nouns.find(noun => findSizeWord(noun, mentions) === twist);
-  if (sized && is('setting')(sized)) return undefined;
-  // It is not the unicorn that is broken in "a unicorn with a broken horn".
-  const following = group.mentions.at(group.mentions.indexOf(twist) + 1);
-  if (
-    is('action')(twist) &&
-    following === group.object &&
-    is('part')(following) &&
-    !is('setting')(following)
-  )
-    return following;
+  const detail = findDescribedDetail(twist, group, mentions);
+  if (detail) return detail;
 
   const candidates = mentions
     .filter(mention => group.nouns.includes(mention) && isThing(mention) && !is('setting')(mention))
@@ -40,6 +30,15 @@ export function findDescribedNoun(
   const previous = candidates.at(-1);
   const isLifelessObject = previous === group.object && !isCreature(getSubjectId(previous));
   return isLifelessObject && !is('size')(twist) ? undefined : previous;
+}
+
+/** The hill of "a sledge down a big hill", or the horn of "a unicorn with a broken horn". */
+function findDescribedDetail(twist: IdeaMention, group: NounGroup, mentions: IdeaMention[]) {
+  const places = group.nouns.filter(is('setting'));
+  if (!is('action')(twist)) return places.find(place => findSizeWord(place, mentions) === twist);
+
+  const next = group.mentions.at(group.mentions.indexOf(twist) + 1);
+  return next === group.object && is('part')(next) && !is('setting')(next) ? next : undefined;
 }
 
 /** It is the pig that dances in "a pig that is dancing past a barn", and in "a pig dancing home". */

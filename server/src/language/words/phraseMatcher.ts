@@ -41,15 +41,18 @@ export function createPhraseMatcher<Meaning>(
   }
 
   /** In the order of the lists, which decides between two meanings of one phrase. */
-  function listPhrasesStartingWith(forms: WordForms) {
-    return uniq(forms.flatMap(listPossibleStems))
-      .flatMap(stem => positionsByFirstWord.get(stem) ?? [])
+  function listPhrasesOpening(said: WordForms[]) {
+    return uniq(said[0].flatMap(listPossibleStems))
+      .map(stem => positionsByFirstWord.get(stem) ?? [])
+      .flatMap(positions =>
+        positions.filter(at => startsWithWords(said, phrases[at].words, 'plain')),
+      )
       .sort((a, b) => a - b)
       .map(at => phrases[at]);
   }
 
   function matchFirstMention(said: WordForms[], usesAccents: boolean): Mention<Meaning> {
-    const matches = listPhrasesStartingWith(said[0]).flatMap(
+    const matches = listPhrasesOpening(said).flatMap(
       phrase => matchPhrase(phrase, said, usesAccents) ?? [],
     );
     const best = maxBy(matches, match => match.rank);
@@ -95,8 +98,6 @@ function matchPhrase<Meaning>(
   said: WordForms[],
   usesAccents: boolean,
 ) {
-  if (!startsWithWords(said, words, 'plain')) return undefined;
-
   const isExact = startsWithWords(said, words, 'exact');
   const longestWord = Math.max(...words.map(word => word.plain.length));
   if (usesAccents && !isExact && longestWord < SHORTEST_WITH_LOOSE_ACCENTS) return undefined;

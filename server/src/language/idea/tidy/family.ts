@@ -49,6 +49,7 @@ export function resolveBabies(mentions: IdeaMention[], language: Language): Idea
 
 /** The second cat of "a big cat and a little one" is named only by its size. */
 export function fillInSecondSize(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(is('and'))) return mentions;
   const sized = splitNounGroups(mentions, language).filter(group =>
     group.mentions.some(is('size')),
   );
@@ -58,7 +59,7 @@ export function fillInSecondSize(mentions: IdeaMention[], language: Language): I
     group => !group.mentions.some(word => isNoun(word) || isUnknown(word)),
   );
   const size = unnamed?.mentions.find(is('size'));
-  if (!named || !subject || !size || !mentions.some(is('and'))) return mentions;
+  if (!named || !subject || !size) return mentions;
   if (getId(size, 'size') === getId(named.mentions.find(is('size')), 'size')) return mentions;
   return mentions.with(
     mentions.indexOf(size),

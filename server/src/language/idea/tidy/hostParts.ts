@@ -20,6 +20,7 @@ const HANDS = ['hands', 'paws', 'flippers'];
 
 /** The head only says where the bird is, in "a bird on a cow's head" and "a cow with a bird on its head". */
 export function resolveHostParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(isOnlyPart)) return mentions;
   const groups = splitNounGroups(mentions, language);
   const resolved = new Map<IdeaMention, IdeaMention>();
   for (const [at, group] of groups.entries()) {
@@ -39,6 +40,7 @@ export function resolveHostParts(mentions: IdeaMention[], language: Language): I
 
 /** "A cat with a fish in its mouth" holds the fish. */
 export function resolveHoldingParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(is('relation'))) return mentions;
   const groups = splitNounGroups(mentions, language);
   const resolved = new Map<IdeaMention, IdeaMention>();
   for (const [previous, group] of windowed(groups, 2)) {

@@ -25,6 +25,7 @@ const canBePart = (mention: IdeaMention) => namesOneOf('bodyParts')(mention) || 
 
 /** No eye stands beside "a cat with big eyes", and no dress beside "a fox in a dress". */
 export function resolveOwnParts(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(canBePart)) return mentions;
   const groups = splitNounGroups(mentions, language);
   // The hand in "a hand holding a rose" is no part of the rose.
   const hasWhole = mentions.some(
@@ -64,6 +65,7 @@ const isOwner = (noun: IdeaMention, mentions: IdeaMention[]) =>
 
 /** The carrot of "a snowman with a carrot nose" only says what the nose is like. */
 export function resolveMaterials(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(isOnlyPart)) return mentions;
   const groups = splitNounGroups(mentions, language);
   const whole = orderHeadFirst(mentions, language).find(isFigure);
   return mentions.map((mention, at) => {

@@ -25,6 +25,7 @@ const canBeObject = (word: IdeaMention) =>
 
 /** "A dog surfing" is a dog on a surfboard, unless it says what the dog is surfing on. */
 export function addVerbProps(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!mentions.some(isVerbWithProp)) return mentions;
   const ordered = orderHeadFirst(mentions, language);
   const withProps = ordered.flatMap((mention, at) => {
     const prop = getId(mention, 'soundsLike');
