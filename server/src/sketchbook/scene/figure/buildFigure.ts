@@ -10,6 +10,7 @@ import type { SceneFigure } from '../sceneFigure';
 import { addActionPieces, countItemCopies } from './action/actionPieces';
 import {
   changeBody,
+  chooseRecipe,
   fillsHand,
   moveFigure,
   planAction,
@@ -75,7 +76,7 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
       ...claimShapes(figure),
       variant,
       sizeFactor: size ? SIZE_FACTORS[size] : 1,
-      keepsPose: variant === 'sleep' || !showsAboveWaist(action),
+      keepsPose: variant === 'sleep' || !showsAboveWaist(chooseRecipe(plain, action)),
     },
     drawn: {
       ...asked,

@@ -96,8 +96,7 @@ export const isAllowed = (subject: string, only?: string[]) =>
 const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath'];
 
 /** Whether an action can be seen on a figure whose lower half is hidden, as it is in a boat. */
-export function showsAboveWaist(action?: Action) {
-  const { needs, moves, lean, body, pieces: added = {} } = getActionRecipe(action);
+export function showsAboveWaist({ needs, moves, lean, body, pieces: added = {} }: ActionRecipe) {
   const isHigh = ({ at, stretch }: Position) =>
     stretch === undefined && (body === 'waveArm' || ON_THE_HEAD.some(landmark => landmark === at));
   return needs !== 'pose' && !moves && !lean && Object.values(added).every(isHigh);

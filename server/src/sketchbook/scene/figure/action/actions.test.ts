@@ -147,7 +147,10 @@ describe('pieces', () => {
   });
 
   test('shouting shows in a boat, and digging does not', () => {
-    expect([showsAboveWaist('shout'), showsAboveWaist('dig')]).toEqual([true, false]);
+    expect([
+      showsAboveWaist(getActionRecipe('shout')),
+      showsAboveWaist(getActionRecipe('dig')),
+    ]).toEqual([true, false]);
   });
 });
 

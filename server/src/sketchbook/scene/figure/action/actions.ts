@@ -58,7 +58,7 @@ function liftOffGround(positions: Record<string, Position>, restsOn: Rest) {
   return lifted;
 }
 
-function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
+export function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
   const usual = getActionRecipe(action);
   if (!usual.withHands) return usual;
   // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.

@@ -15,6 +15,10 @@ test('one with short arms holds no rope, which would end by its neck', () => {
   expect(isHanging('meerkat+hangFrom,helicopter')).toBe(false);
 });
 
+test('nobody holds a rope that would all but touch the head', () => {
+  expect(isHanging('koala+hangFrom,helicopter')).toBe(false);
+});
+
 test('a thing with no face is tied on by its top', () => {
   expect(isHanging('pear+hangFrom,helicopter')).toBe(true);
 });

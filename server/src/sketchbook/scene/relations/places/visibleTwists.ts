@@ -1,7 +1,8 @@
 import { measureExtent } from '../../../format/sketch';
 import { loadSubject } from '../../../library/subjects';
+import { chooseRecipe } from '../../figure/action/actions';
 import { isHeldLow, isWornLow, isWornOnHead } from '../../figure/outfit/accessories';
-import { getActionRecipe, showsAboveWaist } from '../../figure/recipes';
+import { showsAboveWaist, type ActionRecipe } from '../../figure/recipes';
 import { getMidpoint } from '../../geometry/measure';
 import type { Action, Figure } from '../../idea';
 import type { Place } from '../relationTable';
@@ -23,10 +24,11 @@ export function keepVisibleTwists(guest: Figure, place?: Place): Figure {
     const accessories = guest.accessories.filter(
       id => !isWornLow(id) && (showsHand || !isHeldLow(id)),
     );
+    const recipe = chooseRecipe(loadSubject(guest.subject), guest.action);
     const showsAction =
-      showsAboveWaist(guest.action) ||
-      (!guest.item && isShownByMarks(guest.action)) ||
-      (showsHand && isDoneInHand(guest.action));
+      showsAboveWaist(recipe) ||
+      (!guest.item && isShownByMarks(recipe)) ||
+      (showsHand && isDoneInHand(recipe));
     const action = showsAction ? guest.action : undefined;
     const showsItem = guest.item?.use === 'eat' || (guest.item?.use === 'hold' && showsHand);
     return { ...guest, accessories, action, item: showsItem ? guest.item : undefined };
@@ -41,14 +43,12 @@ export function keepVisiblePose(pose: string | undefined, { action }: Figure, pl
 }
 
 /** Splashing or cheering puts marks all round a figure that stays upright. */
-function isShownByMarks(action?: Action) {
-  const { lean, needs, pieces = {} } = getActionRecipe(action);
+function isShownByMarks({ lean, needs, pieces = {} }: ActionRecipe) {
   return !lean && needs !== 'pose' && Object.values(pieces).some(position => position.around);
 }
 
 /** Reading or drinking needs only what is held. */
-function isDoneInHand(action?: Action) {
-  const { moves, needs, pieces = {} } = getActionRecipe(action);
+function isDoneInHand({ moves, needs, pieces = {} }: ActionRecipe) {
   const own = Object.values(pieces).filter(position => !position.isShared);
   const isHeld =
     own.length > 0 &&
