@@ -3,8 +3,6 @@ import { loadSubject } from '../../sketchbook/library/subjects';
 import { getAction, getSubjectId, listIds, type IdeaMention } from './mentions';
 import { KINDS } from './tables';
 
-export { isInGroup };
-
 export const namesOneOf = (group: SubjectGroup) => (mention: IdeaMention) =>
   isInGroup(group, getSubjectId(mention));
 
