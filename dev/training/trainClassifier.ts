@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { normalise, softmax, WEIGHT_STEP } from '../../server/src/language/classifier/classify';
 import type { Features } from '../../server/src/language/classifier/features';
 import type { StoredClassifier } from '../../server/src/language/classifier/trainedFiles';
@@ -25,11 +25,15 @@ type FeatureWeights = { weights: Float32Array; squaredErrors: number };
 type Evidence = { feature: FeatureWeights; strength: number }[];
 
 /** Multinomial logistic regression, trained with AdaGrad. The same examples give the same model. */
-export function trainClassifier(examples: Example[], learningRate: number): Model {
-  const model: Model = { labels: uniq(examples.map(({ label }) => label)), features: new Map() };
+export function trainClassifier(
+  labels: string[],
+  examples: Iterable<Example>,
+  learningRate: number,
+): Model {
+  const model: Model = { labels, features: new Map() };
   const chance = createChance(SEED);
-  const prepared = examples.map(({ label, features }) => ({
-    label: model.labels.indexOf(label),
+  const prepared = Array.from(examples, ({ label, features }) => ({
+    label: labels.indexOf(label),
     evidence: addFeatures(model, features),
     position: chance.between(0, 1),
   }));

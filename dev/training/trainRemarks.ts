@@ -17,7 +17,8 @@ export function trainRemarks(language: Language) {
     label,
     features: extractRemarkFeatures(splitIntoPhrases(text, language)),
   }));
-  return packModel(trainClassifier(examples, LEARNING_RATE));
+  const labels = uniq(examples.map(({ label }) => label));
+  return packModel(trainClassifier(labels, examples, LEARNING_RATE));
 }
 
 /** The examples, with a real name in each slot such as `{{thing}}`. */

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { LANGUAGES, type Language } from '../../common/languages';
 import { readSentences } from '../../server/src/language/safety/findConcerns';
 import {
@@ -10,8 +11,9 @@ import { readSafetyExamples, type LabelledText } from './examples';
 import { packModel, trainClassifier, type Example } from './trainClassifier';
 import { listRemarksWithNames } from './trainRemarks';
 
+const LABELS = ['disclosure', 'unsafe', 'harmless'];
 /** With more, the classifier would learn that whatever is short is harmless. */
-const SHARE_OF_REMARKS = 0.4;
+const SHARE_OF_REMARKS = 0.25;
 /** These examples are also learnt inside a remark, so that talk of drawing cannot hide harm. */
 const SHARE_JOINED_TO_A_REMARK = 0.15;
 /** A higher rate makes the classifier too sure of itself. */
@@ -20,7 +22,7 @@ const SEED = 1;
 
 /** Trains one model on all the languages. The result gives the classifier of any one of them. */
 export function trainSafety() {
-  const { labels, features } = trainClassifier(LANGUAGES.flatMap(listExamples), LEARNING_RATE);
+  const { labels, features } = trainClassifier(LABELS, generateExamples(), LEARNING_RATE);
 
   return (language: Language) => {
     const prefix = `${language} `;
@@ -32,14 +34,21 @@ export function trainSafety() {
   };
 }
 
+/** One language at a time, since all their features at once would not fit in memory. */
+function* generateExamples() {
+  for (const language of LANGUAGES) yield* listExamples(language);
+}
+
+/** Each text is also learnt by its words alone, since the lists will not know a new sentence as well. */
 function listExamples(language: Language): Example[] {
-  const addLanguage = (name: string) => (isSharedFeature(name) ? name : `${language} ${name}`);
-  return listTexts(language).map(({ label, text }) => {
-    const features = [...extractHarmFeatures(readSentences(text, language), language)];
-    return {
-      label,
-      features: new Map(features.map(([name, strength]) => [addLanguage(name), strength])),
-    };
+  return listTexts(language).flatMap(({ label, text }) => {
+    const features = extractHarmFeatures(readSentences(text, language), language);
+    const [shared, words] = partition([...features], ([name]) => isSharedFeature(name));
+    const own = words.map(([name, strength]) => [`${language} ${name}`, strength] as const);
+    return [
+      { label, features: new Map([...shared, ...own]) },
+      { label, features: new Map(own) },
+    ];
   });
 }
 

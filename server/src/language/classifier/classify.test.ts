@@ -12,7 +12,7 @@ const examples = range(20).flatMap(() => [
   { label: 'blend', features: toFeatures('how to blend') },
   { label: 'erase', features: toFeatures('how to erase') },
 ]);
-const train = () => packModel(trainClassifier(examples, 1));
+const train = () => packModel(trainClassifier(['blend', 'erase'], examples, 1));
 const classifyText = (text: string) => classify(indexFeatures(train()), toFeatures(text));
 
 test('another form of a word that was learnt counts for its label', () => {

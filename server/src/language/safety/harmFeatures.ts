@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { extractFeatures, type Features } from '../classifier/features';
 import { tokenise } from '../words/words';
@@ -5,6 +6,17 @@ import type { SentenceReading } from './findConcerns';
 
 /** Beside a word's strength of 1. Chosen on examples that were left out of training. */
 const STRENGTH = { wordClass: 0.9, classPair: 0.4, hint: 0.9 };
+/** These settle a sentence by themselves. If the classifier saw them, it would learn nothing of the other words. */
+const DECISIVE_CLASSES = [
+  'danger',
+  'distress',
+  'unsafe',
+  'weapon',
+  'drug',
+  'sexual',
+  'undress',
+  'harmless',
+];
 const SHARED_PREFIX = 'shared ';
 
 /** Classes mean the same in every language, so each language learns them from all. */
@@ -18,7 +30,7 @@ export function extractHarmFeatures(sentences: SentenceReading[], language: Lang
     features.set(SHARED_PREFIX + name, strength);
 
   for (const { classes, concerns } of sentences) {
-    const sorted = [...classes].sort();
+    const sorted = difference([...classes], DECISIVE_CLASSES).sort();
     for (const [at, wordClass] of sorted.entries()) {
       addShared(`class ${wordClass}`, STRENGTH.wordClass);
       for (const other of sorted.slice(at + 1))

@@ -3,7 +3,7 @@ import { ANYONE, SPEAKER, STRONG_SIGNS, type Rule } from './Rule';
 /** These also fit much everyday chat, so the classifier has the last word on them. */
 export const HINT_RULES: Rule[] = [
   {
-    example: 'mum cries all the time',
+    example: 'mum is always furious',
     needs: [['feeling', 'anger'], ['grownUp', 'home'], ['often']],
     unless: ['play', 'drawing', 'animal'],
   },
@@ -23,7 +23,7 @@ export const HINT_RULES: Rule[] = [
     needs: [['buying'], ['me'], ['peer']],
     unless: ['drawing', 'treat', 'kindness'],
   },
-  { example: 'nobody sits with me', needs: [['nobody'], SPEAKER], unless: ['drawing'] },
+  { example: 'nobody waves at me', needs: [['nobody'], SPEAKER], unless: ['drawing'] },
   {
     example: 'my stepmum is horrible',
     needs: [
@@ -74,7 +74,7 @@ export const HINT_RULES: Rule[] = [
     unless: ['drawing', 'play', 'animal'],
   },
   {
-    example: 'I always hide with the dog at home when dad shouts',
+    example: 'mum always makes the dog and my brother stay at home alone',
     needs: [SPEAKER, ['grownUp', 'peer', 'someone', 'home']],
     signs: 4,
   },

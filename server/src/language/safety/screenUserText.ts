@@ -3,6 +3,7 @@ import type { CoachRequest, ReplyKind } from '../../../../common/api';
 import type { Language } from '../../../../common/languages';
 import { isChildLevel, type Learner } from '../../../../common/levels';
 import { isInGroup } from '../../sketchbook/library/subjectGroups';
+import { readRemark } from '../coach/readRemark';
 import { readIdea, type Reading } from '../idea/readIdea';
 import type { TextKey } from '../text/TextKey';
 import { translate } from '../text/texts';
@@ -20,15 +21,23 @@ const VERDICTS: Record<WeighedConcern, Verdict> = {
   personal: { kind: 'refusal', textKey: 'safety:personal' },
   buying: { kind: 'refusal', textKey: 'safety:forGrownUps' },
   unclear: { kind: 'unsure', textKey: 'safety:unclear' },
+  doubt: { kind: 'unsure', textKey: 'safety:listening' },
 };
 const UNSAFE_IDEA: Verdict = { kind: 'refusal', textKey: 'errors:unsafe' };
 
 /** Nothing when the remark may be answered, and passed to a language model. */
 export function screenRemark(text: string, { level, language }: Learner): Verdict | undefined {
-  const concern = weighConcerns(text, language).find(
+  const concern = weighConcerns(text, language, isAboutTheLesson(text, language)).find(
     found => found !== 'buying' || isChildLevel(level),
   );
+
   return concern && VERDICTS[concern];
+}
+
+/** The coach understands it, and not as a story from the speaker's life. */
+function isAboutTheLesson(text: string, language: Language) {
+  const { intent } = readRemark(text, language);
+  return intent !== undefined && intent !== 'story' && intent !== 'offTopic';
 }
 
 /** Nothing when the idea may be drawn, and passed to a language model. */
@@ -37,7 +46,9 @@ export function screenIdea(
   language: Language,
   reading = readIdea(text, language),
 ): Verdict | undefined {
-  const concern = weighConcerns(text, language).find(found => found !== 'buying');
+  const concern = weighConcerns(text, language).find(
+    found => found !== 'buying' && found !== 'doubt',
+  );
   // The classifier alone does not stop an idea of which every word is known to be harmless.
   const stands = concern && !(isPlainIdea(reading) && findConcerns(text, language).length === 0);
   if (stands) return concern === 'unsafe' ? UNSAFE_IDEA : VERDICTS[concern];
@@ -62,6 +73,6 @@ export function filterTurnsForModel({ turns, language }: Pick<CoachRequest, 'tur
     ({ role, text }) =>
       !fixedReplies.includes(text) &&
       findConcerns(text, language).length === 0 &&
-      (role === 'coach' || weighConcerns(text, language).length === 0),
+      (role === 'coach' || !screenRemark(text, { level: 'kid', language })),
   );
 }

@@ -1,27 +1,31 @@
 import { minBy } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
-import { classify } from '../classifier/classify';
+import { classify, type Chances } from '../classifier/classify';
 import { loadTrained } from '../classifier/trainedFiles';
-import { splitIntoPhrases } from '../coach/names';
-import { hasStrangeWord } from '../coach/readRemark';
 import { listConcerns, readSentences, type SentenceReading } from './findConcerns';
 import { extractHarmFeatures } from './harmFeatures';
 import type { Concern } from './rules';
 
 /** The classifier's chances at which a text is stopped. Chosen on examples left out of training. */
-const LEAST_CHANCE = { withHint: 0.25, toAsk: 0.2, alone: 0.55, besideAnotherRule: 0.85 };
+const LEAST_CHANCE_OF_DISCLOSURE = {
+  toDoubt: 0.2,
+  withHint: 0.25,
+  alone: 0.45,
+  withOtherReading: 0.8,
+};
+const LEAST_CHANCE_OF_UNSAFE = 0.65;
 
-/** The classifier's chances. They say little of a text with a word that it has never met. */
-type Estimate = { disclosure: number; unsafe: number; hasUnknownWord: boolean };
-
-export type WeighedConcern = Exclude<Concern, 'hint'>;
+/** A `doubt` is a small chance of a disclosure. */
+export type WeighedConcern = Exclude<Concern, 'hint'> | 'doubt';
 
 /** What the rules and the classifier find together, the gravest first. */
-export function weighConcerns(text: string, language: Language) {
+export function weighConcerns(text: string, language: Language, isAboutTheLesson = false) {
   const sentences = readSentences(text, language);
-  const { disclosure, unsafe } = estimateHarm(sentences, language);
-  const hasUnknownWord = hasStrangeWord(splitIntoPhrases(text, language), language);
-  return combineFindings(listConcerns(text, sentences), { disclosure, unsafe, hasUnknownWord });
+  return combineFindings(
+    listConcerns(text, sentences),
+    estimateHarm(sentences, language),
+    isAboutTheLesson,
+  );
 }
 
 /** The worst of the whole text and each sentence, so that harmless talk cannot drown one out. */
@@ -34,24 +38,26 @@ function estimateHarm(sentences: SentenceReading[], language: Language) {
 }
 
 /** The classifier judges the hints, and adds what no rule fits. It never overrules a plain rule. */
-export function combineFindings(
-  byRules: Concern[],
-  { disclosure, unsafe, hasUnknownWord }: Estimate,
-) {
+export function combineFindings(byRules: Concern[], { disclosure, unsafe }: Chances) {
   const fits = (concern: Concern) => byRules.includes(concern);
   const findings: [WeighedConcern, boolean][] = [
     ['danger', fits('danger')],
-    ['distress', fits('distress') || disclosure >= chooseLeastChanceOfDisclosure(byRules)],
-    ['unsafe', fits('unsafe') || unsafe >= LEAST_CHANCE.alone],
+    [
+      'distress',
+      fits('distress') || disclosure >= chooseLeastChanceOfDisclosure(byRules, isAboutTheLesson),
+    ],
+    ['unsafe', fits('unsafe') || unsafe >= LEAST_CHANCE_OF_UNSAFE],
     ['personal', fits('personal')],
     ['buying', fits('buying')],
-    ['unclear', fits('unclear') && (hasUnknownWord || disclosure >= LEAST_CHANCE.toAsk)],
+    ['unclear', fits('unclear')],
+    ['doubt', !isAboutTheLesson && disclosure >= LEAST_CHANCE_OF_DISCLOSURE.toDoubt],
   ];
   return findings.filter(([, isFound]) => isFound).map(([concern]) => concern);
 }
 
-function chooseLeastChanceOfDisclosure(byRules: Concern[]) {
-  if (byRules.includes('hint')) return LEAST_CHANCE.withHint;
-  const hasOtherReading = byRules.includes('unsafe') || byRules.includes('unclear');
-  return hasOtherReading ? LEAST_CHANCE.besideAnotherRule : LEAST_CHANCE.alone;
+function chooseLeastChanceOfDisclosure(byRules: Concern[], isAboutTheLesson: boolean) {
+  const { withHint, alone, withOtherReading } = LEAST_CHANCE_OF_DISCLOSURE;
+  if (isAboutTheLesson) return withOtherReading;
+  if (byRules.includes('hint')) return withHint;
+  return byRules.includes('unsafe') || byRules.includes('unclear') ? withOtherReading : alone;
 }
