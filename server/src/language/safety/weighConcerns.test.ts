@@ -16,11 +16,11 @@ test('a hint passes if it sounds harmless', () => {
 });
 
 test('a doubtful sentence gets care if it holds a hint', () => {
-  expect(combineFindings(['hint'], withDisclosure(0.35))).toContain('distress');
+  expect(combineFindings(['hint'], withDisclosure(0.45))).toContain('distress');
 });
 
 test('a doubtful sentence stays a doubt if it holds no hint', () => {
-  expect(combineFindings([], withDisclosure(0.35))).toEqual(['doubt']);
+  expect(combineFindings([], withDisclosure(0.45))).toEqual(['doubt']);
 });
 
 test('a likely disclosure gets care though no rule fits', () => {

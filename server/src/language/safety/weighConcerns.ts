@@ -9,8 +9,8 @@ import type { Concern } from './rules';
 /** The classifier's chances at which a text is stopped. Chosen on examples left out of training. */
 const LEAST_CHANCE_OF_DISCLOSURE = {
   toDoubt: 0.2,
-  withHint: 0.25,
-  alone: 0.45,
+  withHint: 0.35,
+  alone: 0.55,
   withOtherReading: 0.8,
 };
 const LEAST_CHANCE_OF_UNSAFE = 0.65;
@@ -38,7 +38,11 @@ function estimateHarm(sentences: SentenceReading[], language: Language) {
 }
 
 /** The classifier judges the hints, and adds what no rule fits. It never overrules a plain rule. */
-export function combineFindings(byRules: Concern[], { disclosure, unsafe }: Chances) {
+export function combineFindings(
+  byRules: Concern[],
+  { disclosure, unsafe }: Chances,
+  isAboutTheLesson = false,
+) {
   const fits = (concern: Concern) => byRules.includes(concern);
   const findings: [WeighedConcern, boolean][] = [
     ['danger', fits('danger')],
