@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import type { Config } from './config';
 import type { ReadyModels } from './models/Models';
-import { readSubjectsAhead, warmUp } from './warmUp';
+import { prepareSketchbook, warmUp } from './warmUp';
 
 const IDLE_CHECK_MS = 100;
 /** Under the ten seconds after which Docker kills a process. */
@@ -22,7 +22,7 @@ export async function serve(models: ReadyModels, config: Config) {
     });
   }
   console.log(`Linnet's backend is at ${address}`);
-  await readSubjectsAhead();
+  await prepareSketchbook();
 }
 
 /** Finishes the requests in hand, and cuts off those that are still open at the deadline. */

@@ -1,20 +1,42 @@
 import { setImmediate } from 'node:timers/promises';
+import { LEVELS } from '../../common/levels';
 import { readIdea } from './language/idea/readIdea';
-import { screenRemark } from './language/safety/screenUserText';
+import { screenIdea, screenRemark } from './language/safety/screenUserText';
+import { createSketchbookGuide } from './routes/guide/sketchbookGuide';
 import { listLessons } from './sketchbook/library/lessons';
+import { accessories, settings } from './sketchbook/library/props';
 import { subjects } from './sketchbook/library/subjects';
+import { pieces } from './sketchbook/scene/figure/pieces';
 
-/** Tables are built on first use, which takes seconds. Those that every replica needs are built now. */
+/** Between them they pass through most of the code that composes a scene. */
+const PRACTICE_IDEAS = [
+  'a fox in a jumper and boots in the snow',
+  'a sad girl hugging a bear',
+  'a clown juggling eggs',
+  'a cat in a car chasing a mouse',
+];
+
+/** Tables are built on first use, which takes a second. Those that every replica needs are built now. */
 export function warmUp() {
   screenRemark('hello there', { level: 'kid', language: 'en' });
-  readIdea('a cat', 'en');
+  screenIdea('a cat', 'en');
   listLessons();
 }
 
-/** Reading a subject's file takes longer than drawing it. Requests are answered between the files. */
-export async function readSubjectsAhead() {
-  for (const file of subjects.files) {
-    await setImmediate();
-    subjects.open(file);
+/** Does ahead what would slow the first guides. Requests are answered in between. */
+export async function prepareSketchbook() {
+  for (const folder of [subjects, settings, accessories, pieces]) {
+    for (const file of folder.files) {
+      await setImmediate();
+      folder.open(file);
+    }
+  }
+  // Node speeds code up only after it has run.
+  for (const reading of PRACTICE_IDEAS.map(idea => readIdea(idea, 'en'))) {
+    for (const level of LEVELS) {
+      await setImmediate();
+      if (reading.kind === 'scene')
+        createSketchbookGuide(reading, { level, language: 'en', attempt: 0 });
+    }
   }
 }

@@ -38,7 +38,8 @@ function findDescribedDetail(twist: IdeaMention, group: NounGroup, mentions: Ide
   if (!is('action')(twist)) return places.find(place => findSizeWord(place, mentions) === twist);
 
   const next = group.mentions.at(group.mentions.indexOf(twist) + 1);
-  return next === group.object && is('part')(next) && !is('setting')(next) ? next : undefined;
+  const isDetail = is('part')(next) && !is('setting')(next) && !isLink(twist);
+  return next === group.object && isDetail ? next : undefined;
 }
 
 /** It is the pig that dances in "a pig that is dancing past a barn", and in "a pig dancing home". */

@@ -104,3 +104,12 @@ describe('verbs that bring a prop', () => {
     ['a vehicle needs none', 'a tractor driving', 'tractor'],
   ]);
 });
+
+describe("a verb's object", () => {
+  testReadings('en', [['is no vehicle if it is a person', 'a man driving a boy', 'man, boy']]);
+  testReadings('tr', [
+    ['may also name a part', 'top atan kedi', 'cat throw hold:football'],
+    ['makes no compound with its doer', 'kedi süt içiyor', 'cat drink hold:milk'],
+  ]);
+  testReadings('ar', [['may have an ending', 'ولد يغسل كلبا', 'boy wash hold:dog']]);
+});

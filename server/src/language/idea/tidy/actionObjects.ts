@@ -1,8 +1,9 @@
-import { findKey, takeWhile } from 'es-toolkit';
+import { findKey, takeWhile, intersection } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { isAmong, isCreature } from '../../../sketchbook/library/subjectGroups';
 import { getActionRecipe } from '../../../sketchbook/scene/figure/recipes';
 import { getGrammar } from '../../words/grammar';
+import { splitList } from '../../words/words';
 import { happensToObject } from '../kinds';
 import {
   getAction,
@@ -62,16 +63,25 @@ function linkToObject(verb: IdeaMention, object: IdeaMention, language: Language
 }
 
 function findActionObject(verb: IdeaMention, group: NounGroup, language: Language) {
-  const { verbMayComeLast, prefixes } = getGrammar(language);
+  const { verbMayComeLast } = getGrammar(language);
   const rest = group.mentions.slice(group.mentions.indexOf(verb) + 1);
   const later = takeWhile(rest, word => !is('forWhom')(word));
   const isClosing = verbMayComeLast && !rest.some(isNoun);
   const object = isClosing ? group.nouns.at(-1) : later.find(isNoun);
   if (!object) return is('them')(later.at(0)) ? later[0] : undefined;
   if (object === group.object || is('setting')(object)) return undefined;
-  // A prefix on the noun may be the "and" or "with" that sets it apart.
-  if (object.hasAffix && prefixes !== '') return undefined;
+  if (hasLinkingPrefix(object, language)) return undefined;
   return isDoneBy(object, verb, group, language) ? undefined : object;
+}
+
+/** Arabic glues "and" and "with" to the noun that they set apart. */
+function hasLinkingPrefix({ hasAffix, words }: IdeaMention, language: Language) {
+  const grammar = getGrammar(language);
+  const linking = intersection(
+    splitList(grammar.prefixes),
+    [grammar.and, grammar.with].flatMap(list => splitList(list)),
+  );
+  return hasAffix && linking.some(prefix => words[0].plain.startsWith(prefix));
 }
 
 /** The clown does it in "…and a juggling clown", but not in "…and he's lifting a clown". */

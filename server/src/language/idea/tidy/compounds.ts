@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { isCreature } from '../../../sketchbook/library/subjectGroups';
+import { getActionRecipe } from '../../../sketchbook/scene/figure/recipes';
 import { getGrammar } from '../../words/grammar';
 import { isUnknownWord } from '../../words/phraseMatcher';
 import { isEmoji } from '../../words/words';
@@ -23,6 +24,7 @@ import {
   markAs,
   markAsFiller,
   type IdeaMention,
+  getAction,
 } from '../mentions';
 import { KINDS } from '../tables';
 import { matchMentions } from '../matchMentions';
@@ -59,8 +61,8 @@ export function resolveCompounds(said: IdeaMention[], language: Language): IdeaM
   const heads = new Map<IdeaMention, IdeaMention>();
   for (let at = 0; at < mentions.length - 1; at++) {
     const [first, second, next] = mentions.slice(at);
-    // Where "on" follows its noun, "cat horse on" is two things.
-    if (getGrammar(language).mainSubjectComesLast && isLink(next)) continue;
+    // Where "on" follows its noun, "cat horse on" is two things, and so is "cat milk drinks".
+    if (getGrammar(language).mainSubjectComesLast && takesObject(next)) continue;
     if (!isCompound(first, second)) continue;
     const modifier = pickModifier(first, second, language);
     heads.set(modifier, modifier === first ? second : first);
@@ -70,6 +72,9 @@ export function resolveCompounds(said: IdeaMention[], language: Language): IdeaM
     return head ? resolveModifier(mention, head) : mention;
   });
 }
+
+const takesObject = (word?: IdeaMention) =>
+  isLink(word) || getActionRecipe(getAction(word)).item !== undefined;
 
 /** An affix on a subject may be the "and" or "with" that sets it apart. */
 const canBeHalf = (mention: IdeaMention) =>

@@ -75,6 +75,8 @@ function hasSeveralFigures({ mentions, language }: Sentence) {
 function chooseByObject(link: IdeaMention, object: string, group: NounGroup) {
   const relation = getRelation(link);
   const use = getUse(link);
+  // Mum is not inside anyone in "Mum driving me".
+  if (relation === 'in' && isInGroup('relatives', object)) return markAsUndrawnLink(link);
   if (relation && (!use || suitsRelation(relation, object))) return keepRelation(link, relation);
   if (!use || getActionRecipe(getAction(link)).item) return dropMeanings(link, 'relation');
   // The cat is no item in "carrying a cat on his head".
