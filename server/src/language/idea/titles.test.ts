@@ -36,3 +36,9 @@ test('a rider is named first where the host has its own wording', () => {
     'Eine Prinzessin auf einem Pferd',
   );
 });
+
+test('an item with no count is named as one', () => {
+  const item = { subject: 'cake', use: 'hold', count: undefined } as const;
+  const figures = [{ subject: 'queen', count: 1, accessories: [], item }];
+  expect(buildTitle({ figures }, 'en')).toBe('A queen holding a cake');
+});

@@ -90,7 +90,7 @@ function describeFigure(figure: Figure, language: Language) {
   if (mood) subject = fillSlots(moods[mood].title, { subject });
   if (accessory) subject = fillSlots(lookUp(accessories, accessory).title, { subject });
   const doing: { title: string; itemTitle?: string } | undefined = action && actions[action];
-  const itemName = item ? nameFigure({ count: 1, ...item }, language) : '';
+  const itemName = item ? nameFigure({ ...item, count: item.count ?? 1 }, language) : '';
   if (item && doing?.itemTitle) return fillSlots(doing.itemTitle, { subject, item: itemName });
   if (doing && !hasVerbalRelation(figure)) subject = fillSlots(doing.title, { subject });
   return item ? fillSlots(uses[item.use].title, { subject, item: itemName }) : subject;

@@ -63,5 +63,5 @@ function chooseLeastChanceOfDisclosure(byRules: Concern[], isAboutTheLesson: boo
   const { withHint, alone, withOtherReading } = LEAST_CHANCE_OF_DISCLOSURE;
   if (isAboutTheLesson) return withOtherReading;
   if (byRules.includes('hint')) return withHint;
-  return byRules.includes('unsafe') || byRules.includes('unclear') ? withOtherReading : alone;
+  return byRules.some(concern => concern !== 'buying') ? withOtherReading : alone;
 }
