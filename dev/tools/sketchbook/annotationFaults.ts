@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import { measureLength, type Point } from '../../../common/geometry';
 import { isChildLevel, type Level } from '../../../common/levels';
 import { loadTexts } from '../../../server/src/language/text/texts';
+import { splitList } from '../../../server/src/language/words/words';
 import { parseFacts } from '../../../server/src/sketchbook/format/facts';
 import { MOVEMENTS, type Movement } from '../../../server/src/sketchbook/format/movements';
 import { groupRepeats } from '../../../server/src/sketchbook/steps/groupRepeats';
@@ -17,8 +18,8 @@ import { getOwnLevel, getSentences, openFile, planEveryLine, type SketchFile } f
 const ONE_GO = { length: 700, bends: 5 };
 /** These are one small movement done again and again, however long the line. */
 const RHYTHMIC: Movement[] = ['cog', 'cloud', 'star', 'spiral', 'dot', 'fingers'];
-/** In an instruction these words say where, and name no part. */
-const PLACE_WORDS = ['top', 'middle', 'base', 'outline', 'line', 'ground', 'sky'];
+/** In "at the top" and "a cup shape", these name no part. */
+const EVERYDAY_WORDS = splitList(loadTexts('en', 'coach').words.everyday);
 const SIMILE = /\b(like|as) [^.,!]*/g;
 
 /** What a file fails to say, or says falsely, of its movements, facts and colours. */
@@ -88,7 +89,7 @@ function findMissingParts(nouns: string[], keys: string[]) {
     .filter(([key]) => keys.includes(key))
     .flatMap(([, { words }]) => words.split(', '));
   return nouns.filter(
-    noun => names.includes(noun) && !known.includes(noun) && !PLACE_WORDS.includes(noun),
+    noun => names.includes(noun) && !known.includes(noun) && !EVERYDAY_WORDS.includes(noun),
   );
 }
 

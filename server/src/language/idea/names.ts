@@ -4,6 +4,7 @@ import type { Figure } from '../../sketchbook/scene/idea';
 import { getRelationRecipe, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
 import { getGrammar } from '../words/grammar';
+import { applyContractions } from './contractions';
 import { getId, is, type IdeaMention } from './mentions';
 import { getSubjectTexts } from './vocabulary';
 
@@ -40,10 +41,11 @@ export function nameFigure(
 /** A note invites a child to add what it names, so it names a kiss as a hug. */
 export function nameRelation(guest: Figure, relation: Relation, host: Figure, language: Language) {
   const named = getRelationRecipe(relation).withChild ?? relation;
-  return fillSlots(loadTexts(language, 'scenes').relations[named].title, {
+  const title = fillSlots(loadTexts(language, 'scenes').relations[named].title, {
     first: nameFigure(guest, language),
     second: nameFigure(host, language),
   });
+  return applyContractions(title, language);
 }
 
 /** The phrase as our list spells it. A stem is no word, so it cannot be quoted. */

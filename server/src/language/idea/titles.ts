@@ -3,6 +3,7 @@ import { capitalise, type Language } from '../../../../common/languages';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { fillSlots, loadTexts, lookUp, translate } from '../text/texts';
+import { applyContractions } from './contractions';
 import { nameFigure } from './names';
 import { KINDS } from './tables';
 
@@ -15,7 +16,7 @@ type Describe = (figure: Figure, language: Language) => string;
 export function buildTitle(idea: Idea, language: Language): string {
   const full = describeIdea(idea, describeFigure, language);
   const title = full.length <= LONGEST_TITLE ? full : describeIdea(idea, nameFigure, language);
-  return capitalise(title, language);
+  return capitalise(applyContractions(title, language), language);
 }
 
 function describeIdea({ figures, setting }: Idea, describe: Describe, language: Language) {
