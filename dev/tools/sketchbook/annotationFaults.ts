@@ -19,7 +19,12 @@ const ONE_GO = { length: 700, bends: 5 };
 /** These are one small movement done again and again, however long the line. */
 const RHYTHMIC: Movement[] = ['cog', 'cloud', 'star', 'spiral', 'dot', 'fingers'];
 /** In "at the top" and "a cup shape", these name no part. */
-const EVERYDAY_WORDS = splitList(loadTexts('en', 'coach').words.everyday);
+const EVERYDAY_WORDS = [
+  ...splitList(loadTexts('en', 'coach').words.everyday),
+  'base',
+  'ground',
+  'sky',
+];
 const SIMILE = /\b(like|as) [^.,!]*/g;
 
 /** What a file fails to say, or says falsely, of its movements, facts and colours. */
