@@ -24,10 +24,14 @@ export class FigureList {
     return figure ?? this.add(noun, subject);
   }
 
-  countPlural(noun: IdeaMention, figure: Figure) {
+  /** "Ducks" are several, unless one is asked for as well: "I love ducks, draw a duck". */
+  countPlural(figure: Figure) {
     if (figure.isMe) return;
     const { mentions, language } = this.sentence;
-    figure.count = Math.max(figure.count, readSceneCount(noun, mentions, language));
+    const nouns = [...this.byNoun.keys()].filter(noun => this.byNoun.get(noun) === figure);
+    const numbered = Math.max(...nouns.map(noun => readCount(noun, mentions, language)));
+    const implied = Math.min(...nouns.map(noun => readSceneCount(noun, mentions, language)));
+    figure.count = Math.max(numbered, implied);
   }
 
   /** In the order in which they were named. */

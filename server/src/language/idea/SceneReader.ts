@@ -7,7 +7,7 @@ import { nameUnmetWishes, readEyeCount } from './details';
 import { FigureList } from './FigureList';
 import { IdeaDraft } from './IdeaDraft';
 import { canOwn, findPaintedPart } from './kinds';
-import { getId, getRelation, is, isThing, isTwist, type IdeaMention } from './mentions';
+import { getId, getRelation, is, isThing, isTwist, listIds, type IdeaMention } from './mentions';
 import { nameMention, quoteEntry } from './names';
 import { orderForReading, type NounGroup, type Sentence } from './nounGroups';
 import { chooseRole } from './roles';
@@ -100,15 +100,16 @@ export class SceneReader {
 
   private readFigure(noun: IdeaMention, subject: string, { object }: NounGroup) {
     this.latest = this.figures.findOrAdd(noun, subject);
-    this.figures.countPlural(noun, this.latest);
+    this.figures.countPlural(this.latest);
     if (noun !== object) this.topic = this.latest;
     if (noun !== object || isCreature(subject)) this.actor = this.latest;
   }
 
   private readHost(noun: IdeaMention, subject: string, relation: Relation, group: NounGroup) {
     this.latest = this.figures.add(noun, subject);
-    // One can feed several ducks, but sit in only one of "the trees".
-    if (isPairRelation(relation)) this.figures.countPlural(noun, this.latest);
+    // One can feed the ducks or jump over boxes, but sit in only one of "the trees".
+    if (isPairRelation(relation) || !group.mentions.some(is('definite')))
+      this.figures.countPlural(this.latest);
     this.draft.place(this.actor, relation, this.latest, findHostPart(group));
   }
 
@@ -155,7 +156,11 @@ export class SceneReader {
       const doer = described ?? actor;
       const isShared = isSharedTwist(twist, group, this.sentence.mentions);
       const companions = isShared ? this.figures.listPlainCompanions(doer) : [];
-      for (const figure of [doer, ...companions]) this.draft.setMoodAndAction(figure, twist);
+      const outfit = is('action')(twist) ? listIds(twist, 'accessory') : [];
+      for (const figure of [doer, ...companions]) {
+        this.draft.setMoodAndAction(figure, twist);
+        for (const accessory of outfit) this.draft.addAccessory(figure, accessory);
+      }
     }
   }
 

@@ -9,6 +9,7 @@ const choose = (text: string, level: Level, attempt = 0) =>
 test.each<[string, string, Level, string]>([
   ['what only a lesson draws reaches it at any level', 'teach me a sphere', 'kid', 'sphere'],
   ['an older learner gets the study of a subject', 'a light house', 'adult', 'lighthouse'],
+  ['a plural with no number gets the study of one', 'lighthouses', 'adult', 'lighthouse'],
   ['the learner’s own level comes first', 'a cuppa', 'adult', 'cupAndSaucer'],
   ['a style takes a child to a study', 'a lifelike lighthouse', 'kid', 'lighthouse'],
   ['a style chooses among a subject’s drawings', 'an eye, anime style', 'adult', 'mangaEye'],
@@ -22,6 +23,7 @@ test.each<[string, string, Level]>([
   ['a toddler, whatever the style', 'a lifelike lighthouse', 'toddler'],
   ['someone who asks for cute', 'a cute lighthouse', 'adult'],
 
+  ['an idea with a number', 'two lighthouses', 'adult'],
   ['an idea with a mood', 'a sad wolf', 'teen'],
   ['an idea with a setting', 'a wolf in the snow', 'teen'],
   ['an idea with more in it than the lesson', 'a seal with a sphere', 'teen'],

@@ -42,8 +42,13 @@ export function chooseLesson(
   }
   if (reading.kind !== 'scene') return undefined;
 
+  // A study of one horse serves "horses", but not "two horses".
+  const hasNumber =
+    reading.idea.figures[0].count > 1 &&
+    readMentions(text, language).some(word => isCount(word) || is('dual')(word));
+  const studies = hasNumber ? [] : listStudies(reading, level);
   // "Try again" goes through the studies, and then on to the sketchbook's own drawing.
-  const lessonId = uniq(compact([named?.id, ...listStudies(reading, level)]))
+  const lessonId = uniq(compact([named?.id, ...studies]))
     .filter(id => !reading.style || loadLesson(id).style === reading.style)
     .at(attempt);
   if (!lessonId) return undefined;
@@ -84,11 +89,9 @@ const asksForMore = (mention: IdeaMention) =>
 
 /** The learner's own level comes first. Of another level's studies, only the realistic come unasked. */
 function listStudies({ idea, style }: SceneReading, level: Level) {
-  const [{ subject, count, isMe, accessories, mood, action, item, eyeCount }, ...others] =
-    idea.figures;
+  const [{ subject, isMe, accessories, mood, action, item, eyeCount }, ...others] = idea.figures;
   const extras = compact([
     idea.setting,
-    count > 1,
     isMe,
     mood,
     action,

@@ -4,8 +4,9 @@ import { MAX_FIGURES } from '../../sketchbook/scene/idea';
 import { getGrammar } from '../words/grammar';
 import { getClause } from './clauses';
 import { matchMentions } from './matchMentions';
-import { getId, is, isLink, isNoun, isSubject, isTwist, type IdeaMention } from './mentions';
+import { getId, is, isLink, isNoun, isSubject, type IdeaMention } from './mentions';
 import { nameSubject } from './names';
+import { KINDS } from './tables';
 
 /** "Lots" is more than a page holds. */
 const MANY = MAX_FIGURES + 1;
@@ -33,14 +34,9 @@ export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: 
   return is('dual')(noun) || is('two')(word) ? 2 : 1;
 }
 
-/** "Ducks in a pond" are several. "I like ducks" only names what to draw. */
+/** How many of a figure are drawn. "Ducks" are several, although they have no number. */
 export function readSceneCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
-  const makesScene = (word: IdeaMention) =>
-    isLink(word) || isTwist(word) || isSubject(word) || is('hostFirst', 'setting')(word);
-  const isSeveral =
-    getClause(noun, mentions).some(word => word !== noun && makesScene(word)) &&
-    !findCountWord(noun, mentions, language) &&
-    isPlural(noun, language);
+  const isSeveral = !findCountWord(noun, mentions, language) && isPlural(noun, language);
   return isSeveral ? SEVERAL : readCount(noun, mentions, language);
 }
 
@@ -48,15 +44,16 @@ export function readSceneCount(noun: IdeaMention, mentions: IdeaMention[], langu
 export function readItemCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
   const exact = readExactNumber(findCountWord(noun, mentions, language));
   if (exact) return exact;
-  return isPlural(noun, language) ? Math.min(readCount(noun, mentions, language), MAX_FIGURES) : 1;
+  const isSeveral = is('dual')(noun) || isPlural(noun, language);
+  return isSeveral ? Math.min(readSceneCount(noun, mentions, language), MAX_FIGURES) : 1;
 }
 
 /** Only plurals in "s" are known. Other endings mark a case as often as a number. */
 function isPlural(noun: IdeaMention, language: Language) {
   const subject = getId(noun, 'subject');
   const said = noun.words.map(word => word.exact).join(' ');
-  if (!subject || !said.endsWith('s')) return false;
-  // One drawing shows "grapes" or "socks" already.
+  if (!subject || !said.endsWith('s') || KINDS.drawnAsSeveral.includes(subject)) return false;
+  // The name for just one may end in "s", as "octopus" does.
   if (nameSubject(subject, language).toLowerCase().includes(said)) return false;
   const singulars = [
     said.replace(/s$/, ''),

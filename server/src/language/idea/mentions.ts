@@ -47,8 +47,8 @@ export type Kind =
   | 'colour'
   // The id is the number, or the famous character's key.
   | ('number' | 'famous')
-  // These need no id. A `gift` is the bone of "giving a dog a bone".
-  | ('undrawnDetail' | 'gift');
+  // These need no id. A `gift` is the bone of "giving a dog a bone", and "huge" is an `extremeSize`.
+  | ('undrawnDetail' | 'gift' | 'extremeSize');
 export type Meaning = { kind: Kind; id: string };
 export type IdeaMention = Mention<Meaning>;
 

@@ -2,7 +2,9 @@ import { uniq } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { getUsualSubject } from '../../sketchbook/library/props';
 import type { Idea } from '../../sketchbook/scene/idea';
+import { translate } from '../text/texts';
 import { isUnknownWord } from '../words/phraseMatcher';
+import { hasUnshownSize } from './extremeSizes';
 import { hasPart } from './kinds';
 import { belongsToUnknown, findMainSubject } from './mainSubject';
 import { getId, getSubjectId, is, isUnknown, type IdeaMention } from './mentions';
@@ -12,7 +14,7 @@ import { SceneReader } from './SceneReader';
 import { readStyle, type Style } from './styles';
 import { KINDS } from './tables';
 import { readMentions } from './tidy/tidyMentions';
-import { listUnshownLinks } from './unshownLinks';
+import { listUnshownActions, listUnshownLinks } from './unshownLinks';
 
 export type SceneReading = {
   kind: 'scene';
@@ -53,7 +55,12 @@ export function readIdea(text: string, language: Language): Reading {
 
   const sentence = { mentions, groups, language };
   const { idea, missing } = new SceneReader(sentence, { noun, subject }).read();
-  const undrawn = [...mentions.filter(is('undrawnDetail')), ...listUnshownLinks(groups, noun)];
+  if (hasUnshownSize(mentions, idea.figures)) missing.push(translate(language, 'guide:askedSize'));
+  const undrawn = [
+    ...mentions.filter(is('undrawnDetail')),
+    ...listUnshownLinks(groups, noun),
+    ...listUnshownActions(mentions),
+  ];
   const unwanted = mentions
     .filter(is('unwantedPart'))
     .filter(part => idea.figures.some(figure => hasPart(figure.subject, part)));

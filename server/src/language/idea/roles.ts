@@ -55,14 +55,14 @@ function chooseSubjectRole(noun: IdeaMention, subject: string, context: Context)
   if (!use && (link || isPlainList(sentence))) return { kind: 'figure', subject };
 
   const count = readItemCount(noun, sentence.mentions, sentence.language);
-  const accessory = isCreature(owner.subject) ? getId(noun, 'accessory') : undefined;
+  // The flower of "a girl with a flower in her hair" is not in her hand.
+  const mayHold = isCreature(owner.subject) && (use || !group.mentions.some(is('hostFirst')));
+  const accessory = mayHold || isInGroup('worn', subject) ? getId(noun, 'accessory') : undefined;
   if (accessory && isAccessory(noun, subject, count, link))
     return { kind: 'accessory', id: accessory };
   // "A squirrel with lots of acorns" holds them, rather than standing in a row with them.
-  const isArmful =
-    count > 1 && noun === group.object && isCreature(owner.subject) && isSmallThing(subject);
-  if (use || accessory || (isArmful && !group.mentions.some(is('hostFirst'))))
-    return { kind: 'item', subject, use: use ?? 'hold', count };
+  const isArmful = mayHold && count > 1 && noun === group.object && isSmallThing(subject);
+  if (use || accessory || isArmful) return { kind: 'item', subject, use: use ?? 'hold', count };
   if (hasPart(owner.subject, noun)) return { kind: 'drawnPart' };
   if (noun === group.object && canDecorate(subject, owner.subject)) return { kind: 'missing' };
   return { kind: 'figure', subject };
@@ -95,7 +95,7 @@ function chooseDetailRole(noun: IdeaMention, { owner, group }: Context): Role {
 /** "With blue eyes" describes a part. "With its eyes…" and "on its tummy" do something with it. */
 function asksForGesture({ links, mentions }: NounGroup) {
   if (mentions.some(is('colour', 'size', 'undrawnDetail'))) return false;
-  return links.some(is('with')) ? mentions.some(is('its')) : links.some(is('relation'));
+  return links.some(is('with')) ? mentions.some(is('its')) : links.some(is('relation', 'beside'));
 }
 
 /** "On its head" adds nothing to a hat, but it does to socks. */

@@ -24,6 +24,7 @@ test.each<[string, string[], readonly string[]]>([
     subjects.ids,
   ],
   ['the favourites', KINDS.favourites, subjects.ids],
+  ['the drawings of several things', KINDS.drawnAsSeveral, subjects.ids],
   ['the members of groups', Object.values(KINDS.groups).flat(), [...subjects.ids, ...folders]],
   ['general words and their kinds', Object.entries(KINDS.kindsOf).flat(2), subjects.ids],
   ['the subjects that mix', Object.keys(KINDS.mixes), subjects.ids],

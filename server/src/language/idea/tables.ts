@@ -47,6 +47,7 @@ export const KINDS = readTable(
       vehicles: ids,
       seats: ids,
     }),
+    drawnAsSeveral: ids,
     kindsOf: idsById,
     mixes: textById,
     costumes: idsById,

@@ -1,4 +1,5 @@
-import { getRelation, getUse, is, isThing, type IdeaMention } from './mentions';
+import { takeWhile } from 'es-toolkit';
+import { getRelation, getUse, is, isLink, isOnlyPart, isThing, type IdeaMention } from './mentions';
 import { findObjectLink, type NounGroup } from './nounGroups';
 import { KINDS } from './tables';
 
@@ -17,6 +18,23 @@ export function listUnshownLinks(groups: NounGroup[], mainNoun: IdeaMention) {
       : verbs;
   });
 }
+
+/** No action can be done to a setting or a part: "painting the sky", "eating a tail". */
+export function listUnshownActions(mentions: IdeaMention[]) {
+  return mentions.filter((verb, at) => {
+    if (!is('action')(verb) || is('beside', 'setting')(verb)) return false;
+    const later = mentions.slice(at + 1);
+    const beforeObject = takeWhile(later, word => isDeterminer(word) || is('size')(word));
+    const object = later.at(beforeObject.length);
+    // With no "the", "dancing outside" only says where.
+    const takesObject = is('use')(verb) || beforeObject.some(isDeterminer);
+    if (!object || !takesObject || is('action')(object)) return false;
+    return (is('setting')(object) || isOnlyPart(object)) && !isShown(verb, object);
+  });
+}
+
+const isDeterminer = (word: IdeaMention) =>
+  is('definite', 'indefinite', 'its', 'my')(word) && !isLink(word);
 
 function isShown(link: IdeaMention, object: IdeaMention | undefined) {
   const relation = getRelation(link);

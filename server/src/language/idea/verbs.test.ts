@@ -57,7 +57,7 @@ describe('who does it to whom', () => {
 
 describe('actions with an object', () => {
   testReadings('en', [
-    ['the object is the doer’s item', 'a bear juggling pears', 'bear juggle hold:pear'],
+    ['the object is the doer’s item', 'a bear juggling pears', 'bear juggle hold:2pear'],
     ['a creature may be the object', 'a bear and he is lifting a cow', 'bear lift hold:cow'],
     ['a verb before its doer has no object', 'a bear and a juggling cow', 'bear, cow juggle'],
     [

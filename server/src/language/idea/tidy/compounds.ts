@@ -93,7 +93,7 @@ const isCompound = (first: IdeaMention, second: IdeaMention) =>
 function pickModifier(first: IdeaMention, second: IdeaMention, language: Language) {
   const face = [first, second].find(isFace);
   if (face) return face;
-  if (isGeneralWordFor(first, second)) return first;
+  if (is('mood')(first) || isGeneralWordFor(first, second)) return first;
   if (isGeneralWordFor(second, first) || isNameOrCostume(first, second)) return second;
   if (is('famous')(first) || (canMixInto(second, first) && !findMix(first))) return second;
   if (is('famous')(second) || (canMixInto(first, second) && !findMix(second))) return first;

@@ -88,7 +88,8 @@ export function resolvePeers(mentions: IdeaMention[], language: Language): IdeaM
     if (isSubject(mentions.slice(at + 1).find(word => !is('fillers')(word))))
       return markAsFiller(peer);
 
-    const subject = getSubjectId(mentions.slice(0, at).findLast(isSubject));
+    const earlier = mentions.slice(0, at).flatMap(word => getSubjectId(word) ?? []);
+    const subject = earlier.findLast(id => isCreature(id)) ?? earlier.at(-1);
     if (!subject || isInGroup('people', subject)) return peer;
     const same = markAs(peer, { kind: 'subject', id: subject });
     return is('dual')(peer) || isFamily ? addMeaning(same, 'dual') : same;

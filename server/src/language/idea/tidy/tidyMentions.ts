@@ -1,4 +1,5 @@
 import type { Language } from '../../../../../common/languages';
+import { markExtremeSizes } from '../extremeSizes';
 import { dropMeanings, is, isDrawable, isTwist, type IdeaMention } from '../mentions';
 import { matchMentions } from '../matchMentions';
 import { dropActionProps, linkActionsToObjects, resolveMaking } from './actionObjects';
@@ -34,6 +35,7 @@ import { addVerbProps } from './verbProps';
 /** Each step takes the mentions that the one before it left. */
 const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMention[])[] = [
   preferWhatIsDrawn,
+  markExtremeSizes,
   resolveLoneSymbol,
   splitGluedMixes,
   correctTwoWordTypos,
