@@ -1,8 +1,10 @@
 import { sumBy, takeWhile } from 'es-toolkit';
 import { clamp } from '../../../../common/geometry';
 import type { Level } from '../../../../common/levels';
+import { loadSetting } from '../library/props';
 import { loadSubject } from '../library/subjects';
 import { isHeldLow, isWornLow } from './figure/outfit/accessories';
+import { getFloorChanges } from './figure/recipes';
 import { MAX_FIGURES, MAX_KINDS, type Figure, type Idea } from './idea';
 import { readTraits } from './traits';
 
@@ -29,7 +31,9 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
   });
   const takesSetting = loadSubject(first.subject).lives !== 'alone';
   return {
-    figures: counted.map(removeSunkenTwists).map(trimFigure),
+    figures: counted
+      .map(one => (isInWater(one, setting) ? removeSunkenTwists(one) : one))
+      .map(trimFigure),
     setting: takesSetting ? setting : undefined,
   };
 }
@@ -37,9 +41,13 @@ export function trimIdea({ figures, setting }: Idea, level: Level): Idea {
 export const limitAccessories = (accessories: string[], level: Level) =>
   level === 'toddler' ? accessories.slice(0, TODDLER_LIMITS.accessories) : accessories;
 
+function isInWater(figure: Figure, setting?: string) {
+  const changes = setting ? getFloorChanges(figure, loadSetting(setting)) : undefined;
+  return figure.action === 'swim' || changes?.through === 'water';
+}
+
 /** What a swimmer held, or wore on its legs, would be lost under the water. */
 function removeSunkenTwists(figure: Figure): Figure {
-  if (figure.action !== 'swim') return figure;
   const accessories = figure.accessories.filter(
     id => id === 'mermaidTail' || !(isHeldLow(id) || isWornLow(id)),
   );

@@ -2,11 +2,14 @@ import { compact, omit, partition } from 'es-toolkit';
 import type { Level } from '../../../../../common/levels';
 import { parsePartKey } from '../../../../../common/parts';
 import type { Setting } from '../../library/props';
+import { isAmong, isCreature } from '../../library/subjectGroups';
 import { loadSubject, type Subject } from '../../library/subjects';
+import { removeParts } from '../geometry/crop';
 import { removeCastShadow } from '../geometry/transform';
 import type { Figure, FigureSize, Item } from '../idea';
 import { numberFigure } from '../parts';
 import type { SceneFigure } from '../sceneFigure';
+import { readTraits } from '../traits';
 import { addActionPieces, countItemCopies } from './action/actionPieces';
 import {
   changeBody,
@@ -26,7 +29,7 @@ import { MOST_ITEMS } from './item/several';
 import { dressFigure } from './outfit/accessories';
 import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
-import { getActionRecipe, getMoodRecipe, isAllowed, showsAboveWaist } from './recipes';
+import { getActionRecipe, getMoodRecipe, showsAboveWaist } from './recipes';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
 
@@ -50,8 +53,8 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
   const { action, mood, item, size, colours = [] } = asked;
   const buildWithout = (twist: 'action' | 'mood' | 'item') =>
     buildFigure(omit(asked, [twist]), options);
-  if (item && !isAllowed(item.subject, getActionRecipe(action).onlyItems))
-    return buildWithout('item');
+  const { onlyItems } = getActionRecipe(action);
+  if (item && onlyItems && !isAmong(onlyItems, item.subject)) return buildWithout('item');
 
   const [detailColours, ownColours] = partition(colours, ({ detail }) => detail !== undefined);
   const drawing = keepLevel(loadSubject(asked.subject, level, variant), level);
@@ -66,6 +69,7 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
 
   const face = findFace(dressed);
   if (mood && !canShowMood(face, mood)) return buildWithout('mood');
+  if (plan.needs === 'mouth' && !face?.canRedrawMouth) return buildWithout('action');
   const redrawn = face && redrawFace(dressed, face, asked, plan, level);
   const acting = act(redrawn?.figure ?? dressed, asked, plan, { ...options, face });
   if (!acting) return buildWithout('action');
@@ -120,8 +124,12 @@ const limitCount = (item: Item, most: number): Item => ({
   count: item.count && Math.min(item.count, most),
 });
 
-const loadItem = ({ subject }: Item, level: Level, number: number) =>
-  numberFigure(removeCastShadow(keepLevel(loadSubject(subject, level), level)), number);
+/** A parrot that is picked up leaves its branch behind. */
+function loadItem({ subject }: Item, level: Level, number: number) {
+  const drawing = removeCastShadow(keepLevel(loadSubject(subject, level), level));
+  const leftBehind = isCreature(subject) ? readTraits(subject).surroundings : [];
+  return numberFigure(removeParts(drawing, leftBehind), number);
+}
 
 /** An item has its own figure number already, and the figure has none yet. */
 const removeItem = (figure: Subject): Subject => ({

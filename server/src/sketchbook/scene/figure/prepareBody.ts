@@ -38,7 +38,8 @@ function usesHands(action?: Action) {
 /** A pizza can only be happy, sing or eat once it has a face. */
 function needsFace({ mood, eyeCount, item, action }: Figure) {
   const isUsingItem = item !== undefined && item.use !== 'hold';
-  return Boolean(mood ?? eyeCount) || isUsingItem || getActionRecipe(action).needs === 'face';
+  const { needs } = getActionRecipe(action);
+  return Boolean(mood ?? eyeCount) || isUsingItem || needs === 'face' || needs === 'mouth';
 }
 
 function needsArms({ action, item, accessories }: Figure) {

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import actionTable from '../../../../sketchbook/tables/actions.json' with { type: 'json' };
 import moodTable from '../../../../sketchbook/tables/moods.json' with { type: 'json' };
-import { accessories, settings } from '../../library/props';
+import { accessories, settings, type Setting } from '../../library/props';
 import { subjects } from '../../library/subjects';
-import { ACTIONS, MOODS, type Action, type Mood } from '../idea';
+import { ACTIONS, MOODS, type Action, type Figure, type Mood } from '../idea';
 import { BODY_CHANGES } from './action/bodyChanges';
 import { LANDMARKS, type Landmark } from './action/landmarks';
 import { pieces, TOWARDS } from './pieces';
@@ -37,7 +37,9 @@ const itemByItself = position.extend({
   pieces: positionByPiece.optional(),
 });
 
-const subjectsOrGroups = z.array(z.enum(subjects.ids.flatMap(id => [id, subjects.getGroup(id)])));
+const subjectsOrGroups = z.array(
+  z.enum(subjects.ids.flatMap(id => [id, `${subjects.getGroup(id)}/`])),
+);
 const poses = z.array(z.enum([...ACTIONS, 'sleep', 'hold'])).default([]);
 
 const changedByHands = z
@@ -50,15 +52,22 @@ const changedByHands = z
   })
   .partial();
 
+const through = z.enum(['air', 'water']);
+const changedByFloor = z
+  .strictObject({ through, isAloft: z.boolean(), lean: z.number(), pieces: positionByPiece })
+  .partial();
+
 const actionRecipe = changedByHands.extend({
-  needs: z.enum(['nothing', 'face', 'hands', 'pose']).default('face'),
+  needs: z.enum(['nothing', 'face', 'mouth', 'hands', 'pose']).default('face'),
   only: subjectsOrGroups.optional(),
   moves: z.boolean().default(false),
   isOnFoot: z.boolean().default(false),
   sameAs: poses,
   startsFrom: poses,
   withHands: changedByHands.optional(),
-  through: z.enum(['air', 'water']).optional(),
+  byFloor: z.partialRecord(z.enum(['water', 'seabed', 'none']), changedByFloor).optional(),
+  through: through.optional(),
+  isAloft: z.boolean().optional(),
   face: expression.optional(),
   accessory: z.enum(accessories.ids).optional(),
   setting: z.enum(settings.ids).optional(),
@@ -89,9 +98,11 @@ const NO_MOOD = moodRecipe.parse({ face: {} });
 export const getActionRecipe = (action?: Action) => (action ? ACTION_RECIPES[action] : NO_ACTION);
 export const getMoodRecipe = (mood?: Mood) => (mood ? MOOD_RECIPES[mood] : NO_MOOD);
 
-/** Nothing that would hurt is drawn on a person or an animal, so such actions list their subjects. */
-export const isAllowed = (subject: string, only?: string[]) =>
-  !only || only.includes(subject) || only.includes(subjects.getGroup(subject));
+/** What a setting changes in an action's recipe: a diver at a pool needs no water of her own. */
+export function getFloorChanges({ action, relation }: Figure, setting?: Setting) {
+  if (relation || !setting || setting.floor === 'ground') return undefined;
+  return getActionRecipe(action).byFloor?.[setting.floor];
+}
 
 const ON_THE_HEAD: Landmark[] = ['face', 'mouth', 'breath'];
 

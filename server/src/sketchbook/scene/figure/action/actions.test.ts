@@ -166,3 +166,26 @@ test('one who slides on a host takes no ice along', () => {
   expect(listParts(sketchScene('pig+slide'))).toContain('ice');
   expect(listParts(sketchScene('pig+slide/rainbow'))).not.toContain('ice');
 });
+
+test('jaws that cannot show a gap lose no tooth', () => {
+  expect(reportAction('crocodile+loseTooth')).toBeUndefined();
+});
+
+test('long jaws hold a tool by their tip', () => {
+  const sketch = sketchScene('crocodile+cook');
+  expect(measurePart(sketch, 'spoon').right).toBeLessThan(measurePart(sketch, 'eyes').left);
+});
+
+describe("the setting's floor", () => {
+  test.each(['dive', 'splash', 'float', 'jump'])('nobody needs a float to %s in a pool', action => {
+    expect(listParts(sketchScene(`elf+${action}@pool`))).not.toContain('float');
+  });
+
+  test('nobody casts a shadow while floating in space', () => {
+    expect(listParts(sketchScene('elf+float@space'))).not.toContain('shadow');
+  });
+
+  test('boots that the water would hide are not reported as drawn', () => {
+    expect(reportScene('elf+splash+boots@pool').figures[0].accessories).toEqual([]);
+  });
+});

@@ -1,10 +1,11 @@
 import type { Level } from '../../../../../../common/levels';
 import type { Setting } from '../../../library/props';
+import { isAmong } from '../../../library/subjectGroups';
 import type { Subject } from '../../../library/subjects';
 import type { Action, Figure } from '../../idea';
 import { hasPart, PART_GROUPS } from '../../parts';
 import { listOwnPieces, listPosesShown, livesInAir } from '../../traits';
-import { getActionRecipe, isAllowed, type ActionRecipe, type Position } from '../recipes';
+import { getActionRecipe, getFloorChanges, type ActionRecipe, type Position } from '../recipes';
 import { BODY_CHANGES, tiltFigure } from './bodyChanges';
 import { hasHands } from './hands';
 import { putInAir, putInWater } from './travel';
@@ -16,13 +17,21 @@ export type ActionPlan = ActionRecipe & { isPosed: boolean };
 
 export type Rest = 'seat' | 'rim';
 
+type Circumstances = {
+  variant?: string;
+  setting?: Setting;
+  sharesPieces?: boolean;
+  restsOn?: Rest;
+};
+
 /** Fits the recipe to a drawing, and leaves out of it whatever the drawing shows by itself. */
 export function planAction(
   drawing: Subject,
-  { action, item }: Figure,
-  { variant, sharesPieces, restsOn }: { variant?: string; sharesPieces?: boolean; restsOn?: Rest },
+  asked: Figure,
+  { variant, setting, sharesPieces, restsOn }: Circumstances,
 ): ActionPlan {
-  const recipe = chooseRecipe(drawing, action);
+  const { action, item } = asked;
+  const recipe = { ...chooseRecipe(drawing, action), ...getFloorChanges(asked, setting) };
   const shown = listPosesShown(drawing.id, variant);
   const shows = (poses: string[]) => poses.some(pose => shown.includes(pose));
   const isOwnPose = action !== undefined && shows([action]);
@@ -71,7 +80,7 @@ export const fillsHand = (recipe: ActionRecipe) =>
 
 /** Bends the figure as its action needs. Nothing if its drawing cannot show the action. */
 export function changeBody(figure: Subject, { only, needs, isPosed, body = 'still' }: ActionPlan) {
-  if (figure.lives === 'alone' || !isAllowed(figure.id, only)) return undefined;
+  if (figure.lives === 'alone' || (only && !isAmong(only, figure.id))) return undefined;
   return needs === 'pose' && !isPosed ? undefined : BODY_CHANGES[body](figure);
 }
 
@@ -83,8 +92,9 @@ export function moveFigure(
   setting?: Setting,
 ): Subject | undefined {
   if (plan.through === 'air') return putInAir(figure, plan.isPosed, level);
-  if (plan.through === 'water') return putInWater(figure, level, setting);
   const leaning = plan.lean ? tiltFigure(figure, plan.lean) : figure;
+  if (plan.through === 'water') return putInWater(leaning, level, setting);
+  if (plan.isAloft && figure.lives === 'land') return { ...leaning, lives: 'air' };
   return livesInAir(figure) && needsGround(plan) ? { ...leaning, lives: 'land' } : leaning;
 }
 

@@ -10,7 +10,7 @@ import { addArm } from '../addArm';
 import { findPointInReach, swingArm } from '../arms';
 import { createLevelAnchor } from '../outfit/anchors';
 import { isBodyShape } from '../outfit/layers';
-import { hasHands } from './hands';
+import { hasHands, hasLongJaws } from './hands';
 
 const RAISED_LEG_IN_DEGREES = 8;
 const PAW_WIDTH = 60;
@@ -33,10 +33,11 @@ export function raiseForeleg(animal: Subject, level: Level): Subject {
   return { ...swingArm(figure, arm, paw), anchors };
 }
 
-/** One that is seen from the side holds things in its mouth or trunk, and needs no paw. */
+/** One that is seen from the side, or has long jaws, holds things in its mouth or trunk. */
 function findFarForeleg(animal: Subject) {
   const { seat, eyes } = animal.anchors;
-  if (!seat || !eyes || hasHands(animal) || hasPart(animal, ['trunk', 'beak'])) return undefined;
+  if (!seat || !eyes || hasHands(animal)) return undefined;
+  if (hasLongJaws(animal) || hasPart(animal, ['trunk', 'beak'])) return undefined;
   const legs = findPartShapes(animal, ['legs']).filter(isBodyShape);
   const foremost = minBy(legs, leg => findShapeCentre(leg).x);
   return foremost && findShapeCentre(foremost).x < getMidpoint(seat).x ? foremost : undefined;

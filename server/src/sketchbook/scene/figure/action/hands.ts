@@ -34,6 +34,12 @@ export function hasHands(figure: Subject) {
   return hasPart(figure, ['arms', 'hands']) || (isOffMouth && 'eyes' in figure.anchors);
 }
 
+/** A crocodile shows both its eyes, but its jaws reach out ahead of them and can hold a tool. */
+export function hasLongJaws({ anchors: { eyes, jaws } }: Subject) {
+  if (!eyes || !jaws) return false;
+  return eyes.every(eye => getMidpoint(jaws).x < eye.x);
+}
+
 export const findBothHands = (figure: Subject): Point[] =>
   compact(SIDES.map(side => findArm(figure, side)?.hand));
 

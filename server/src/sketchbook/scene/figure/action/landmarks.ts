@@ -15,7 +15,7 @@ import {
 import { findPartCentre, findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
 import { findMouthCentre } from '../face/findFace';
 import { findRaisedHand } from '../item/holding';
-import { findBothHands, hasHands } from './hands';
+import { findBothHands, hasHands, hasLongJaws } from './hands';
 
 /** As shares of a figure's height from the top. */
 const SHARE_DOWN = { rump: 0.66, front: 0.6, frontFoot: 0.86 };
@@ -64,13 +64,17 @@ function findTop(figure: Subject) {
 /** An animal works with its mouth. If it faces us, a tool there would cross its face. */
 function findWorkingHand(figure: Subject) {
   const hand = findRaisedHand(figure);
-  return hand && (hasHands(figure) || !figure.anchors.eyes) ? hand : findEdge(figure, LOW_FRONT);
+  const isClearOfFace = hasHands(figure) || hasLongJaws(figure) || !figure.anchors.eyes;
+  return hand && isClearOfFace ? hand : findEdge(figure, LOW_FRONT);
 }
 
 /** The left or right edge of a figure at a height. Whiskers and rays do not count. */
 function findSideEdge({ shapes }: Pick<Sketch, 'shapes'>, y: number, side: Side): Point {
   const solid = sampleOutlines(shapes.filter(shape => shape.fill === 'white' || isClosed(shape)));
-  const points = solid.length > 0 ? solid : sampleOutlines(shapes);
+  return findOutermost(solid.length > 0 ? solid : sampleOutlines(shapes), y, side);
+}
+
+function findOutermost(points: Point[], y: number, side: Side) {
   return sortBy(points, [point => Math.abs(point.y - y) * COST_PER_HEIGHT - point.x * side])[0];
 }
 
@@ -79,8 +83,10 @@ function findRump(figure: Subject) {
   return [findSideEdge(torso, measureDown(figure, SHARE_DOWN.rump), 1)];
 }
 
+/** Open lines count here, since a toddler's figure has stick legs. */
 function findFrontFoot(figure: Subject) {
-  const { x } = findSideEdge(figure, measureDown(figure, SHARE_DOWN.frontFoot), -1);
+  const ankleY = measureDown(figure, SHARE_DOWN.frontFoot);
+  const { x } = findOutermost(sampleOutlines(figure.shapes), ankleY, -1);
   return [{ x, y: measureDown(figure, 1) }];
 }
 

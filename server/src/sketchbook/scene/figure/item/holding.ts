@@ -1,4 +1,6 @@
+import { partition } from 'es-toolkit';
 import {
+  distance,
   getCentre,
   getDirection,
   interpolatePoint,
@@ -10,6 +12,7 @@ import type { Region } from '../../../strokes/regions';
 import {
   createFilledRegion,
   findEdge,
+  findShapeCentre,
   getBottom,
   getMidpoint,
   getSide,
@@ -18,7 +21,7 @@ import {
 } from '../../geometry/measure';
 import { isTouching, measureShiftToClear, traceSilhouette } from '../../geometry/silhouette';
 import { placeSketch, rotateSketch, toRadians } from '../../geometry/transform';
-import { findPartShapes, PART_GROUPS } from '../../parts';
+import { findPartShapes, isPartOf, PART_GROUPS } from '../../parts';
 import { addBehind, addInFront } from '../pieces';
 
 /** Where a held thing may lie from the hand, in degrees outwards from upright, best first. */
@@ -30,7 +33,9 @@ const GRASP_DEPTH = 0.2;
 /** What counts against a way of holding. Lying wholly over the holder costs 1. */
 const COST = { perBearing: 0.06, overHair: 0.4, overEyes: 3, whollyUnderground: 8 };
 /** A thing that overlaps its holder less than this goes behind, so that the fingers show. */
-const MOST_SHARE_BEHIND = 0.22;
+const MOST_SHARE_BEHIND = 0.3;
+/** A hand's shapes have their middles within this distance of the point where it holds. */
+const HAND_RADIUS = 70;
 /** A "hand" this near the ground is a paw that the creature stands on. */
 const PAW_HEIGHT = 130;
 /** A thing under a paw lies this share of its width over its holder. */
@@ -105,7 +110,17 @@ function putInHand(holder: Subject, thing: Sketch, hand: Point): Subject {
     if (next.cost < best.cost) best = next;
   }
   const { held, overlap } = best;
-  return overlap > MOST_SHARE_BEHIND ? addInFront(holder, held) : addBehind(holder, held);
+  return overlap > MOST_SHARE_BEHIND ? addUnderHand(holder, held, hand) : addBehind(holder, held);
+}
+
+/** Puts a thing over its holder, and then the hand over the thing, if it is a shape of its own. */
+export function addUnderHand(holder: Subject, thing: Sketch, hand: Point): Subject {
+  const [handShapes, others] = partition(
+    holder.shapes,
+    shape =>
+      isPartOf(shape, ['hands', 'fingers']) && distance(findShapeCentre(shape), hand) < HAND_RADIUS,
+  );
+  return { ...addInFront(holder, thing), shapes: [...others, ...thing.shapes, ...handShapes] };
 }
 
 /** A thing with a `grip` leans about it. Any other stays upright, and the hand meets its edge. */

@@ -1,4 +1,6 @@
+import { uniq } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { getCentre } from '../../../../../../common/geometry';
 import {
   listParts,
   measurePart,
@@ -104,4 +106,36 @@ test('nobody eats a pet', () => {
 test('an animal carries another on its back', () => {
   const sketch = sketchScene('tortoise+hold:snail');
   expect(measureSubject(sketch, 'snail').x).toBeGreaterThan(measurePart(sketch, 'head').right);
+});
+
+describe('a creature that someone holds', () => {
+  test('it is under the chin', () => {
+    const sketch = sketchScene('girl+hold:cat');
+    const [head, cat] = [measurePart(sketch, 'head'), getCentre(measureSubject(sketch, 'cat'))];
+    expect([cat.x > head.left, cat.x < head.right, cat.y > head.bottom]).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  test.each([
+    ['girl', 'arms'],
+    ['firefighter', 'hands'],
+  ])('it is in front of all of a %s but the %s', (holder, part) => {
+    const { shapes } = sketchScene(`${holder}+hold:cat`);
+    const inFront = shapes.slice(shapes.findLastIndex(shape => shape.subject === 'cat') + 1);
+    expect(uniq(inFront.map(shape => shape.part))).toEqual([part]);
+  });
+
+  test('a snail sits out on the hand instead', () => {
+    const sketch = sketchScene('girl+hold:snail');
+    expect(getCentre(measureSubject(sketch, 'snail')).x).toBeLessThan(
+      measurePart(sketch, 'head').left,
+    );
+  });
+
+  test('it leaves its branch behind', () => {
+    expect(listParts(sketchScene('elf+hold:parrot')).join()).not.toContain('branch');
+  });
 });

@@ -2,7 +2,7 @@ import { getCentre, getDirection, interpolatePoint } from '../../../../../../com
 import type { Level } from '../../../../../../common/levels';
 import { measureExtent, type Anchor } from '../../../format/sketch';
 import { isCreature, isInGroup } from '../../../library/subjectGroups';
-import type { Subject } from '../../../library/subjects';
+import { subjects, type Subject } from '../../../library/subjects';
 import { findEdge, getMidpoint, getSide } from '../../geometry/measure';
 import { placeSketch, rotateSketch, scaleSketch, toRadians } from '../../geometry/transform';
 import type { Item } from '../../idea';
@@ -11,7 +11,8 @@ import { readTraits } from '../../traits';
 import { getFaceCentre, type Face } from '../face/findFace';
 import { addBeside, addInFront, loadPiece, TOWARDS } from '../pieces';
 import { takeBite } from './bite';
-import { carriesOnBack, loadOnto } from './carrying';
+import { carriesOnBack, carry, loadOnto } from './carrying';
+import { cradle, sitOnHand } from './cradling';
 import { holdAgainstChest, holdOrSetDown, setDownAhead } from './holding';
 import { scaleToHold } from './itemSize';
 import { addPileAhead, carrySeveral } from './several';
@@ -35,14 +36,22 @@ export function addItem(
 ) {
   const small = scaleToHold(thing, figure);
   if (use === 'hold' && isHandFull) return addPileAhead(figure, small, count);
-  if (use === 'hold' && count === 1 && carriesOnBack(figure, thing)) return loadOnto(figure, small);
-  if (use === 'hold') return carrySeveral(figure, small, count);
+  if (use === 'hold')
+    return count === 1 ? carryOne(figure, small) : carrySeveral(figure, small, count);
   if (!face) return undefined;
   const busy =
     use === 'eat'
       ? eat(figure, small, { face, level })
       : play(figure, thing, small, { face, level });
   return busy && addPileAhead(busy, small, count - 1);
+}
+
+/** A kitten is carried against the chest, but a snail sits on the hand. */
+function carryOne(figure: Subject, thing: Subject) {
+  if (carriesOnBack(figure, thing)) return loadOnto(figure, thing);
+  if (!isCreature(thing.id) || thing.lives !== 'land') return carry(figure, thing);
+  const cradled = subjects.getGroup(thing.id) === 'small' ? undefined : cradle(figure, thing);
+  return cradled ?? sitOnHand(figure, thing) ?? carry(figure, thing);
 }
 
 /** Someone with hands holds the food, with a bite out of it. An animal has it in its mouth. */

@@ -23,7 +23,6 @@ export const MOST_ITEMS = PILE.length;
 
 /** Balloons and flowers are held in a bunch, and a truck carries a pile. The rest lie on the ground. */
 export function carrySeveral(figure: Subject, thing: Sketch, count: number): Subject {
-  if (count === 1) return carry(figure, thing);
   if (takesLoad(figure)) return carry(figure, createPile(thing, count));
   const { grip } = thing.anchors;
   const inHand = grip && findRaisedHand(figure) ? Math.min(count, BUNCH.most) : 1;
