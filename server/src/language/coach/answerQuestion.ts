@@ -90,7 +90,10 @@ function answerWithNoName(
     const figure = figures.find(one => one.figure === implied?.figure) ?? figures.at(0);
     return createAnswer(describeColours(figure, picture));
   }
-  if (!saysIt && hasStrangeWord(phrases, language)) return undefined;
+  const asksOfSomethingElse =
+    hasStrangeWord(phrases, language) ||
+    phrases.some(phrase => canName('term', phrase) && !canName('everyday', phrase));
+  if (!saysIt && asksOfSomethingElse) return undefined;
   if (!implied) return describeLineAtHand(picture);
 
   const answer = PART_ANSWERS[intent]({ part: implied, phrases, picture });

@@ -41,3 +41,7 @@ test.each(['what is the capital of Peru', 'where is Norway', 'quarterly invoices
     });
   },
 );
+
+test('a question about a term is not answered about the line at hand', () => {
+  expect(askCoach('where does the cast shadow go').parts).toBeUndefined();
+});

@@ -35,7 +35,7 @@ export function answerRemark(request: CoachRequest): CoachReply {
   const answer = picture && answerQuestion(remark, picture, turns);
   if (answer) return { ...answer, reply: capitalise(answer.reply, language) };
 
-  if (term) return createAnswer(term.meaning);
+  if (term && remark.intent) return createAnswer(term.meaning);
   return createUnsureReply(pickWording(loadTexts(language, 'coach').unsure[age], request), picture);
 }
 

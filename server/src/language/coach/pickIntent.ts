@@ -4,7 +4,7 @@ import type { Chances } from '../classifier/classify';
 type Guess = { label: string; chance: number };
 
 /** Chosen so that under 2% of unseen remarks get a reply that is beside the point. */
-const LOWEST_CHANCE = 0.55;
+const LOWEST_CHANCE = 0.62;
 
 /** A remark that lies between two intents of a group is well served by the reply to either. */
 export const SIMILAR_INTENTS = [
