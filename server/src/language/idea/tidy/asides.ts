@@ -14,7 +14,10 @@ export function resolveAsides(mentions: IdeaMention[]): IdeaMention[] {
     if (!clause.slice(0, at).some(isFigure) || clause.some(is('undrawnDetail'))) return word;
     // "Trying to dance" is shown by dancing.
     const verbs = takeWhile(clause.slice(at + 1), later => !isNoun(later));
-    if (!is('negation')(word) && verbs.some(later => is('action', 'mood')(later) || isLink(later)))
+    if (
+      !is('negation')(word) &&
+      verbs.some(later => is('action', 'mood', 'style')(later) || isLink(later))
+    )
       return word;
     return markAsUnnamed(word);
   });

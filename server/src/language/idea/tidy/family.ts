@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
-import { isInGroup } from '../../../sketchbook/library/subjectGroups';
+import { isCreature, isInGroup } from '../../../sketchbook/library/subjectGroups';
 import { MAX_KINDS } from '../../../sketchbook/scene/idea';
 import { findSubjectEntry, isRelative, namesOneOf } from '../kinds';
 import {
