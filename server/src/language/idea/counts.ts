@@ -2,6 +2,7 @@ import { takeRightWhile, takeWhile } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { MAX_FIGURES } from '../../sketchbook/scene/idea';
 import { getGrammar } from '../words/grammar';
+import { tokenise, type Word } from '../words/words';
 import { getClause } from './clauses';
 import { matchMentions } from './matchMentions';
 import { getId, is, isLink, isNoun, isSubject, type IdeaMention } from './mentions';
@@ -51,10 +52,10 @@ export function readItemCount(noun: IdeaMention, mentions: IdeaMention[], langua
 /** Only plurals in "s" are known. Other endings mark a case as often as a number. */
 function isPlural(noun: IdeaMention, language: Language) {
   const subject = getId(noun, 'subject');
-  const said = noun.words.map(word => word.exact).join(' ');
+  const said = joinWords(noun.words);
   if (!subject || !said.endsWith('s') || KINDS.drawnAsSeveral.includes(subject)) return false;
   // The name for just one may end in "s", as "octopus" does.
-  if (nameSubject(subject, language).toLowerCase().includes(said)) return false;
+  if (joinWords(tokenise(nameSubject(subject, language), language)).includes(said)) return false;
   const singulars = [
     said.replace(/s$/, ''),
     said.replace(/e?s$/, ''),
@@ -62,6 +63,8 @@ function isPlural(noun: IdeaMention, language: Language) {
   ];
   return singulars.some(singular => matchMentions(singular, language).every(is('subject', 'size')));
 }
+
+const joinWords = (words: Word[]) => words.map(word => word.exact).join(' ');
 
 export function findCountWord(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
   const clause = getClause(noun, mentions);

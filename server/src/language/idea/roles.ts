@@ -71,7 +71,7 @@ function chooseSubjectRole(noun: IdeaMention, subject: string, context: Context)
 /** A hat is an accessory unless it is held. A balloon is one unless it is juggled, or one of three. */
 function isAccessory(noun: IdeaMention, subject: string, count: number, link?: IdeaMention) {
   if (is('gift')(noun) || is('action')(link)) return false;
-  if (isInGroup('worn', subject)) return !link;
+  if (isInGroup('worn', subject) || isPattern(noun)) return !link;
   return count === 1 && (!link || getUse(link) === 'hold');
 }
 
