@@ -176,6 +176,15 @@ test('long jaws hold a tool by their tip', () => {
   expect(measurePart(sketch, 'spoon').right).toBeLessThan(measurePart(sketch, 'eyes').left);
 });
 
+test('no paw is raised behind long jaws', () => {
+  expect(listParts(sketchScene('crocodile+cook'))).not.toContain('arms');
+});
+
+test('a wide creature with claws is not stood on end to lie down', () => {
+  const { width, height } = measurePart(sketchScene('crab+lieDown'), 'eyes');
+  expect(width).toBeGreaterThan(height);
+});
+
 describe("the setting's floor", () => {
   test.each(['dive', 'splash', 'float', 'jump'])('nobody needs a float to %s in a pool', action => {
     expect(listParts(sketchScene(`elf+${action}@pool`))).not.toContain('float');

@@ -1,4 +1,5 @@
 import type { Level } from '../../../../../../common/levels';
+import { measureExtent } from '../../../format/sketch';
 import type { Setting } from '../../../library/props';
 import { isAmong } from '../../../library/subjectGroups';
 import type { Subject } from '../../../library/subjects';
@@ -72,7 +73,14 @@ export function chooseRecipe(drawing: Subject, action?: Action): ActionRecipe {
   if (!usual.withHands) return usual;
   // The drawing of a whole family has no one hand, but nor does it eat from a dog's bowl.
   const isPerson = hasPart(drawing, PART_GROUPS.clothes);
-  return isPerson || hasHands(drawing) ? { ...usual, ...usual.withHands } : usual;
+  // A crab has claws, but the lean that lays a person down would stand it on end.
+  const isLikePerson = hasHands(drawing) && (!usual.withHands.lean || isUpright(drawing));
+  return isPerson || isLikePerson ? { ...usual, ...usual.withHands } : usual;
+}
+
+function isUpright(drawing: Subject) {
+  const { width, height } = measureExtent(drawing);
+  return height > width;
 }
 
 export const fillsHand = (recipe: ActionRecipe) =>
