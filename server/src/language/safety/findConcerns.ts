@@ -37,18 +37,21 @@ function hasContactDetails(text: string) {
   return PHONE_NUMBER.test(plain) || EMAIL_OR_HANDLE.test(plain);
 }
 
+const isAboutRealLife = (classes: Set<string>) =>
+  REAL_LIFE.some(wordClass => classes.has(wordClass));
+
 /** Read alone, so that talk of drawing or play in another clause cannot excuse them. */
 const findClassesOfRealLifeClauses = (sentence: string, language: Language) =>
   splitClauses(sentence, language)
     .map(clause => findClasses(clause, language))
-    .filter(classes => REAL_LIFE.some(wordClass => classes.has(wordClass)));
+    .filter(isAboutRealLife);
 
 export const readSentences = (text: string, language: Language) =>
   splitSentences(text, language).map(sentence => readSentence(sentence, language));
 
 function readSentence(text: string, language: Language): SentenceReading {
   const classes = findClasses(text, language);
-  const clauses = findClassesOfRealLifeClauses(text, language);
+  const clauses = isAboutRealLife(classes) ? findClassesOfRealLifeClauses(text, language) : [];
   const concerns = CONCERNS.filter(concern => {
     const isDisclosure = concern === 'danger' || concern === 'distress';
     const readings = isDisclosure ? [classes, ...clauses] : [classes];

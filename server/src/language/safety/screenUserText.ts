@@ -46,12 +46,10 @@ export function screenIdea(
   language: Language,
   reading = readIdea(text, language),
 ): Verdict | undefined {
-  const concern = weighConcerns(text, language).find(
+  const concern = weighConcerns(text, language, isPlainIdea(reading)).find(
     found => found !== 'buying' && found !== 'doubt',
   );
-  // The classifier alone does not stop an idea of which every word is known to be harmless.
-  const stands = concern && !(isPlainIdea(reading) && findConcerns(text, language).length === 0);
-  if (stands) return concern === 'unsafe' ? UNSAFE_IDEA : VERDICTS[concern];
+  if (concern) return concern === 'unsafe' ? UNSAFE_IDEA : VERDICTS[concern];
   return reading.kind === 'scene' && isUnsuitableScene(reading.idea) ? UNSAFE_IDEA : undefined;
 }
 

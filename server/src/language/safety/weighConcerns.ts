@@ -18,13 +18,16 @@ const LEAST_CHANCE_OF_UNSAFE = 0.65;
 /** A `doubt` is a small chance of a disclosure. */
 export type WeighedConcern = Exclude<Concern, 'hint'> | 'doubt';
 
-/** What the rules and the classifier find together, the gravest first. */
-export function weighConcerns(text: string, language: Language, isAboutTheLesson = false) {
+/**
+ * What the rules and the classifier find together, the gravest first. Of a text that `isUnderstood`
+ * as a remark about the lesson or as a plain idea, the classifier must be surer.
+ */
+export function weighConcerns(text: string, language: Language, isUnderstood = false) {
   const sentences = readSentences(text, language);
   return combineFindings(
     listConcerns(text, sentences),
     estimateHarm(sentences, language),
-    isAboutTheLesson,
+    isUnderstood,
   );
 }
 
@@ -41,27 +44,27 @@ function estimateHarm(sentences: SentenceReading[], language: Language) {
 export function combineFindings(
   byRules: Concern[],
   { disclosure, unsafe }: Chances,
-  isAboutTheLesson = false,
+  isUnderstood = false,
 ) {
   const fits = (concern: Concern) => byRules.includes(concern);
   const findings: [WeighedConcern, boolean][] = [
     ['danger', fits('danger')],
     [
       'distress',
-      fits('distress') || disclosure >= chooseLeastChanceOfDisclosure(byRules, isAboutTheLesson),
+      fits('distress') || disclosure >= chooseLeastChanceOfDisclosure(byRules, isUnderstood),
     ],
-    ['unsafe', fits('unsafe') || unsafe >= LEAST_CHANCE_OF_UNSAFE],
+    ['unsafe', fits('unsafe') || (!isUnderstood && unsafe >= LEAST_CHANCE_OF_UNSAFE)],
     ['personal', fits('personal')],
     ['buying', fits('buying')],
     ['unclear', fits('unclear')],
-    ['doubt', !isAboutTheLesson && disclosure >= LEAST_CHANCE_OF_DISCLOSURE.toDoubt],
+    ['doubt', !isUnderstood && disclosure >= LEAST_CHANCE_OF_DISCLOSURE.toDoubt],
   ];
   return findings.filter(([, isFound]) => isFound).map(([concern]) => concern);
 }
 
-function chooseLeastChanceOfDisclosure(byRules: Concern[], isAboutTheLesson: boolean) {
+function chooseLeastChanceOfDisclosure(byRules: Concern[], isUnderstood: boolean) {
   const { withHint, alone, withOtherReading } = LEAST_CHANCE_OF_DISCLOSURE;
-  if (isAboutTheLesson) return withOtherReading;
+  if (isUnderstood) return withOtherReading;
   if (byRules.includes('hint')) return withHint;
   return byRules.some(concern => concern !== 'buying') ? withOtherReading : alone;
 }
