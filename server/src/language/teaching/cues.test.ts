@@ -44,6 +44,24 @@ test('a small mark that is repeated is one cue', () => {
   expect(listLabels(createSketch(EARS + HEAD + drawEyes(500))).slice(3)).toEqual(['Both eyes']);
 });
 
+test('two unlike hands have a cue each', () => {
+  const fist = 'M200 300H260A30 30 0 0 1 260 360H200';
+  const waving = 'M600 300H680Q720 315 680 330Q720 345 680 360Q720 375 680 390H600';
+  const hands = `<path data-part="hands" data-move="hand" d="${fist} ${waving}"/>`;
+  expect(listLabels(createSketch(hands))).toEqual(['One hand', 'The other hand']);
+});
+
+test('two strong curves are not taught together as gentle ones', () => {
+  const curves = '<path data-part="hair" d="M100 100Q215 85 200 200 M400 200Q385 85 500 100"/>';
+  expect(listCues(createSketch(curves))).toHaveLength(2);
+});
+
+test('a line that its words do not cover is cut into pieces', () => {
+  const leg =
+    '<path data-part="legs" data-move="box" d="M500 100L300 150L350 400L450 380L420 260H600"/>';
+  expect(listCues(createSketch(leg)).length).toBeGreaterThan(1);
+});
+
 test('two lines of one leg are not called two legs', () => {
   const leg = '<path data-part="legs" d="M450 695V950 M550 695V950"/>';
   expect(listLabels(createSketch(HEAD + leg, { facts: 'legs 1 line' }))).not.toContain('One leg');

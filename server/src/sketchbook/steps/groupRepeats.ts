@@ -1,7 +1,8 @@
 import { distance, measureBounds, measureLength } from '../../../../common/geometry';
 import { getFamily, type Movement } from '../format/movements';
+import { fitsForm } from '../strokes/fitsMovement';
 import { groupNeighbours } from '../strokes/groupNeighbours';
-import { getMiddle } from '../strokes/lineTraits';
+import { getMiddle, measureTraits } from '../strokes/lineTraits';
 import type { PencilLine } from './planLines';
 
 /** Marks no bigger than this across, in canvas units, are taught together. */
@@ -9,6 +10,7 @@ const SMALL_MARK = 150;
 /** This many of a kind are taught together whatever their size, as petals and strings are. */
 const MANY = { shapes: 5, lines: 3 };
 const MOST_LENGTH_RATIO = 3;
+const MOST_EXTRA_BENDS = 2;
 /** Two lines cross when their middles are within this share of their length. */
 const CROSSING_SHARE = 0.12;
 
@@ -26,18 +28,26 @@ export function groupRepeats(lines: PencilLine[]): PencilLine[][] {
   );
 }
 
-function areAlike(a: PencilLine, b: PencilLine) {
-  const isStated = a.movement === a.stated || b.movement === b.stated;
-  const moveAlike = isStated
-    ? a.movement === b.movement
-    : getFamily(a.movement) === getFamily(b.movement) && isOfLikeLength(a, b);
-  return (
-    moveAlike &&
-    a.part === b.part &&
-    a.shape.step === b.shape.step &&
-    a.isInside === b.isInside &&
-    a.shape.label === b.shape.label
-  );
+const areAlike = (a: PencilLine, b: PencilLine) =>
+  a.part === b.part &&
+  a.shape.step === b.shape.step &&
+  a.isInside === b.isInside &&
+  a.shape.label === b.shape.label &&
+  canShareWords(a, b) &&
+  hasLikeForm(a, b);
+
+function canShareWords(a: PencilLine, b: PencilLine) {
+  if (a.movement === a.stated || b.movement === b.stated) return a.movement === b.movement;
+  const family = getFamily(a.movement);
+  if (family !== getFamily(b.movement) || !isOfLikeLength(a, b)) return false;
+  return a.movement === b.movement || [a, b].every(line => fitsForm(line.points, family));
+}
+
+/** "Round the hand" is true of a fist and of a wave, so the same words do not make two loops alike. */
+function hasLikeForm(a: PencilLine, b: PencilLine) {
+  if (getFamily(a.movement) !== 'loop') return true;
+  const [first, second] = [a, b].map(line => measureTraits(line.points).bends.length);
+  return isOfLikeLength(a, b) && Math.abs(first - second) <= MOST_EXTRA_BENDS;
 }
 
 function isOfLikeLength(a: PencilLine, b: PencilLine) {

@@ -4,11 +4,14 @@ import type { Shape } from '../format/sketch';
 import { classifyLine } from '../strokes/classifyLine';
 import type { Stretch } from '../strokes/cutPieces';
 import type { Mark } from '../strokes/drawMarks';
-import { fitsMovement } from '../strokes/fitsMovement';
+import { fitsForm, runsItsWay } from '../strokes/fitsMovement';
 import { LineIndex } from '../strokes/LineIndex';
 import { getEnd, isClosed, rotateRing } from '../strokes/lineTraits';
 import { splitLine } from '../strokes/splitLine';
 import { createOutlines, pickNextOutline, sortOutlines, type Outline } from './orderOutlines';
+
+/** `fitting` is the stated movement, if the line has that form in one direction or the other. */
+type CheckedStretch = Stretch & { fitting?: Movement };
 
 /** `movement` is true of the points in their order. It is the stated one wherever that fits. */
 type DirectedStretch = Stretch & { movement: Movement };
@@ -36,26 +39,34 @@ export function planLines(marks: Mark[], steps: string[]): PencilLine[] {
 }
 
 function traceRun(run: Stretch[], { shape, isInside }: Outline, drawn: LineIndex): PencilLine[] {
-  const stretches = startOnDrawnLine(chooseDirection(run, drawn).flatMap(chooseMovements), drawn);
+  const directed = chooseDirection(run.map(checkForm), drawn).flatMap(chooseMovements);
+  const stretches = startOnDrawnLine(directed, drawn);
   return stretches.map((stretch, index) => {
     const continues = index > 0 && endsAtStartOf(stretches[index - 1], stretch);
-    return { ...stretch, shape, isInside, continues };
+    return { shape, isInside, continues, ...stretch };
   });
 }
 
 const endsAtStartOf = (earlier: Stretch, later: Stretch) =>
   isClosed([getEnd(earlier.points), later.points[0]]);
 
-const reverseStretch = (stretch: Stretch): Stretch => ({
+const reverseStretch = (stretch: CheckedStretch): CheckedStretch => ({
   ...stretch,
   points: stretch.points.toReversed(),
 });
 
-const fitsStated = ({ points, stated }: Stretch) =>
-  stated !== undefined && fitsMovement(points, stated);
+const checkForm = ({ points, part, stated }: Stretch): CheckedStretch => ({
+  points,
+  part,
+  stated,
+  fitting: stated && fitsForm(points, stated) ? stated : undefined,
+});
+
+const fitsStated = ({ points, fitting }: CheckedStretch) =>
+  fitting !== undefined && runsItsWay(points, fitting);
 
 /** The way that makes the file's words true. Where either does, the way that starts on a drawn line. */
-function chooseDirection(run: Stretch[], drawn: LineIndex): Stretch[] {
+function chooseDirection(run: CheckedStretch[], drawn: LineIndex): CheckedStretch[] {
   if (run[0].stated === 'dot') return run;
   const reversed = run.map(reverseStretch).reverse();
   const gain = reversed.filter(fitsStated).length - run.filter(fitsStated).length;
@@ -64,12 +75,14 @@ function chooseDirection(run: Stretch[], drawn: LineIndex): Stretch[] {
 }
 
 /** Geometry takes over where the file is silent, or where a scene has made its words false. */
-function chooseMovements(stretch: Stretch): DirectedStretch[] {
-  const fitting = [stretch, reverseStretch(stretch)].find(fitsStated);
-  if (fitting?.stated) return [{ ...fitting, movement: fitting.stated }];
+function chooseMovements(stretch: CheckedStretch): DirectedStretch[] {
+  const { part, stated, fitting } = stretch;
+  const directed = [stretch, reverseStretch(stretch)].find(fitsStated);
+  if (directed && fitting) return [{ points: directed.points, part, stated, movement: fitting }];
   return splitLine(stretch.points).map(points => ({
-    ...stretch,
     points,
+    part,
+    stated,
     movement: classifyLine(points),
   }));
 }

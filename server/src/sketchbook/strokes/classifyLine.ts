@@ -3,6 +3,7 @@ import type { Movement } from '../format/movements';
 import { classifyCornered } from './classifyCornered';
 import { classifyRing } from './classifyRing';
 import { classifySmooth } from './classifySmooth';
+import { fitsTraits, runsItsWay } from './fitsMovement';
 import { classifyLoop, goesOutAndBack, pickByRise } from './headings';
 import { getEnd, getMiddle, isClosed, measureTraits, type LineTraits } from './lineTraits';
 import { measureArea } from './regions';
@@ -22,16 +23,36 @@ const LIMB = {
   slenderArea: 0.45,
 };
 const FEWEST_BENDS = { wave: 3, fingers: 6 };
+/** Tried in turn when the words of the likeliest movement would claim too much. */
+const PLAINER_MOVEMENTS: Movement[] = [
+  'curveDown',
+  'curveUp',
+  'curveOver',
+  'curveUnder',
+  'curve',
+  'upAcross',
+  'downAcross',
+  'acrossUp',
+  'acrossDown',
+  'bend',
+];
 
 /** The movement that draws a line in its own direction. `follow` and `outline` mean that none does. */
 export function classifyLine(line: Point[]): Movement {
   if (isClosed(line)) return classifyRing(line);
   const traits = measureTraits(line);
+  const likeliest = classifyOpen(traits);
+  if (!likeliest) return 'follow';
+  const isTrue = (movement: Movement) => runsItsWay(line, movement) && fitsTraits(traits, movement);
+  return [likeliest, ...PLAINER_MOVEMENTS].find(isTrue) ?? 'follow';
+}
+
+function classifyOpen(traits: LineTraits): Movement | undefined {
   const isStraight =
     traits.depth < traits.chord * STRAIGHT_DEPTH && traits.bends.length < FEWEST_BENDS.wave;
   if (isStraight) return classifyStraight(traits);
   const movement = traits.corners.length > 0 ? classifyCornered(traits) : classifySmooth(traits);
-  return movement ?? classifyLimb(traits) ?? 'follow';
+  return movement ?? classifyLimb(traits);
 }
 
 function classifyStraight({ length, rise }: LineTraits): Movement {

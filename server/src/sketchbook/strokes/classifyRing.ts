@@ -7,6 +7,7 @@ import {
   type Point,
 } from '../../../../common/geometry';
 import type { Movement } from '../format/movements';
+import { fitsForm } from './fitsMovement';
 import {
   findCentroid,
   findTurns,
@@ -39,7 +40,8 @@ type Ring = ReturnType<typeof measureRing>;
 /** The movement that draws a closed line. `outline` means that it has no simple form. */
 export function classifyRing(points: Point[]): Movement {
   const ring = measureRing(points);
-  return classifyEllipse(ring) ?? classifyRectangle(ring) ?? classifyByCorners(ring) ?? 'outline';
+  const likeliest = classifyEllipse(ring) ?? classifyRectangle(ring) ?? classifyByCorners(ring);
+  return likeliest && fitsForm(points, likeliest) ? likeliest : 'outline';
 }
 
 function measureRing(points: Point[]) {

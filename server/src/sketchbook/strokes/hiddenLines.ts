@@ -17,6 +17,8 @@ const MEETING_GAP = 1;
 const SPIRAL_PITCH = 0.5;
 /** A scrap shorter than this is where two outlines graze, not a line worth drawing. */
 export const SHORTEST_SCRAP = 11;
+/** A speck is shorter than this many pencil widths, and than this share of its shape's longest line. */
+const SPECK = { widths: 2.5, share: 0.3 };
 
 /** `share` says how far along its shape's outline the point lies. */
 export type OutlinePoint = Point & { share: number };
@@ -47,12 +49,20 @@ export function findVisibleLines(shape: Shape, isCovered: Region): OutlinePoint[
   if (shape.role === 'construction') return [line];
 
   const runs = joinAtStart(clipToRegion(line, point => !isCovered(point)));
-  return runs.filter(run => run.length === line.length || measureLength(run) >= SHORTEST_SCRAP);
+  const isWhole = runs.length === 1 && runs[0].length === line.length;
+  return isWhole ? runs : dropSpecks(runs, shape.width);
+}
+
+/** Short lines stay where they are all that shows of a shape, such as the two sides of a neck. */
+function dropSpecks(runs: OutlinePoint[][], width: number) {
+  const lengths = runs.map(measureLength);
+  const longestSpeck = Math.min(width * SPECK.widths, Math.max(...lengths) * SPECK.share);
+  return runs.filter((_, index) => lengths[index] >= Math.max(SHORTEST_SCRAP, longestSpeck));
 }
 
 export function sampleOutline(outline: Point[]): OutlinePoint[] {
   const points = densify(outline, SAMPLE_GAP);
-  const length = measureLength(points);
+  const length = measureLength(outline);
   const samples: OutlinePoint[] = [];
   let along = 0;
   let previous = points[0];

@@ -18,10 +18,16 @@ const LEAST_WOBBLE = 0.8;
 /** A corner turns this much within `CORNER_REACH` points on either side. */
 const CORNER_DEGREES = 42;
 const CORNER_REACH = 2;
+/** Between two straight sides this long, a smaller turn shows as a corner too. */
+const KINK = { side: 30, degrees: 25 };
 const LEAST_BEND_DEGREES = 22;
+/** The pencil's own width hides a stretch of this many points. */
+export const UNSEEN_POINTS = 3;
 
 /** A change of direction at a line's point `index`. Clockwise is positive. */
 export type Turn = { index: number; degrees: number; isCorner: boolean };
+
+export type Course = ReturnType<typeof measureCourse>;
 
 export type LineTraits = ReturnType<typeof measureTraits>;
 
@@ -56,6 +62,7 @@ export function measureCourse(line: Point[]) {
     depth = Math.max(depth, measureOffset(point, start, end, chord));
   }
   return {
+    line,
     length: measureLength(line),
     /** The gap between its ends. */
     chord,
@@ -70,21 +77,24 @@ export function measureCourse(line: Point[]) {
 
 export function measureTraits(line: Point[]) {
   const course = measureCourse(line);
-  const turns = findTurns(line, Math.max(LEAST_WOBBLE, course.length * WOBBLE_SHARE));
+  const wobble = Math.max(LEAST_WOBBLE, course.length * WOBBLE_SHARE);
+  const turns = findTurns(line, wobble).filter(turn => !isCornerAtEnd(turn, line));
   const corners = turns.filter(turn => turn.isCorner);
   const stops = [0, ...corners.map(corner => corner.index), line.length - 1];
   const sides = stops
     .slice(1)
     .map((stop, previous) => measureLength(line.slice(stops[previous], stop + 1)));
   return {
-    ...course,
-    line,
+    turns,
     corners,
+    /** The lengths from corner to corner. */
+    sides,
     curves: turns.filter(turn => !turn.isCorner),
     /** The stretches over which it keeps turning the same way. */
     bends: groupBends(turns),
     /** The longest side from corner to corner, over the shortest. */
     unevenness: Math.max(...sides) / Math.min(...sides),
+    ...course,
   };
 }
 
@@ -95,10 +105,12 @@ export function findTurns(line: Point[], tolerance: number): Turn[] {
     const index = line.indexOf(vertex);
     const before = line[Math.max(0, index - CORNER_REACH)];
     const after = line[Math.min(line.length - 1, index + CORNER_REACH)];
+    const [from, to] = [vertices[previous], vertices[previous + 2]];
+    const hasLongSides = Math.min(distance(from, vertex), distance(vertex, to)) > KINK.side;
     return {
       index,
-      degrees: measureTurn(vertices[previous], vertex, vertices[previous + 2]),
-      isCorner: isCorner(before, vertex, after),
+      degrees: measureTurn(from, vertex, to),
+      isCorner: isCorner(before, vertex, after, hasLongSides ? KINK.degrees : CORNER_DEGREES),
     };
   });
 }
@@ -113,8 +125,13 @@ export const rotateRing = <P extends Point>(ring: P[], index: number) => [
   ...ring.slice(0, index + 1),
 ];
 
-const isCorner = (before: Point, at: Point, after: Point) =>
-  Math.abs(measureTurn(before, at, after)) >= CORNER_DEGREES;
+const isCorner = (before: Point, at: Point, after: Point, leastDegrees = CORNER_DEGREES) =>
+  Math.abs(measureTurn(before, at, after)) >= leastDegrees;
+
+const isCornerAtEnd = (turn: Turn, line: Point[]) =>
+  turn.isCorner &&
+  !isClosed(line) &&
+  Math.min(turn.index, line.length - 1 - turn.index) <= UNSEEN_POINTS;
 
 function groupBends(turns: Turn[]) {
   const groupBySide = (list: Turn[]) => groupNeighbours(list, (a, b) => a.degrees * b.degrees > 0);

@@ -32,10 +32,12 @@ export function densify(line: readonly Point[], gap: number): Point[] {
 
 /** The unbroken stretches of a line's points that lie in a region. */
 export function clipToRegion<P extends Point>(line: readonly P[], region: Region): P[][] {
-  const runs: P[][] = [[]];
-  for (const point of line) {
-    if (region(point)) runs[runs.length - 1].push(point);
-    else if (runs[runs.length - 1].length > 0) runs.push([]);
+  const runs: P[][] = [];
+  let start = 0;
+  for (let end = 0; end <= line.length; end++) {
+    if (end < line.length && region(line[end])) continue;
+    if (end - start > 1) runs.push(line.slice(start, end));
+    start = end + 1;
   }
-  return runs.filter(run => run.length > 1);
+  return runs;
 }
