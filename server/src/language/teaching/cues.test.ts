@@ -52,7 +52,8 @@ test('two unlike hands have a cue each', () => {
 });
 
 test('two strong curves are not taught together as gentle ones', () => {
-  const curves = '<path data-part="hair" d="M100 100Q215 85 200 200 M400 200Q385 85 500 100"/>';
+  const curves =
+    '<path data-part="hair" d="M100 100A80 80 0 0 1 100 230 M400 230A80 80 0 0 1 400 100"/>';
   expect(listCues(createSketch(curves))).toHaveLength(2);
 });
 
