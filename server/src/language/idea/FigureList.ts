@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { isCreature } from '../../sketchbook/library/subjectGroups';
+import { loadSubject, subjects } from '../../sketchbook/library/subjects';
 import { ME, type Figure } from '../../sketchbook/scene/idea';
+import { livesInAir } from '../../sketchbook/scene/traits';
 import { readCount, readSceneCount } from './counts';
 import { is, isLink, type IdeaMention } from './mentions';
 import { isObject, type Sentence } from './nounGroups';
@@ -39,7 +41,7 @@ export class FigureList {
     return uniq(mentions.flatMap(noun => this.byNoun.get(noun) ?? []));
   }
 
-  /** The creatures that are listed before a figure: the cat of "a cat with a hat and a dog". */
+  /** Those that are listed before a figure: the cat of "a cat with a hat and a dog". */
   listCompanions(figure: Figure, mentions = this.sentence.mentions) {
     const listed = this.list(mentions.filter(noun => !isObject(noun, this.sentence.groups)));
     if (!listed.includes(figure)) return [];
@@ -50,7 +52,7 @@ export class FigureList {
     const doers = group?.mentions.some(is('undrawnDetail', 'asides')) ? this.list(group.nouns) : [];
     return listed
       .slice(0, listed.indexOf(figure))
-      .filter(other => isCreature(other.subject) && !doers.includes(other));
+      .filter(other => canAccompany(other, figure) && !doers.includes(other));
   }
 
   /** The companions of which nothing else is said: the cat of "a cat and a dog". */
@@ -84,4 +86,13 @@ export class FigureList {
     }
     return undefined;
   }
+}
+
+/** Both dance in "a pear and a banana dancing", but only one flies in "a barn and a kite flying". */
+function canAccompany(companion: Figure, figure: Figure) {
+  if (isCreature(companion.subject)) return true;
+  if (isCreature(figure.subject)) return false;
+  const [first, second] = [companion, figure].map(({ subject }) => loadSubject(subject));
+  if (livesInAir(first) || livesInAir(second)) return livesInAir(first) && livesInAir(second);
+  return subjects.getGroup(first.id) === subjects.getGroup(second.id);
 }

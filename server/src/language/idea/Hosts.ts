@@ -1,5 +1,6 @@
 import { omit, sortBy, uniq } from 'es-toolkit';
 import { isInGroup } from '../../sketchbook/library/subjectGroups';
+import { subjects } from '../../sketchbook/library/subjects';
 import type { Figure } from '../../sketchbook/scene/idea';
 import { PART_GROUPS } from '../../sketchbook/scene/parts';
 import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
@@ -7,6 +8,8 @@ import { KINDS } from './tables';
 
 /** Which figure each guest's relation is to: the bed of "a cat on a bed", the cat of "chasing a cat". */
 export class Hosts {
+  /** An adult and a child are never put in one bed or bath: one of them stands beside it. */
+  hasKeptApart = false;
   private readonly hostsByGuest = new Map<Figure, Figure>();
 
   /** Says whether the scene had room for the relation. */
@@ -32,8 +35,10 @@ export class Hosts {
   /** Puts a figure that has no place of its own where another one is. */
   placeWith(companion: Figure, guest: Figure) {
     const host = this.hostsByGuest.get(guest);
-    if (host && guest.relation && !this.isHost(companion))
-      this.place(companion, guest.relation, host);
+    if (!host || !guest.relation || this.isHost(companion)) return;
+    if (isInGroup('privatePlaces', host.subject) && areAdultAndChild(companion, guest))
+      this.hasKeptApart = true;
+    else this.place(companion, guest.relation, host);
   }
 
   isHost(figure: Figure) {
@@ -87,12 +92,21 @@ export class Hosts {
   }
 }
 
+function areAdultAndChild(first: Figure, second: Figure) {
+  const arePeople = [first, second].every(
+    ({ subject }) => subjects.getGroup(subject) === 'people' || isInGroup('roles', subject),
+  );
+  return (
+    arePeople && isInGroup('children', first.subject) !== isInGroup('children', second.subject)
+  );
+}
+
 const splitOffHost = (copies: Figure): Figure[] => [
   { ...copies, count: copies.count - 1 },
   { ...omit(copies, ['relation', 'item']), count: 1 },
 ];
 
-const isRiding = ({ relation }: Figure) => relation === 'in' || relation === 'on';
+export const isRiding = ({ relation }: Figure) => relation === 'in' || relation === 'on';
 
 /**
  * Whether the host of one relation can be the guest of the next. A bird may be in a nest, but not

@@ -1,13 +1,25 @@
 import { isCreature } from '../../sketchbook/library/subjectGroups';
-import type { Figure } from '../../sketchbook/scene/idea';
+import type { Figure, Item } from '../../sketchbook/scene/idea';
 import { isPairRelation, type Relation } from '../../sketchbook/scene/relations/relationTable';
 import { translate } from '../text/texts';
 import { readColours } from './colours';
+import { isBarePlural } from './counts';
 import { nameUnmetWishes, readEyeCount } from './details';
 import { FigureList } from './FigureList';
+import { isGuessedRole } from './guesses';
+import { isRiding } from './Hosts';
 import { IdeaDraft } from './IdeaDraft';
 import { canOwn, findPaintedPart } from './kinds';
-import { getId, getRelation, is, isThing, isTwist, listIds, type IdeaMention } from './mentions';
+import {
+  getId,
+  getRelation,
+  getSubjectId,
+  is,
+  isThing,
+  isTwist,
+  listIds,
+  type IdeaMention,
+} from './mentions';
 import { nameMention, quoteEntry } from './names';
 import { orderForReading, type NounGroup, type Sentence } from './nounGroups';
 import { chooseRole } from './roles';
@@ -23,6 +35,7 @@ export class SceneReader {
   private actor: Figure;
   /** The figure that was named last: the car. */
   private latest: Figure;
+  private readonly leadersByCompanion = new Map<Figure, Figure>();
 
   constructor(
     private readonly sentence: Sentence,
@@ -48,9 +61,13 @@ export class SceneReader {
       for (const companion of this.figures.listCompanions(guest))
         this.draft.hosts.placeWith(companion, guest);
     }
+    // In "a girl in a car with a dog", the dog goes where the girl goes.
+    for (const [companion, leader] of this.leadersByCompanion) {
+      if (isRiding(leader) && !companion.action) this.draft.hosts.placeWith(companion, leader);
+    }
     this.draft.hosts.passActionsToHosts();
     const idea = this.draft.toIdea(figures, findImpliedSetting(mentions, figures));
-    return { idea, missing: this.draft.missing };
+    return { idea, missing: this.draft.missing, hasKeptApart: this.draft.hosts.hasKeptApart };
   }
 
   private readGroup(group: NounGroup) {
@@ -74,24 +91,30 @@ export class SceneReader {
     const { sentence, actor, latest } = this;
     const owner = canOwn(latest.subject, noun) ? latest : actor;
     const role = chooseRole(noun, { owner, group, sentence });
+    if (
+      role.kind === 'gesture' ||
+      isGuessedRole(noun, role, { actor, group, mentions: sentence.mentions })
+    )
+      this.draft.missing.push(translate(sentence.language, 'guide:unnamed'));
+
     switch (role.kind) {
       case 'figure':
-        return this.readFigure(noun, role.subject, group);
+        this.readFigure(noun, role.subject, group);
+        if (isCompany(noun, group)) this.leadersByCompanion.set(this.latest, actor);
+        return;
       case 'host':
         return this.readHost(noun, role.subject, role.relation, group);
       case 'setting':
-        return this.draft.setSetting(role.id);
+        return this.readSetting(noun, role.id);
       case 'item':
-        for (const user of this.listSharers(actor, group)) this.draft.giveItem(user, role);
-        return this.readDetail(noun, actor, role.subject);
+        return this.readItem(noun, role, group);
       case 'accessory':
-        for (const wearer of this.listSharers(owner, group))
+        for (const wearer of this.listSharers(owner, noun, group))
           this.draft.addAccessory(wearer, role.id);
         return this.readDetail(noun, owner, role.id);
       case 'drawnPart':
         return this.readDetail(noun, owner, findPaintedPart(owner.subject, noun));
       case 'gesture':
-        this.draft.missing.push(translate(sentence.language, 'guide:unnamed'));
         return;
       case 'missing':
         this.draft.missing.push(nameMention(noun, sentence.language));
@@ -103,6 +126,26 @@ export class SceneReader {
     this.figures.countPlural(this.latest);
     if (noun !== object) this.topic = this.latest;
     if (noun !== object || isCreature(subject)) this.actor = this.latest;
+  }
+
+  /** A birthday is a party at which one wears a party hat. */
+  private readSetting(noun: IdeaMention, id: string) {
+    this.draft.setSetting(id);
+    if (!isCreature(this.topic.subject) || this.topic.accessories.length > 0) return;
+    for (const accessory of listIds(noun, 'accessory'))
+      this.draft.addAccessory(this.topic, accessory);
+  }
+
+  /** Each has its own in "three cats playing guitars" and in "two bears eating honey". */
+  private readItem(noun: IdeaMention, item: Item, group: NounGroup) {
+    const { mentions, language } = this.sentence;
+    const isOneEach =
+      isBarePlural(noun, mentions, language) || (item.use === 'eat' && item.count === 1);
+    for (const user of this.listSharers(this.actor, noun, group)) {
+      const count = isOneEach && user.count > 1 ? user.count : item.count;
+      this.draft.giveItem(user, { ...item, count });
+    }
+    this.readDetail(noun, this.actor, item.subject);
   }
 
   private readHost(noun: IdeaMention, subject: string, relation: Relation, group: NounGroup) {
@@ -164,13 +207,16 @@ export class SceneReader {
     }
   }
 
-  /** Each has a hat in "a cat and a dog wearing hats". */
-  private listSharers(figure: Figure, { mentions }: NounGroup) {
-    return [
-      figure,
-      ...(mentions.some(is('shared')) ? this.figures.listPlainCompanions(figure) : []),
-    ];
+  /** Both have some in "a cat and a dog wearing hats" or "holding pears", but bakers share their cakes. */
+  private listSharers(figure: Figure, noun: IdeaMention, group: NounGroup) {
+    const { mentions, language } = this.sentence;
+    const isOneEach = isBarePlural(noun, mentions, language) && !group.links.some(is('action'));
+    const isShared = isOneEach || group.mentions.some(is('shared'));
+    return [figure, ...(isShared ? this.figures.listPlainCompanions(figure) : [])];
   }
 }
 
 const findHostPart = ({ mentions }: NounGroup) => getId(mentions.find(is('hostPart')), 'hostPart');
+
+const isCompany = (noun: IdeaMention, { object, links }: NounGroup) =>
+  noun === object && links.every(is('with')) && isCreature(getSubjectId(noun));

@@ -37,9 +37,11 @@ export function readCount(noun: IdeaMention, mentions: IdeaMention[], language: 
 
 /** How many of a figure are drawn. "Ducks" are several, although they have no number. */
 export function readSceneCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {
-  const isSeveral = !findCountWord(noun, mentions, language) && isPlural(noun, language);
-  return isSeveral ? SEVERAL : readCount(noun, mentions, language);
+  return isBarePlural(noun, mentions, language) ? SEVERAL : readCount(noun, mentions, language);
 }
+
+export const isBarePlural = (noun: IdeaMention, mentions: IdeaMention[], language: Language) =>
+  !findCountWord(noun, mentions, language) && isPlural(noun, language);
 
 /** How many of a thing a figure has. "Some apples" are three, but "some cheese" is one piece. */
 export function readItemCount(noun: IdeaMention, mentions: IdeaMention[], language: Language) {

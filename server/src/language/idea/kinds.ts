@@ -1,4 +1,9 @@
-import { isCreature, isInGroup, type SubjectGroup } from '../../sketchbook/library/subjectGroups';
+import {
+  isAmong,
+  isCreature,
+  isInGroup,
+  type SubjectGroup,
+} from '../../sketchbook/library/subjectGroups';
 import { loadSubject } from '../../sketchbook/library/subjects';
 import { getAction, getSubjectId, listIds, type IdeaMention } from './mentions';
 import { KINDS } from './tables';
@@ -17,6 +22,13 @@ export function findSubjectEntry<Entry>(table: Record<string, Entry>, mention: I
 /** "Bird" is also the everyday word for an owl. */
 export const isGeneralWordFor = (general: IdeaMention, particular: IdeaMention) =>
   findSubjectEntry(KINDS.kindsOf, general)?.some(id => id === getSubjectId(particular)) ?? false;
+
+/** A princess serves as "my sister the princess", and a pig as "Daddy Pig". Neither looks like a granny. */
+export function passesFor(relative: IdeaMention, role: IdeaMention) {
+  const subject = getSubjectId(role);
+  if (!isInGroup('people', subject)) return !namesOneOf('grandparents')(relative);
+  return isRelative(role) || isAmong(findSubjectEntry(KINDS.lookalikes, relative) ?? [], subject);
+}
 
 /** It is the snowman that melts in "a dragon melting a snowman". */
 export const happensToObject = (verb: IdeaMention) =>

@@ -7,6 +7,7 @@ import { getRelationRecipe } from '../../sketchbook/scene/relations/relationTabl
 import { translate } from '../text/texts';
 import { nameColour, nameEntry, nameFigure, nameRelation, nameSubject } from './names';
 import type { SceneReading } from './readIdea';
+import { isRoughPicture } from './roughPictures';
 import { buildStyleNote, type Style } from './styles';
 
 /** The note is spoken, and a child does not follow a longer list. */
@@ -20,7 +21,7 @@ export function buildNote(reading: SceneReading, picture: Picture, language: Lan
   const [main] = picture.drawn.figures;
   const drawnStyle = picture.style ?? (isInGroup('realistic', main.subject) ? 'realistic' : 'cute');
   const sentences = [
-    reading.hasStandIn && translate(language, 'guide:standIn'),
+    (reading.hasStandIn || isRoughPicture(picture.drawn)) && translate(language, 'guide:standIn'),
     reading.isPlaceOnly &&
       translate(language, 'guide:placeOnly', { subject: nameFigure(main, language) }),
     buildStyleNote(reading.style, drawnStyle, language),

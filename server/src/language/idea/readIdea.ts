@@ -14,7 +14,7 @@ import { SceneReader } from './SceneReader';
 import { readStyle, type Style } from './styles';
 import { KINDS } from './tables';
 import { readMentions } from './tidy/tidyMentions';
-import { listUnshownActions, listUnshownLinks } from './unshownLinks';
+import { listUnshownActions, listUnshownLinks, listUnshownPoses } from './unshownLinks';
 
 export type SceneReading = {
   kind: 'scene';
@@ -54,12 +54,13 @@ export function readIdea(text: string, language: Language): Reading {
   if (belongsToUnknown(noun, mentions, language)) return { kind: 'unknown' };
 
   const sentence = { mentions, groups, language };
-  const { idea, missing } = new SceneReader(sentence, { noun, subject }).read();
+  const { idea, missing, hasKeptApart } = new SceneReader(sentence, { noun, subject }).read();
   if (hasUnshownSize(mentions, idea.figures)) missing.push(translate(language, 'guide:askedSize'));
   const undrawn = [
     ...mentions.filter(is('undrawnDetail')),
     ...listUnshownLinks(groups, noun),
     ...listUnshownActions(mentions),
+    ...listUnshownPoses(mentions),
   ];
   const unwanted = mentions
     .filter(is('unwantedPart'))
@@ -69,7 +70,9 @@ export function readIdea(text: string, language: Language): Reading {
     idea,
     style: readStyle(mentions),
     hasStandIn:
-      !is('subject', 'size')(noun) || mentions.some(other => other !== noun && isStandIn(other)),
+      hasKeptApart ||
+      !is('subject', 'size')(noun) ||
+      mentions.some(other => other !== noun && isStandIn(other)),
     isPlaceOnly: false,
     missing: uniq([...missing, ...undrawn.map(word => quoteEntry(word, language))]),
     unwanted: nameEach(unwanted, language),

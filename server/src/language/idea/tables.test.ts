@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { accessories, settings } from '../../sketchbook/library/props';
 import { subjects } from '../../sketchbook/library/subjects';
 import { ACTIONS, MOODS } from '../../sketchbook/scene/idea';
+import { RELATIONS } from '../../sketchbook/scene/relations/relationTable';
 import { loadTexts } from '../text/texts';
 import { getGrammar } from '../words/grammar';
 import { splitList } from '../words/words';
@@ -31,6 +32,17 @@ test.each<[string, string[], readonly string[]]>([
   ['the accessories that they lend', Object.values(KINDS.mixes), accessories.ids],
   ['the costumes', Object.keys(KINDS.costumes), subjects.ids],
   ['what costumes consist of', Object.values(KINDS.costumes).flat(), accessories.ids],
+  ['relatives and their lookalikes', Object.entries(KINDS.lookalikes).flat(2), subjects.ids],
+  [
+    'the verbs that are drawn roughly',
+    Object.keys({ ...KINDS.roughDoers, ...KINDS.roughObjects }),
+    [...ACTIONS, ...RELATIONS],
+  ],
+  [
+    'their doers and objects',
+    [...Object.values(KINDS.roughDoers), ...Object.values(KINDS.roughObjects)].flat(),
+    [...subjects.ids, ...folders],
+  ],
   ['the patterns', KINDS.patterns, accessories.ids],
   ['the young and their parents', Object.entries(KINDS.parents).flat(), subjects.ids],
   ['subjects and what they are made with', Object.entries(KINDS.madeWith).flat(2), subjects.ids],

@@ -1,5 +1,14 @@
 import { takeWhile } from 'es-toolkit';
-import { getRelation, getUse, is, isLink, isOnlyPart, isThing, type IdeaMention } from './mentions';
+import {
+  getRelation,
+  getUse,
+  is,
+  isLink,
+  isNoun,
+  isOnlyPart,
+  isThing,
+  type IdeaMention,
+} from './mentions';
 import { findObjectLink, type NounGroup } from './nounGroups';
 import { KINDS } from './tables';
 
@@ -17,6 +26,12 @@ export function listUnshownLinks(groups: NounGroup[], mainNoun: IdeaMention) {
       ? [...verbs, ...group.mentions.filter(is('hostFirst'))]
       : verbs;
   });
+}
+
+/** Nothing else is there in "a turtle on its back", so it asks for a pose that no drawing has. */
+export function listUnshownPoses(mentions: IdeaMention[]) {
+  if (mentions.filter(word => isNoun(word) && !is('setting')(word)).length > 1) return [];
+  return mentions.filter(word => getRelation(word, 'hostFirst') === 'on' && !isLink(word));
 }
 
 /** No action can be done to a setting or a part: "painting the sky", "eating a tail". */

@@ -76,7 +76,14 @@ function findNeededSetting(figures: Figure[]) {
   if (loadSubject(figures[0].subject).lives === 'alone') return undefined;
   if (figures.some(figure => figure.action === 'swim' && standsByItself(figure))) return 'sea';
   if (figures.every(figure => figure.action === 'fly')) return 'sky';
-  return figures.map(figure => getActionRecipe(figure.action).setting).find(Boolean);
+  return figures.map(findActionSetting).find(Boolean);
+}
+
+/** An otter floats in its river, and a cat in the air. */
+function findActionSetting({ subject, action, relation }: Figure) {
+  if (action !== 'float' || relation) return getActionRecipe(action).setting;
+  const home = loadSubject(subject).settings.at(0);
+  return home && loadSetting(home).floor !== 'ground' ? home : undefined;
 }
 
 /**

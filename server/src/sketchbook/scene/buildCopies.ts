@@ -4,6 +4,7 @@ import type { Setting } from '../library/props';
 import { loadSubject } from '../library/subjects';
 import { buildFigure, type FigureOptions } from './figure/buildFigure';
 import { chooseColouring, recolourPerson } from './figure/people';
+import { getActionRecipe } from './figure/recipes';
 import { chooseVariant, hasVariant } from './figure/variants';
 import { makeOpaque } from './geometry/transform';
 import type { Figure, Idea } from './idea';
@@ -40,22 +41,18 @@ export function buildCopies(
 
   const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
   const earlier = figures.slice(0, index);
-  const itemNumber = countFigures(figures) + earlier.filter(figure => figure.item).length + 1;
+  const itemNumber = countFigures(figures) + sumBy(earlier, countItemHolders) + 1;
   const variant = keepVisiblePose(pickVariant(idea, index, sceneOptions), asked, place);
   // Two bakers share one table, and nobody takes a pond aboard a boat.
   const sharesPieces = place === 'rim' || earlier.some(figure => figure.action === asked.action);
   const restsOn = place === 'seat' || place === 'rim' ? place : undefined;
   const options: FigureOptions = { level, setting, variant, itemNumber, sharesPieces, restsOn };
 
-  // The first copy has the item and the pieces that they all share.
-  const first = buildFigure(asked, options);
-  const rest =
-    asked.count > 1 && (asked.item ?? asked.action)
-      ? buildFigure({ ...asked, item: undefined }, { ...options, sharesPieces: true })
-      : first;
-  const copies = range(asked.count).map(copy => {
+  const { bodies, drawn } = hasItemEach(asked)
+    ? buildWithItemEach(asked, options)
+    : buildWithSharedItem(asked, options);
+  const copies = bodies.map((built, copy) => {
     const number = countFigures(earlier) + copy + 1;
-    const built = copy === 0 ? first.figure : rest.figure;
     const figure = behaviour ? makeOpaque(built) : built;
     const ready =
       behaviour && (isInPair || behaviour.isEmptyHanded)
@@ -63,7 +60,43 @@ export function buildCopies(
         : figure;
     return recolourPerson(numberFigure(ready, number), chooseColouring(idea, number, attempt));
   });
-  return { copies, drawn: removeBehaviourTwists(first.drawn, visible), place };
+  return { copies, drawn: removeBehaviourTwists(drawn, visible), place };
+}
+
+/** Two monkeys with two bananas have one each. What an action is done to stays between them. */
+const hasItemEach = ({ count, item, action }: Figure) =>
+  count > 1 && item?.count === count && !getActionRecipe(action).item;
+
+function countItemHolders(figure: Figure) {
+  if (!figure.item) return 0;
+  return hasItemEach(figure) ? figure.count : 1;
+}
+
+function buildWithItemEach(asked: Figure, options: FigureOptions) {
+  const holder = { ...asked, item: asked.item && { ...asked.item, count: 1 } };
+  const built = range(asked.count).map(copy =>
+    buildFigure(holder, {
+      ...options,
+      itemNumber: options.itemNumber + copy,
+      sharesPieces: copy > 0 || options.sharesPieces,
+    }),
+  );
+  const { drawn } = built[0];
+  return {
+    bodies: built.map(({ figure }) => figure),
+    drawn: { ...drawn, item: drawn.item && asked.item },
+  };
+}
+
+/** The first copy has the item and the pieces that they all share. */
+function buildWithSharedItem(asked: Figure, options: FigureOptions) {
+  const first = buildFigure(asked, options);
+  const rest =
+    asked.count > 1 && (asked.item ?? asked.action)
+      ? buildFigure({ ...asked, item: undefined }, { ...options, sharesPieces: true })
+      : first;
+  const bodies = range(asked.count).map(copy => (copy === 0 ? first.figure : rest.figure));
+  return { bodies, drawn: first.drawn };
 }
 
 export const listGuests = ({ figures, hosts }: HostedIdea, index: number) =>

@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { getCentre, measureBounds } from '../../../../common/geometry';
+import { parsePartKey } from '../../../../common/parts';
 import { measureSubject } from '../../../../dev/testing/measureSubject';
 import { listParts, measurePart, reportScene, sketchScene } from '../../../../dev/testing/scenes';
 import { parseScene } from '../../../../dev/tools/scenes/notation';
 import { measureExtent } from '../format/sketch';
+import { composeScene } from './composeScene';
 
 describe('what is drawn', () => {
   test('the first attempt is just what was asked', () => {
@@ -24,6 +26,18 @@ describe('what is drawn', () => {
 
   test('a toddler with two figures gets nothing for them to hold', () => {
     expect(reportScene('cat+hold:apple,dog', 'toddler')).toEqual(parseScene('cat,dog'));
+  });
+
+  test('a water animal floats in its own water', () => {
+    expect(reportScene('otter+float').setting).toBe('sea');
+  });
+
+  test('as many items as holders are held one each', () => {
+    const item = { subject: 'pear', use: 'hold', count: 2 } as const;
+    const figures = [{ subject: 'monkey', count: 2, accessories: [], item }];
+    const { shapes } = composeScene({ figures }, 'kid', 0).sketch;
+    const pears = shapes.filter(shape => shape.subject === 'pear' && shape.part);
+    expect(new Set(pears.map(shape => parsePartKey(shape.step).figure))).toEqual(new Set([3, 4]));
   });
 
   test('a toddler gets one accessory', () => {

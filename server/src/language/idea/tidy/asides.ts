@@ -8,7 +8,7 @@ import { is, isFigure, isLink, isNoun, markAsUnnamed, type IdeaMention } from '.
  */
 export function resolveAsides(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map(word => {
-    if (!is('asides')(word) || isNoun(word)) return word;
+    if (!is('asides')(word) || isNoun(word) || is('me')(word)) return word;
     const clause = getClause(word, mentions);
     const at = clause.indexOf(word);
     if (!clause.slice(0, at).some(isFigure) || clause.some(is('undrawnDetail'))) return word;

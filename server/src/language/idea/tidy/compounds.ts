@@ -11,6 +11,7 @@ import {
   isPartOfAnyCreature,
   isRelative,
   namesOneOf,
+  passesFor,
 } from '../kinds';
 import {
   dropMeanings,
@@ -84,7 +85,7 @@ const canBeHalf = (mention: IdeaMention) =>
   !isEmoji(mention.words[0]);
 
 /** A "duck pond" is none: it is a duck in its setting. */
-const isCompound = (first: IdeaMention, second: IdeaMention) =>
+export const isCompound = (first: IdeaMention, second: IdeaMention) =>
   canBeHalf(first) &&
   canBeHalf(second) &&
   !is('setting')(second) &&
@@ -117,12 +118,13 @@ function resolveModifier(modifier: IdeaMention, head: IdeaMention): IdeaMention 
   if (!subject) return modifier;
   // Nothing is left out of a "puppy dog", a "rose flower" or a "mummy bear".
   const isRepeated = subject === getSubjectId(head) || isGeneralWordFor(modifier, head);
-  const isWhoItIs = isRelative(modifier) && isCreature(getSubjectId(head));
+  const isWhoItIs =
+    isRelative(modifier) && isCreature(getSubjectId(head)) && passesFor(modifier, head);
   if (isRepeated || isWhoItIs || isFace(modifier)) return markAsFiller(modifier);
 
   const mix = findMix(modifier);
   if (mix && canMixInto(modifier, head)) return markAs(modifier, { kind: 'accessory', id: mix });
-  const otherSense = dropMeanings(modifier, 'subject', 'near', 'part', 'parent');
+  const otherSense = dropMeanings(modifier, 'subject', 'near', 'part', 'parent', 'peers');
   return otherSense.meanings.length > 0
     ? otherSense
     : markAs(modifier, { kind: 'omitted', id: subject });

@@ -1,8 +1,10 @@
-import { windowed } from 'es-toolkit';
+import { isEqual, windowed } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { isCreature } from '../../../sketchbook/library/subjectGroups';
+import { isPairRelation } from '../../../sketchbook/scene/relations/relationTable';
 import {
   getId,
+  getRelation,
   getSubjectId,
   getUse,
   is,
@@ -53,6 +55,16 @@ export function resolveHoldingParts(mentions: IdeaMention[], language: Language)
     for (const word of [...group.links, group.object]) resolved.set(word, markAsFiller(word));
   }
   return mentions.map(mention => resolved.get(mention) ?? mention);
+}
+
+/** "A car with a dog inside" has the dog inside it. */
+export function resolveLastPreposition(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const last = mentions.at(-1);
+  const relation = getRelation(last);
+  if (!last || !relation || isPairRelation(relation) || is('soundsLike')(last)) return mentions;
+  const [previous, group] = splitNounGroups(mentions, language).slice(-2);
+  if (!isEqual(group?.mentions, [last]) || !bringsGuest(previous)) return mentions;
+  return mentions.with(-1, markAs(last, { kind: 'hostFirst', id: relation }));
 }
 
 /** "With a hen" or "carrying a hen". */

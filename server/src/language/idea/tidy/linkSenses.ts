@@ -11,6 +11,7 @@ import {
 } from '../../../sketchbook/scene/relations/relationTable';
 import { readSceneCount } from '../counts';
 import {
+  addMeaning,
   dropMeanings,
   getAction,
   getRelation,
@@ -77,6 +78,10 @@ function chooseByObject(link: IdeaMention, object: string, group: NounGroup) {
   const use = getUse(link);
   // Mum is not inside anyone in "Mum driving me".
   if (relation === 'in' && isInGroup('relatives', object)) return markAsUndrawnLink(link);
+  if (relation === 'in' && is('hostFirst')(link)) return keepInside(link, object);
+  // Those who share a bed are both in it.
+  if (getRelation(link, 'hostFirst') === 'give' && isLargeThing(object))
+    return markAs(link, { kind: 'relation', id: 'in' });
   if (relation && (!use || suitsRelation(relation, object))) return keepRelation(link, relation);
   if (!use || getActionRecipe(getAction(link)).item) return dropMeanings(link, 'relation');
   // The cat is no item in "carrying a cat on his head".
@@ -85,6 +90,16 @@ function chooseByObject(link: IdeaMention, object: string, group: NounGroup) {
   // Whoever eats a pear needs no meal as well.
   return use === 'eat' ? dropMeanings(link, 'relation', 'action') : dropMeanings(link, 'relation');
 }
+
+/** "In" a flower may be drawn as on it, but "inside" it may not. */
+function keepInside(link: IdeaMention, host: string) {
+  const inside = dropMeanings(link, 'hostFirst');
+  const isDrawnOnTop = isInGroup('seats', host) || isInGroup('animals', host);
+  return isDrawnOnTop ? addMeaning(inside, 'undrawnDetail') : inside;
+}
+
+const isLargeThing = (subject: string) =>
+  !isCreature(subject) && loadSubject(subject).size > LARGEST_TOY_SIZE;
 
 const isPlaceOnDoer = (word: IdeaMention) =>
   is('hostFirst')(word) && !isNoun(word) && !isLink(word);

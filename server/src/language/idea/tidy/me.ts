@@ -1,6 +1,7 @@
 import type { Language } from '../../../../../common/languages';
 import { ME } from '../../../sketchbook/scene/idea';
 import { getGrammar, listWordForms, orderHeadFirst } from '../../words/grammar';
+import { getClause } from '../clauses';
 import { isPartOfAnyCreature, isRelative } from '../kinds';
 import {
   is,
@@ -27,13 +28,14 @@ export function resolveMe(mentions: IdeaMention[], language: Language): IdeaMent
   const groups = splitNounGroups(mentions, language);
   const me = mentions
     .filter(is('me'))
-    .findLast(
-      word =>
-        isAlone(word, mentions) ||
-        isDoingSomething(word, mentions) ||
-        opensFamilyList(word, mentions) ||
-        isJoined(word, groups) ||
-        isJoinedByAffix(word, mentions, language),
+    .findLast(word =>
+      isSpeaker(word)
+        ? tellsOwnDoing(word, mentions)
+        : isAlone(word, mentions) ||
+          isDoingSomething(word, mentions) ||
+          opensFamilyList(word, mentions) ||
+          isJoined(word, groups) ||
+          isJoinedByAffix(word, mentions, language),
     );
   if (!me) return mentions;
   return mentions.with(mentions.indexOf(me), markAs(me, CHILD, ...me.meanings));
@@ -66,6 +68,19 @@ function isAlone(me: IdeaMention, mentions: IdeaMention[]) {
 function isDoingSomething(me: IdeaMention, mentions: IdeaMention[]) {
   const next = mentions.at(mentions.indexOf(me) + 1);
   return is('action', 'undrawnDetail')(next) && !is('wants', 'fillers')(next);
+}
+
+/** "I am" is mostly chatter, so it is listed as an aside too. */
+const isSpeaker = is('asides');
+
+/** "I am riding a horse", but not "I am riding home, so draw a horse". */
+function tellsOwnDoing(me: IdeaMention, mentions: IdeaMention[]) {
+  const others = mentions.filter(word => word !== me);
+  const next = mentions.at(mentions.indexOf(me) + 1);
+  const isOneClause = getClause(me, mentions).length === mentions.length;
+  return (
+    isOneClause && is('action', 'relation', 'use')(next) && !others.some(is('wants', 'correction'))
+  );
 }
 
 /** "Me, Mummy and Grandma". */

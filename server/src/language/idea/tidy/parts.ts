@@ -72,7 +72,8 @@ export function resolveMaterials(mentions: IdeaMention[], language: Language): I
     const subject = getSubjectId(mention);
     const group = findGroup(mention, groups);
     if (!subject || !whole || !group || !isFigure(mention) || mention === whole) return mention;
-    if (isOwner(mention, mentions)) return mention;
+    // There is no cat in "a dog with a cat's tail".
+    if (isOwner(mention, mentions) && !is('with')(group.links.at(0))) return mention;
 
     const headSide = getGrammar(language).compoundHeadComesLast
       ? mentions.slice(at)

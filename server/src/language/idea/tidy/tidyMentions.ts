@@ -7,7 +7,7 @@ import { resolveAsides } from './asides';
 import { shareActionWithCompany } from './company';
 import { dropOwners, resolveCompounds, splitGluedMixes } from './compounds';
 import { applyCorrections, dropNegated, dropRestated } from './corrections';
-import { resolveCostumes } from './costumes';
+import { dressRelatives, resolveCostumes } from './costumes';
 import {
   fillInSecondSize,
   groupFamily,
@@ -17,7 +17,12 @@ import {
   resolvePeers,
 } from './family';
 import { markGifts, resolveGivenHugs } from './gifts';
-import { resolveHeldHands, resolveHoldingParts, resolveHostParts } from './hostParts';
+import {
+  resolveHeldHands,
+  resolveHoldingParts,
+  resolveHostParts,
+  resolveLastPreposition,
+} from './hostParts';
 import { chooseLinkSenses } from './linkSenses';
 import { resolveMadeOf } from './madeOf';
 import { resolveMe, resolveMyParts } from './me';
@@ -30,6 +35,7 @@ import {
 import { dropOnlookers, dropWhereabouts } from './onlookers';
 import { resolveMaterials, resolveOthersParts, resolveOwnParts } from './parts';
 import { turnPassivesRound } from './passives';
+import { resolveClimbedSettings, resolveSettingMoods, restorePlaceVerbs } from './settings';
 import { addVerbProps } from './verbProps';
 
 /** Each step takes the mentions that the one before it left. */
@@ -44,6 +50,7 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   resolveMadeOf,
   resolveBabies,
   resolvePeers,
+  dressRelatives,
   resolveCostumes,
   resolveCompounds,
   dropOwners,
@@ -62,6 +69,7 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   resolveHeldHands,
   resolveHoldingParts,
   resolveHostParts,
+  resolveLastPreposition,
   resolveMaking,
   linkActionsToObjects,
   resolveOwnParts,
@@ -73,7 +81,10 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   addVerbProps,
   resolveGivenHugs,
   markGifts,
+  resolveClimbedSettings,
+  resolveSettingMoods,
   chooseLinkSenses,
+  restorePlaceVerbs,
 ];
 
 /** What a speaker meant to mention, with the slips and corrections of real speech taken out. */
