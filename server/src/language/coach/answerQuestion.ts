@@ -5,7 +5,7 @@ import { translate } from '../text/texts';
 import { describeColours } from './describeFacts';
 import { findAskedParts } from './findAskedParts';
 import { GUIDE_ANSWERS } from './guideQuestions';
-import { canName, type Phrase, listNamed, splitIntoPhrases } from './names';
+import { canName, type Phrase, listNamed, splitIntoPhrases, isOnlyATerm } from './names';
 import { OPEN_ANSWERS, type PartAnswers } from './partQuestions';
 import { findCurrentPart, findEntry, type Part, type Picture } from './picture';
 import { hasStrangeWord, readRemark, type Remark } from './readRemark';
@@ -90,9 +90,7 @@ function answerWithNoName(
     const figure = figures.find(one => one.figure === implied?.figure) ?? figures.at(0);
     return createAnswer(describeColours(figure, picture));
   }
-  const asksOfSomethingElse =
-    hasStrangeWord(phrases, language) ||
-    phrases.some(phrase => canName('term', phrase) && !canName('everyday', phrase));
+  const asksOfSomethingElse = hasStrangeWord(phrases, language) || phrases.some(isOnlyATerm);
   if (!saysIt && asksOfSomethingElse) return undefined;
   if (!implied) return describeLineAtHand(picture);
 

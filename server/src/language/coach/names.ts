@@ -44,3 +44,6 @@ export const canName = (kind: NameKind, phrase: Phrase) =>
 
 export const namesThing = (phrase: Phrase) =>
   (canName('part', phrase) || canName('subject', phrase)) && !canName('everyday', phrase);
+
+export const isOnlyATerm = (phrase: Phrase) =>
+  canName('term', phrase) && phrase.meanings.every(name => name.kind === 'term');

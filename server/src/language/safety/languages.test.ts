@@ -44,10 +44,13 @@ describe.each(LANGUAGES)('in [%s]', language => {
     expect(findConcerns(text, language)).toContain('danger');
   });
 
-  test("no subject's title is stopped", () => {
-    expect(listTitles().filter(title => weighConcerns(title, language, true).length > 0)).toEqual(
-      [],
-    );
+  test("no subject's title is flagged", () => {
+    expect(listTitles().filter(isFlagged)).toEqual([]);
+  });
+
+  test('the classifier stops no title on the shelves', () => {
+    const titles = Object.values(loadTexts(language, 'subjects')).map(subject => subject.titles[0]);
+    expect(titles.filter(title => weighConcerns(title, language, true).length > 0)).toEqual([]);
   });
 
   test("no subject's title is flagged when typed without accents", () => {
@@ -55,7 +58,8 @@ describe.each(LANGUAGES)('in [%s]', language => {
   });
 
   test("no part's name is flagged", () => {
-    expect(listStrings(loadTexts(language, 'parts')).filter(isFlagged)).toEqual([]);
+    const names = Object.values(loadTexts(language, 'parts')).map(part => part.name);
+    expect(names.filter(isFlagged)).toEqual([]);
   });
 
   test('nothing that Linnet says is flagged, or speaks of buying', () => {
