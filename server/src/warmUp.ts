@@ -5,7 +5,7 @@ import { screenIdea, screenRemark } from './language/safety/screenUserText';
 import { createSketchbookGuide } from './routes/guide/sketchbookGuide';
 import { listLessons } from './sketchbook/library/lessons';
 import { accessories, settings } from './sketchbook/library/props';
-import { subjects } from './sketchbook/library/subjects';
+import { loadSubject, subjects } from './sketchbook/library/subjects';
 import { pieces } from './sketchbook/scene/figure/pieces';
 
 /** Between them they pass through most of the code that composes a scene. */
@@ -30,6 +30,10 @@ export async function prepareSketchbook() {
       await setImmediate();
       folder.open(file);
     }
+  }
+  for (const id of subjects.ids) {
+    await setImmediate();
+    for (const level of LEVELS) loadSubject(id, level);
   }
   // Node speeds code up only after it has run.
   for (const reading of PRACTICE_IDEAS.map(idea => readIdea(idea, 'en'))) {

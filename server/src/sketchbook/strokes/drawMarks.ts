@@ -10,6 +10,7 @@ import { simplifyLine } from './simplifyLine';
 
 // Lengths are in canvas units.
 const SIMPLIFY_TOLERANCE = 0.3;
+const HATCHED_OUTLINE_TOLERANCE = 1;
 const CONSTRUCTION_WIDTH = 3;
 /** Older learners draw with a sharper pencil, so that outlines do not drown the hatching. */
 const FINE_PENCIL_SHARE = 0.65;
@@ -34,19 +35,31 @@ export const selectShapes = ({ shapes }: Pick<Sketch, 'shapes'>, level: Level) =
 export function drawMarks(sketch: Sketch, level: Level, getTone?: Form['getTone']) {
   const isChild = isChildLevel(level);
   const shapes = selectShapes(sketch, level).map(shape => (isChild ? shape : sharpenPencil(shape)));
-  const covers = findOccluders(shapes, isChild ? 0 : SHADOW_REACH);
+  const covers = findOccluders(shapes, 0);
 
   const marks = shapes.map((shape, depth): Mark => ({
     shape,
     lines: findVisibleLines(shape, covers[depth]),
   }));
-  const hatching = shapes.flatMap((shape, depth): Hatching[] =>
-    isChild ? [] : hatchShape(shape, covers[depth], getTone).map(layer => ({ ...layer, shape })),
-  );
+
   return {
     marks: marks.filter(mark => mark.lines.length > 0),
-    hatching: hatching.filter(layer => layer.lines.length > 0),
+    hatching: isChild ? [] : hatchShapes(shapes, getTone),
   };
+}
+
+function hatchShapes(shapes: Shape[], getTone?: Form['getTone']): Hatching[] {
+  // Each hatch is tested against the outlines at every few units, which is quicker with fewer corners.
+  const rough = shapes.map(shape => ({
+    ...shape,
+    points: simplifyLine(shape.points, HATCHED_OUTLINE_TOLERANCE),
+  }));
+  const covers = findOccluders(rough, SHADOW_REACH);
+  return shapes
+    .flatMap((shape, depth) =>
+      hatchShape(rough[depth], covers[depth], getTone).map(layer => ({ ...layer, shape })),
+    )
+    .filter(layer => layer.lines.length > 0);
 }
 
 const sharpenPencil = (shape: Shape) =>

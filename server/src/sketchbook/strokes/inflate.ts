@@ -58,9 +58,11 @@ function solveSquaredHeight(outline: readonly Point[]) {
     const column = clamp((x - left) / cell, 0, side - 1 - EDGE_INSET);
     const row = clamp((y - top) / cell, 0, side - 1 - EDGE_INSET);
     const i = Math.floor(row) * side + Math.floor(column);
-    const upper = grid[i] + (grid[i + 1] - grid[i]) * (column % 1);
-    const lower = grid[i + side] + (grid[i + side + 1] - grid[i + side]) * (column % 1);
-    return upper + (lower - upper) * (row % 1);
+    const across = column - Math.floor(column);
+    const down = row - Math.floor(row);
+    const upper = grid[i] + (grid[i + 1] - grid[i]) * across;
+    const lower = grid[i + side] + (grid[i + side + 1] - grid[i + side]) * across;
+    return upper + (lower - upper) * down;
   }
   return { cell, sampleGrid };
 }
