@@ -88,6 +88,19 @@ describe('the layout', () => {
     expect(measureExtent(sketchScene(scene)).height).toBeGreaterThan(500);
   });
 
+  test('five figures in a setting stand in two rows, not in a low strip', () => {
+    const sketch = sketchScene('5cat@garden');
+    expect(measurePart(sketch, 'head.2').bottom).toBeLessThan(measurePart(sketch, 'head').top);
+  });
+
+  test.each([
+    ['cat,dog@garden', 'gardenFlowers'],
+    ['bear,lion,monkey@forest', 'forestTrees'],
+    ['2elephant@pond', 'pondAndReeds'],
+  ])('%s keeps the step that tells the place', (scene, step) => {
+    expect(sketchScene(scene).steps).toContain(step);
+  });
+
   test('figures that stand at different depths get ground under them', () => {
     expect(sketchScene('cat,dog,rabbit').steps).toContain('ground');
   });
@@ -165,8 +178,8 @@ test('a big figure is larger than one that usually dwarfs it', () => {
 });
 
 test('a setting keeps its line of ground when the figures crowd out the rest of that step', () => {
-  const parts = listParts(sketchScene('2guineaPig@garden'));
-  expect(parts).not.toContain('flowers');
+  const parts = listParts(sketchScene('2guineaPig@zoo'));
+  expect(parts).not.toContain('fence');
   expect(parts).toContain('ground');
 });
 

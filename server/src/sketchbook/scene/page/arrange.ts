@@ -24,11 +24,11 @@ import { getSupport, listUnsupported } from './support';
 const LEAST_SCALE = 0.42;
 const LEAST_RISE = 0.04;
 /** The layouts that are tried. */
-const RISES: Rises[] = [LEAST_RISE, 0.16, 0.3, 0.45, 0.7].flatMap(back =>
+const RISES: Rises[] = [LEAST_RISE, 0.16, 0.3, 0.45, 0.7, 0.9].flatMap(back =>
   [0.45, 0.75, 1.05].map(air => ({ back, air })),
 );
 /** Figures on one level look together, so a back row a whole height up must gain this share in size. */
-const COST_OF_RISE = { forTwo: 0.7, forMore: 0.6 };
+const COST_OF_RISE = { forTwo: 0.7, forThree: 0.6, forMore: 0.2 };
 /** A group that fills less than `enough` of the height looks like a strip, which costs this much. */
 const FILLED_HEIGHT = { enough: 0.7, worth: 0.3 };
 
@@ -65,7 +65,7 @@ function packGroups(unsized: Group[], { area, level, setting }: LayoutOptions) {
     !hasPart(figure, ['sword']);
   const footprints = sized.map((one, index) => measureFootprint(one, rows[index], canOverlap(one)));
 
-  const costOfRise = sized.length === 2 ? COST_OF_RISE.forTwo : COST_OF_RISE.forMore;
+  const costOfRise = getCostOfRise(sized.length);
   // An island or a cloud has no depth for a back row to stand in, and nor has a toddler's picture.
   const hasFooting =
     setting?.footingStep && sized.some(one => getSupport(one, setting) === 'ground');
@@ -91,6 +91,11 @@ function packGroups(unsized: Group[], { area, level, setting }: LayoutOptions) {
     ...placed.filter((_, index) => rows[index] !== 'front'),
     ...placed.filter((_, index) => rows[index] === 'front'),
   ];
+}
+
+function getCostOfRise(count: number) {
+  if (count === 2) return COST_OF_RISE.forTwo;
+  return count === 3 ? COST_OF_RISE.forThree : COST_OF_RISE.forMore;
 }
 
 function scaleBySize(groups: Group[]) {

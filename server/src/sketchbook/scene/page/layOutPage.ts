@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 import type { Point } from '../../../../../common/geometry';
 import { CANVAS } from '../../../../../common/guide';
 import type { Level } from '../../../../../common/levels';
@@ -8,6 +8,7 @@ import type { Presentation } from '../attempts';
 import { isOutline } from '../geometry/measure';
 import { mirrorSketch, placeSketch } from '../geometry/transform';
 import { moveGroup, type Group } from '../group';
+import { findPartShapes, PART_GROUPS } from '../parts';
 import { canMirror } from '../traits';
 import { arrangeGroups } from './arrange';
 import { chooseFigureArea, getAlignmentPoint } from './figureArea';
@@ -15,7 +16,8 @@ import { createFrame, createGround } from './generatedShapes';
 import { fitScenery, floodGround, removeDoubles, type Scenery } from './scenery';
 
 /** Figures that crowd out a step of their setting try these shares of their size. */
-const SHRINKING = [0.87, 0.76];
+const SHRINKING = [0.87, 0.76, 0.65];
+const LEAST_SHARE_FOR_WHOLE_SETTING = 0.76;
 
 type Page = { group: Group; scenery: Scenery };
 
@@ -49,14 +51,20 @@ export function layOutPage(
 function makeRoomForScenery(group: Group, setting: Setting, pivot: Point): Page {
   let best = { group, scenery: fitScenery(group, setting) };
   const countSteps = ({ steps }: Scenery) => intersection(steps, setting.steps).length;
-  // Several figures are small already, so they make do with any step of the setting.
-  const isEnough = (scenery: Scenery) =>
-    scenery.isWhole || (group.figures.length > 1 && countSteps(scenery) > 0);
   for (const share of SHRINKING) {
-    if (isEnough(best.scenery)) break;
+    // Figures that are small already make do with one step that tells the place.
+    const areSmall = group.figures.length > 1 || share < LEAST_SHARE_FOR_WHOLE_SETTING;
+    if (best.scenery.isWhole || (areSmall && tellsThePlace(best.scenery, setting))) break;
     const smaller = moveGroup(group, sketch => placeSketch(sketch, pivot, pivot, share));
     const scenery = fitScenery(smaller, setting);
     if (countSteps(scenery) > countSteps(best.scenery)) best = { group: smaller, scenery };
   }
   return best;
+}
+
+/** A sun alone does not make a garden, nor an island a pond. */
+function tellsThePlace({ steps }: Scenery, setting: Setting) {
+  const skySteps = findPartShapes(setting, PART_GROUPS.inAnySky).map(shape => shape.step);
+  const ownSteps = difference(setting.steps, [...skySteps, setting.footingStep, 'ground']);
+  return ownSteps.length === 0 || intersection(steps, ownSteps).length > 0;
 }
