@@ -18,8 +18,13 @@ test.each([
   'a girl walking a dog',
   'a car crashing into a tree',
   'a parrot in a cage',
+  'a boy and a duck in the bath',
 ])('the same deed suits others: %s', text => {
   expect(isUnsuitable(text)).toBe(false);
+});
+
+test('someone who is only photographed counts as shown', () => {
+  expect(isUnsuitable('a man taking a photo of a girl in the bath')).toBe(true);
 });
 
 test('an unsuitable scene is refused, though each of its words is harmless', () => {

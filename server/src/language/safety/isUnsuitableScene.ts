@@ -4,14 +4,18 @@ import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
 
 /** Harmless words can add up to a picture that is not. This reads the picture, in any language. */
-export const isUnsuitableScene = ({ figures }: Idea) =>
-  figures.some((figure, index) => isUnsuitable(figure, figures[findHost(figures, index)]));
+export function isUnsuitableScene({ figures }: Idea) {
+  const shown = figures.flatMap(({ subject, item }) => [subject, item?.subject]);
+  const isShown = (members: string[]) => shown.some(subject => isAmong(members, subject));
 
-function isUnsuitable({ subject, action, relation }: Figure, host?: Figure) {
-  return UNSUITABLE_SCENES.some(
-    ({ who, does, whom }) =>
-      does.some(deed => deed === action || deed === relation) &&
-      (!who || isAmong(who, subject)) &&
-      (!whom || isAmong(whom, host?.subject)),
-  );
+  return figures.some(({ subject, action, relation }, index) => {
+    const host: Figure | undefined = figures[findHost(figures, index)];
+    return UNSUITABLE_SCENES.some(
+      ({ who, does, whom, shows = [] }) =>
+        does.some(deed => deed === action || deed === relation) &&
+        (!who || isAmong(who, subject)) &&
+        (!whom || isAmong(whom, host?.subject)) &&
+        shows.every(isShown),
+    );
+  });
 }
