@@ -13,6 +13,8 @@ export const ANCHORS = [
   'back',
   'hand',
   'seat',
+  'handle',
+  'rest',
   'mouth',
   'jaws',
   'face',

@@ -1,6 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 import type { Level } from '../../../../common/levels';
 import type { Setting } from '../library/props';
+import { isCreature } from '../library/subjectGroups';
 import { loadSubject } from '../library/subjects';
 import { buildFigure, type FigureOptions } from './figure/buildFigure';
 import { chooseColouring, recolourPerson } from './figure/people';
@@ -18,6 +19,7 @@ import { choosePlace } from './relations/places/places';
 import { keepVisiblePose, keepVisibleTwists } from './relations/places/visibleTwists';
 import { getRelationRecipe, isPairRelation, type Place } from './relations/relationTable';
 import type { SceneFigure } from './sceneFigure';
+import { readTraits } from './traits';
 
 export type SceneOptions = { level: Level; attempt: number; setting?: Setting };
 
@@ -42,7 +44,9 @@ export function buildCopies(
   const countFigures = (some: Figure[]) => sumBy(some, figure => figure.count);
   const earlier = figures.slice(0, index);
   const itemNumber = countFigures(figures) + sumBy(earlier, countItemHolders) + 1;
-  const variant = keepVisiblePose(pickVariant(idea, index, sceneOptions), asked, place);
+  const riderPose = place === 'seat' ? findRiderPose(idea, index, level) : undefined;
+  const variant =
+    riderPose ?? keepVisiblePose(pickVariant(idea, index, sceneOptions), asked, place);
   // Two bakers share one table, and nobody takes a pond aboard a boat.
   const sharesPieces = place === 'rim' || earlier.some(figure => figure.action === asked.action);
   const restsOn = place === 'seat' || place === 'rim' ? place : undefined;
@@ -116,6 +120,15 @@ function findBehaviour(idea: HostedIdea, index: number) {
   const relation = own ?? listGuests(idea, index).at(0)?.relation;
   const behaviour = relation && getRelationRecipe(relation)[own ? 'guest' : 'host'];
   return { behaviour, isInPair: isPairRelation(relation) };
+}
+
+/** The pose that its host asks of a rider, who may carry a balloon but do nothing else. */
+function findRiderPose({ figures, hosts }: HostedIdea, index: number, level: Level) {
+  const { subject, action, item, mood } = figures[index];
+  const isBusyWithItem = item && (item.use !== 'hold' || isCreature(item.subject));
+  if (action || isBusyWithItem || mood === 'asleep') return undefined;
+  const { riderPoses } = readTraits(figures[hosts[index]].subject);
+  return riderPoses.find(pose => hasVariant(subject, pose, level));
 }
 
 function pickVariant(idea: HostedIdea, index: number, { level, attempt }: SceneOptions) {

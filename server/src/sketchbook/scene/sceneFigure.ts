@@ -6,5 +6,7 @@ export type SceneFigure = Subject & {
   sizeFactor: number;
   /** It lies, leaps or dances, so a seat must not bend it into sitting. */
   keepsPose: boolean;
+  /** It has no action and no item, so its hands are free to hold on. */
+  isIdle?: boolean;
   variant?: string;
 };

@@ -30,6 +30,7 @@ import { dressFigure } from './outfit/accessories';
 import { claimShapes, keepLevel } from './pieces';
 import { prepareBody } from './prepareBody';
 import { getActionRecipe, getMoodRecipe, showsAboveWaist } from './recipes';
+import { hasVariant } from './variants';
 
 const SIZE_FACTORS: Record<FigureSize, number> = { big: 1.4, little: 0.62, baby: 0.52 };
 
@@ -80,6 +81,7 @@ export function buildFigure(asked: Figure, options: FigureOptions): BuiltFigure 
       ...claimShapes(figure),
       variant,
       sizeFactor: size ? SIZE_FACTORS[size] : 1,
+      isIdle: !action && !item,
       keepsPose: variant === 'sleep' || !showsAboveWaist(chooseRecipe(plain, action)),
     },
     drawn: {
@@ -124,9 +126,11 @@ const limitCount = (item: Item, most: number): Item => ({
   count: item.count && Math.min(item.count, most),
 });
 
-/** A parrot that is picked up leaves its branch behind. */
-function loadItem({ subject }: Item, level: Level, number: number) {
-  const drawing = removeCastShadow(keepLevel(loadSubject(subject, level), level));
+/** A parrot that is picked up leaves its branch behind, and a banana is peeled to be eaten. */
+function loadItem({ subject, use, count = 1 }: Item, level: Level, number: number) {
+  const isServed = use === 'eat' && count === 1 && hasVariant(subject, 'served', level);
+  const variant = isServed ? 'served' : undefined;
+  const drawing = removeCastShadow(keepLevel(loadSubject(subject, level, variant), level));
   const leftBehind = isCreature(subject) ? readTraits(subject).surroundings : [];
   return numberFigure(removeParts(drawing, leftBehind), number);
 }

@@ -25,10 +25,12 @@ export function chooseVariant(
   const isDrawn = (variant: string) => hasVariant(asked.subject, variant, level);
   if (guests.some(guest => guest.relation === 'in') && isDrawn('open')) return 'open';
 
+  const isRidden = guests.some(guest => guest.relation === 'on' && !guest.isOnHead);
+  if (isRidden && isDrawn('ridden')) return 'ridden';
+
   // A sitting cat has no back to ride on, but a running one has.
   const hasSeat = (variant?: string) =>
     'seat' in loadSubject(asked.subject, level, variant).anchors;
-  const isRidden = guests.some(guest => guest.relation === 'on' && !guest.isOnHead);
   const runsForRider = isRidden && !hasSeat() && isDrawn('run') && hasSeat('run');
   const pose = listPoses(asked).find(isDrawn) ?? (runsForRider ? 'run' : undefined);
   if (pose || !asked.isMe || asked.action) return pose;

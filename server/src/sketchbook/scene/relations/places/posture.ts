@@ -23,8 +23,11 @@ export function poseStanding(figure: SceneFigure): Posed {
 
 /** The seat meets a creature's hips or tummy, so that its legs hang down over the host. */
 export function poseSitting(figure: SceneFigure): Posed {
-  if (figure.keepsPose || !figure.anchors.neck) return poseStanding(figure);
+  if (figure.variant === 'sit' || figure.keepsPose || !figure.anchors.neck)
+    return poseStanding(figure);
   const [neck, feet] = [getMidpoint(figure.anchors.neck), measureFeet(figure)];
+  const { rest } = figure.anchors;
+  if (rest) return { figure, restsOn: { x: neck.x, y: getMidpoint(rest).y } };
   const posture = getPosture(figure);
   const legLength = SHARE_BELOW_SEAT[posture] * (getBottom(feet) - neck.y);
   const hips = getBottom(feet) - legLength;

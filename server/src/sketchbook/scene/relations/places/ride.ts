@@ -9,6 +9,7 @@ import { findPartShapes, PART_GROUPS } from '../../parts';
 import type { SceneFigure } from '../../sceneFigure';
 import { canMirror, readTraits } from '../../traits';
 import { chooseGuestScale, LEAST_SCALE } from './guests';
+import { fitToHandle, reachForHandle } from './handle';
 import { lineUp } from './huddle';
 import { poseSitting, poseStanding } from './posture';
 
@@ -23,6 +24,7 @@ const LEG_ROOM_SHARE = 0.9;
 
 /** A rider on one end of a seat is this share of its usual size. */
 const SHARE_AT_ENDS = 0.85;
+const [LEFT_END, RIGHT_END] = [0, 1];
 const STEEPEST_BACK_IN_DEGREES = 35;
 
 // To get clear of the host's face, riders slide back along the seat, and then shrink.
@@ -40,6 +42,10 @@ export function hasLevelBack(host: Subject) {
 /** The riders on the host's seat, in the host's own canvas. Nothing if they do not fit. */
 export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
   if (readTraits(host.id).riders === 'ends') return seatAtEnds(riders, host, seat);
+
+  const handle = host.anchors.handle && getMidpoint(host.anchors.handle);
+  const fitted = riders.length === 1 && fitToHandle(riders[0], host, getMidpoint(seat), handle);
+  if (fitted) return [fitted];
 
   const dwarfsHost = riders.length === 1 && riders[0].size >= host.size * DWARFING_RATIO;
   const widest = dwarfsHost
@@ -61,20 +67,22 @@ export function seatRiders(riders: SceneFigure[], host: SceneFigure, seat: Ancho
       const silhouette = traceSilhouette(listShapes(row));
       const spots = SHARES_ALONG_SEAT.map(along => interpolatePoint(...seat, along));
       const spot = spots.find(candidate => !isTouching(silhouette, face, candidate));
-      if (spot) return row.map(rider => placeSketch(rider, ORIGIN, spot));
+      if (spot) return row.map(rider => reachForHandle(placeSketch(rider, ORIGIN, spot), handle));
     }
   }
   return undefined;
 }
 
 /** One at each end of a seesaw, facing each other. */
-function seatAtEnds(riders: SceneFigure[], host: SceneFigure, [left, right]: Anchor) {
+function seatAtEnds(riders: SceneFigure[], host: SceneFigure, seat: Anchor) {
   if (riders.length > 2) return undefined;
   return riders.map((rider, index) => {
-    const end = index === 0 ? right : left;
-    const facingIn = end === left && canMirror(rider) ? mirrorSketch(rider) : rider;
+    const end = index === 0 ? RIGHT_END : LEFT_END;
+    const facingIn = end === LEFT_END && canMirror(rider) ? mirrorSketch(rider) : rider;
+    const fitted = fitToHandle(facingIn, host, seat[end], host.anchors.handle?.[end]);
+    if (fitted) return fitted;
     const { figure, restsOn } = poseStanding(facingIn);
-    return placeSketch(figure, restsOn, end, chooseGuestScale(rider, host) * SHARE_AT_ENDS);
+    return placeSketch(figure, restsOn, seat[end], chooseGuestScale(rider, host) * SHARE_AT_ENDS);
   });
 }
 
