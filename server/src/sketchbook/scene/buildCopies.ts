@@ -127,8 +127,8 @@ function findRiderPose({ figures, hosts }: HostedIdea, index: number, level: Lev
   const { subject, action, item, mood } = figures[index];
   const isBusyWithItem = item && (item.use !== 'hold' || isCreature(item.subject));
   if (action || isBusyWithItem || mood === 'asleep') return undefined;
-  const { riderPoses } = readTraits(figures[hosts[index]].subject);
-  return riderPoses.find(pose => hasVariant(subject, pose, level));
+  const { riderPose } = readTraits(figures[hosts[index]].subject);
+  return riderPose && hasVariant(subject, riderPose, level) ? riderPose : undefined;
 }
 
 function pickVariant(idea: HostedIdea, index: number, { level, attempt }: SceneOptions) {

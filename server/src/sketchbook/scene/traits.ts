@@ -8,7 +8,7 @@ import { ACTIONS } from './idea';
 const traitAttributes = z
   .object({
     'data-riders': z.enum(['sit', 'stand', 'ends', 'none']).default('sit'),
-    'data-rider-poses': wordList,
+    'data-rider-pose': z.string().optional(),
     'data-play': z.enum(['toy', 'ball', 'music']).default('toy'),
     'data-doing': wordList.pipe(z.array(z.enum(ACTIONS))),
     'data-never': wordList.pipe(z.array(z.enum(ACTIONS))),
@@ -20,7 +20,7 @@ const traitAttributes = z
   })
   .transform(given => ({
     riders: given['data-riders'],
-    riderPoses: given['data-rider-poses'],
+    riderPose: given['data-rider-pose'],
     play: given['data-play'],
     doing: given['data-doing'],
     never: given['data-never'],

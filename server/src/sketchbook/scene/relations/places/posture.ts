@@ -23,8 +23,7 @@ export function poseStanding(figure: SceneFigure): Posed {
 
 /** The seat meets a creature's hips or tummy, so that its legs hang down over the host. */
 export function poseSitting(figure: SceneFigure): Posed {
-  if (figure.variant === 'sit' || figure.keepsPose || !figure.anchors.neck)
-    return poseStanding(figure);
+  if (figure.keepsPose || !figure.anchors.neck) return poseStanding(figure);
   const [neck, feet] = [getMidpoint(figure.anchors.neck), measureFeet(figure)];
   const { rest } = figure.anchors;
   if (rest) return { figure, restsOn: { x: neck.x, y: getMidpoint(rest).y } };

@@ -16,8 +16,8 @@ function measureGap({ shapes }: Sketch, ...parts: [string, string]) {
 
 describe('a rider in a pose', () => {
   test.each([
-    ['girl/bicycle', 'handlebars.2'],
-    ['girl+little/bicycle', 'handlebars.2'],
+    ['boy/bicycle', 'handlebars.2'],
+    ['boy+little/bicycle', 'handlebars.2'],
     ['cat/motorbike', 'handlebars.2'],
     ['dog/scooter', 'handle.2'],
     ['bear/swing', 'ropes.2'],
