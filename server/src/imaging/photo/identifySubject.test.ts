@@ -94,6 +94,10 @@ describe('a subject', () => {
   test('that is a group of people is taken for a person', () => {
     expect(identify(createObject('person', 0.7, MIDDLE)).kind).toBe('person');
   });
+
+  test.each([0.35, 0.8])('that scores %d as a bird is one, and so gets no muzzle', score => {
+    expect(identify(createObject('bird', score)).kind).toBe('bird');
+  });
 });
 
 test('the sketchbook has a drawing of everything that a guide can be named after', () => {

@@ -14,7 +14,10 @@ import type { DetectedFace, DetectedObject, Detections } from './detector';
 export type PhotoSubject = keyof TextFiles['photo']['titles'];
 
 /** `subject` is set only when the detector is sure. */
-export type Identity = { kind: 'person' | 'animal' | 'object' | 'unknown'; subject?: PhotoSubject };
+export type Identity = {
+  kind: 'person' | 'bird' | 'animal' | 'object' | 'unknown';
+  subject?: PhotoSubject;
+};
 
 type Label = DetectedObject['label'];
 
@@ -60,8 +63,8 @@ const ANIMAL_LABELS: Label[] = [
   'teddy bear',
 ];
 
-/** Below the first score the detector is mostly wrong. A person is believed sooner, so that none gets a muzzle. */
-const MIN_OBJECT_SCORE = { sure: 0.5, person: 0.3 };
+/** Below the first score the detector is mostly wrong. A person or a bird is believed sooner, so that none gets a muzzle. */
+const MIN_OBJECT_SCORE = { sure: 0.5, person: 0.3, bird: 0.3 };
 /** A face that the object detector does not back up must be clearer than a dog's or a toy's ever was. */
 const MIN_FACE_SCORE = { onPerson: 0.5, alone: 0.85 };
 /** A detection is of the subject when their boxes share this much of their joint area. */
@@ -101,16 +104,22 @@ export function identifySubject({ objects }: Detections, subject: Box): Identity
   if (best && best.score >= MIN_OBJECT_SCORE.sure) {
     const isDoubted = needsSecondLook(best) && (best.secondScore ?? 0) < MIN_OBJECT_SCORE.sure;
     return {
-      kind: ANIMAL_LABELS.includes(best.label) ? 'animal' : 'object',
+      kind: getKind(best.label),
       subject: isDoubted ? undefined : SUBJECT_BY_LABEL[best.label],
     };
   }
+  if (best?.label === 'bird' && best.score >= MIN_OBJECT_SCORE.bird) return { kind: 'bird' };
   // In a group, no one person's box matches the whole cut-out.
   const holdsPerson = objects.some(
     ({ label, score, box }) =>
       label === 'person' && score >= MIN_OBJECT_SCORE.person && measureOverlap(box, subject) > 0,
   );
   return { kind: holdsPerson ? 'person' : 'unknown' };
+}
+
+function getKind(label: Label) {
+  if (label === 'bird') return 'bird';
+  return ANIMAL_LABELS.includes(label) ? 'animal' : 'object';
 }
 
 const measureArea = ({ width, height }: Box) => width * height;

@@ -19,7 +19,7 @@ const ELLIPSE = { minLengthPx: 20, minShare: 0.75, maxErrorPx: 1.6, maxErrorInRa
 
 /** A traced line as a steady hand would draw it, straying by about `tolerancePx` at most. */
 export const smoothLine = (line: Polyline, tolerancePx: number): Polyline =>
-  densify(snapToEllipse(line) ?? smoothBetweenCorners(line, tolerancePx), 1);
+  snapToEllipse(line) ?? smoothBetweenCorners(line, tolerancePx);
 
 function snapToEllipse(line: Polyline) {
   if (line.length < ELLIPSE.minLengthPx) return undefined;
@@ -31,15 +31,17 @@ function snapToEllipse(line: Polyline) {
   );
   const fits = measureFitError(ellipse, line) <= maxError;
   const coversEnough = measureLength(line) >= ELLIPSE.minShare * measureLength(ring);
-  return fits && coversEnough ? ring : undefined;
+  return fits && coversEnough ? densify(ring, 1) : undefined;
 }
 
-function smoothBetweenCorners(line: Polyline, tolerancePx: number) {
+/** Unlike `smoothLine`, this never closes an arc. */
+export function smoothBetweenCorners(line: Polyline, tolerancePx: number) {
   const corners = findBends(line).filter(
     index => Math.abs(measureTurn(line, index, REACH_PX.corner)) >= MIN_BEND_RADIANS,
   );
   const relaxed = relaxLine(line, PASSES_PER_TOLERANCE_PX * tolerancePx, corners);
-  return splitAt(relaxed, corners).flatMap(piece => fitBeziers(piece, tolerancePx));
+  const curves = splitAt(relaxed, corners).flatMap(piece => fitBeziers(piece, tolerancePx));
+  return densify(curves, 1);
 }
 
 export const splitAtBends = (line: Polyline) => splitAt(line, findBends(line));

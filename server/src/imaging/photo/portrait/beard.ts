@@ -8,22 +8,30 @@ import { VIEW } from '../view';
 import { drawAlong, pickLandmarks, type Face } from './face';
 import { BARE_SKIN, BEARD, CHIN_AREA, LIPS } from './landmarks';
 
-/** A bearded chin is this much rougher and darker than bare skin. The texture is in levels of 255. */
-const BEARDED_CHIN = { minTexture: 5, minTextureRatio: 2, maxLightnessRatio: 0.85 };
+/**
+ * A bearded chin is much rougher than the bare skin and a little darker, or, since black hair
+ * shows little texture, a little rough and much darker. The texture is in levels of 255.
+ */
+const BEARDED_CHINS = [
+  { minTexture: 5, minTextureRatio: 2, maxLightnessRatio: 0.85 },
+  { minTexture: 3.5, minTextureRatio: 0.9, maxLightnessRatio: 0.5 },
+];
 
 const BEARD_LINE: Traits = { part: 'beard', step: 'noseAndMouth' };
 
-export function hasBeard({ lab: { lightness }, texture }: CloseUp, face: Face) {
-  const chin = pickLandmarks(face, CHIN_AREA);
-  const skin = pickLandmarks(face, BARE_SKIN);
-  const minTexture = Math.max(
-    BEARDED_CHIN.minTexture,
-    BEARDED_CHIN.minTextureRatio * meanAlong(texture, skin),
+export function hasBeard(
+  { lab: { lightness }, texture }: Pick<CloseUp, 'lab' | 'texture'>,
+  face: Face,
+) {
+  const [chin, skin] = [CHIN_AREA, BARE_SKIN].map(area => {
+    const points = pickLandmarks(face, area);
+    return { texture: meanAlong(texture, points), lightness: meanAlong(lightness, points) };
+  });
+  return BEARDED_CHINS.some(
+    ({ minTexture, minTextureRatio, maxLightnessRatio }) =>
+      chin.texture >= Math.max(minTexture, minTextureRatio * skin.texture) &&
+      chin.lightness <= maxLightnessRatio * skin.lightness,
   );
-  const isRough = meanAlong(texture, chin) >= minTexture;
-  const isDark =
-    meanAlong(lightness, chin) <= BEARDED_CHIN.maxLightnessRatio * meanAlong(lightness, skin);
-  return isRough && isDark;
 }
 
 /** A row of short hairs. A child also draws the beard's edge, which Teen and Adult show by hatching. */

@@ -8,7 +8,7 @@ import type { Detail } from '../detail';
 import { findContours } from '../lines/contours';
 import { extendToMeet } from '../lines/joining';
 import { OccupancyGrid } from '../lines/OccupancyGrid';
-import { smoothLine } from '../lines/smoothing';
+import { smoothBetweenCorners } from '../lines/smoothing';
 import { clipRing } from '../lines/traceOutline';
 import { createLine, STROKE_WIDTH, type Traits } from '../shapes';
 import { drawAlong, locateOnHead, type Face } from './face';
@@ -49,7 +49,8 @@ export function drawHeadOutlines(
     return findContours(mask)
       .flatMap(contour => clipRing(contour.points, isFree))
       .filter(piece => measureLength(piece) >= MIN_PIECE_PX)
-      .map(piece => smoothLine(extendToMeet(piece, drawn, MAX_EXTENSION_PX), tolerancePx));
+      .map(piece => extendToMeet(piece, drawn, MAX_EXTENSION_PX))
+      .map(line => smoothBetweenCorners(line, tolerancePx));
   }
 
   for (const line of clipToRegion(drawAlong(face, JAW), closeUp.isInPhoto)) addLine(line, HEAD);

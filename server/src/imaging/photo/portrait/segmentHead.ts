@@ -3,7 +3,7 @@ import type { Point } from '../../../../../common/geometry';
 import { createRegion, type Region } from '../../../sketchbook/strokes/regions';
 import { morphClose } from '../../raster/filters';
 import type { Polyline } from '../../raster/lines';
-import { meanAlong, sampleBilinear, type Plane } from '../../raster/plane';
+import { createPlane, meanAlong, sampleBilinear, type Plane } from '../../raster/plane';
 import type { CloseUp } from '../closeUp';
 import { despeckle, fillPolygons, findContours } from '../lines/contours';
 import { maskToRegion, smoothMask, subtractMask, uniteMasks } from '../masks';
@@ -51,8 +51,18 @@ const MIN_HAIR_AREA_PX = 600;
 /** The face mesh knows nothing of hair or a neck, so they are found by their colours. */
 export function segmentHead(closeUp: CloseUp, face: Face): HeadMasks {
   const skin = findSkin(closeUp, face);
-  return { skin, hair: findHair(closeUp, face, skin) };
+  const hair = findHair(closeUp, face, skin);
+  if (reachesForehead(hair, face)) return { skin, hair };
+
+  // A patch on the crown alone is the shade on a shaved head, and would look like a cap.
+  const wholeHead = morphClose(uniteMasks(skin, hair), BROW_GAP_RADIUS_PX);
+  return { skin: wholeHead, hair: createPlane(VIEW, () => 0) };
 }
+
+const reachesForehead = (hair: Plane, face: Face) =>
+  findContours(hair).some(({ points }) =>
+    points.some(point => locateOnHead(point, face).y > FOREHEAD.topY),
+  );
 
 type Zone = { halfWidth: number; topY: number; bottomY: number };
 

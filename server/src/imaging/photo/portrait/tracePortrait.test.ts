@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { getCentre } from '../../../../../common/geometry';
+import { getCentre, type Point } from '../../../../../common/geometry';
+import { parsePath } from '../../../../../common/path';
 import {
   FUR,
   listPartLines,
@@ -61,6 +62,24 @@ test('a bald head gets no hair', async () => {
   const { strokes } = await traceScene(createPortrait({ hair: '' }), 'teen');
 
   expect(listPartLines(strokes, 'hair')).toEqual([]);
+});
+
+test('shade on the crown of a bald head is not drawn as a cap', async () => {
+  const marks = '<path d="M166 97 A70 95 0 0 1 234 97 Z" fill="#2a1a10"/>';
+
+  const { strokes } = await traceScene(createPortrait({ skin: '#8a5a3c', hair: '', marks }));
+
+  expect(listPartLines(strokes, 'hair')).toEqual([]);
+});
+
+test('round hair is not closed into a circle across the face', async () => {
+  const { strokes } = await traceScene(
+    createPortrait({ hair: '<circle cx="200" cy="120" r="105"/>' }),
+  );
+
+  const isOnFace = ({ x, y }: Point) => Math.abs(x - 500) < 50 && y > 500;
+  const hair = listPartLines(strokes, 'hair').flatMap(({ d }) => parsePath(d));
+  expect(hair.filter(isOnFace)).toEqual([]);
 });
 
 test('dark skin is not hatched as shadow', async () => {
