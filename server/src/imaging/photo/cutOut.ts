@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { clamp } from '../../../../common/geometry';
 import type { Plane } from '../raster/plane';
 import type { RgbImage } from '../raster/readImage';
+import { pruneModel } from './pruneModel';
 
 /** How likely each place is to show the subject, 0 to 1, on a grid stretched over the photo. */
 export type CutOut = (image: RgbImage) => Promise<Plane>;
@@ -15,6 +16,8 @@ const MAX_THREADS = 4;
 const SIDE_PX = 320;
 const MEAN = [0.485, 0.456, 0.406];
 const DEVIATION = [0.229, 0.224, 0.225];
+/** This output is enlarged from half size. It traces as well as the finest, for half the work. */
+const HALF_SIZE_OUTPUT_INDEX = 2;
 /** A photo's exposure is its mean level as a share of its brightest. A dim one is raised to a good one. */
 const EXPOSURE = { dim: 0.25, good: 0.4 };
 /** A lower gamma would bring up more noise than subject. */
@@ -23,14 +26,13 @@ const MIN_GAMMA = 0.45;
 export async function loadCutOut(modelPath: string): Promise<CutOut> {
   // One core stays free for quick requests.
   env.wasm.numThreads = clamp(availableParallelism() - 1, 1, MAX_THREADS);
-  const session = await InferenceSession.create(await readFile(modelPath));
+  const model = pruneModel(await readFile(modelPath), HALF_SIZE_OUTPUT_INDEX);
+  const session = await InferenceSession.create(model);
   const [inputName] = session.inputNames;
   const [outputName] = session.outputNames;
 
   return async image => {
-    const results = await session.run({ [inputName]: await createInputTensor(image) }, [
-      outputName,
-    ]);
+    const results = await session.run({ [inputName]: await createInputTensor(image) });
     const { data } = results[outputName];
     if (!(data instanceof Float32Array)) throw new Error('The cut-out model must give float32');
     return { data, width: SIDE_PX, height: SIDE_PX };

@@ -9,7 +9,7 @@ import { VIEW } from './view';
 export const LIKELIHOOD = { possible: 0.1, likely: 0.4, sure: 0.9 };
 const MIN_SHARE_OF_PHOTO = 0.01;
 /** On a landscape or a texture the model hedges: little of what it marks is marked surely. */
-const MIN_SURE_SHARE = 0.4;
+const MIN_SURE_SHARE = 0.35;
 
 /** The ring round the largest thing that the cut-out marks, unless it is tiny or the model is unsure. */
 export function findSilhouette(cut: Plane, photo: Size): Polyline | undefined {

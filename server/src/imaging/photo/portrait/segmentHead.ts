@@ -3,7 +3,7 @@ import type { Point } from '../../../../../common/geometry';
 import { createRegion, type Region } from '../../../sketchbook/strokes/regions';
 import { morphClose } from '../../raster/filters';
 import type { Polyline } from '../../raster/lines';
-import { createPlane, meanAlong, sampleBilinear, type Plane } from '../../raster/plane';
+import { createBlankPlane, meanAlong, sampleBilinear, type Plane } from '../../raster/plane';
 import type { CloseUp } from '../closeUp';
 import { despeckle, fillPolygons, findContours } from '../lines/contours';
 import { maskToRegion, smoothMask, subtractMask, uniteMasks } from '../masks';
@@ -56,7 +56,7 @@ export function segmentHead(closeUp: CloseUp, face: Face): HeadMasks {
 
   // A patch on the crown alone is the shade on a shaved head, and would look like a cap.
   const wholeHead = morphClose(uniteMasks(skin, hair), BROW_GAP_RADIUS_PX);
-  return { skin: wholeHead, hair: createPlane(VIEW, () => 0) };
+  return { skin: wholeHead, hair: createBlankPlane(VIEW) };
 }
 
 const reachesForehead = (hair: Plane, face: Face) =>
