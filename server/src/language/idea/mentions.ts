@@ -10,6 +10,7 @@ export const GRAMMAR_KINDS = [
   'and',
   'with',
   'beside',
+  'inHand',
   'passive',
   'dressedAs',
   'madeOf',

@@ -113,3 +113,22 @@ describe("a verb's object", () => {
   ]);
   testReadings('ar', [['may have an ending', 'ولد يغسل كلبا', 'boy wash hold:dog']]);
 });
+
+describe('a gift with no articles', () => {
+  testReadings('pl', [
+    ['makes no compound with its taker', 'kot daje psu rybę', 'cat hold:fish give, dog'],
+  ]);
+  testReadings('en', [
+    ['is not read into a compound', 'a girl feeding robot dogs', 'girl feed, 2 dog'],
+  ]);
+});
+
+describe('a closing phrase', () => {
+  testReadings('nl', [
+    ['may say that a thing is worn', 'een kat met een hoed op', 'cat +hat'],
+    ['is a place if a noun follows', 'een kat met een hoed op een fiets', 'cat +hat on, bicycle'],
+  ]);
+  testReadings('ru', [
+    ['may say that a thing is held', 'девочка с яблоком в руках', 'girl hold:apple'],
+  ]);
+});

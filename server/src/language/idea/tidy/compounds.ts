@@ -29,6 +29,7 @@ import {
 } from '../mentions';
 import { KINDS } from '../tables';
 import { matchMentions } from '../matchMentions';
+import { takesGift } from './gifts';
 
 /** In letters, for each half of a glued word such as "Einhornkatze". */
 const SHORTEST_HALF = 3;
@@ -64,7 +65,7 @@ export function resolveCompounds(said: IdeaMention[], language: Language): IdeaM
     const [first, second, next] = mentions.slice(at);
     // Where "on" follows its noun, "cat horse on" is two things, and so is "cat milk drinks".
     if (getGrammar(language).mainSubjectComesLast && takesObject(next)) continue;
-    if (!isCompound(first, second)) continue;
+    if (isTakerAndGift(mentions, at, language) || !isCompound(first, second)) continue;
     const modifier = pickModifier(first, second, language);
     heads.set(modifier, modifier === first ? second : first);
   }
@@ -73,6 +74,12 @@ export function resolveCompounds(said: IdeaMention[], language: Language): IdeaM
     return head ? resolveModifier(mention, head) : mention;
   });
 }
+
+/** With no articles, "gives a dog a fish" is "gives dog fish". */
+const isTakerAndGift = (mentions: IdeaMention[], at: number, language: Language) =>
+  getGrammar(language).indefinite === '' &&
+  takesGift(mentions[at - 1]) &&
+  isCreature(getSubjectId(mentions[at]));
 
 const takesObject = (word?: IdeaMention) =>
   isLink(word) || getActionRecipe(getAction(word)).item !== undefined;

@@ -35,7 +35,7 @@ export function markGifts(mentions: IdeaMention[], language: Language): IdeaMent
   return mentions.map(word => (gifts.includes(word) ? addMeaning(word, 'gift') : word));
 }
 
-const takesGift = (link?: IdeaMention) =>
+export const takesGift = (link?: IdeaMention) =>
   KINDS.relations.withGifts.some(id => id === getRelation(link));
 
 function findGift(nouns: IdeaMention[], language: Language) {

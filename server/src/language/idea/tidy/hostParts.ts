@@ -2,6 +2,7 @@ import { isEqual, windowed } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { isCreature } from '../../../sketchbook/library/subjectGroups';
 import { isPairRelation } from '../../../sketchbook/scene/relations/relationTable';
+import { getGrammar } from '../../words/grammar';
 import {
   getId,
   getRelation,
@@ -9,6 +10,7 @@ import {
   getUse,
   is,
   isFigure,
+  isLink,
   isOnlyPart,
   listIds,
   markAs,
@@ -55,6 +57,26 @@ export function resolveHoldingParts(mentions: IdeaMention[], language: Language)
     for (const word of [...group.links, group.object]) resolved.set(word, markAsFiller(word));
   }
   return mentions.map(mention => resolved.get(mention) ?? mention);
+}
+
+/** "With an apple in hand" is holding the apple. */
+export function resolveInHand(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  const inHand = mentions.find(is('inHand'));
+  const group = inHand && findGroup(inHand, splitNounGroups(mentions, language));
+  const link = group && bringsGuest(group) && group.links.find(is('with'));
+  return mentions.map(word => (word === link ? markAs(word, { kind: 'use', id: 'hold' }) : word));
+}
+
+/** The "on" of "with a hat on" leads to no noun, so it must not pass for a closing verb. */
+export function dropWornOn(mentions: IdeaMention[], language: Language): IdeaMention[] {
+  if (!getGrammar(language).verbMayComeLast) return mentions;
+  return mentions.map((word, at) => {
+    const next = mentions.at(at + 1);
+    const leadsToNoun = next !== undefined && !isLink(next) && !is('and')(next);
+    const saysWorn =
+      getRelation(word) === 'on' && is('accessory')(mentions[at - 1]) && !leadsToNoun;
+    return saysWorn ? markAsFiller(word) : word;
+  });
 }
 
 /** "A car with a dog inside" has the dog inside it. */

@@ -18,9 +18,11 @@ import {
 } from './family';
 import { markGifts, resolveGivenHugs } from './gifts';
 import {
+  dropWornOn,
   resolveHeldHands,
   resolveHoldingParts,
   resolveHostParts,
+  resolveInHand,
   resolveLastPreposition,
 } from './hostParts';
 import { chooseLinkSenses } from './linkSenses';
@@ -66,6 +68,8 @@ const TIDYING_STEPS: ((mentions: IdeaMention[], language: Language) => IdeaMenti
   groupFamily,
   dropActionProps,
   resolveMyParts,
+  dropWornOn,
+  resolveInHand,
   resolveHeldHands,
   resolveHoldingParts,
   resolveHostParts,
