@@ -14,13 +14,20 @@ import { speakRoute } from './routes/speak';
 import { subjectRoutes } from './routes/subjects';
 import { transcribeRoute } from './routes/transcribe';
 
+/** It takes half the time of the default level, for replies that are a twentieth larger. */
+const GZIP_LEVEL = 4;
+
 export async function buildApp(models: ReadyModels, config: Config) {
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 2 * LIMITS.requestMs,
     trustProxy: config.TRUST_PROXY,
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
   app.setErrorHandler(replyWithFailure);
   app.setNotFoundHandler(() => {

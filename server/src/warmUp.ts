@@ -5,15 +5,17 @@ import { screenIdea, screenRemark } from './language/safety/screenUserText';
 import { createSketchbookGuide } from './routes/guide/sketchbookGuide';
 import { listLessons } from './sketchbook/library/lessons';
 import { accessories, settings } from './sketchbook/library/props';
-import { loadSubject, subjects } from './sketchbook/library/subjects';
+import { subjects } from './sketchbook/library/subjects';
 import { pieces } from './sketchbook/scene/figure/pieces';
 
-/** Between them they pass through most of the code that composes a scene. */
+/** Between them they pass through most of the code that reads an idea, misspelt or not, and draws it. */
 const PRACTICE_IDEAS = [
   'a fox in a jumper and boots in the snow',
   'a sad girl hugging a bear',
   'a clown juggling eggs',
   'a cat in a car chasing a mouse',
+  'four pengiuns on the beach',
+  'a boy on a camel eating a carrot',
 ];
 
 /** Tables are built on first use, which takes a second. Those that every replica needs are built now. */
@@ -30,10 +32,6 @@ export async function prepareSketchbook() {
       await setImmediate();
       folder.open(file);
     }
-  }
-  for (const id of subjects.ids) {
-    await setImmediate();
-    for (const level of LEVELS) loadSubject(id, level);
   }
   // Node speeds code up only after it has run.
   for (const reading of PRACTICE_IDEAS.map(idea => readIdea(idea, 'en'))) {

@@ -1,10 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { memoize } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import type { Level } from '../../../../common/levels';
+import { packShape, unpackShape } from '../format/packShape';
 import { readSketch } from '../format/readSketch';
 
 const SKETCHBOOK_PATH = join(import.meta.dirname, '../../../sketchbook');
+const MOST_UNPACKED_FILES = 50;
 
 /**
  * The sketches in one folder of `server/sketchbook`, each read when first opened. A file's name
@@ -35,10 +38,16 @@ export function openSketchFolder(folder: string) {
   const readOnce = memoize((file: string) => {
     const svg = readFileSync(getPath(file), 'utf8');
     try {
-      return readSketch(svg);
+      const sketch = readSketch(svg);
+      return { ...sketch, shapes: sketch.shapes.map(packShape) };
     } catch (cause) {
       throw new Error(`${folder}/${file}.svg is not in the sketchbook's format`, { cause });
     }
+  });
+
+  const unpack = memoizeRecentFiles(file => {
+    const packed = readOnce(file);
+    return { ...packed, shapes: packed.shapes.map(unpackShape) };
   });
 
   return {
@@ -48,6 +57,9 @@ export function openSketchFolder(folder: string) {
     getPath,
     getGroup: (file: string) => basename(dirname(getPath(file))),
     pickFile,
-    open: (file: string, level?: Level) => readOnce(pickFile(file, level)),
+    open: (file: string, level?: Level) => unpack(pickFile(file, level)),
   };
 }
+
+export const memoizeRecentFiles = <Built extends object>(build: (file: string) => Built) =>
+  memoize(build, { cache: new LRUCache<string, Built>({ max: MOST_UNPACKED_FILES }) });

@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { measureBounds } from '../../../../common/geometry';
 import { CANVAS } from '../../../../common/guide';
@@ -7,7 +6,7 @@ import { COLOURS } from '../format/palette';
 import { flattenPath, wordList } from '../format/readSketch';
 import { measureExtent, type Shape, type Sketch } from '../format/sketch';
 import { ellipsePath } from '../format/svgShapes';
-import { openSketchFolder } from './sketchFolder';
+import { memoizeRecentFiles, openSketchFolder } from './sketchFolder';
 
 // Lengths are in canvas units.
 const FOOT_HEIGHT = 45;
@@ -38,12 +37,12 @@ export type Subject = Sketch & { id: string } & z.infer<typeof subjectAttributes
 
 export const subjects = openSketchFolder('subjects');
 
-// One request asks for the same subject several times, so each file is built once.
-const buildSubjectOnce = memoize(buildSubject);
+// One request asks for the same subject several times.
+const buildRecentSubject = memoizeRecentFiles(buildSubject);
 
 /** A variant, such as `run`, is another drawing of the subject in `<id>.<variant>.svg`. */
 export function loadSubject(id: string, level?: Level, variant?: string): Subject {
-  return buildSubjectOnce(subjects.pickFile(variant ? `${id}.${variant}` : id, level));
+  return buildRecentSubject(subjects.pickFile(variant ? `${id}.${variant}` : id, level));
 }
 
 function buildSubject(file: string): Subject {
@@ -59,8 +58,10 @@ function buildSubject(file: string): Subject {
 function createCastShadow(shapes: Shape[]): Shape {
   const extent = measureExtent({ shapes });
   const ground = extent.y + extent.height;
-  const lines = shapes.filter(shape => shape.role === 'line').flatMap(shape => shape.points);
-  const feet = measureBounds(lines.filter(point => point.y > ground - FOOT_HEIGHT));
+  const lines = shapes.filter(shape => shape.role === 'line');
+  const feet = measureBounds(
+    lines.flatMap(({ points }) => points.filter(({ y }) => y > ground - FOOT_HEIGHT)),
+  );
   const left = feet.x + feet.width * SHADOW.insetShare;
   const reach = SHADOW.leastReach + extent.height * SHADOW.reachPerHeight;
   const right = Math.min(CANVAS - SHADOW.margin, feet.x + feet.width + reach);

@@ -6,9 +6,10 @@ const ROUNDING_AREA = 1e-6;
 
 /** Most points of a sampled line lie straight between their neighbours. Dropping those first is much quicker. */
 export function simplifyLine(line: Point[], tolerance: number) {
-  const isEnd = (index: number) => index === 0 || index === line.length - 1;
+  const last = line.length - 1;
   const vertices = line.filter(
-    (point, index) => isEnd(index) || turnsAt(line[index - 1], point, line[index + 1]),
+    (point, index) =>
+      index === 0 || index === last || turnsAt(line[index - 1], point, line[index + 1]),
   );
   return simplify(vertices, tolerance, true);
 }
