@@ -8,6 +8,7 @@ import { isCastShadow, scaleSketch } from '../../geometry/transform';
 import { findPartShapes, hasPart } from '../../parts';
 import { keepLevel } from '../pieces';
 import { dressFigure, isWornLow, isWornOnHead } from './accessories';
+import { findFeet } from './findFeet';
 import { isBodyShape } from './layers';
 
 const load = (subject: string) => keepLevel(loadSubject(subject), 'kid');
@@ -98,6 +99,11 @@ describe('footwear', () => {
     ['apple', 2],
   ])('a %s gets %i boots', (subject, count) => {
     expect(findSolids(dress(subject, 'boots'), 'boots')).toHaveLength(count);
+  });
+
+  test('the boot on a raised leg leans with it', () => {
+    const leans = findFeet(loadSubject('dog', 'kid', 'scoot')).map(foot => foot.lean);
+    expect(leans.filter(lean => lean !== 0)).toHaveLength(1);
   });
 
   test('a figure with no feet in sight gets none', () => {

@@ -30,7 +30,7 @@ const SAME_FOOT_MARGIN = 22;
 /** A duck's "feet" are taller than this, and are treated as legs. */
 const TALLEST_FOOT = 125;
 /** If the lowest stretch of a raised leg is longer than this, the leg is stretched out sideways. */
-const LONGEST_RAISED_FOOT = 150;
+const LONGEST_RAISED_FOOT = 125;
 
 export type Foot = {
   /** The foot's own shape, or the leg or body whose outline includes it. */
