@@ -16,6 +16,8 @@ import { transcribeRoute } from './routes/transcribe';
 
 /** It takes half the time of the default level, for replies that are a twentieth larger. */
 const GZIP_LEVEL = 4;
+/** A child's guide is smaller than this, and a stream would cost it more than the compression. */
+const MOST_BYTES_GZIPPED_AT_ONCE = 131_072;
 
 export async function buildApp(models: ReadyModels, config: Config) {
   const app = Fastify({
@@ -26,6 +28,7 @@ export async function buildApp(models: ReadyModels, config: Config) {
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: MOST_BYTES_GZIPPED_AT_ONCE,
     zlibOptions: { level: GZIP_LEVEL },
   });
   await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });

@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, once, sortBy } from 'es-toolkit';
 import * as z from 'zod';
 import { LEVELS } from '../../../../common/levels';
 import { wordList } from '../format/readSketch';
@@ -31,8 +31,9 @@ export function loadLesson(id: string) {
 
 export type Lesson = ReturnType<typeof loadLesson>;
 
-export const listLessons = () =>
-  sortBy(lessons.ids.map(loadLesson), [lesson => LEVELS.indexOf(lesson.level), 'order']);
+export const listLessons = once(() =>
+  sortBy(lessons.ids.map(loadLesson), [lesson => LEVELS.indexOf(lesson.level), 'order']),
+);
 
 /** A lesson's steps are the same for everyone, so they are planned once. */
 export const planLessonStages = memoize((id: string) => {

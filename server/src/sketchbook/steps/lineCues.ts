@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { isChildLevel, type Level } from '../../../../common/levels';
 import { MOVEMENTS } from '../format/movements';
 import { toStroke } from '../strokes/drawMarks';
@@ -11,7 +11,7 @@ import type { PencilLine } from './planLines';
 export function planLineCues(lines: PencilLine[], level: Level): LineCue[] {
   const groups = groupRepeats(lines);
   const grouped = groups.flat();
-  const facts = listPartFacts(lines.map(line => line.shape));
+  const facts = listPartFacts(uniq(lines.map(line => line.shape)));
 
   return groups.map(group => {
     const [{ shape, part, movement }] = group;

@@ -1,18 +1,24 @@
 import { polygonArea, polygonContains } from 'd3-polygon';
-import { interpolatePoint, measureBounds, distance, type Point } from '../../../../common/geometry';
+import {
+  interpolatePoint,
+  isInBox,
+  measureBounds,
+  distance,
+  type Point,
+} from '../../../../common/geometry';
 
 /** Says whether a point lies inside. */
 export type Region = (point: Point) => boolean;
 
 export function createRegion(outline: readonly Point[]): Region {
   const box = measureBounds(outline);
-  const polygon = outline.map(({ x, y }): [number, number] => [x, y]);
-  return ({ x, y }) =>
-    x >= box.x &&
-    y >= box.y &&
-    x <= box.x + box.width &&
-    y <= box.y + box.height &&
-    polygonContains(polygon, [x, y]);
+  // Most regions are never asked about a point in their box, so the polygon waits until one is.
+  let polygon: [number, number][] | undefined;
+  return point => {
+    if (!isInBox(point, box)) return false;
+    polygon ??= outline.map(({ x, y }) => [x, y]);
+    return polygonContains(polygon, [point.x, point.y]);
+  };
 }
 
 export const measureArea = (outline: readonly Point[]) =>
