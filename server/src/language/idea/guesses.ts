@@ -2,7 +2,7 @@ import { isCreature } from '../../sketchbook/library/subjectGroups';
 import type { Figure } from '../../sketchbook/scene/idea';
 import { getClause } from './clauses';
 import { happensToObject, hasPart, namesOneOf } from './kinds';
-import { getSubjectId, is, isIndefinite, isNoun, isUnknown, type IdeaMention } from './mentions';
+import { is, isIndefinite, isNoun, isSubject, isUnknown, type IdeaMention } from './mentions';
 import { findObjectLink, type NounGroup } from './nounGroups';
 import type { Role } from './roles';
 
@@ -44,7 +44,7 @@ function lacksLink(thing: IdeaMention, { group, mentions }: Context) {
   const clause = getClause(thing, mentions);
   const earlier = clause.slice(0, clause.indexOf(thing));
   const doer = earlier.findLast(isNoun);
-  if (!doer || !group.nouns.includes(doer) || !isCreature(getSubjectId(doer))) return false;
+  if (!doer || !group.nouns.includes(doer) || !isSubject(doer)) return false;
   // An affix on either may be the "and" or "with" that joins them.
   if (doer.hasAffix || thing.hasAffix || group.links.length > 0) return false;
   const between = earlier.slice(earlier.indexOf(doer) + 1);

@@ -83,6 +83,7 @@ test.each([
   ['a queen chasing her crown', 'something else'],
   ['a pig carrying a basket of pears', 'something else'],
   ['a pig with a bow on its tail', 'something else'],
+  ['a bus from a barn', 'something else'],
   ['a pig smiling from a barn', 'something else'],
   ['a cupcake with a strawberry', 'a strawberry'],
   ['a pig singing and dancing', 'singing'],
@@ -95,6 +96,7 @@ test.each([
   ['a part that is drawn large already', 'an elephant with big ears'],
   ['a word that only asks for the drawing', 'can you help me make a pig'],
   ['a verb that is near in one sense and drawn in another', 'a pig giving a hen a pear'],
+  ['an animal that has a pose for riding', 'a pig riding a bicycle'],
   ['a plain size', 'a big pig'],
   ['a giant beside something usually larger', 'a giant pear and a pig'],
   ['a giant beside something tiny', 'a huge hippo and a tiny hen'],
@@ -195,4 +197,8 @@ test('a style that the drawing lacks is owned up to', () => {
 
 test.each(['a cute pig', 'a realistic rose'])('the drawing for %j has that style already', text => {
   expect(getNote(text)).toBeUndefined();
+});
+
+test('a place alone names a second place that is left out', () => {
+  expect(getNote('a farm in the desert')).toContain('desert');
 });

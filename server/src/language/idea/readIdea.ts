@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq, without } from 'es-toolkit';
 import type { Language } from '../../../../common/languages';
 import { getUsualSubject } from '../../sketchbook/library/props';
 import type { Idea } from '../../sketchbook/scene/idea';
@@ -8,7 +8,7 @@ import { hasUnshownSize } from './extremeSizes';
 import { hasPart } from './kinds';
 import { belongsToUnknown, findMainSubject } from './mainSubject';
 import { getId, getSubjectId, is, isUnknown, type IdeaMention } from './mentions';
-import { nameMention, quoteEntry } from './names';
+import { nameEntry, nameMention, quoteEntry } from './names';
 import { splitNounGroups } from './nounGroups';
 import { SceneReader } from './SceneReader';
 import { readStyle, type Style } from './styles';
@@ -85,10 +85,14 @@ function readWithoutSubject(mentions: IdeaMention[], language: Language): Readin
   const setting = getId(mentions.find(is('setting')), 'setting');
   if (setting && isClear && !mentions.some(isStandIn)) {
     const details = mentions.filter(is('undrawnDetail', 'accessory', 'mood', 'action'));
+    const otherPlaces = without(compact(mentions.map(word => getId(word, 'setting'))), setting);
     return {
       ...createPlainReading(getUsualSubject(setting), setting),
       isPlaceOnly: true,
-      missing: nameEach(details, language),
+      missing: [
+        ...nameEach(details, language),
+        ...otherPlaces.map(id => nameEntry('settings', id, language)),
+      ],
     };
   }
   // "Something" alone leaves the choice to us. "Something slimy" does not.

@@ -1,5 +1,5 @@
 import { isAmong, isCreature, isInGroup } from '../../sketchbook/library/subjectGroups';
-import { loadSubject } from '../../sketchbook/library/subjects';
+import { loadSubject, subjects } from '../../sketchbook/library/subjects';
 import { getActionRecipe } from '../../sketchbook/scene/figure/recipes';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
@@ -28,10 +28,16 @@ function hasBulkyItem({ subject, item, action }: Figure) {
 
 /** An animal that is drawn on all fours cannot hug, climb, pedal or strum. */
 function lacksFreeLimbs({ subject, relation, item }: Figure, host?: Figure) {
-  const pedals = relation === 'on' && isInGroup('cycles', host?.subject);
+  const pedals =
+    relation === 'on' && isInGroup('cycles', host?.subject) && !hasRiderPose(subject, host);
   const playsMusic = item?.use === 'play' && readTraits(item.subject).play === 'music';
   const needsLimbs = relation === 'hug' || relation === 'climb' || pedals || playsMusic;
   return needsLimbs && isInGroup('animals', subject) && hasLevelBack(loadSubject(subject));
+}
+
+function hasRiderPose(subject: string, host?: Figure) {
+  const pose = host && readTraits(host.subject).riderPose;
+  return pose !== undefined && subjects.has(`${subject}.${pose}`);
 }
 
 function isListedAsRough({ subject, action, relation, item }: Figure, host?: Figure) {

@@ -132,3 +132,10 @@ describe('a closing phrase', () => {
     ['may say that a thing is held', 'девочка с яблоком в руках', 'girl hold:apple'],
   ]);
 });
+
+describe('“going to”', () => {
+  testReadings('en', [
+    ['leads to a noun right after it', 'a rocket going to Mars', 'rocket goTo, mars'],
+    ['leads nowhere before a verb', 'a pig is going to see a barn', 'pig, barn'],
+  ]);
+});

@@ -36,7 +36,8 @@ const LARGEST_TOY_SIZE = 2;
 export function chooseLinkSenses(mentions: IdeaMention[], language: Language): IdeaMention[] {
   if (!mentions.some(is('relation', 'use'))) return mentions;
   const sentence = { mentions, groups: splitNounGroups(mentions, language), language };
-  return mentions.map(word => {
+  return mentions.map((word, at) => {
+    if (isOnlyFuture(word, mentions.at(at + 1))) return dropMeanings(word, 'relation');
     const group = sentence.groups.find(({ links }) => links.includes(word));
     if (!group) return word;
     const object = word === findObjectLink(group) ? group.object : undefined;
@@ -48,6 +49,10 @@ export function chooseLinkSenses(mentions: IdeaMention[], language: Language): I
     return subject ? chooseByObject(word, subject, group) : word;
   });
 }
+
+/** "Going to Mars" leads somewhere, but "going to be a dog" does not. */
+const isOnlyFuture = (word: IdeaMention, next?: IdeaMention) =>
+  getRelation(word) === 'goTo' && is('fillers')(word) && is('beside')(word) && !isSubject(next);
 
 /** "…and a dog chasing it" and "…and a dog hugging" are about a figure that was named before. */
 function chooseWithoutObject(link: IdeaMention, group: NounGroup, sentence: Sentence) {

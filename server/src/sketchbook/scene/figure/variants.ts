@@ -24,6 +24,7 @@ export function chooseVariant(
 ): string | undefined {
   const isDrawn = (variant: string) => hasVariant(asked.subject, variant, level);
   if (guests.some(guest => guest.relation === 'in') && isDrawn('open')) return 'open';
+  if (guests.some(guest => guest.relation === 'behind') && isDrawn('behind')) return 'behind';
 
   const isRidden = guests.some(guest => guest.relation === 'on' && !guest.isOnHead);
   if (isRidden && isDrawn('ridden')) return 'ridden';

@@ -239,3 +239,19 @@ test('nobody stands on a fire', () => {
 test('the star on a roller coaster is not taken for its wall', () => {
   expect(reportScene('2girl+in,rollerCoaster').figures[0].relation).toBe('in');
 });
+
+test('one who hides behind a tree is partly covered by its trunk', () => {
+  const sketch = sketchScene('girl+behind,tree');
+  expect(measurePart(sketch, 'dress').right).toBeGreaterThan(
+    measurePart(sketch, 'treeTrunk.2').left,
+  );
+});
+
+test('nobody runs round a fire', () => {
+  expect(reportScene('2girl+around,campfire').figures[0].relation).toBeUndefined();
+});
+
+test('the driver of a monster truck is in its cab', () => {
+  const sketch = sketchScene('pig+in,monsterTruck');
+  expect(measurePart(sketch, 'eyes').right).toBeLessThan(measurePart(sketch, 'window.2').right);
+});

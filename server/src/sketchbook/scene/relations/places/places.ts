@@ -33,7 +33,8 @@ function hasPlace(host: Subject, place: Place) {
   if (place === 'beneath') return livesInAir(host);
   if (place === 'underwater') return host.lives === 'surface';
   if (place === 'back') return hasLevelBack(host);
-  if (place === 'top' || place === 'side') return readTraits(host.id).riders !== 'none';
+  if (place === 'top' || place === 'side' || place === 'orbit')
+    return readTraits(host.id).riders !== 'none';
   if (place === 'doorway') return findDoorway(host) !== undefined;
   if (place === 'nose') return findNose(host) !== undefined;
   if (place === 'shoulder') return 'back' in host.anchors && !('seat' in host.anchors);
