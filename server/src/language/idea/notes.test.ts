@@ -178,6 +178,7 @@ test.each([
   ['an animal with no free limbs', 'a zebra riding a bicycle'],
   ['an adult who is kept out of a child’s bed', 'a chef and a boy sharing a bed'],
   ['a doer that is listed as rough', 'an owl feeding a pig'],
+  ['a host that is listed as rough for an action', 'a pig on a sofa watching television'],
   ['an object that is listed as rough', 'a pig building a snowman'],
 ])('%s makes only the closest picture: %j', (_, text) => {
   expect(getNote(text)).toContain('closest');

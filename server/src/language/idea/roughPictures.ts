@@ -45,7 +45,7 @@ function isListedAsRough({ subject, action, relation, item }: Figure, host?: Fig
   return (
     isListed(roughDoers, action, subject) ||
     isListed(roughDoers, relation, subject) ||
-    isListed(roughObjects, action, item?.subject) ||
+    isListed(roughObjects, action, (item ?? host)?.subject) ||
     isListed(roughObjects, relation, host?.subject)
   );
 }

@@ -133,6 +133,10 @@ describe('a closing phrase', () => {
   ]);
 });
 
+describe('a race', () => {
+  testReadings('en', [['is not run in a race car', 'a pig in a race car', 'pig in, racingCar']]);
+});
+
 describe('“going to”', () => {
   testReadings('en', [
     ['leads to a noun right after it', 'a rocket going to Mars', 'rocket goTo, mars'],
