@@ -95,6 +95,7 @@ describe('me and family', () => {
     ['its baby is that animal', 'a whale with her baby', 'whale, baby whale'],
     ['a word for the young needs no animal', 'a tiger and her cub', 'tiger, baby tiger'],
     ['an animal’s friend is that animal', 'a whale and her friend', 'whale, whale'],
+    ['an animal’s babies may be counted', 'a whale and her three babies', 'whale, 3 baby whale'],
     ['a friend may be named', 'a whale and her friend the crab', 'whale, crab'],
     ['a parent may share the baby’s noun', 'mummy and baby whale', 'whale, baby whale'],
     ['my son only asks', 'my son has a kite', 'kite'],

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import type { Language } from '../../../../../common/languages';
 import { isCreature, isInGroup } from '../../../sketchbook/library/subjectGroups';
 import { MAX_KINDS } from '../../../sketchbook/scene/idea';
+import { isCount } from '../counts';
 import { findSubjectEntry, isRelative, namesOneOf } from '../kinds';
 import {
   addMeaning,
@@ -71,7 +72,8 @@ export function fillInSecondSize(mentions: IdeaMention[], language: Language): I
 export function resolveOffspring(mentions: IdeaMention[]): IdeaMention[] {
   return mentions.map((mention, at) => {
     const subject = getSubjectId(findAnimalBefore(at, mentions));
-    if (!subject || !is('its')(mentions[at - 1])) return mention;
+    const before = mentions.slice(0, at).findLast(word => !isCount(word));
+    if (!subject || !is('its')(before)) return mention;
     const isYoung = isBaby(mention) || (isOnlyBabySize(mention) && !isSubject(mentions[at + 1]));
     return isYoung ? markAs(mention, { kind: 'subject', id: subject }, BABY_SIZE) : mention;
   });
