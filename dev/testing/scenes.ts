@@ -1,7 +1,8 @@
+import { distance } from '../../common/geometry';
 import type { Level } from '../../common/levels';
 import { measureExtent, type Sketch } from '../../server/src/sketchbook/format/sketch';
 import { composeScene } from '../../server/src/sketchbook/scene/composeScene';
-import { isOutline } from '../../server/src/sketchbook/scene/geometry/measure';
+import { isOutline, sampleOutlines } from '../../server/src/sketchbook/scene/geometry/measure';
 import { parseScene } from '../tools/scenes/notation';
 
 /** The sketch of a scene written the short way, such as `cat+sad@garden`. */
@@ -23,4 +24,10 @@ export function measurePart(sketch: Sketch, part: string) {
   if (shapes.length === 0) throw new Error(`The sketch has no ${part}`);
   const { x, y, width, height } = measureExtent({ shapes });
   return { left: x, right: x + width, top: y, bottom: y + height, width, height };
+}
+
+/** How near two parts' lines come to each other. */
+export function measureGap(sketch: Sketch, part: string, otherPart: string) {
+  const [points, others] = [part, otherPart].map(name => sampleOutlines(findLines(sketch, name)));
+  return Math.min(...points.map(point => Math.min(...others.map(other => distance(point, other)))));
 }

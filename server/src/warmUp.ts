@@ -30,7 +30,7 @@ export async function prepareSketchbook() {
   for (const folder of [subjects, settings, accessories, pieces]) {
     for (const file of folder.files) {
       await setImmediate();
-      folder.open(file);
+      folder.preload(file);
     }
   }
   // Node speeds code up only after it has run.

@@ -1,6 +1,7 @@
 import { isAmong, isCreature, isInGroup } from '../../sketchbook/library/subjectGroups';
-import { loadSubject, subjects } from '../../sketchbook/library/subjects';
+import { loadSubject } from '../../sketchbook/library/subjects';
 import { getActionRecipe } from '../../sketchbook/scene/figure/recipes';
+import { hasVariant } from '../../sketchbook/scene/figure/variants';
 import type { Figure, Idea } from '../../sketchbook/scene/idea';
 import { findHost } from '../../sketchbook/scene/relations/findHost';
 import { hasLevelBack } from '../../sketchbook/scene/relations/places/ride';
@@ -37,7 +38,7 @@ function lacksFreeLimbs({ subject, relation, item }: Figure, host?: Figure) {
 
 function hasRiderPose(subject: string, host?: Figure) {
   const pose = host && readTraits(host.subject).riderPose;
-  return pose !== undefined && subjects.has(`${subject}.${pose}`);
+  return pose !== undefined && hasVariant(subject, pose, 'kid');
 }
 
 function isListedAsRough({ subject, action, relation, item }: Figure, host?: Figure) {

@@ -57,6 +57,7 @@ export function openSketchFolder(folder: string) {
     getPath,
     getGroup: (file: string) => basename(dirname(getPath(file))),
     pickFile,
+    preload: readOnce,
     open: (file: string, level?: Level) => unpack(pickFile(file, level)),
   };
 }

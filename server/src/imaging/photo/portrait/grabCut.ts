@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { scalePoint, type Point } from '../../../../../common/geometry';
 import { resizePlane } from '../../raster/filters';
 import { cv, withMats } from '../../raster/openCv';
-import { createPlane, indexToPoint, type Plane } from '../../raster/plane';
+import { createBlankPlane, createPlane, indexToPoint, type Plane } from '../../raster/plane';
 import { smoothMask } from '../masks';
 import { VIEW, type LabImage } from '../view';
 
@@ -28,7 +28,7 @@ export function grabCut(lab: LabImage, getHint: (point: Point) => Hint): Plane {
     return getHint(scalePoint({ x: x + 0.5, y: y + 0.5 }, VIEW.width / GRID.width));
   });
   // OpenCV throws when it has no sample of the area's colours.
-  if (!hints.includes('in')) return createPlane(VIEW, () => 0);
+  if (!hints.includes('in')) return createBlankPlane(VIEW);
   const colours = hints.flatMap((_, pixel) => channels.map(channel => channel.data[pixel]));
 
   const classes = withMats(own => {

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { distance, getCentre } from '../../../../../../common/geometry';
+import { getCentre } from '../../../../../../common/geometry';
 import { measureSubject } from '../../../../../../dev/testing/measureSubject';
 import {
   findLines,
   listParts,
+  measureGap,
   measurePart,
   reportScene,
   sketchScene,
@@ -16,11 +17,6 @@ const reportFigures = (scene: string) => reportScene(scene).figures;
 
 const facesRight = (sketch: Sketch, suffix = '') =>
   measurePart(sketch, `head${suffix}`).left > measurePart(sketch, `tail${suffix}`).left;
-
-function measureGap(sketch: Sketch, part: string, otherPart: string) {
-  const [points, others] = [part, otherPart].map(name => sampleOutlines(findLines(sketch, name)));
-  return Math.min(...points.map(point => Math.min(...others.map(other => distance(point, other)))));
-}
 
 describe('facing', () => {
   test('one who is chased faces away from the chaser', () => {
